@@ -1,0 +1,1 @@
+"""Training and TensorFlow Lite export of the engine, paint and tire models."""
