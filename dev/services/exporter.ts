@@ -1,0 +1,23 @@
+import { captureRef } from 'react-native-view-shot';
+
+import type { Exporter } from '@/services/services';
+
+import { fetchBlob } from './fetchBlob';
+import { createTemporaryFile, readBlob } from './fileStorage';
+
+/** Shares a file as a download. A page cannot write a PDF, so it downloads the HTML to print. */
+export const exporter: Exporter = {
+  printPdf: (html) => createTemporaryFile(new Blob([html], { type: 'text/html' }), 'pdf'),
+  async captureView(view) {
+    const dataUri = await captureRef(view, { format: 'png', result: 'data-uri' });
+    return createTemporaryFile(await fetchBlob(dataUri), 'png');
+  },
+  async shareFile(uri) {
+    const fileName = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await readBlob(uri));
+    link.download = fileName.replace(/\.pdf$/, '.html');
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};

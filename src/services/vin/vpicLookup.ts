@@ -1,0 +1,46 @@
+import { CodedError } from '@/domain/errors';
+
+import type { VinLookup } from '../services';
+import { parseVpicResponse } from './parseVpicResponse';
+
+const VPIC_ORIGIN = 'https://vpic.nhtsa.dot.gov';
+const LOOKUP_TIMEOUT_MS = 8000;
+
+interface VpicLookupOptions {
+  fetch: typeof globalThis.fetch;
+  origin?: string;
+  timeoutMs?: number;
+}
+
+/** Creates a client of NHTSA's vPIC decoder. Its request contains the VIN and no other data. */
+export function createVpicLookup({
+  fetch,
+  origin = VPIC_ORIGIN,
+  timeoutMs = LOOKUP_TIMEOUT_MS,
+}: VpicLookupOptions): VinLookup {
+  /** `timeoutMs` covers the headers and the body. */
+  async function sendRequest(vin: string) {
+    const url = `${origin}/api/vehicles/DecodeVinValues/${encodeURIComponent(vin)}?format=json`;
+    const controller = new AbortController();
+    const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const response = await fetch(url, { credentials: 'omit', signal: controller.signal });
+      return { status: response.status, body: await response.text() };
+    } catch (cause) {
+      throw new CodedError('VIN_LOOKUP_UNREACHABLE', `request to ${origin} failed`, { cause });
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  }
+
+  return {
+    async lookup(vin) {
+      const { status, body } = await sendRequest(vin);
+      const record = status === 200 ? parseVpicResponse(body) : null;
+      if (!record) {
+        throw new CodedError('VIN_NOT_FOUND', `response with status ${status} has no vehicle`);
+      }
+      return record;
+    },
+  };
+}
