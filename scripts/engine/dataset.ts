@@ -1,0 +1,20 @@
+import path from 'node:path';
+
+import type { AudioChunk } from '@/analysis/engine/audioChunk';
+
+import { readManifest } from '../common/readManifest';
+import { readAudioFile } from './readAudioFile';
+
+type Column = 'file' | 'label' | 'group_id' | 'fold' | 'source' | 'licence_tier';
+
+/** A row of the dataset's manifest. Every file is mono at 44.1 kHz. */
+export interface Clip extends Record<Column, string> {
+  readAudio(): Promise<AudioChunk>;
+}
+
+export function readClips(datasetDirectory: string): Clip[] {
+  return readManifest<Column>(datasetDirectory).map((row) => ({
+    ...row,
+    readAudio: () => readAudioFile(path.join(datasetDirectory, row.file)),
+  }));
+}

@@ -1,0 +1,90 @@
+import { appendFileSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
+import {
+  splitIntoWindows,
+  WINDOW_SAMPLE_COUNT,
+  type AnalysisWindow,
+} from '@/analysis/engine/modelInput';
+import { encodePcm } from '@/analysis/engine/wav';
+
+import { createRandom } from '../../dev/simulation/random';
+import { scaleSignal } from '../../dev/simulation/signals';
+import { readClips } from './dataset';
+import { processAudio } from './processAudio';
+import {
+  EXAMPLE_GENERATORS_BY_ORIGIN,
+  loadRecording,
+  type Recording,
+  type TrainingExample,
+} from './trainingExamples';
+
+const USAGE =
+  'Usage: tsx scripts/engine/exportFeatures.ts --dataset-directory <path> ' +
+  '--output-directory <path> [--seed <integer>]';
+const INDEX_HEADER = 'label,file,group_id,fold,source,licence_tier,background_source';
+const STEPS_PER_DB = 100;
+
+/** Uses the whole 16-bit range. The model is invariant to gain. */
+function normalizePeak(samples: Float32Array): Float32Array {
+  const peak = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
+  return peak > 0 ? scaleSignal(samples, 1 / peak) : samples;
+}
+
+/** Returns the model input as 16-bit integers, which training/engine/model_input.py decodes. */
+function encodeWindow({ logMelDb, linearSpectrumDb, samples }: AnalysisWindow): Buffer {
+  const parts = [
+    new Int16Array(scaleSignal(logMelDb, STEPS_PER_DB)),
+    new Int16Array(scaleSignal(linearSpectrumDb, STEPS_PER_DB)),
+    encodePcm(samples),
+  ];
+  return Buffer.concat(parts.map((part) => new Uint8Array(part.buffer)));
+}
+
+/** Writes one record per window to `<basePath>.bin`, then one row per record to `<basePath>.csv`. */
+function writeExamples(examples: Iterable<TrainingExample>, basePath: string): void {
+  const rows = [INDEX_HEADER];
+  writeFileSync(`${basePath}.bin`, '');
+  for (const { samples, label, clip, backgroundClip } of examples) {
+    const clipFields = [clip?.file, clip?.group_id, clip?.fold, clip?.source, clip?.licence_tier];
+    for (const window of splitIntoWindows(processAudio({ samples: normalizePeak(samples) }))) {
+      appendFileSync(`${basePath}.bin`, encodeWindow(window));
+      rows.push([label, ...clipFields, backgroundClip?.source].join(','));
+    }
+  }
+  writeFileSync(`${basePath}.csv`, `${rows.join('\n')}\n`);
+  console.log(`${basePath}.bin: ${rows.length - 1} windows`);
+}
+
+async function exportFeatures(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      'dataset-directory': { type: 'string' },
+      'output-directory': { type: 'string' },
+      seed: { type: 'string', default: '0' },
+    },
+  });
+  const { 'dataset-directory': datasetDirectory, 'output-directory': outputDirectory } = values;
+  if (!datasetDirectory || !outputDirectory) throw new Error(USAGE);
+
+  const recordings: Recording[] = [];
+  for (const clip of readClips(datasetDirectory)) {
+    if (clip.licence_tier !== 'noncommercial') recordings.push(await loadRecording(clip));
+  }
+  mkdirSync(outputDirectory, { recursive: true });
+  const random = createRandom(Number(values.seed));
+  for (const [origin, generateExamples] of Object.entries(EXAMPLE_GENERATORS_BY_ORIGIN)) {
+    const context = {
+      sampleCount: WINDOW_SAMPLE_COUNT,
+      sampleRateHz: SAMPLE_RATE_HZ,
+      random: random.fork(),
+    };
+    const basePath = path.join(outputDirectory, origin);
+    const isExported = existsSync(`${basePath}.csv`);
+    if (!isExported) writeExamples(generateExamples(context, recordings), basePath);
+  }
+}
+
+void exportFeatures();
