@@ -1,0 +1,40 @@
+import { max, sum } from 'd3-array';
+
+import type { Box } from '@/domain/geometry';
+import { clamp } from '@/domain/numbers';
+import { MIN_AGING_FINDING_SCORE } from '@/domain/paint';
+
+import { computeArea } from './boxOverlap';
+import { MIN_SCORE_BY_KIND } from './candidates';
+import type { Candidate } from './modelOutput';
+
+const MAX_AGING_SCORE = 100;
+/** Aged paint over this fraction of a photo scores `MAX_AGING_SCORE`. */
+const FULL_AGING_COVERAGE = 0.6;
+
+function isAging({ kind }: Candidate): boolean {
+  return kind === 'aging';
+}
+
+/** Returns 40–100, rising with the fraction of the photo that the aged `boxes` cover. */
+export function scoreAgedArea(boxes: readonly Box[]): number {
+  const extent = Math.sqrt(clamp(sum(boxes, computeArea) / FULL_AGING_COVERAGE, 0, 1));
+  return Math.round(MIN_AGING_FINDING_SCORE + (MAX_AGING_SCORE - MIN_AGING_FINDING_SCORE) * extent);
+}
+
+/**
+ * Returns a photo's aging score: 40–100 when `selected` contains aging, and otherwise 0–39 by how
+ * close the best aging candidate came to its threshold.
+ */
+export function scorePhotoAging(
+  candidates: readonly Candidate[],
+  selected: readonly Candidate[],
+): number {
+  const agedBoxes = selected.filter(isAging).map(({ box }) => box);
+  if (agedBoxes.length > 0) return scoreAgedArea(agedBoxes);
+
+  const bestScore = max(candidates.filter(isAging), ({ score }) => score) ?? 0;
+  const evidence = clamp(bestScore / MIN_SCORE_BY_KIND.aging, 0, 1);
+  // Squaring keeps the low scores that any clean panel receives near 0.
+  return Math.round((MIN_AGING_FINDING_SCORE - 1) * evidence ** 2);
+}
