@@ -12,7 +12,7 @@ def export_tflite(model: keras.Model, output_path: Path, *, float16_weights: boo
 
     `float16_weights` halves the file size. Inputs, outputs and arithmetic remain float32.
     """
-    input_spec = tf.TensorSpec((1, *model.input_shape[1:]), tf.float32)
+    input_spec = tf.TensorSpec((1, *model.input_shape[1:]), model.inputs[0].dtype)
     with tempfile.TemporaryDirectory() as saved_model_directory:
         model.export(saved_model_directory, input_signature=[input_spec], verbose=False)
         converter = tf.lite.TFLiteConverter.from_saved_model(saved_model_directory)
