@@ -12,20 +12,34 @@ interface VpicLookupOptions {
   timeoutMs?: number;
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('request timed out')));
+  });
+}
+
 /** Creates a client of NHTSA's vPIC decoder. Its request contains the VIN and no other data. */
 export function createVpicLookup({
   fetch,
   origin = VPIC_ORIGIN,
   timeoutMs = LOOKUP_TIMEOUT_MS,
 }: VpicLookupOptions): VinLookup {
+  async function fetchText(vin: string, signal: AbortSignal) {
+    const url = `${origin}/api/vehicles/DecodeVinValues/${encodeURIComponent(vin)}?format=json`;
+    const response = await fetch(url, { credentials: 'omit', signal });
+    return { status: response.status, body: await response.text() };
+  }
+
   /** `timeoutMs` covers the headers and the body. */
   async function sendRequest(vin: string) {
-    const url = `${origin}/api/vehicles/DecodeVinValues/${encodeURIComponent(vin)}?format=json`;
     const controller = new AbortController();
     const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      const response = await fetch(url, { credentials: 'omit', signal: controller.signal });
-      return { status: response.status, body: await response.text() };
+      // With Expo's `fetch` on Android, `text()` never settles once the body is aborted or cut off.
+      return await Promise.race([
+        fetchText(vin, controller.signal),
+        rejectOnAbort(controller.signal),
+      ]);
     } catch (cause) {
       throw new CodedError('VIN_LOOKUP_UNREACHABLE', `request to ${origin} failed`, { cause });
     } finally {
