@@ -1,3 +1,4 @@
+import { joinUriPath } from '@/services/joinUriPath';
 import type { FileStorage } from '@/services/services';
 
 import type { DevOptions } from '../options';
@@ -7,8 +8,7 @@ const DEFAULT_FREE_BYTES = 20e9;
 const LOW_FREE_BYTES = 20e6;
 
 function getFileUri(root: 'documents' | 'cache', relativePath: string): string {
-  const encodedPath = relativePath.split('/').map(encodeURIComponent).join('/');
-  return `${location.origin}/files/${root}/${encodedPath}`;
+  return joinUriPath(`${location.origin}/files/${root}/`, relativePath);
 }
 
 export async function readBlob(uri: string): Promise<Blob> {

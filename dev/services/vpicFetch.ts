@@ -12,7 +12,7 @@ const EMPTY_RESULT = { ErrorCode: '6,7,11', Make: '', Model: '', ModelYear: '' }
 
 /** Creates a `fetch` that answers for the vPIC server as the `vin` URL parameter selects. */
 export function createVpicFetch({ vin }: DevOptions): typeof fetch {
-  return (_url, init) => {
+  return () => {
     switch (navigator.onLine ? vin : 'throw') {
       case 'record':
         return Promise.resolve(Response.json({ Results: [SAMPLE_RESULT] }));
@@ -21,9 +21,7 @@ export function createVpicFetch({ vin }: DevOptions): typeof fetch {
       case 'throw':
         return Promise.reject(new TypeError('Failed to fetch'));
       case 'hang':
-        return new Promise((_resolve, reject) => {
-          init?.signal?.addEventListener('abort', () => reject(new Error('request was aborted')));
-        });
+        return new Promise(() => undefined);
     }
   };
 }

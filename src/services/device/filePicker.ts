@@ -1,23 +1,37 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 import type { FilePicker } from '../services';
 
+function getPhotoUris({ assets }: ImagePickerResult): string[] {
+  return assets?.map(({ uri }) => uri) ?? [];
+}
+
 export const filePicker: FilePicker = {
   async pickPhotos(maxCount) {
-    const { assets } = await launchImageLibraryAsync({
+    // At the default quality the picker copies each file without decoding it, so an unreadable or
+    // oversized photo fails later and alone, not with the whole selection.
+    const result = await launchImageLibraryAsync({
       mediaTypes: ['images'],
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
+      orderedSelection: true,
     });
-    return (assets ?? []).slice(0, maxCount).map(({ uri }) => uri);
+    // The document picker that older Android versions open ignores `selectionLimit`.
+    return getPhotoUris(result).slice(0, maxCount);
   },
   async getPendingPhotos() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? (result.assets ?? []).map(({ uri }) => uri) : [];
+    return result && 'assets' in result ? getPhotoUris(result) : [];
   },
   async pickArchive() {
-    const { assets } = await getDocumentAsync();
+    // No type filter, because providers disagree on the MIME type of a ZIP file. The copy is
+    // seekable, which a provider's stream need not be.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     return assets?.[0].uri ?? null;
   },
 };

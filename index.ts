@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,35 @@
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+
+import type { Exporter, SharedFileType } from '../services';
+
+const A4_SIZE_PT = { width: 595, height: 842 };
+/** Only iOS reads these margins; Android reads the document's `@page` rule. */
+const PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
+/** Android's web view otherwise scales the document's text by the system font size. */
+const TEXT_ZOOM_PERCENT = 100;
+
+const MIME_TYPES: Record<SharedFileType, string> = {
+  pdf: 'application/pdf',
+  png: 'image/png',
+  zip: 'application/zip',
+};
+
+export const exporter: Exporter = {
+  async printPdf(html) {
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_SIZE_PT,
+      margins: PAGE_MARGINS_PT,
+      textZoom: TEXT_ZOOM_PERCENT,
+    });
+    return uri;
+  },
+  async captureView(view) {
+    // view-shot resolves to a path on iOS and to a URI on Android.
+    const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
+    return location.startsWith('/') ? `file://${location}` : location;
+  },
+  shareFile: (uri, type) => shareAsync(uri, { mimeType: MIME_TYPES[type] }),
+};

@@ -1,0 +1,7 @@
+import type { CheckType } from '@/domain/check';
+
+import engine from '../../../assets/models/engine.tflite';
+import paint from '../../../assets/models/paint.tflite';
+import tire from '../../../assets/models/tire.tflite';
+
+export const MODEL_ASSETS: Record<CheckType, number> = { engine, paint, tire };

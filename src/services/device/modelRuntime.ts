@@ -1,0 +1,41 @@
+import { Asset } from 'expo-asset';
+import pLimit from 'p-limit';
+import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
+
+import { createValidatedModel } from '@/analysis/model';
+import type { CheckType } from '@/domain/check';
+import { CodedError } from '@/domain/errors';
+
+import type { ModelRuntime } from '../services';
+import { MODEL_ASSETS } from './modelAssets';
+
+async function loadInterpreter(type: CheckType): Promise<TfliteModel> {
+  try {
+    // An Android release build resolves an asset to a resource name, which fast-tflite cannot open.
+    const { localUri } = await Asset.fromModule(MODEL_ASSETS[type]).downloadAsync();
+    if (localUri === null) throw new Error('asset has no localUri');
+    return await loadTensorflowModel({ url: localUri }, []);
+  } catch (cause) {
+    throw new CodedError('MODEL_FAILED', `cannot load the ${type} model`, { cause });
+  }
+}
+
+export const modelRuntime: ModelRuntime = {
+  async loadModel(type) {
+    const interpreter = await loadInterpreter(type);
+    const [{ shape, dataType }] = interpreter.inputs;
+    const elementByteLength = dataType === 'uint8' ? 1 : 4;
+    const inputByteLength = shape.reduce((product, size) => product * size, elementByteLength);
+    // The interpreter has one input tensor and one output buffer, which every run overwrites.
+    const runExclusively = pLimit(1);
+
+    return createValidatedModel(inputByteLength, (input) => {
+      // `run` reads a whole ArrayBuffer, whereas `input` can be a view of part of one.
+      const inputBuffer = input.slice().buffer;
+      return runExclusively(async () => {
+        const [outputBuffer] = await interpreter.run([inputBuffer]);
+        return new Float32Array(outputBuffer).slice();
+      });
+    });
+  },
+};
