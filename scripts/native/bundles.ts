@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { CHECK_TYPES, type CheckType } from '@/domain/check';
+
+import { PLATFORMS, runExpoExecutable, type Platform } from './expoCli';
+
+/** Matches the repository's development directories, the dev workspace and its model runtime. */
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|e2e|scripts|testing|node_modules\/(tappet-dev|@litertjs))\//;
+
+const DEVICE_SERVICES_PATH = '/src/services/device/createDeviceServices.ts';
+
+const metadataSchema = z.object({
+  fileMetadata: z.record(
+    z.enum(PLATFORMS),
+    z.object({ bundle: z.string(), assets: z.array(z.object({ path: z.string() })) }),
+  ),
+});
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+export interface Bundle {
+  /** Module paths from the repository root, with forward slashes. */
+  sourcePaths: string[];
+  /** The checks whose model file is among the bundle's assets. */
+  modelTypes: CheckType[];
+}
+
+export function exportBundles(outputDirectory: string): void {
+  const commandArguments = ['export', '--source-maps', '--output-dir', outputDirectory];
+  // The Hermes compiler has no Linux binary for Arm.
+  if (process.platform === 'linux' && process.arch === 'arm64') {
+    commandArguments.push('--no-bytecode');
+  }
+  runExpoExecutable('cli', commandArguments);
+}
+
+function hashFile(filePath: string): string {
+  return createHash('sha256').update(readFileSync(filePath)).digest('hex');
+}
+
+export function readBundle(outputDirectory: string, platform: Platform): Bundle {
+  const readJson = (relativePath: string): unknown =>
+    JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
+
+  const { bundle, assets } = metadataSchema.parse(readJson('metadata.json')).fileMetadata[platform];
+  const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`));
+  const assetHashes = assets.map((asset) => hashFile(path.join(outputDirectory, asset.path)));
+  return {
+    sourcePaths: sources.map((source) => source.replaceAll('\\', '/')),
+    modelTypes: CHECK_TYPES.filter((type) =>
+      assetHashes.includes(hashFile(`assets/models/${type}.tflite`)),
+    ),
+  };
+}
+
+export function findBundleViolations({ sourcePaths, modelTypes }: Bundle): string[] {
+  const developmentPaths = sourcePaths.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  const missingTypes = CHECK_TYPES.filter((type) => !modelTypes.includes(type));
+  const violations = [
+    ...developmentPaths.map((source) => `development code ${source} is bundled`),
+    ...missingTypes.map((type) => `${type}.tflite is not bundled`),
+  ];
+  // Also fails when the source map's path format changes and the pattern could no longer match.
+  if (!sourcePaths.includes(DEVICE_SERVICES_PATH)) {
+    violations.push(`${DEVICE_SERVICES_PATH} is not bundled`);
+  }
+  return violations;
+}
