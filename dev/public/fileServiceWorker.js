@@ -1,5 +1,3 @@
-/* global caches */
-
 // Serves the files that dev/services/fileStorage.ts keeps in Cache Storage, so that their URIs
 // work as image and audio sources.
 

@@ -1,6 +1,5 @@
-import { captureRef } from 'react-native-view-shot';
-
 import type { Exporter } from '@/services/services';
+import { captureRef } from 'react-native-view-shot';
 
 import { fetchBlob } from './fetchBlob';
 import { createTemporaryFile, readBlob } from './fileStorage';

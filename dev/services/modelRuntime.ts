@@ -1,9 +1,8 @@
 /// <reference types="expo/types/metro-require" />
-import { loadLiteRt } from '@litertjs/core';
-import { Asset } from 'expo-asset';
-
 import { CodedError } from '@/domain/errors';
 import type { ModelRuntime } from '@/services/services';
+import { loadLiteRt } from '@litertjs/core';
+import { Asset } from 'expo-asset';
 
 import { compileModel } from '../inference/liteRtModel';
 import type { DevOptions } from '../options';

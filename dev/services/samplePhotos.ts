@@ -1,8 +1,8 @@
 /// <reference types="expo/types/metro-require" />
-import { Asset } from 'expo-asset';
 
 import type { PhotoCheckType } from '@/domain/check';
 import type { Services } from '@/services/services';
+import { Asset } from 'expo-asset';
 
 import { SAMPLE_PHOTO_NAMES, type SamplePhotoName } from '../options';
 import { createCanvasContext } from './createCanvasContext';
