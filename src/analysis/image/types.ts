@@ -1,0 +1,12 @@
+import type { Box, Size } from '@/domain/geometry';
+
+/** Upright pixels in row-major order, four bytes each: red, green, blue, alpha. */
+export interface RgbaImage extends Size {
+  data: Uint8Array;
+}
+
+/** Selects `crop` from an upright photo and stretches it to exactly `size`. */
+export interface DecodeOptions {
+  crop: Box;
+  size: Size;
+}

@@ -1,0 +1,36 @@
+import { CodedError } from '@/domain/errors';
+
+export type ModelInput = Float32Array | Uint8Array;
+
+/** A loaded .tflite graph with one input tensor and one float32 output tensor. */
+export interface Model {
+  /** Resolves to a copy of the output. Rejects with `MODEL_FAILED`. */
+  run(input: ModelInput): Promise<Float32Array>;
+}
+
+/**
+ * Wraps a runtime's `invoke` with the checks that runtimes omit. A non-finite output is rejected
+ * because NaN passes no threshold and would read as "nothing found".
+ */
+export function createValidatedModel(
+  inputByteLength: number,
+  invoke: (input: ModelInput) => Promise<Float32Array>,
+): Model {
+  return {
+    async run(input) {
+      if (input.byteLength !== inputByteLength) {
+        throw new CodedError(
+          'MODEL_FAILED',
+          `input byteLength must be ${inputByteLength}, received ${input.byteLength}`,
+        );
+      }
+      const output = await invoke(input).catch((cause: unknown) => {
+        throw new CodedError('MODEL_FAILED', 'model invocation failed', { cause });
+      });
+      if (!output.every(Number.isFinite)) {
+        throw new CodedError('MODEL_FAILED', 'model output contains a non-finite value');
+      }
+      return output;
+    },
+  };
+}

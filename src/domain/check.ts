@@ -1,0 +1,3 @@
+export const CHECK_TYPES = ['engine', 'paint', 'tire'] as const;
+export type CheckType = (typeof CHECK_TYPES)[number];
+export type PhotoCheckType = Exclude<CheckType, 'engine'>;

@@ -1,0 +1,61 @@
+import { max } from 'd3-array';
+import { addDays } from 'date-fns/addDays';
+
+import type { CheckType } from './check';
+import type { Report } from './report';
+import { findWorst, OVERALL_STATUSES, type OverallStatus } from './status';
+import { countRoadTires, getTireOverall, ROAD_POSITIONS, type TireReading } from './tire';
+import { getApplicableChecks, type Vehicle } from './vehicle';
+
+const RECHECK_INTERVAL_DAYS: Record<OverallStatus, number> = { ok: 90, attention: 30, urgent: 30 };
+
+/** A vehicle with the latest complete result of each check. */
+export interface VehicleOverview {
+  vehicle: Vehicle;
+  engineReport: Report | null;
+  paintReport: Report | null;
+  /** The latest reading of each mounted tire, at the position that the tire has now. */
+  tireReadings: TireReading[];
+}
+
+export function getCheckStatus(overview: VehicleOverview, type: CheckType): OverallStatus | null {
+  if (type === 'tire') return getTireOverall(overview.tireReadings);
+  return overview[`${type}Report`]?.overall ?? null;
+}
+
+export function getCheckedAt(overview: VehicleOverview, type: CheckType): number | undefined {
+  if (type === 'tire') return max(overview.tireReadings, (reading) => reading.measuredAt);
+  return overview[`${type}Report`]?.createdAt;
+}
+
+export function getWorstCheckStatus(overview: VehicleOverview): OverallStatus | null {
+  const checks = getApplicableChecks(overview.vehicle);
+  const statuses = checks.map((type) => getCheckStatus(overview, type));
+  return findWorst(OVERALL_STATUSES, statuses);
+}
+
+/** A vehicle is ok only when every applicable check has run and covers all four road tires. */
+export function getVehicleStatus(
+  overview: VehicleOverview,
+): OverallStatus | 'partial' | 'unchecked' {
+  const worstStatus = getWorstCheckStatus(overview);
+  if (worstStatus !== 'ok') return worstStatus ?? 'unchecked';
+  return getMissingChecks(overview).length === 0 ? 'ok' : 'partial';
+}
+
+export function getMissingChecks(overview: VehicleOverview): CheckType[] {
+  return getApplicableChecks(overview.vehicle).filter((type) =>
+    type === 'tire'
+      ? countRoadTires(overview.tireReadings) < ROAD_POSITIONS.length
+      : getCheckStatus(overview, type) === null,
+  );
+}
+
+/** Counts from the latest check, by the worst current result. Null when no reminder applies. */
+export function getRecheckAt(overview: VehicleOverview): number | null {
+  const status = getWorstCheckStatus(overview);
+  const checks = getApplicableChecks(overview.vehicle);
+  const checkedAt = max(checks, (type) => getCheckedAt(overview, type));
+  if (overview.vehicle.purpose !== 'owned' || !status || checkedAt === undefined) return null;
+  return addDays(checkedAt, RECHECK_INTERVAL_DAYS[status]).getTime();
+}
