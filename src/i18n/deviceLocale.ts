@@ -1,0 +1,13 @@
+import { getLocales } from 'expo-localization';
+
+import { getLanguageForLocale, type Language } from '@/domain/settings';
+import type { DistanceUnit } from '@/domain/units';
+
+export function getDeviceLanguage(): Language {
+  return getLanguageForLocale(getLocales()[0].languageTag);
+}
+
+export function getDeviceDistanceUnit(): DistanceUnit {
+  const { measurementSystem } = getLocales()[0];
+  return measurementSystem === 'us' || measurementSystem === 'uk' ? 'mi' : 'km';
+}

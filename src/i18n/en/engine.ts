@@ -1,0 +1,66 @@
+export const engineStrings = {
+  engine: {
+    verdicts: {
+      none: 'No fault heard',
+      low: '{{issue}} possible',
+      medium: '{{issue}} likely',
+      high: '{{issue}} very likely',
+    },
+    severities: { none: 'None', low: 'Low', medium: 'Medium', high: 'High' },
+    issues: {
+      knock: {
+        name: 'Knocking',
+        sound: 'A deep, regular thud that keeps time with the engine.',
+        meaning: 'Worn rod bearings or pistons, often after running low on oil.',
+        action: 'Check the oil level today. Drive gently, and see a mechanic within a few days.',
+        urgentAction: 'Switch off and check the oil. Call a mechanic before you drive again.',
+      },
+      belt: {
+        name: 'Belt noise',
+        sound: 'A high squeal, or a chirp that comes and goes.',
+        meaning: 'A loose, wet or worn drive belt, or a weak tensioner.',
+        action: 'Ask a mechanic to look at the belt and its tensioner in the next few weeks.',
+        urgentAction:
+          'Have the belt checked in the next day or two. If it breaks, charging and cooling can stop.',
+      },
+      bearing: {
+        name: 'Bearing wear',
+        sound: 'A steady whine or grinding.',
+        meaning: 'A failing bearing in the alternator, the water pump or a pulley.',
+        action: 'Have the noise traced within a week or two, and before any long trip.',
+        urgentAction: 'See a mechanic in the next day or two. A seized bearing can throw the belt.',
+      },
+      valve: {
+        name: 'Valve tapping',
+        sound: 'A light, fast ticking from the top of the engine.',
+        meaning: 'Low or old oil, a worn lifter, or valves that need adjusting.',
+        action: 'Check the oil level. If the warm engine still ticks, book a service this month.',
+        urgentAction: 'Check the oil level now, and see a mechanic within a few days.',
+      },
+      misfire: {
+        name: 'Cylinder misfire',
+        sound: 'An uneven idle that skips a beat.',
+        meaning: 'A faulty spark plug, ignition coil or injector.',
+        action: 'Have the fault codes read this week. Misfires can ruin the catalytic converter.',
+        urgentAction: 'Drive only as far as the workshop, and stop if the engine light flashes.',
+      },
+    },
+    soundLabel: 'What we heard',
+    meaningLabel: 'What it may mean',
+    actionLabel: 'What to do',
+    faintAction:
+      'The signs are weak. Check the oil level and record again with the engine warm. If it shows again, ask a mechanic.',
+    noFaultAdvice:
+      'None of the five faults stood out in this recording. Many problems make no sound at idle, so see a mechanic about any warning light, leak or change in how the car drives.',
+    dieselCaveat:
+      'Some clatter is normal for a diesel, and can sound like knocking or valve tapping. Compare with an earlier recording or a similar car.',
+    clippingCaveat:
+      'This recording is distorted, which can hide a fault or imitate one. Record again from farther away.',
+    rpm: 'About {{rpm}} rpm',
+    spectrogram:
+      'Spectrogram of the recording: time runs left to right, pitch bottom to top, and brighter is louder',
+    seconds: '{{value}} s',
+    play: 'Play recording',
+    pause: 'Pause recording',
+  },
+};

@@ -1,0 +1,102 @@
+export const errorsStrings = {
+  errors: {
+    RECORDING_TOO_SHORT: {
+      title: 'Recording too short',
+      text: 'We need at least 10 seconds. Record again and wait for the mark on the ring.',
+    },
+    RECORDING_SILENT: {
+      title: 'The recording is silent',
+      text: 'Check that the engine is running and nothing covers the microphone.',
+    },
+    ENGINE_NOT_FOUND: {
+      title: "We couldn't hear an engine",
+      text: 'Hold the phone near the open engine bay, away from talking, music and wind.',
+    },
+    TREAD_NOT_FOUND: {
+      title: 'Tread not found',
+      text: 'Fill the frame with the part of the tire that touches the road.',
+    },
+    CAR_NOT_FOUND: {
+      title: 'No car body found',
+      text: "Fill the photo with a painted panel, from about an arm's length.",
+    },
+    MEDIA_UNREADABLE: {
+      title: "We couldn't read this file",
+      text: "It is damaged, or in a format that this phone can't open.",
+    },
+    MEDIA_MISSING: {
+      title: 'The file is missing',
+      text: 'The photo or recording is no longer on this phone. Please take it again.',
+    },
+    PHOTO_TOO_LARGE: {
+      title: 'This photo is too large',
+      text: 'Choose one of 250 megapixels or less.',
+    },
+    MODEL_FAILED: {
+      title: "The analysis didn't finish",
+      text: 'What you captured is saved. Try again, or restart Tappet if it keeps happening.',
+    },
+    MICROPHONE_UNAVAILABLE: {
+      title: 'The microphone is busy',
+      text: 'End any call or other recording, then try again.',
+    },
+    LOW_STORAGE: {
+      title: 'Not enough storage',
+      text: 'A check needs 50 MB free. Delete old reports or other files, then try again.',
+    },
+    INTERRUPTED: {
+      title: 'The analysis was interrupted',
+      text: 'Tappet closed before it finished. What you captured is saved.',
+    },
+    VIN_LOOKUP_UNREACHABLE: {
+      title: 'No connection',
+      text: 'Lookup needs internet. Enter details manually',
+    },
+    VIN_NOT_FOUND: { title: 'No match', text: "We couldn't find this VIN. Enter details manually" },
+    BACKUP_DAMAGED: {
+      title: 'This backup is damaged',
+      text: 'It may not have finished copying. Copy it again. Nothing was changed.',
+    },
+    BACKUP_FOREIGN: {
+      title: "This isn't a Tappet backup",
+      text: 'Choose a file made with Export backup. Nothing was changed.',
+    },
+    BACKUP_NEWER_VERSION: {
+      title: 'This backup is from a newer Tappet',
+      text: 'Update the app, then restore it again. Nothing was changed.',
+    },
+    BACKUP_UNSAFE_ENTRY: {
+      title: "This backup isn't safe to restore",
+      text: "It would put a file outside Tappet's photos and recordings. Nothing was changed.",
+    },
+    BACKUP_EXCEEDS_STORAGE: {
+      title: 'Not enough storage for this backup',
+      text: 'Free up some space, then try again. Nothing was changed.',
+    },
+    BACKUP_TOO_LARGE: {
+      title: 'Too much for one backup',
+      text: 'A backup holds up to 4 GB. Delete some old reports, then try again.',
+    },
+    UNKNOWN: {
+      title: "That didn't work",
+      text: 'Please try again. If it keeps happening, check that the phone has free storage.',
+    },
+  },
+  validation: {
+    nicknameRequired: 'Give this vehicle a nickname',
+    nameTooLong: 'Use {{maxNameLength}} characters or fewer',
+    noteTooLong: 'Use {{maxNoteLength}} characters or fewer',
+    yearOutOfRange: 'Enter a year from {{minYear}} to {{maxYear}}',
+    vinForbiddenLetter: 'A VIN never has I, O or Q. Look for a 1 or a 0',
+    vinInvalidCharacter: 'A VIN has only letters and digits',
+    vinLength: 'A VIN has 17 characters',
+    odometerRequired: 'Enter the odometer reading',
+    odometerNotNumber: 'Enter a number, such as 84200',
+    odometerAmbiguous: 'That could be a decimal. Enter a whole number, such as 84200',
+    odometerOutOfRange: 'Enter a reading from 0 to 2,000,000',
+    depthRequired: 'Enter a depth',
+    depthNotNumber: 'Enter a number, such as 4.5',
+    depthOutOfRange: 'Too deep for a tire: the most is 20 mm (25/32 in)',
+    unitMismatch: "That unit isn't the one selected. Enter the number in the unit shown",
+  },
+};

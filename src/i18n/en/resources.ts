@@ -1,0 +1,25 @@
+import { aboutStrings } from './about';
+import { buyerStrings } from './buyer';
+import { captureStrings } from './capture';
+import { commonStrings } from './common';
+import { engineStrings } from './engine';
+import { errorsStrings } from './errors';
+import { garageStrings } from './garage';
+import { paintStrings } from './paint';
+import { reportsStrings } from './reports';
+import { settingsStrings } from './settings';
+import { tireStrings } from './tire';
+
+export const english = {
+  ...aboutStrings,
+  ...buyerStrings,
+  ...captureStrings,
+  ...commonStrings,
+  ...engineStrings,
+  ...errorsStrings,
+  ...garageStrings,
+  ...paintStrings,
+  ...reportsStrings,
+  ...settingsStrings,
+  ...tireStrings,
+};

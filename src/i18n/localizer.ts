@@ -1,0 +1,53 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+
+import type { Settings } from '@/domain/settings';
+import { convertDepth, type DistanceUnit, type OdometerReading } from '@/domain/units';
+
+import { i18n } from './i18n';
+
+export type DatePattern = 'date' | 'dayAndMonth' | 'monthAndYear' | 'shortMonthAndYear' | 'time';
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function createLocalizer({ language, depthUnit }: Pick<Settings, 'language' | 'depthUnit'>) {
+  const t = i18n.getFixedT(language);
+
+  const formatDate = (timestamp: number, pattern: DatePattern = 'date') =>
+    format(timestamp, t(`formats.${pattern}`));
+  const formatDistance = (distance: number, unit: DistanceUnit) =>
+    t('formats.distance', { value: distance.toLocaleString(language), unit: t(`units.${unit}`) });
+  const formatDepthValue = (depthMm: number) => {
+    const depth = convertDepth(depthMm, depthUnit);
+    return depthUnit === 'mm' ? depth.toFixed(1) : String(depth);
+  };
+
+  return {
+    t,
+    language,
+    depthUnit,
+    formatDate,
+    formatDistance,
+    formatDepthValue,
+    formatRelativeDate: (timestamp: number) => {
+      if (isToday(timestamp)) return t('common.today');
+      if (isYesterday(timestamp)) return t('common.yesterday');
+      return formatDate(timestamp, isThisYear(timestamp) ? 'dayAndMonth' : 'date');
+    },
+    formatOdometer: ({ odometer, odoUnit }: OdometerReading) =>
+      odometer === null ? null : formatDistance(odometer, odoUnit),
+    /** Formats one depth, or two as a range. */
+    formatDepth: (...depthsMm: number[]) =>
+      t(`formats.depth.${depthUnit}`, { value: depthsMm.map(formatDepthValue).join('–') }),
+    /** Rounds down, so that the percentage never reaches a severity that the value has not. */
+    formatPercent: (fraction: number) => `${Math.floor(Number((fraction * 100).toFixed(6)))}%`,
+    joinList: (items: readonly string[]) => items.join(t('formats.listSeparator')),
+  };
+}
+
+export type Localizer = ReturnType<typeof createLocalizer>;

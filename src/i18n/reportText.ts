@@ -1,0 +1,36 @@
+import type { Report } from '@/domain/report';
+import type { ReportDetail } from '@/domain/reportDetail';
+import type { StatusText } from '@/theme/tones';
+
+import { describeEngineVerdict } from './engineText';
+import { joinDetails, type Localizer } from './localizer';
+import { describePaintVerdict } from './paintText';
+import { describeTireVerdict } from './tireText';
+
+/** Returns the report's verdict in the driver's words. */
+export function describeVerdict(localizer: Localizer, report: Report): string {
+  const { t } = localizer;
+  if (report.status === 'analysing') return t(`report.titles.${report.type}`);
+  if (report.status === 'failed') return t(`errors.${report.errorCode ?? 'UNKNOWN'}.title`);
+  switch (report.type) {
+    case 'engine':
+      return describeEngineVerdict(localizer, report.engineFindings);
+    case 'paint':
+      return describePaintVerdict(localizer, report);
+    case 'tire':
+      return describeTireVerdict(localizer, report.tireReadings);
+  }
+}
+
+export function describeReportStatus({ t }: Localizer, report: Report): StatusText {
+  if (report.overall) return { text: t(`status.${report.overall}`), tone: report.overall };
+  return {
+    text: t(report.status === 'analysing' ? 'status.analysing' : 'status.failed'),
+    tone: 'neutral',
+  };
+}
+
+export function describeReportOrigin(localizer: Localizer, { vehicle, report }: ReportDetail) {
+  const { formatDate, formatOdometer } = localizer;
+  return joinDetails(vehicle.nickname, formatDate(report.createdAt), formatOdometer(report));
+}

@@ -1,0 +1,61 @@
+import type { ReportDetail } from '@/domain/reportDetail';
+import {
+  countRoadTires,
+  findLowestReading,
+  ROAD_POSITIONS,
+  type TireReading,
+  type Uniformity,
+} from '@/domain/tire';
+import { convertDistance, type DistanceUnit } from '@/domain/units';
+import { SAFETY_TONES, type StatusText } from '@/theme/tones';
+
+import type { Localizer } from './localizer';
+
+const ESTIMATE_STEP = 100;
+
+export function describeTireVerdict({ t }: Localizer, readings: readonly TireReading[]): string {
+  const safety = findLowestReading(readings)?.safety;
+  if (!safety) return t('status.unchecked');
+  if (safety === 'good' && countRoadTires(readings) === ROAD_POSITIONS.length) {
+    return t('tire.allGood');
+  }
+  const count = readings.filter((reading) => reading.safety === safety).length;
+  return t(`tire.verdicts.${safety}`, { count });
+}
+
+export function describeSafety({ t }: Localizer, reading: TireReading | undefined): StatusText {
+  if (!reading) return { text: t('status.unchecked'), tone: 'neutral' };
+  return { text: t(`tire.safetyLevels.${reading.safety}`), tone: SAFETY_TONES[reading.safety] };
+}
+
+export function describeUniformity({ t }: Localizer, uniformity: Uniformity): StatusText {
+  const tone = uniformity === 'even' ? 'ok' : 'attention';
+  return { text: t(`tire.uniformities.${uniformity}.name`), tone };
+}
+
+export function describeRemainingDistance(
+  { t, formatDistance }: Localizer,
+  estReplaceKm: number | null,
+  unit: DistanceUnit,
+): string {
+  if (estReplaceKm === null) return t('tire.notEnoughHistory');
+  const stepCount = Math.round(convertDistance(estReplaceKm, 'km', unit) / ESTIMATE_STEP);
+  if (stepCount === 0) return t('tire.replaceNow');
+  return t('tire.aboutDistance', { distance: formatDistance(stepCount * ESTIMATE_STEP, unit) });
+}
+
+/** Returns the replacement estimate of `reading` and how it was measured. */
+export function listTireFacts(localizer: Localizer, detail: ReportDetail, reading: TireReading) {
+  const { t, formatDepth } = localizer;
+  const { position, lowerBoundMm, upperBoundMm } = reading;
+  const estReplaceKm = detail.tireWear[position]?.estReplaceKm ?? null;
+  return [
+    {
+      label: t('tire.distanceLeft'),
+      text: describeRemainingDistance(localizer, estReplaceKm, detail.vehicle.odoUnit),
+    },
+    lowerBoundMm === null || upperBoundMm === null
+      ? { label: t('tire.measuredWith'), text: t('tire.gauge') }
+      : { label: t('tire.interval'), text: formatDepth(lowerBoundMm, upperBoundMm) },
+  ];
+}

@@ -1,0 +1,72 @@
+import type { errorsStrings as english } from '../en/errors';
+import type { Translation } from '../translation';
+
+export const errorsStrings: Translation<typeof english> = {
+  errors: {
+    RECORDING_TOO_SHORT: {
+      title: '录音时间太短',
+      text: '至少需要 10 秒。请重新录音，等进度环走过标记再停止。',
+    },
+    RECORDING_SILENT: { title: '没有录到声音', text: '请确认发动机已启动，麦克风没有被遮挡。' },
+    ENGINE_NOT_FOUND: {
+      title: '没有听到发动机的声音',
+      text: '请打开机盖，将手机靠近发动机舱，避开人声、音乐和风声。',
+    },
+    TREAD_NOT_FOUND: { title: '未识别到胎纹', text: '请让轮胎与路面接触的胎面填满取景框。' },
+    CAR_NOT_FOUND: { title: '未识别到车身', text: '请在约一臂远的距离拍摄，让漆面占满画面。' },
+    MEDIA_UNREADABLE: { title: '无法读取文件', text: '文件已损坏，或本机不支持该格式。' },
+    MEDIA_MISSING: { title: '文件已丢失', text: '本机上找不到这张照片或这段录音，请重新采集。' },
+    PHOTO_TOO_LARGE: { title: '照片太大', text: '请选择不超过 2.5 亿像素的照片。' },
+    MODEL_FAILED: { title: '分析未完成', text: '采集的内容已保存。请重试，如仍失败请重启应用。' },
+    MICROPHONE_UNAVAILABLE: { title: '麦克风被占用', text: '请先结束通话或其他录音，然后重试。' },
+    LOW_STORAGE: {
+      title: '存储空间不足',
+      text: '检测需要 50 MB 可用空间。请删除旧报告或其他文件后重试。',
+    },
+    INTERRUPTED: { title: '分析被中断', text: '应用在分析完成前被关闭，采集的内容已保存。' },
+    VIN_LOOKUP_UNREACHABLE: { title: '网络不可用', text: '查询需要联网，请手动填写' },
+    VIN_NOT_FOUND: { title: '没有查询结果', text: '未查到该车架号，请手动填写' },
+    BACKUP_DAMAGED: {
+      title: '备份文件已损坏',
+      text: '文件可能没有传输完整，请重新传输。现有数据未改动。',
+    },
+    BACKUP_FOREIGN: {
+      title: '这不是本应用的备份',
+      text: '请选择通过“导出备份”生成的文件。现有数据未改动。',
+    },
+    BACKUP_NEWER_VERSION: {
+      title: '备份来自更新的版本',
+      text: '请先更新应用再恢复。现有数据未改动。',
+    },
+    BACKUP_UNSAFE_ENTRY: {
+      title: '备份文件不安全',
+      text: '其中有文件指向照片和录音目录之外。现有数据未改动。',
+    },
+    BACKUP_EXCEEDS_STORAGE: {
+      title: '存储空间放不下该备份',
+      text: '请清理存储空间后重试。现有数据未改动。',
+    },
+    BACKUP_TOO_LARGE: {
+      title: '数据量超出备份上限',
+      text: '单个备份最大 4 GB。请删除部分旧报告后重试。',
+    },
+    UNKNOWN: { title: '操作未成功', text: '请重试。如仍失败，请检查手机的可用存储空间。' },
+  },
+  validation: {
+    nicknameRequired: '请给这辆车起个名字',
+    nameTooLong: '最多 {{maxNameLength}} 个字符',
+    noteTooLong: '最多 {{maxNoteLength}} 个字符',
+    yearOutOfRange: '请输入 {{minYear}} 至 {{maxYear}} 之间的年份',
+    vinForbiddenLetter: '车架号不含字母 I、O、Q，请核对是否为数字 1 或 0',
+    vinInvalidCharacter: '车架号只包含字母和数字',
+    vinLength: '车架号应为 17 位',
+    odometerRequired: '请填写里程',
+    odometerNotNumber: '请输入数字，例如 84200',
+    odometerAmbiguous: '无法确定是否为小数，请输入整数，例如 84200',
+    odometerOutOfRange: '里程应在 0 至 2,000,000 之间',
+    depthRequired: '请填写深度',
+    depthNotNumber: '请输入数字，例如 4.5',
+    depthOutOfRange: '数值过大，最多 20 毫米（25/32 英寸）',
+    unitMismatch: '输入的单位与所选单位不符，请按所示单位填写',
+  },
+};

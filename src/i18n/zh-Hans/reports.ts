@@ -1,0 +1,58 @@
+import type { reportsStrings as english } from '../en/reports';
+import type { Translation } from '../translation';
+
+export const reportsStrings: Translation<typeof english> = {
+  report: {
+    titles: { engine: '发动机报告', paint: '车漆报告', tire: '轮胎报告' },
+    analysingTitle: '正在分析',
+    analysingMessage: '分析在本机进行，请稍候。',
+    stillAnalysingTitle: '仍在分析',
+    stillAnalysingMessage: '这次耗时较长。你可以先离开，稍后在历史记录中查看报告。',
+    note: '备注',
+    addNote: '添加备注',
+    noteHint: '记下你的发现或技师的意见',
+    delete: '删除报告',
+    deleteTitle: '删除这份报告？',
+    deleteMessage: '报告中的照片或录音将一并删除，且无法恢复。',
+  },
+  changes: {
+    title: '与 {{date}}相比',
+    none: '没有新增或加重的问题。',
+    engine: {
+      new: '新出现{{issue}}',
+      worse: '{{issue}}加重',
+      better: '{{issue}}减轻',
+      gone: '未再听到{{issue}}',
+    },
+    paint: { new: '{{zone}}：新增 {{damage}}', worse: '{{zone}}：{{damage}}加重' },
+    treadLost: '{{position}}磨损了 {{depth}}',
+    treadGained: '{{position}}比上次深 {{depth}}。如已换位或换胎，请添加换胎记录。',
+  },
+  history: {
+    title: '历史记录',
+    subtitle: '全部报告，按时间倒序',
+    type: '检测类型',
+    allTypes: '全部',
+    vehicle: '车辆',
+    allVehicles: '全部车辆',
+    emptyTitle: '暂无报告',
+    emptyMessage: '完成一次检测后，报告会显示在这里。',
+    openGarage: '前往车库',
+    noMatchTitle: '没有符合条件的报告',
+    noMatchMessage: '换一辆车或换一种检测类型试试。',
+    clearFilters: '清除筛选',
+  },
+  trends: {
+    title: '趋势',
+    period: '时间范围',
+    periods: { halfYear: '近半年', year: '近一年', all: '全部' },
+    charts: { tire: '胎纹深度', engine: '发动机异响程度', paint: '车漆损伤数量' },
+    empty: '再检测一次即可查看趋势',
+    latest: '最近一次',
+    alertLine: '提醒线 {{depth}}',
+    limitLine: '极限 {{depth}}',
+    hint: '点按数据点可查看对应报告',
+    seriesSummary: '{{name}}：{{firstDate}}为 {{firstValue}}，{{lastDate}}为 {{lastValue}}',
+  },
+  sharing: { title: '分享报告', pdf: '分享 PDF', image: '分享图片', preview: '摘要图片预览' },
+};

@@ -1,0 +1,54 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { Photo } from '@/domain/photo';
+import { getPhotosWithoutResult, type Report } from '@/domain/report';
+
+import type { ServiceContext } from '../context';
+import { insertPhotoContent, type PhotoContent } from './saveCapture';
+import type { Session } from '../database/openDatabase';
+import { media, reports, tireReadings } from '../database/schema';
+import { selectReport } from '../reports/reportQueries';
+import { deleteMediaFiles } from '../storage/mediaFiles';
+
+async function markReportAnalysing(session: Session, reportId: string): Promise<void> {
+  await session
+    .update(reports)
+    .set({ status: 'analysing', errorCode: null })
+    .where(eq(reports.id, reportId));
+}
+
+/** Returns a report to the `analysing` state, ahead of a retry. */
+export function reopenReport({ database }: ServiceContext, reportId: string): Promise<void> {
+  return database.write((session) => markReportAnalysing(session, reportId));
+}
+
+/** A retake replaces the photo of its tire, or the photos of its zone that have no result. */
+function findReplacedPhotos(report: Report, retakes: readonly Photo[]): Photo[] {
+  const candidates = report.type === 'tire' ? report.photos : getPhotosWithoutResult(report);
+  return candidates.filter(({ zone, tirePosition }) =>
+    retakes.some((retake) => retake.zone === zone && retake.tirePosition === tirePosition),
+  );
+}
+
+/** Adds retaken photos to a report and returns it to the `analysing` state. */
+export async function amendReport(
+  { database, fileStorage, settings }: ServiceContext,
+  { reportId, content }: { reportId: string; content: PhotoContent },
+): Promise<void> {
+  const replacedPhotos = await database.write(async (session) => {
+    const report = await selectReport(session, settings, reportId);
+    if (!report) throw new Error(`report ${reportId} does not exist`);
+
+    const photos = findReplacedPhotos(report, content.photos);
+    const photoIds = photos.map((photo) => photo.id);
+    const positions = content.photos.flatMap((photo) => photo.tirePosition ?? []);
+    await session.delete(media).where(inArray(media.id, photoIds));
+    await session
+      .delete(tireReadings)
+      .where(and(eq(tireReadings.reportId, reportId), inArray(tireReadings.position, positions)));
+    await insertPhotoContent(session, report, content);
+    await markReportAnalysing(session, reportId);
+    return photos;
+  });
+  await deleteMediaFiles(fileStorage, replacedPhotos);
+}

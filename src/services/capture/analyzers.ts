@@ -1,0 +1,78 @@
+import pLimit from 'p-limit';
+
+import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
+import type { Model } from '@/analysis/model';
+import {
+  analyzePaintPhoto,
+  getPaintDecodeOptions,
+  type PaintAnalysis,
+} from '@/analysis/paint/analyzePaintPhoto';
+import { analyzeTirePhoto, getTireDecodeOptions } from '@/analysis/tire/analyzeTirePhoto';
+import type { CheckType, PhotoCheckType } from '@/domain/check';
+import { getErrorCode, requiresNewCapture } from '@/domain/errors';
+import type { Photo } from '@/domain/photo';
+import type { TreadEstimate } from '@/domain/tire';
+
+import type { Services } from '../services';
+import { resolveMediaUri } from '../storage/mediaFiles';
+
+/** `image` saves a second decode when the caller already has the pixels. */
+export type PhotoAnalyzer<Result> = (photo: Photo, image?: RgbaImage) => Promise<Result>;
+
+/** Caches models and per-photo results, so that work done during capture is not repeated. */
+export interface Analyzers {
+  getModel: (type: CheckType) => Promise<Model>;
+  paint: PhotoAnalyzer<PaintAnalysis>;
+  tire: PhotoAnalyzer<TreadEstimate>;
+}
+
+export function getDecodeOptions(photo: Photo): DecodeOptions {
+  return photo.tirePosition
+    ? getTireDecodeOptions(photo, photo.guideFrame)
+    : getPaintDecodeOptions(photo);
+}
+
+export async function decodePhoto(services: Services, photo: Photo): Promise<RgbaImage> {
+  const uri = await resolveMediaUri(services.fileStorage, photo.localUri);
+  return services.imageDecoder.decodePixels(uri, getDecodeOptions(photo));
+}
+
+/** Creates a cache of promises that evicts a failure when another attempt can succeed. */
+function createPromiseCache<Value>() {
+  const promises = new Map<string, Promise<Value>>();
+  return (key: string, computeValue: () => Promise<Value>): Promise<Value> => {
+    const promise = promises.get(key) ?? computeValue();
+    promises.set(key, promise);
+    promise.catch((error: unknown) => {
+      if (!requiresNewCapture(getErrorCode(error))) promises.delete(key);
+    });
+    return promise;
+  };
+}
+
+export function createAnalyzers(services: Services): Analyzers {
+  const getCachedModel = createPromiseCache<Model>();
+  const getModel = (type: CheckType) =>
+    getCachedModel(type, () => services.modelRuntime.loadModel(type));
+  // One photo at a time keeps memory independent of the photo count.
+  const enqueue = pLimit(1);
+
+  function createPhotoAnalyzer<Result>(
+    type: PhotoCheckType,
+    analyzeImage: (image: RgbaImage, model: Model) => Promise<Result>,
+  ): PhotoAnalyzer<Result> {
+    const getCachedResult = createPromiseCache<Result>();
+    return (photo, image) =>
+      getCachedResult(photo.id, () =>
+        enqueue(async () =>
+          analyzeImage(image ?? (await decodePhoto(services, photo)), await getModel(type)),
+        ),
+      );
+  }
+
+  return {
+    getModel,
+    paint: createPhotoAnalyzer('paint', analyzePaintPhoto),
+    tire: createPhotoAnalyzer('tire', analyzeTirePhoto),
+  };
+}

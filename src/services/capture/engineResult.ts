@@ -1,0 +1,43 @@
+import { eq } from 'drizzle-orm';
+
+import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
+import { processWavFile, type ProcessedRecording } from '@/analysis/engine/recordingProcessor';
+import { CodedError } from '@/domain/errors';
+
+import type { ServiceContext } from '../context';
+import type { PendingResult } from './pendingResult';
+import { engineFindings, media } from '../database/schema';
+import { selectRecording } from '../reports/reportDetail';
+import { readFile, resolveMediaUri } from '../storage/mediaFiles';
+
+async function processSavedRecording({ database, fileStorage }: ServiceContext, reportId: string) {
+  const recording = await database.read((session) => selectRecording(session, reportId));
+  if (!recording) throw new CodedError('MEDIA_MISSING', `report ${reportId} has no audio row`);
+  const uri = await resolveMediaUri(fileStorage, recording.localUri);
+  return processWavFile(await readFile(fileStorage, uri));
+}
+
+export async function computeEngineResult(
+  context: ServiceContext,
+  reportId: string,
+  recording?: ProcessedRecording,
+): Promise<PendingResult> {
+  const { findings, rpm, spectrogramUri } = await analyzeEngine(
+    recording ?? (await processSavedRecording(context, reportId)),
+    await context.analyzers.getModel('engine'),
+  );
+  const rows = findings.map((finding) => ({
+    ...finding,
+    id: `${reportId}-${finding.issue}`,
+    reportId,
+  }));
+
+  return {
+    errorCode: null,
+    storeResult: async (session) => {
+      await session.update(media).set({ rpm, spectrogramUri }).where(eq(media.reportId, reportId));
+      await session.delete(engineFindings).where(eq(engineFindings.reportId, reportId));
+      await session.insert(engineFindings).values(rows);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { Settings } from '@/domain/settings';
+
+import { createAnalyzers, type Analyzers } from './capture/analyzers';
+import { openDatabase, type Database } from './database/openDatabase';
+import type { Services } from './services';
+
+/** The device services with the state that lasts from launch to termination. */
+export interface AppResources extends Services {
+  database: Database;
+  analyzers: Analyzers;
+}
+
+/** The first argument of every service function. `settings` are those at the time of the call. */
+export interface ServiceContext extends AppResources {
+  settings: Settings;
+}
+
+export async function openAppResources(services: Services): Promise<AppResources> {
+  const database = await openDatabase(await services.openSqliteConnection());
+  return { ...services, database, analyzers: createAnalyzers(services) };
+}

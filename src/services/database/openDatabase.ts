@@ -1,0 +1,47 @@
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+
+import type { SqliteConnection, SqlValue } from '../services';
+import migrations from './migrations/migrations';
+
+export type Session = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+type Operation<Result> = (session: Session) => Promise<Result>;
+
+/**
+ * Runs one operation at a time on a single connection, so that no read sees half a transaction.
+ * An operation must not call `read` or `write`: it would wait for itself.
+ */
+export interface Database {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction. */
+  write<Result>(operation: Operation<Result>): Promise<Result>;
+}
+
+/** Migrates the database behind `connection`. On failure it closes `connection` and deletes nothing. */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  const session = drizzle(async (sql, parameters: SqlValue[], method) => {
+    const rows = await connection.query(sql, parameters);
+    return { rows: method === 'get' ? rows[0] : rows };
+  });
+
+  try {
+    // Foreign keys stay off during migration: rebuilding a table would cascade to its children.
+    await connection.query('PRAGMA foreign_keys = OFF', []);
+    // The proxy driver's migrator needs node:fs. Expo's uses only the dialect and the session.
+    await migrate(session as unknown as ExpoSQLiteDatabase, migrations);
+    await connection.query('PRAGMA foreign_keys = ON', []);
+    await connection.query('PRAGMA secure_delete = ON', []);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const enqueue = pLimit(1);
+  return {
+    read: (operation) => enqueue(() => operation(session)),
+    write: (operation) => enqueue(() => session.transaction(operation)),
+  };
+}

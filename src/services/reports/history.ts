@@ -1,0 +1,36 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { CheckType } from '@/domain/check';
+import type { Report } from '@/domain/report';
+
+import type { ServiceContext } from '../context';
+import { selectReports } from './reportQueries';
+import { reports } from '../database/schema';
+
+export interface ReportFilter {
+  vehicleId?: string;
+  type?: CheckType;
+}
+
+export type ReportCursor = Pick<Report, 'createdAt' | 'id'>;
+
+export interface ReportPageRequest extends ReportFilter {
+  pageSize: number;
+  /** The last report of the previous page. */
+  cursor?: ReportCursor | null;
+}
+
+/** Returns one page of reports, newest first. */
+export function listReports(context: ServiceContext, request: ReportPageRequest) {
+  const { vehicleId, type, cursor, pageSize } = request;
+  const condition = and(
+    vehicleId ? eq(reports.vehicleId, vehicleId) : undefined,
+    type ? eq(reports.type, type) : undefined,
+    cursor
+      ? sql`(${reports.createdAt}, ${reports.id}) < (${cursor.createdAt}, ${cursor.id})`
+      : undefined,
+  );
+  return context.database.read((session) =>
+    selectReports(session, context.settings, condition, pageSize),
+  );
+}

@@ -1,0 +1,76 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import {
+  createEmptyDraft,
+  hasDraftKey,
+  type Draft,
+  type DraftKey,
+  type GaugeEntry,
+} from '@/domain/draft';
+import type { Photo, PhotoSubject } from '@/domain/photo';
+import type { PhotoSide, TirePosition } from '@/domain/tire';
+
+import { databaseApi } from './databaseApi';
+
+type DraftAction<Payload> = PayloadAction<{ key: DraftKey } & Payload>;
+
+function findOrCreateDraft(drafts: Draft[], key: DraftKey): Draft {
+  const existingDraft = drafts.find((draft) => hasDraftKey(draft, key));
+  if (existingDraft) return existingDraft;
+  const newDraft = createEmptyDraft(key);
+  drafts.push(newDraft);
+  return newDraft;
+}
+
+function clearPosition(draft: Draft, position: TirePosition): void {
+  draft.photos = draft.photos.filter((photo) => photo.tirePosition !== position);
+  draft.gaugeEntries = draft.gaugeEntries.filter((entry) => entry.position !== position);
+}
+
+function removeDraft(drafts: Draft[], { payload: key }: PayloadAction<DraftKey>): Draft[] {
+  return drafts.filter((draft) => !hasDraftKey(draft, key));
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: [] as Draft[],
+  reducers: {
+    photoAdded(drafts, { payload }: DraftAction<{ photo: Photo }>) {
+      const draft = findOrCreateDraft(drafts, payload.key);
+      if (payload.photo.tirePosition) clearPosition(draft, payload.photo.tirePosition);
+      draft.photos.push(payload.photo);
+    },
+    photoRemoved(drafts, { payload }: DraftAction<{ photoId: string }>) {
+      const draft = findOrCreateDraft(drafts, payload.key);
+      draft.photos = draft.photos.filter((photo) => photo.id !== payload.photoId);
+    },
+    innerSideChanged(drafts, { payload }: DraftAction<{ photoId: string; innerSide: PhotoSide }>) {
+      const { photos } = findOrCreateDraft(drafts, payload.key);
+      const photo = photos.find(({ id }) => id === payload.photoId);
+      if (photo) photo.innerSide = payload.innerSide;
+    },
+    gaugeEntryAdded(drafts, { payload }: DraftAction<{ entry: GaugeEntry }>) {
+      const draft = findOrCreateDraft(drafts, payload.key);
+      clearPosition(draft, payload.entry.position);
+      draft.gaugeEntries.push(payload.entry);
+    },
+    positionCleared(drafts, { payload }: DraftAction<{ position: TirePosition }>) {
+      clearPosition(findOrCreateDraft(drafts, payload.key), payload.position);
+    },
+    pendingImportChanged(drafts, { payload }: DraftAction<{ subject: PhotoSubject | null }>) {
+      findOrCreateDraft(drafts, payload.key).pendingImport = payload.subject;
+    },
+    draftDiscarded: removeDraft,
+    /** Unlike every other removal, this keeps the files: they now belong to a report. */
+    draftSubmitted: removeDraft,
+  },
+  extraReducers: (builder) => {
+    const { deleteAllData, deleteVehicle } = databaseApi.endpoints;
+    builder.addMatcher(deleteAllData.matchFulfilled, () => []);
+    builder.addMatcher(deleteVehicle.matchFulfilled, (drafts, { meta }) =>
+      drafts.filter((draft) => draft.vehicleId !== meta.arg.originalArgs),
+    );
+  },
+});
+
+export const draftActions = draftsSlice.actions;
