@@ -4,8 +4,12 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { FilePicker } from '../services';
+
+/** The iOS picker resolves before its dismissal ends, and until then no modal can be presented. */
+const IOS_DISMISSAL_DURATION_MS = 500;
 
 function getPhotoUris({ assets }: ImagePickerResult): string[] {
   return assets?.map(({ uri }) => uri) ?? [];
@@ -21,6 +25,9 @@ export const filePicker: FilePicker = {
       selectionLimit: maxCount,
       orderedSelection: true,
     });
+    if (Platform.OS === 'ios') {
+      await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+    }
     // The document picker that older Android versions open ignores `selectionLimit`.
     return getPhotoUris(result).slice(0, maxCount);
   },

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { filePicker } from '../filePicker';
 
@@ -12,14 +13,28 @@ jest.mock('expo-image-picker', () => ({
 const CANCELED = { canceled: true, assets: null };
 const createResult = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
 
+async function pickPhotos(maxCount: number) {
+  const uris = filePicker.pickPhotos(maxCount);
+  await jest.runAllTimersAsync();
+  return uris;
+}
+
+beforeEach(() => jest.useFakeTimers({ now: 0 }));
+
+it('waits for the dismissal of the picker only on iOS', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue(createResult('a'));
+  await pickPhotos(1);
+  expect(Date.now()).toBe(Platform.select({ ios: 500, android: 0 }));
+});
+
 it('returns at most maxCount photos when the picker ignores the limit', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(createResult('a', 'b', 'c'));
-  expect(await filePicker.pickPhotos(2)).toEqual(['a', 'b']);
+  expect(await pickPhotos(2)).toEqual(['a', 'b']);
 });
 
 it('returns no photos when the user cancels', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(CANCELED);
-  expect(await filePicker.pickPhotos(8)).toEqual([]);
+  expect(await pickPhotos(8)).toEqual([]);
 });
 
 it.each([
