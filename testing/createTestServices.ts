@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Settings } from '@/domain/settings';
+import { openAppResources } from '@/services/context';
+
+import { createSettings } from './builders';
+import { createFakeAudioPlayer } from './fakes/audioPlayer';
+import { createFakeAudioRecorder } from './fakes/audioRecorder';
+import { createFakeCamera } from './fakes/camera';
+import { createFakeExporter } from './fakes/exporter';
+import { createFakeFilePicker } from './fakes/filePicker';
+import { createFakeFileStorage } from './fakes/fileStorage';
+import { createFakeImageDecoder } from './fakes/imageDecoder';
+import { createFakeKeyValueStorage } from './fakes/keyValueStorage';
+import { createFakeModelRuntime } from './fakes/modelRuntime';
+import { createFakeNotificationScheduler } from './fakes/notificationScheduler';
+import { createFakePermissions } from './fakes/permissions';
+import { createSqliteDatabase } from './fakes/sqlite';
+import { createFakeVinLookup } from './fakes/vinLookup';
+
+/** Creates the `Services` of one device. Launching the app on them again simulates a restart. */
+export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array } = {}) {
+  const fileStorage = createFakeFileStorage();
+  const camera = createFakeCamera(fileStorage);
+  const sqlite = createSqliteDatabase(databaseFile);
+  return {
+    audioPlayer: createFakeAudioPlayer(),
+    audioRecorder: createFakeAudioRecorder(),
+    camera,
+    CameraPreview: camera.CameraPreview,
+    exporter: createFakeExporter(fileStorage),
+    filePicker: createFakeFilePicker(),
+    fileStorage,
+    generateId: (): string => randomUUID(),
+    imageDecoder: createFakeImageDecoder(fileStorage),
+    keyValueStorage: createFakeKeyValueStorage(),
+    modelRuntime: createFakeModelRuntime(),
+    notificationScheduler: createFakeNotificationScheduler(),
+    openSqliteConnection: sqlite.openConnection,
+    permissions: createFakePermissions(),
+    sqlite,
+    vinLookup: createFakeVinLookup(),
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** Opens the database of `services` and resolves to the first argument of a service function. */
+export async function createTestContext(
+  services = createTestServices(),
+  settings: Partial<Settings> = {},
+) {
+  const { database, analyzers } = await openAppResources(services);
+  return { ...services, database, analyzers, settings: createSettings(settings) };
+}
+
+export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
