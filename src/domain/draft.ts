@@ -1,6 +1,6 @@
 import type { PhotoCheckType } from './check';
 import type { Photo, PhotoSubject } from './photo';
-import type { TirePosition, TreadDepths } from './tire';
+import { ROAD_POSITIONS, type TirePosition, type TreadDepths } from './tire';
 
 export interface GaugeEntry extends TreadDepths {
   position: TirePosition;
@@ -15,7 +15,7 @@ export interface DraftKey {
 export interface Draft extends DraftKey {
   photos: Photo[];
   gaugeEntries: GaugeEntry[];
-  /** Set while the photo library is open, so that a pick survives a restart of the app. */
+  /** Set while photos are on their way in. Android can restart the app during a library pick. */
   pendingImport: PhotoSubject | null;
 }
 
@@ -29,4 +29,17 @@ export function hasDraftKey(draft: DraftKey, key: DraftKey): boolean {
 
 export function countDraftItems(draft: Draft): number {
   return draft.photos.length + draft.gaugeEntries.length;
+}
+
+export function findTireItems(draft: Draft, position: TirePosition) {
+  const photo = draft.photos.find(({ tirePosition }) => tirePosition === position);
+  const gaugeEntry = draft.gaugeEntries.find((entry) => entry.position === position);
+  return { photo, gaugeEntry, isFilled: Boolean(photo ?? gaugeEntry) };
+}
+
+/** Returns the first empty road position other than `position`, or `position` when none is left. */
+export function getNextPosition(draft: Draft, position: TirePosition): TirePosition {
+  const isEmpty = (other: TirePosition) =>
+    other !== position && !findTireItems(draft, other).isFilled;
+  return ROAD_POSITIONS.find(isEmpty) ?? position;
 }

@@ -53,3 +53,26 @@ export function mapPreviewFrameToPhoto(frame: Rectangle, preview: Size, photo: S
     h: frame.height / scaledHeight,
   };
 }
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Keeps a box that a finger drew visible. */
+const MIN_BOX_SIDE = 0.04;
+
+/** Centers a box on `center` as far as the photo's edges allow. */
+export function centerBox({ w, h }: Pick<Box, 'w' | 'h'>, center: Point): Box {
+  return { x: clamp(center.x - w / 2, 0, 1 - w), y: clamp(center.y - h / 2, 0, 1 - h), w, h };
+}
+
+/** Returns the box between two opposite corners, which can lie outside the photo. */
+export function createBoxBetween(first: Point, second: Point): Box {
+  const [x1, x2, y1, y2] = [first.x, second.x, first.y, second.y].map((value) =>
+    clamp(value, 0, 1),
+  );
+  const w = Math.max(MIN_BOX_SIDE, Math.abs(x2 - x1));
+  const h = Math.max(MIN_BOX_SIDE, Math.abs(y2 - y1));
+  return centerBox({ w, h }, { x: (x1 + x2) / 2, y: (y1 + y2) / 2 });
+}

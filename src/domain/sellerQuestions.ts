@@ -16,7 +16,8 @@ const QUESTIONS_BY_UNIFORMITY: Record<Uniformity, SellerQuestion[]> = {
 
 /** Returns each question once: engine first, then tires, then paint. */
 export function getSellerQuestions(overview: VehicleOverview): SellerQuestion[] {
-  const { engineReport, paintReport, tireReadings } = overview;
+  const { vehicle, engineReport, paintReport, tireReadings } = overview;
+  if (vehicle.purpose === 'owned') return [];
   const questions = new Set<SellerQuestion>();
 
   for (const { issue } of getHeardFaults(engineReport?.engineFindings ?? [])) questions.add(issue);

@@ -28,6 +28,8 @@ export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
 
 export const LEGAL_LIMIT_MM = 1.6;
 export const GOOD_DEPTH_MM = 4;
+/** A typical new passenger tire; it sets the scale of the charts. */
+export const NEW_TIRE_DEPTH_MM = 8;
 export const DEFAULT_ALERT_THRESHOLD_MM = 3;
 
 const SPREAD_LIMIT_MM = 1;

@@ -52,10 +52,10 @@ function sortByMountTime(mounts: readonly TireMount[]): TireMount[] {
   return [...mounts].sort((first, second) => first.mountedAt - second.mountedAt);
 }
 
-/** Returns the mounts of each change, newest change first. */
-export function groupMountsByChange(mounts: readonly TireMount[]): TireMount[][] {
+/** Returns one mount of each change, newest first. */
+export function listTireChanges(mounts: readonly TireMount[]): TireMount[] {
   return groups(sortByMountTime(mounts), (mount) => mount.mountedAt)
-    .map(([, changeMounts]) => changeMounts)
+    .map(([, changeMounts]) => changeMounts[0])
     .reverse();
 }
 
@@ -129,4 +129,11 @@ export function planTireMoves(
       ]);
     }
   }
+}
+
+/** Returns the `mountedAt` of a change just before a check; null when a later change exists. */
+export function getTimeBeforeCheck(mounts: readonly TireMount[], checkedAt: number | undefined) {
+  if (checkedAt === undefined) return null;
+  const mountedAt = checkedAt - 1;
+  return mounts.every((mount) => mount.mountedAt < mountedAt) ? mountedAt : null;
 }

@@ -22,9 +22,12 @@ export function reopenReport({ database }: ServiceContext, reportId: string): Pr
   return database.write((session) => markReportAnalysing(session, reportId));
 }
 
-/** A retake replaces the photo of its tire, or the photos of its zone that have no result. */
+/** A retake replaces the photo of its tire, or its zone's photos that have no result or mark. */
 function findReplacedPhotos(report: Report, retakes: readonly Photo[]): Photo[] {
-  const candidates = report.type === 'tire' ? report.photos : getPhotosWithoutResult(report);
+  const unusedPhotos = getPhotosWithoutResult(report).filter(
+    (photo) => !report.paintFindings.some((finding) => finding.mediaId === photo.id),
+  );
+  const candidates = report.type === 'tire' ? report.photos : unusedPhotos;
   return candidates.filter(({ zone, tirePosition }) =>
     retakes.some((retake) => retake.zone === zone && retake.tirePosition === tirePosition),
   );
