@@ -30,7 +30,7 @@ export function explainEngineFault({ t }: Localizer, { issue, severity }: Engine
   return [
     { label: t('engine.soundLabel'), text: t(`engine.issues.${issue}.sound`) },
     { label: t('engine.meaningLabel'), text: t(`engine.issues.${issue}.meaning`) },
-    { label: t('engine.actionLabel'), text: action },
+    { label: t('report.whatToDo'), text: action },
   ];
 }
 

@@ -30,7 +30,21 @@ export function describeReportStatus({ t }: Localizer, report: Report): StatusTe
   };
 }
 
-export function describeReportOrigin(localizer: Localizer, { vehicle, report }: ReportDetail) {
+/** The opening lines of a report or an inspection summary. */
+export interface VerdictText {
+  headline: string;
+  status: StatusText;
+  subtitle: string;
+}
+
+export function summarizeReport(
+  localizer: Localizer,
+  { vehicle, report }: ReportDetail,
+): VerdictText {
   const { formatDate, formatOdometer } = localizer;
-  return joinDetails(vehicle.nickname, formatDate(report.createdAt), formatOdometer(report));
+  return {
+    headline: describeVerdict(localizer, report),
+    status: describeReportStatus(localizer, report),
+    subtitle: joinDetails(vehicle.nickname, formatDate(report.createdAt), formatOdometer(report)),
+  };
 }

@@ -2,6 +2,8 @@ import type { ReportDetail } from '@/domain/reportDetail';
 import {
   countRoadTires,
   findLowestReading,
+  needsGaugeCheck,
+  needsReplacement,
   ROAD_POSITIONS,
   type TireReading,
   type Uniformity,
@@ -29,8 +31,9 @@ export function describeSafety({ t }: Localizer, reading: TireReading | undefine
 }
 
 export function describeUniformity({ t }: Localizer, uniformity: Uniformity): StatusText {
-  const tone = uniformity === 'even' ? 'ok' : 'attention';
-  return { text: t(`tire.uniformities.${uniformity}.name`), tone };
+  // Even wear is not shown as ok: a bald tire is evenly worn too.
+  const tone = uniformity === 'even' ? 'fair' : 'attention';
+  return { text: t(`tire.uniformities.${uniformity}`), tone };
 }
 
 export function describeRemainingDistance(
@@ -58,4 +61,32 @@ export function listTireFacts(localizer: Localizer, detail: ReportDetail, readin
       ? { label: t('tire.measuredWith'), text: t('tire.gauge') }
       : { label: t('tire.interval'), text: formatDepth(lowerBoundMm, upperBoundMm) },
   ];
+}
+
+/** Asks for a check by hand when the interval of a photo reading reaches below the threshold. */
+export function describeGaugeRequest(
+  { t, formatDepth }: Localizer,
+  reading: TireReading,
+  alertThresholdMm: number,
+): StatusText | null {
+  if (reading.lowerBoundMm === null || !needsGaugeCheck(reading, alertThresholdMm)) return null;
+  const text = t('tire.gaugeRequest', { depth: formatDepth(reading.lowerBoundMm) });
+  return { text, tone: 'attention' };
+}
+
+/** Counts the tires that read as ok although their interval reaches below the threshold. */
+export function describeUncertainTires(
+  { t }: Localizer,
+  readings: readonly TireReading[],
+  alertThresholdMm: number,
+): string | null {
+  const count = readings.filter(
+    (reading) => !needsReplacement(reading.safety) && needsGaugeCheck(reading, alertThresholdMm),
+  ).length;
+  return count > 0 ? t('tire.uncertainCount', { count }) : null;
+}
+
+export function describeTireAdvice({ t }: Localizer, readings: readonly TireReading[]): string {
+  const safety = findLowestReading(readings)?.safety;
+  return t(safety ? `tire.advice.${safety}` : 'status.unchecked');
 }

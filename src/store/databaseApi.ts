@@ -1,6 +1,8 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { Report } from '@/domain/report';
+import type { Vehicle } from '@/domain/vehicle';
+import type { VehicleOverview } from '@/domain/vehicleOverview';
 import { amendReport, reopenReport } from '@/services/capture/amendReport';
 import { saveCapture } from '@/services/capture/saveCapture';
 import { getVehicleOverview, listVehicleOverviews } from '@/services/garage/overviews';
@@ -48,9 +50,9 @@ export const databaseApi = createApi({
       });
 
     return {
-      listVehicles: defineQuery(listVehicles),
+      listVehicles: defineQuery<Vehicle[]>(listVehicles),
       getVehicle: defineQuery(getVehicle),
-      listVehicleOverviews: defineQuery(listVehicleOverviews),
+      listVehicleOverviews: defineQuery<VehicleOverview[]>(listVehicleOverviews),
       getVehicleOverview: defineQuery(getVehicleOverview),
       saveVehicle: defineMutation(saveVehicle),
       deleteVehicle: defineMutation(deleteVehicle),
@@ -93,7 +95,7 @@ export const databaseApi = createApi({
       addUserFinding: defineMutation(addUserFinding),
       deleteReport: defineMutation(deleteReport),
 
-      deleteAllData: defineMutation(deleteAllData),
+      deleteAllData: defineMutation<void>(deleteAllData),
     };
   },
 });

@@ -21,6 +21,7 @@ const affectsReminders = isAnyOf(
   settingsChanged,
   tasks.requestPermission.matchFulfilled,
   tasks.analyzeReport.matchFulfilled,
+  tasks.restoreBackup.matchFulfilled,
   writes.saveVehicle.matchFulfilled,
   writes.deleteReport.matchFulfilled,
   writes.saveGaugeReading.matchFulfilled,
@@ -61,6 +62,13 @@ export function createListeners(resources: AppResources) {
     effect: async ({ meta }, api) => {
       api.dispatch(invalidateDatabaseQueries());
       await updateTireAlert(createContext(api.getState()), meta.arg.originalArgs.reportId);
+    },
+  });
+
+  startListening({
+    matcher: tasks.restoreBackup.matchFulfilled,
+    effect: (_action, api) => {
+      api.dispatch(invalidateDatabaseQueries());
     },
   });
 

@@ -1,10 +1,17 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { CheckType } from '@/domain/check';
+import { exportBackup } from '@/services/backup/exportBackup';
+import { restoreBackup } from '@/services/backup/restoreBackup';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { findPhotoRejections, importPhoto } from '@/services/capture/importPhoto';
 import { requestPermission } from '@/services/permissions';
 import type { PermissionName } from '@/services/services';
+import {
+  createInspectionPdf,
+  createReportPdf,
+  nameReportImage,
+} from '@/services/sharing/exportFiles';
 import { isStorageLow } from '@/services/storage/mediaFiles';
 
 import { createQueryFn, type ServiceError, type ServiceFunction } from './serviceCall';
@@ -31,7 +38,7 @@ export const taskApi = createApi({
       });
 
     return {
-      isStorageLow: defineDeviceQuery(({ fileStorage }) => isStorageLow(fileStorage)),
+      isStorageLow: defineDeviceQuery<boolean>(({ fileStorage }) => isStorageLow(fileStorage)),
       getPermission: defineDeviceQuery(({ permissions }, name: PermissionName) =>
         permissions.getStatus(name),
       ),
@@ -44,6 +51,12 @@ export const taskApi = createApi({
       importPhoto: defineTask(importPhoto),
       findPhotoRejections: build.query({ queryFn: createQueryFn(findPhotoRejections) }),
       analyzeReport: defineTask(analyzeReport),
+
+      createReportPdf: defineTask(createReportPdf),
+      createInspectionPdf: defineTask(createInspectionPdf),
+      nameReportImage: defineTask(nameReportImage),
+      exportBackup: defineTask(exportBackup),
+      restoreBackup: defineTask(restoreBackup),
     };
   },
 });

@@ -5,5 +5,14 @@ export const aboutStrings = {
     version: 'Version {{version}}',
     accuracyTitle: 'How accurate is it?',
     creditsTitle: 'Credits',
+    method: '',
+    limits: { engine: '', paint: '', tire: '' },
+    credits: {
+      engine: { title: '', text: '' },
+      paint: { title: '', text: '' },
+      tire: { title: '', text: '' },
+      models: { title: '', text: '' },
+      software: { title: '', text: '' },
+    },
   },
 };

@@ -14,7 +14,6 @@ export const buyerStrings = {
     progress: '{{doneCount}} of {{total}} checks done',
     skip: 'Skip this step',
     skipped: 'Skipped',
-    next: 'Next',
     finish: 'See the summary',
     summaryTitle: 'Inspection summary',
     verdicts: {

@@ -3,6 +3,7 @@ export const captureStrings = {
     analyse: 'Analyse',
     takePhoto: 'Take photo',
     importPhoto: 'Import from library',
+    library: 'Library',
     torchOn: 'Turn torch on',
     torchOff: 'Turn torch off',
     retake: 'Retake',
@@ -27,7 +28,6 @@ export const captureStrings = {
     leaveTitle: 'Leave this check?',
     leaveMessage: "What you have captured so far hasn't been analysed.",
     keepDraft: 'Keep for later',
-    tooManyPhotos: 'Only the first {{maxCount}} fit here. The rest were not imported.',
   },
   engineCapture: {
     title: 'Engine sound',
@@ -72,6 +72,7 @@ export const captureStrings = {
       spare: 'Stand it up, wheel face to your right',
     },
     flipSides: 'Swap inner and outer',
+    gauge: 'Gauge',
     enterGauge: 'Enter gauge values',
     added: 'added',
     analyse_one: 'Analyse {{count}} tire',

@@ -47,7 +47,6 @@ export const engineStrings = {
     },
     soundLabel: 'What we heard',
     meaningLabel: 'What it may mean',
-    actionLabel: 'What to do',
     faintAction:
       'The signs are weak. Check the oil level and record again with the engine warm. If it shows again, ask a mechanic.',
     noFaultAdvice:

@@ -51,8 +51,8 @@ export const garageStrings = {
   odometer: {
     label: 'Odometer',
     optionalLabel: 'Odometer (optional)',
-    optionalHint: 'Optional',
     lastHint: 'Last {{value}}',
+    atCheck: 'Reading at this check',
     unit: 'Odometer unit',
     missing: 'Add it to follow wear over distance',
     lowerTitle: 'Lower than last time',

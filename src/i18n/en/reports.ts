@@ -6,8 +6,10 @@ export const reportsStrings = {
     stillAnalysingTitle: 'Still analysing',
     stillAnalysingMessage:
       'This is taking longer than usual. You can leave this screen: the report will be in History.',
+    whatToDo: 'What to do',
     note: 'Note',
     addNote: 'Add a note',
+    editNote: 'Edit note',
     noteHint: 'What you noticed, or what the mechanic said',
     delete: 'Delete report',
     deleteTitle: 'Delete this report?',

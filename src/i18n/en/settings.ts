@@ -20,6 +20,7 @@ export const settingsStrings = {
     remindersBlocked: "Notifications are off for Tappet, so reminders can't reach you.",
     permissions: { camera: 'Camera', microphone: 'Microphone', notifications: 'Notifications' },
     permissionStatuses: { granted: 'Allowed', denied: 'Off', undetermined: 'Not asked yet' },
+    openSystemSettings: 'Open system settings',
     deleteAll: 'Delete all data',
     deleteAllSteps: {
       first: {

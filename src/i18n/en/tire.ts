@@ -29,24 +29,22 @@ export const tireStrings = {
         'The tread is below the 1.6 mm limit. Replace it before you drive on, above all in the rain.',
     },
     uniformities: {
-      even: { name: 'Even wear', cause: 'The tread is wearing evenly across its width.' },
-      'inner wear': {
-        name: 'Inner wear',
-        cause: 'Wear on the inner side points to wheel alignment or worn suspension.',
-      },
-      'outer wear': {
-        name: 'Outer wear',
-        cause: 'Wear on the outer side points to wheel alignment or hard cornering.',
-      },
-      'center wear': {
-        name: 'Center wear',
-        cause: 'Wear in the middle points to too much pressure.',
-      },
-      'edge wear': {
-        name: 'Edge wear',
-        cause: 'Wear on both edges points to too little pressure.',
-      },
+      even: 'Even wear',
+      'inner wear': 'Inner wear',
+      'outer wear': 'Outer wear',
+      'center wear': 'Center wear',
+      'edge wear': 'Edge wear',
     },
+    wearCauses: {
+      'inner wear': 'Wear on the inner side points to wheel alignment or worn suspension.',
+      'outer wear': 'Wear on the outer side points to wheel alignment or hard cornering.',
+      'center wear': 'Wear in the middle points to too much pressure.',
+      'edge wear': 'Wear on both edges points to too little pressure.',
+    },
+    uncertainCount_one:
+      'The photo leaves {{count}} tire in doubt. Confirm it with a gauge or coin.',
+    uncertainCount_other:
+      'The photos leave {{count}} tires in doubt. Confirm them with a gauge or coin.',
     partlyOk: '{{checkedCount}} of 4 OK',
     partialDepth: '{{depth}} ({{checkedCount}}\u00a0of\u00a04)',
     limit: 'Limit',

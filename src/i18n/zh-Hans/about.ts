@@ -8,5 +8,14 @@ export const aboutStrings: Translation<typeof english> = {
     version: '版本 {{version}}',
     accuracyTitle: '准确度如何？',
     creditsTitle: '致谢',
+    method: '',
+    limits: { engine: '', paint: '', tire: '' },
+    credits: {
+      engine: { title: '', text: '' },
+      paint: { title: '', text: '' },
+      tire: { title: '', text: '' },
+      models: { title: '', text: '' },
+      software: { title: '', text: '' },
+    },
   },
 };

@@ -17,7 +17,6 @@ export const buyerStrings: Translation<typeof english> = {
     progress: '已完成 {{doneCount}}/{{total}} 项',
     skip: '跳过此项',
     skipped: '已跳过',
-    next: '下一项',
     finish: '查看检测总结',
     summaryTitle: '检测总结',
     verdicts: {

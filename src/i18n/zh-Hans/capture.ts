@@ -6,6 +6,7 @@ export const captureStrings: Translation<typeof english> = {
     analyse: '开始分析',
     takePhoto: '拍照',
     importPhoto: '从相册导入',
+    library: '相册',
     torchOn: '打开补光灯',
     torchOff: '关闭补光灯',
     retake: '重拍',
@@ -30,7 +31,6 @@ export const captureStrings: Translation<typeof english> = {
     leaveTitle: '退出本次检测？',
     leaveMessage: '已采集的内容还没有分析。',
     keepDraft: '保留，稍后继续',
-    tooManyPhotos: '此处只能再添加 {{maxCount}} 张，其余照片未导入。',
   },
   engineCapture: {
     title: '发动机听诊',
@@ -65,6 +65,7 @@ export const captureStrings: Translation<typeof english> = {
       spare: '立起备胎，轮毂正面朝右',
     },
     flipSides: '对调内侧和外侧',
+    gauge: '胎纹尺',
     enterGauge: '输入胎纹尺读数',
     added: '已添加',
     analyse_other: '分析 {{count}} 条轮胎',

@@ -49,7 +49,6 @@ export const engineStrings: Translation<typeof english> = {
     },
     soundLabel: '声音特征',
     meaningLabel: '可能原因',
-    actionLabel: '处理建议',
     faintAction: '迹象不明显。请检查机油液位，热车后再录一次。如果再次出现，请咨询技师。',
     noFaultAdvice:
       '这段录音中没有听出这五种故障。不少问题在怠速时没有声音，如有故障灯亮起、漏油或驾驶感受变化，请找技师检查。',

@@ -52,8 +52,8 @@ export const garageStrings: Translation<typeof english> = {
   odometer: {
     label: '里程',
     optionalLabel: '里程（选填）',
-    optionalHint: '选填',
     lastHint: '上次 {{value}}',
+    atCheck: '检测时的里程',
     unit: '里程单位',
     missing: '填写后可按里程跟踪磨损',
     lowerTitle: '里程低于上次记录',

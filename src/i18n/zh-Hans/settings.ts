@@ -18,6 +18,7 @@ export const settingsStrings: Translation<typeof english> = {
     remindersBlocked: '系统通知权限未开启，无法收到提醒。',
     permissions: { camera: '相机', microphone: '麦克风', notifications: '通知' },
     permissionStatuses: { granted: '已允许', denied: '未允许', undetermined: '尚未请求' },
+    openSystemSettings: '前往系统设置',
     deleteAll: '删除全部数据',
     deleteAllSteps: {
       first: {

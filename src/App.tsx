@@ -1,0 +1,48 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ToastHost } from '@/components/common/Toast';
+import { useAppLaunch } from '@/hooks/useAppLaunch';
+import { ServicesContext } from '@/hooks/useServices';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { RecoveryScreen } from '@/screens/onboarding/RecoveryScreen';
+import type { Services } from '@/services/services';
+import { FONT_ASSETS } from '@/theme/typography';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const { launch, retryLaunch } = useAppLaunch(services);
+  const isReady = (areFontsLoaded || fontError !== null) && launch.phase !== 'launching';
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <ServicesContext value={services}>
+          <ToastHost>
+            {launch.phase === 'ready' ? (
+              <StoreProvider store={launch.store}>
+                <RootNavigator />
+              </StoreProvider>
+            ) : (
+              <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
+            )}
+          </ToastHost>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createOdometerFormSchema } from '@/domain/formSchemas';
+import type { OdometerReading } from '@/domain/units';
+import type { Vehicle } from '@/domain/vehicle';
+import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { CaptureParams } from '@/navigation/routes';
+
+import { DIAGRAM_FONT_SCALE, MaxFontScaleContext } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Column, Row } from '../common/Layout';
+import { OdometerField } from '../garage/OdometerField';
+
+interface AnalyseBarProps {
+  vehicle: Vehicle;
+  params: CaptureParams;
+  label: string;
+  disabled?: boolean;
+  onAnalyse: (reading: OdometerReading) => Promise<void>;
+}
+
+/** The optional odometer field and the Analyse button. */
+export function AnalyseBar({ vehicle, params, label, disabled, onAnalyse }: AnalyseBarProps) {
+  const { t } = useTranslation();
+  const { odoUnit } = vehicle;
+  const form = useSchemaForm(createOdometerFormSchema, { odometer: '', odoUnit });
+  const { submitReading, confirmation } = useOdometerConfirmation(vehicle, onAnalyse);
+
+  // An inspection has one reading for all its checks, and an amended report keeps its own.
+  if (params.inspection || params.amendedReportId) {
+    const reading = params.inspection?.reading ?? { odometer: null, odoUnit };
+    return <Button label={label} disabled={disabled} onPress={() => onAnalyse(reading)} />;
+  }
+  return (
+    <MaxFontScaleContext value={DIAGRAM_FONT_SCALE}>
+      <Row align="flex-end">
+        <Column fill>
+          <OdometerField
+            control={form.control}
+            label={t('odometer.label')}
+            lastReading={vehicle}
+            isUnitFixed
+          />
+        </Column>
+        <Column fill>
+          <Button
+            label={label}
+            disabled={disabled}
+            onPress={form.handleSubmit(submitReading)}
+            style={styles.button}
+          />
+        </Column>
+      </Row>
+      {confirmation && <ConfirmSheet {...confirmation} />}
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 60 },
+});

@@ -1,0 +1,50 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CheckType } from '@/domain/check';
+import type { Vehicle } from '@/domain/vehicle';
+import { describeError } from '@/i18n/errorText';
+import { databaseApi } from '@/store/databaseApi';
+import { taskApi } from '@/store/taskApi';
+import { colors } from '@/theme/tokens';
+
+import { Button } from '../common/Button';
+import { StackHeader } from '../common/Headers';
+import { MessageIcon, MessageView } from '../common/MessageView';
+import { QueryScreen } from '../common/QueryView';
+import { Screen } from '../common/Screen';
+
+interface CaptureGateProps {
+  type: CheckType;
+  vehicleId: string;
+  children: (vehicle: Vehicle) => ReactNode;
+}
+
+/** Loads the vehicle and the model of a check, and blocks the capture while storage is low. */
+export function CaptureGate({ type, vehicleId, children }: CaptureGateProps) {
+  const { t } = useTranslation();
+  const vehicleQuery = databaseApi.useGetVehicleQuery(vehicleId);
+  const { data: isStorageLow, refetch: checkStorage } = taskApi.useIsStorageLowQuery();
+  const [preloadModel] = taskApi.usePreloadModelMutation();
+  useEffect(() => void preloadModel(type), [preloadModel, type]);
+
+  if (isStorageLow) {
+    const { title, text } = describeError(t, 'LOW_STORAGE');
+    return (
+      <Screen header={<StackHeader isClosable title={t(`checks.${type}`)} />}>
+        <MessageView
+          illustration={<MessageIcon name="server-outline" color={colors.attention} />}
+          title={title}
+          message={text}
+        >
+          <Button label={t('capture.checkStorage')} onPress={checkStorage} />
+        </MessageView>
+      </Screen>
+    );
+  }
+  return (
+    <QueryScreen query={vehicleQuery} title={t(`checks.${type}`)}>
+      {children}
+    </QueryScreen>
+  );
+}

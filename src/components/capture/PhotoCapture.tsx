@@ -1,0 +1,178 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countDraftItems, type Draft } from '@/domain/draft';
+import type { Rectangle, Size } from '@/domain/geometry';
+import type { Photo, PhotoSubject } from '@/domain/photo';
+import type { Vehicle } from '@/domain/vehicle';
+import { useCamera } from '@/hooks/useCamera';
+import { useMeasuredLayout } from '@/hooks/useLayout';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useServices } from '@/hooks/useServices';
+import { useSubmitCapture } from '@/hooks/useSubmitCapture';
+import type { CaptureParams } from '@/navigation/routes';
+import type { PreviewGuide } from '@/services/capture/importPhoto';
+import type { CameraHandle } from '@/services/services';
+import { sizes, spacing } from '@/theme/tokens';
+
+import { AnalyseBar } from './AnalyseBar';
+import { CameraAction, type CameraActionProps } from './CameraAction';
+import { CameraLayout } from './CameraLayout';
+import { CameraProblemNotice } from './CameraProblemNotice';
+import { LeaveDraftSheet } from './LeaveDraftSheet';
+import { QualityPromptSheet } from './QualityPromptSheet';
+import { ShutterButton } from './ShutterButton';
+import { Paragraph } from '../common/AppText';
+import { IconButton } from '../common/Button';
+import { StackHeader } from '../common/Headers';
+import { Column, Row } from '../common/Layout';
+
+interface PhotoCaptureProps {
+  vehicle: Vehicle;
+  params: CaptureParams;
+  draft: Draft;
+  title: string;
+  hint: string;
+  /** What the next photo shows. */
+  subject: PhotoSubject;
+  /** How many more photos `subject` accepts. */
+  remainingCount: number;
+  subjectPicker: ReactNode;
+  /** The button to the right of the shutter. */
+  secondaryAction?: CameraActionProps;
+  /** Returns the part of the viewfinder that is analysed. By default it is the whole photo. */
+  getGuideFrame?: (viewfinderSize: Size) => Rectangle;
+  /** `cameraNotice` is set when there is no preview, and says why. */
+  renderViewfinder: (size: Size, cameraNotice: ReactNode) => ReactNode;
+  onPhotoAdded: (photo: Photo) => void;
+}
+
+/** The camera screen that the tire and paint checks share. */
+export function PhotoCapture(props: PhotoCaptureProps) {
+  const { vehicle, params, draft, subject, remainingCount } = props;
+  const { t } = useTranslation();
+  const { CameraPreview } = useServices();
+  const camera = useCamera();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [previewLayout, handlePreviewLayout] = useMeasuredLayout();
+  const [viewfinderLayout, handleViewfinderLayout] = useMeasuredLayout();
+  const photoImport = usePhotoImport(draft, props.onPhotoAdded);
+  const itemCount = countDraftItems(draft);
+  const leaveGuard = useLeaveGuard(itemCount > 0);
+  const submitCapture = useSubmitCapture(params, leaveGuard);
+  const canAddPhoto = remainingCount > 0 && !photoImport.isImporting;
+
+  function getPreviewGuide(): PreviewGuide | null {
+    if (!props.getGuideFrame || !previewLayout || !viewfinderLayout) return null;
+    const frame = props.getGuideFrame(viewfinderLayout);
+    const origin = { left: frame.left + viewfinderLayout.x, top: frame.top + viewfinderLayout.y };
+    return { frame: { ...frame, ...origin }, previewSize: previewLayout };
+  }
+
+  async function takePhoto() {
+    if (!cameraRef.current) return;
+    await photoImport.importFromCamera(cameraRef.current, subject, getPreviewGuide());
+  }
+
+  const cameraNotice = camera.problem && (
+    <View style={styles.notice}>
+      <CameraProblemNotice problem={camera.problem} onRetry={camera.restartCamera} />
+    </View>
+  );
+  const torchButton = camera.isReady && (
+    <IconButton
+      icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+      variant={isTorchOn ? 'primary' : 'glass'}
+      label={t(isTorchOn ? 'capture.torchOff' : 'capture.torchOn')}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+
+  return (
+    <>
+      <CameraLayout
+        onPreviewLayout={handlePreviewLayout}
+        onViewfinderLayout={handleViewfinderLayout}
+        preview={
+          camera.isPreviewMounted && (
+            <CameraPreview
+              ref={cameraRef}
+              subject={draft.type}
+              isTorchOn={isTorchOn}
+              onReady={camera.handleReady}
+              onError={camera.handleError}
+            />
+          )
+        }
+        header={
+          <>
+            <StackHeader isClosable title={props.title} action={torchButton} />
+            <Paragraph align="center">{props.hint}</Paragraph>
+          </>
+        }
+        viewfinder={
+          viewfinderLayout ? props.renderViewfinder(viewfinderLayout, cameraNotice) : cameraNotice
+        }
+        controls={
+          <>
+            {props.subjectPicker}
+            <Row>
+              <Column fill>
+                <CameraAction
+                  caption={t('capture.library')}
+                  icon="images-outline"
+                  variant={camera.problem ? 'primary' : 'glass'}
+                  label={t('capture.importPhoto')}
+                  disabled={!canAddPhoto}
+                  onPress={() => photoImport.importFromLibrary(subject, remainingCount)}
+                />
+              </Column>
+              <ShutterButton
+                kind="photo"
+                label={t('capture.takePhoto')}
+                disabled={!canAddPhoto || !camera.isReady}
+                onPress={takePhoto}
+              />
+              <Column fill>
+                {props.secondaryAction && (
+                  <CameraAction {...props.secondaryAction} disabled={photoImport.isImporting} />
+                )}
+              </Column>
+            </Row>
+            <AnalyseBar
+              vehicle={vehicle}
+              params={params}
+              label={
+                itemCount > 0
+                  ? t(`${draft.type}Capture.analyse`, { count: itemCount })
+                  : t('capture.analyse')
+              }
+              disabled={itemCount === 0 || photoImport.isImporting}
+              onAnalyse={(reading) => submitCapture(draft, reading)}
+            />
+          </>
+        }
+      />
+      {leaveGuard.isConfirming && <LeaveDraftSheet draftKey={draft} guard={leaveGuard} />}
+      {!leaveGuard.isConfirming && photoImport.prompt && (
+        <QualityPromptSheet
+          type={draft.type}
+          prompt={photoImport.prompt}
+          onAnswer={photoImport.answerPrompt}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    width: '100%',
+    maxWidth: sizes.narrowContentMaxWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+  },
+});

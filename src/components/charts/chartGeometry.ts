@@ -1,0 +1,65 @@
+import { extent, least } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+
+import type { Size } from '@/domain/geometry';
+import type { TrendPoint } from '@/domain/trends';
+import type { DatePattern } from '@/i18n/localizer';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MARGIN = { top: 10, right: 12, bottom: 28 };
+/** Keeps the first marker clear of the value axis. */
+const POINT_INSET = 10;
+const MAX_TAP_DISTANCE = 36;
+const MIN_TICK_SPACING = 90;
+
+function getDatePattern(spanMs: number): DatePattern {
+  if (spanMs < DAY_MS) return 'time';
+  return spanMs < 180 * DAY_MS ? 'dayAndMonth' : 'shortMonthAndYear';
+}
+
+/** Lays `points` out on a linear time axis and a value axis from 0 to `maxValue`. */
+export function createChartGeometry(
+  points: readonly TrendPoint[],
+  { size, maxValue, axisWidth }: { size: Size; maxValue: number; axisWidth: number },
+) {
+  const plot = {
+    left: axisWidth,
+    right: size.width - MARGIN.right,
+    top: MARGIN.top,
+    bottom: size.height - MARGIN.bottom,
+  };
+  const [startAt = 0, endAt = 0] = extent(points, (point) => point.createdAt);
+  // d3 maps a domain of zero length to the middle of the range, never to NaN.
+  const getX = scaleLinear([startAt, endAt], [plot.left + POINT_INSET, plot.right]);
+  const getY = scaleLinear([0, maxValue], [plot.bottom, plot.top]);
+  const intervalCount = Math.max(1, Math.floor((plot.right - plot.left) / MIN_TICK_SPACING));
+
+  function findPointNear(x: number, y: number): TrendPoint | undefined {
+    const getDistance = (point: TrendPoint) =>
+      Math.hypot(getX(point.createdAt) - x, getY(point.value) - y);
+    const nearbyPoints = points.filter((point) => getDistance(point) <= MAX_TAP_DISTANCE);
+    return least(nearbyPoints, getDistance);
+  }
+
+  return {
+    plot,
+    getX,
+    getY,
+    findPointNear,
+    datePattern: getDatePattern(endAt - startAt),
+    timeTicks: Array.from(
+      { length: intervalCount + 1 },
+      (_, index) => startAt + ((endAt - startAt) * index) / intervalCount,
+    ),
+  };
+}
+
+export type ChartGeometry = ReturnType<typeof createChartGeometry>;
+
+/** Returns round integer ticks from 0 to at least `maxValue`. */
+export function createValueTicks(maxValue: number): number[] {
+  const tickCount = 4;
+  return scaleLinear([0, Math.max(maxValue, tickCount)], [0, 1])
+    .nice(tickCount)
+    .ticks(tickCount);
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useWindowClass } from '@/hooks/useLayout';
+import { colors, spacing } from '@/theme/tokens';
+
+import { AppText, Caption } from './AppText';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a row that has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress }: ListRowProps) {
+  const { hasLargeText } = useWindowClass();
+  const content = (
+    <>
+      {leading}
+      <Column fill gap={2} align="flex-start">
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {hasLargeText && trailing}
+      </Column>
+      {!hasLargeText && trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {(isPending) => (
+        <>
+          {content}
+          {isPending && <ActivityIndicator color={colors.textMuted} />}
+          {!isPending && !trailing && (
+            <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+          )}
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap, paddingVertical: 10 },
+});

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme/tokens';
+
+import { AppText, Caption } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { TouchableCard } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { OptionList, type OptionListProps } from './OptionList';
+
+/** Looks like a `TextField` and opens its options in a sheet. */
+export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & { icon: IconName }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(value: Value) {
+    list.onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <TouchableCard onPress={() => setIsOpen(true)} style={styles.field}>
+        <Icon name={icon} color={colors.textMuted} />
+        <Column fill gap={2}>
+          <Caption>{list.label}</Caption>
+          <AppText>{list.options.find((option) => option.value === list.value)?.label}</AppText>
+        </Column>
+        <Icon name="chevron-down" color={colors.textMuted} />
+      </TouchableCard>
+      {isOpen && (
+        <BottomSheet title={list.label} onClose={() => setIsOpen(false)}>
+          <OptionList {...list} onChange={selectOption} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+});

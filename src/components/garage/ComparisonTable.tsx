@@ -1,0 +1,84 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { CHECK_TYPES, type CheckType } from '@/domain/check';
+import { getCheckedZones } from '@/domain/report';
+import { needsReplacement } from '@/domain/tire';
+import { getApplicableChecks } from '@/domain/vehicle';
+import { getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
+import { describeCheckResult } from '@/i18n/vehicleText';
+import { spacing } from '@/theme/tokens';
+
+import { AppText, Caption, Paragraph } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Column, Divider, Row } from '../common/Layout';
+import { StatusLabel } from '../common/Status';
+
+function ResultCell({ overview, type }: { overview: VehicleOverview; type: CheckType }) {
+  const localizer = useLocalizer();
+  const { t, formatRelativeDate } = localizer;
+  const { vehicle, paintReport } = overview;
+  if (!getApplicableChecks(vehicle).includes(type)) {
+    return <Paragraph>{t('compare.noEngine')}</Paragraph>;
+  }
+
+  const result = describeCheckResult(localizer, overview, type);
+  const checkedAt = getCheckedAt(overview, type);
+  const checkedZones = type === 'paint' && paintReport && getCheckedZones(paintReport);
+  const details = joinDetails(
+    checkedAt !== undefined && formatRelativeDate(checkedAt),
+    checkedZones && t('compare.zoneCount', { checkedCount: checkedZones.length }),
+  );
+  return (
+    <Column accessible aria-label={joinDetails(vehicle.nickname, result.text, details)} gap={0}>
+      <StatusLabel {...result} />
+      {details ? <Caption>{details}</Caption> : null}
+    </Column>
+  );
+}
+
+function WornTiresCell({ overview: { vehicle, tireReadings } }: { overview: VehicleOverview }) {
+  const { t } = useLocalizer();
+  const checkedCount = tireReadings.length;
+  const wornCount = tireReadings.filter((reading) => needsReplacement(reading.safety)).length;
+  const text =
+    checkedCount > 0 ? t('compare.wornCount', { wornCount, checkedCount }) : t('status.unchecked');
+  return <Paragraph aria-label={joinDetails(vehicle.nickname, text)}>{text}</Paragraph>;
+}
+
+export function ComparisonTable({ overviews }: { overviews: readonly VehicleOverview[] }) {
+  const { t } = useLocalizer();
+
+  const renderRow = (label: string, renderCell: (overview: VehicleOverview) => ReactNode) => (
+    <Column gap={spacing.xs}>
+      <Caption>{label}</Caption>
+      <Row align="flex-start">
+        {overviews.map((overview) => (
+          <Column key={overview.vehicle.id} fill>
+            {renderCell(overview)}
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+
+  return (
+    <Card>
+      <AppText role="heading" variant="subheading">
+        {t('compare.latestResults')}
+      </AppText>
+      {CHECK_TYPES.map((type) => (
+        <Fragment key={type}>
+          {renderRow(t(type === 'tire' ? 'compare.lowestTread' : `checks.${type}`), (overview) => (
+            <ResultCell overview={overview} type={type} />
+          ))}
+          <Divider />
+        </Fragment>
+      ))}
+      {renderRow(t('compare.tiresToReplace'), (overview) => (
+        <WornTiresCell overview={overview} />
+      ))}
+    </Card>
+  );
+}

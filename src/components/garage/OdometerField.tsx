@@ -1,0 +1,53 @@
+import { useController, type Control } from 'react-hook-form';
+
+import type { OdometerFormValues } from '@/domain/formSchemas';
+import { DISTANCE_UNITS, convertOdometer, type OdometerReading } from '@/domain/units';
+import { useLocalizer } from '@/hooks/useLocalizer';
+
+import { Column, Row } from '../common/Layout';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { TextField } from '../common/TextField';
+
+interface OdometerFieldProps<Values extends OdometerFormValues, Output> {
+  control: Control<Values, unknown, Output>;
+  label: string;
+  /** Shown as a hint while the field is empty. */
+  lastReading?: OdometerReading;
+  /** Shows the unit as text instead of a selector. */
+  isUnitFixed?: boolean;
+}
+
+export function OdometerField<Values extends OdometerFormValues, Output>(
+  props: OdometerFieldProps<Values, Output>,
+) {
+  const { label, lastReading, isUnitFixed } = props;
+  const { t, language } = useLocalizer();
+  // `Control` is invariant in its values, although every such form has these two fields.
+  const control = props.control as unknown as Control<OdometerFormValues, unknown, Output>;
+  const { value: unit, onChange: setUnit } = useController({ control, name: 'odoUnit' }).field;
+  const lastValue = lastReading && convertOdometer(lastReading, unit)?.toLocaleString(language);
+
+  return (
+    <Row align="flex-start">
+      <Column fill>
+        <TextField
+          control={control}
+          name="odometer"
+          label={isUnitFixed ? `${label} (${t(`units.${unit}`)})` : label}
+          icon={isUnitFixed ? undefined : 'speedometer-outline'}
+          inputMode="numeric"
+          placeholder={lastValue && t('odometer.lastHint', { value: lastValue })}
+        />
+      </Column>
+      {!isUnitFixed && (
+        <SegmentedControl
+          label={t('odometer.unit')}
+          segments={DISTANCE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          value={unit}
+          onChange={setUnit}
+          isDense
+        />
+      )}
+    </Row>
+  );
+}

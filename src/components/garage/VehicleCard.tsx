@@ -1,0 +1,79 @@
+import { StyleSheet } from 'react-native';
+
+import { getApplicableChecks } from '@/domain/vehicle';
+import type { VehicleOverview } from '@/domain/vehicleOverview';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
+import { colors, spacing } from '@/theme/tokens';
+import { TONE_COLORS } from '@/theme/tones';
+
+import { CarSideView } from './CarSideView';
+import { AppText, Caption, Paragraph } from '../common/AppText';
+import { TouchableCard } from '../common/Card';
+import { FadeInView } from '../common/FadeInView';
+import { CHECK_ICONS, Icon } from '../common/Icon';
+import { Column, Divider, Row } from '../common/Layout';
+import { StatusLabel } from '../common/Status';
+import { Touchable } from '../common/Touchable';
+
+interface VehicleCardProps {
+  overview: VehicleOverview;
+  onPress: () => void;
+  onShowActions: () => void;
+}
+
+export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
+  const localizer = useLocalizer();
+  const { t, formatOdometer } = localizer;
+  const { vehicle } = overview;
+  const model = describeModel(vehicle);
+  const odometer = formatOdometer(vehicle);
+  const { tone } = describeVehicleStatus(localizer, overview);
+
+  return (
+    <FadeInView>
+      <TouchableCard onPress={onPress} style={styles.card}>
+        <Row style={styles.summary}>
+          <Column fill gap={2}>
+            <AppText variant="subheading">{vehicle.nickname}</AppText>
+            {model ? <Paragraph>{model}</Paragraph> : null}
+            {odometer ? <Caption>{odometer}</Caption> : null}
+          </Column>
+          <CarSideView width="38%" color={TONE_COLORS[tone]} />
+        </Row>
+        <Divider />
+        <Row wrap align="flex-start">
+          {getApplicableChecks(vehicle).map((type) => (
+            <Column key={type} gap={2} style={styles.check}>
+              <Row gap={spacing.xs}>
+                <Icon name={CHECK_ICONS[type]} size={16} color={colors.textMuted} />
+                <Caption>{t(`checks.${type}`)}</Caption>
+              </Row>
+              <StatusLabel {...describeCheckStatus(localizer, overview, type)} />
+            </Column>
+          ))}
+        </Row>
+      </TouchableCard>
+      <Touchable
+        aria-label={t('garage.actionsFor', { nickname: vehicle.nickname })}
+        onPress={onShowActions}
+        style={styles.actions}
+      >
+        <Icon name="ellipsis-vertical" size={18} color={colors.textMuted} />
+      </Touchable>
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  summary: { flexGrow: 1, paddingRight: spacing.md },
+  check: { flexGrow: 1, minWidth: '28%' },
+  actions: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

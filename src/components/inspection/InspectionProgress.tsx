@@ -1,0 +1,88 @@
+import type { CheckType } from '@/domain/check';
+import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
+import { CAPTURE_ROUTES } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
+import { colors, spacing } from '@/theme/tokens';
+
+import { StepRow } from './StepRow';
+import { AppText, Paragraph } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card, ListCard } from '../common/Card';
+import { StackHeader } from '../common/Headers';
+import { Column, TwoColumns } from '../common/Layout';
+import { ProgressBar } from '../common/ProgressBar';
+import { Screen } from '../common/Screen';
+import { CarSideView } from '../garage/CarSideView';
+
+export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
+  const { t, formatOdometer } = useLocalizer();
+  const navigation = useAppNavigation();
+  const [updateInspection] = databaseApi.useUpdateInspectionMutation();
+  const { id, vehicleId, odometer, odoUnit, skippedChecks } = detail.inspection;
+  const steps = getInspectionSteps(detail);
+  const currentStep = steps.find((step) => step.state === 'pending');
+  const doneCount = steps.filter((step) => step.state === 'done').length;
+
+  const startCheck = (type: CheckType) =>
+    navigation.navigate(CAPTURE_ROUTES[type], {
+      vehicleId,
+      inspection: { id, reading: { odometer, odoUnit } },
+    });
+  const skipCheck = (type: CheckType) =>
+    updateInspection({ id, skippedChecks: [...skippedChecks, type] }).unwrap();
+  const finishInspection = () => updateInspection({ id, completedAt: Date.now() }).unwrap();
+
+  const footer = currentStep ? (
+    <>
+      <Button
+        label={t(`vehicle.startCheck.${currentStep.type}`)}
+        disabled={currentStep.report?.status === 'analysing'}
+        onPress={() => startCheck(currentStep.type)}
+      />
+      <Button
+        label={t('inspection.skip')}
+        variant="outline"
+        onPress={() => skipCheck(currentStep.type)}
+      />
+    </>
+  ) : (
+    <Button label={t('inspection.finish')} onPress={finishInspection} />
+  );
+  return (
+    <Screen header={<StackHeader title={t('inspection.title')} />} footer={footer}>
+      <TwoColumns
+        first={
+          <>
+            <Column gap={spacing.xs} align="center">
+              <CarSideView width="64%" color={colors.accent} />
+              <Paragraph align="center">
+                {joinDetails(detail.vehicle.nickname, formatOdometer(detail.inspection))}
+              </Paragraph>
+            </Column>
+            <Card>
+              <AppText variant="bodyStrong" aria-live="polite">
+                {t('inspection.progress', { doneCount, total: steps.length })}
+              </AppText>
+              <ProgressBar fraction={doneCount / steps.length} />
+            </Card>
+          </>
+        }
+        second={
+          <ListCard>
+            {steps.map((step) => (
+              <StepRow
+                key={step.type}
+                step={step}
+                isCurrent={step === currentStep}
+                onStart={() => startCheck(step.type)}
+              />
+            ))}
+          </ListCard>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+
+import { numberFindings, type NumberedFinding } from '@/domain/paintNumbering';
+import { getReportAgingScore } from '@/domain/report';
+import type { ReportDetail } from '@/domain/reportDetail';
+import { NO_ZOOM } from '@/domain/zoom';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeUncheckedZones } from '@/i18n/paintText';
+
+import { AgingCard } from './AgingCard';
+import { FindingList } from './FindingList';
+import { PhotoPager, type PagerView } from './PhotoPager';
+import { Button } from '../common/Button';
+import { TwoColumns } from '../common/Layout';
+import { Notice } from '../common/Status';
+import { AdviceCard } from '../reports/AdviceCard';
+import { PhotoErrorNotices } from '../reports/PhotoErrorNotices';
+import { ReportFooter } from '../reports/ReportFooter';
+
+export function PaintReport({
+  detail,
+  onRevealPhoto,
+}: {
+  detail: ReportDetail;
+  onRevealPhoto: () => void;
+}) {
+  const localizer = useLocalizer();
+  const navigation = useAppNavigation();
+  const { report } = detail;
+  const findings = numberFindings(report);
+  const [view, setView] = useState<PagerView>({
+    photoIndex: findings.at(0)?.photoIndex ?? 0,
+    focus: NO_ZOOM,
+  });
+  // A retake can replace several photos with one.
+  const photoIndex = Math.min(view.photoIndex, report.photos.length - 1);
+  const photo = report.photos[photoIndex];
+  const agingScore = getReportAgingScore(report);
+  const uncheckedZones = describeUncheckedZones(localizer, report);
+
+  function focusFinding(finding: NumberedFinding) {
+    setView({ photoIndex: finding.photoIndex, focus: finding.box });
+    onRevealPhoto();
+  }
+
+  return (
+    <TwoColumns
+      first={
+        <PhotoPager
+          report={report}
+          findings={findings}
+          view={{ ...view, photoIndex }}
+          onViewChange={setView}
+        />
+      }
+      second={
+        <>
+          <PhotoErrorNotices report={report} />
+          <FindingList report={report} findings={findings} onSelect={focusFinding} />
+          {agingScore !== null && <AgingCard agingScore={agingScore} />}
+          {uncheckedZones !== null && <Notice tone="neutral" text={uncheckedZones} />}
+          {findings.length === 0 && <AdviceCard text={localizer.t('paint.noDamageAdvice')} />}
+          <Button
+            label={localizer.t('paint.markMissed')}
+            icon="add-circle-outline"
+            variant="outline"
+            onPress={() => navigation.navigate('MarkDamage', { reportId: report.id, photo })}
+          />
+          <ReportFooter detail={detail} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { spacing } from '@/theme/tokens';
+import type { VerdictText } from '@/i18n/reportText';
+
+import { AppText, Paragraph } from '../common/AppText';
+import { Column, SplitRow } from '../common/Layout';
+import { StatusBadge } from '../common/Status';
+
+export function Verdict({ headline, status, subtitle }: VerdictText) {
+  return (
+    <Column gap={spacing.xs}>
+      <SplitRow>
+        <AppText role="heading" variant="headline">
+          {headline}
+        </AppText>
+        <StatusBadge {...status} />
+      </SplitRow>
+      <Paragraph>{subtitle}</Paragraph>
+    </Column>
+  );
+}

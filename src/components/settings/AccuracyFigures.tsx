@@ -1,0 +1,5 @@
+import type { CheckType } from '@/domain/check';
+
+export function AccuracyFigures(_props: { type: CheckType }) {
+  return null;
+}

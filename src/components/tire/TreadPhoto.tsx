@@ -1,0 +1,9 @@
+import type { Photo } from '@/domain/photo';
+import { getDecodeOptions } from '@/services/capture/analyzers';
+
+import { StoredPhoto } from '../common/StoredPhoto';
+
+/** Fills its square parent with the part of `photo` that the model sees. */
+export function TreadPhoto({ photo }: { photo: Photo }) {
+  return <StoredPhoto photo={photo} crop={getDecodeOptions(photo).crop} />;
+}

@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { Services } from '@/services/services';
+import type { AppStore } from '@/store/createStore';
+import { launchApp } from '@/store/launchApp';
+
+type LaunchState =
+  | { phase: 'launching' }
+  | { phase: 'ready'; store: AppStore }
+  | { phase: 'failed'; message: string };
+
+export function useAppLaunch(services: Services) {
+  const [launch, setLaunch] = useState<LaunchState>({ phase: 'launching' });
+
+  const startLaunch = useCallback(
+    () =>
+      launchApp(services).then(
+        (store) => setLaunch({ phase: 'ready', store }),
+        (error: unknown) => setLaunch({ phase: 'failed', message: String(error) }),
+      ),
+    [services],
+  );
+  useEffect(() => void startLaunch(), [startLaunch]);
+
+  return { launch, retryLaunch: startLaunch };
+}

@@ -1,0 +1,17 @@
+import type { PhotoSubject } from '@/domain/photo';
+import { canAmendReport, type Report } from '@/domain/report';
+import { CAPTURE_ROUTES } from '@/navigation/routes';
+
+import { useAppNavigation } from './useAppNavigation';
+
+/** Returns the function that opens the camera to retake a photo of `report`. */
+export function useRecapture(report: Report) {
+  const navigation = useAppNavigation();
+  return (subject: PhotoSubject) =>
+    navigation.push(CAPTURE_ROUTES[report.type], {
+      vehicleId: report.vehicleId,
+      amendedReportId: canAmendReport(report, Date.now()) ? report.id : undefined,
+      initialZone: subject.zone,
+      initialPosition: subject.tirePosition,
+    });
+}

@@ -1,0 +1,74 @@
+import { createEngineFindings, createOverview, createTireReading } from '../../../testing/builders';
+import { describeEngineVerdict } from '../engineText';
+import { createLocalizer } from '../localizer';
+import { describeRemainingDistance, describeTireVerdict } from '../tireText';
+import { describeCheckResult } from '../vehicleText';
+
+const localizer = createLocalizer({ language: 'en', depthUnit: 'mm' });
+
+describe('createLocalizer', () => {
+  it.each([
+    ['en', '9 Jan 2027'],
+    ['zh-Hans', '2027年1月9日'],
+  ])('formats a date in %s', (language, expected) => {
+    const { formatDate } = createLocalizer({ language, depthUnit: 'mm' });
+
+    expect(formatDate(new Date(2027, 0, 9).getTime())).toBe(expected);
+  });
+
+  it.each([
+    [0.299, '29%'],
+    [0.29, '29%'],
+    [0.3, '30%'],
+    [0.58, '58%'],
+  ])('formats probability %d as %s', (probability, expected) => {
+    expect(localizer.formatPercent(probability)).toBe(expected);
+  });
+
+  it('leaves translation syntax in a nickname unchanged', () => {
+    const nickname = '{{count}} $t(common.save) $&';
+
+    expect(localizer.t('vehicle.deleteTitle', { nickname })).toBe(`Delete ${nickname}?`);
+  });
+});
+
+describe('describeEngineVerdict', () => {
+  it('names the most probable fault', () => {
+    const findings = createEngineFindings({ belt: 0.71, bearing: 0.34 });
+
+    expect(describeEngineVerdict(localizer, findings)).toBe('Belt noise likely');
+  });
+});
+
+describe('describeTireVerdict', () => {
+  it.each([
+    [[6, 6, 6, 6], 'Tread looks good'],
+    [[6, 6], '2 tires look good'],
+    [[3.5, 6, 6, 6], 'Keep an eye on 1 tire'],
+    [[2.4, 2, 6, 6], 'Replace 2 tires soon'],
+    [[1.5, 2, 6, 6], '1 tire is unsafe'],
+  ])('describes depths %j as "%s"', (depthsMm, expected) => {
+    const readings = depthsMm.map((minMm) => createTireReading({ minMm }));
+
+    expect(describeTireVerdict(localizer, readings)).toBe(expected);
+  });
+});
+
+describe('describeRemainingDistance', () => {
+  it.each([
+    [null, 'km', 'Not enough history'],
+    [0, 'km', 'Replace now'],
+    [12_667, 'km', 'About 12,700\u00a0km'],
+    [19_000, 'mi', 'About 11,800\u00a0mi'],
+  ])('describes %s km in %s as "%s"', (estReplaceKm, unit, expected) => {
+    expect(describeRemainingDistance(localizer, estReplaceKm, unit)).toBe(expected);
+  });
+});
+
+describe('describeCheckResult', () => {
+  it('does not use the ok tone when only one good tire was checked', () => {
+    const overview = createOverview({ tireReadings: [createTireReading({ minMm: 7 })] });
+
+    expect(describeCheckResult(localizer, overview, 'tire').tone).toBe('fair');
+  });
+});

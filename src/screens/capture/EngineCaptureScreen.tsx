@@ -1,0 +1,154 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AnalyseBar } from '@/components/capture/AnalyseBar';
+import { CaptureGate } from '@/components/capture/CaptureGate';
+import { ShutterButton } from '@/components/capture/ShutterButton';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { StackHeader } from '@/components/common/Headers';
+import { Column, TwoColumns } from '@/components/common/Layout';
+import { MessageIcon, MessageView } from '@/components/common/MessageView';
+import { Screen } from '@/components/common/Screen';
+import { LevelMeter } from '@/components/engine/LevelMeter';
+import { RecordingNotices } from '@/components/engine/RecordingNotices';
+import { RecordingTips } from '@/components/engine/RecordingTips';
+import { RingTimer } from '@/components/engine/RingTimer';
+import { MIN_RECORDING_DURATION_S } from '@/domain/engine';
+import type { Vehicle } from '@/domain/vehicle';
+import { useEngineRecording } from '@/hooks/useEngineRecording';
+import { useWindowClass } from '@/hooks/useLayout';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/hooks/useServices';
+import { useSubmitCapture } from '@/hooks/useSubmitCapture';
+import type { CaptureParams, ScreenProps } from '@/navigation/routes';
+import { colors, spacing } from '@/theme/tokens';
+
+function MicrophoneDenied() {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  return (
+    <MessageView
+      illustration={<MessageIcon name="mic-off-outline" color={colors.attention} />}
+      title={t('engineCapture.deniedTitle')}
+      message={t('engineCapture.deniedMessage')}
+    >
+      <Button label={t('common.openSettings')} onPress={() => permissions.openSystemSettings()} />
+    </MessageView>
+  );
+}
+
+interface RecordControlProps {
+  isRecording: boolean;
+  durationS: number;
+  onPress: () => unknown;
+}
+
+function RecordControl({ isRecording, durationS, onPress }: RecordControlProps) {
+  const { t } = useTranslation();
+  const recordingHint = durationS >= MIN_RECORDING_DURATION_S ? 'longEnoughHint' : 'recordingHint';
+  return (
+    <Column gap={spacing.sm} align="center">
+      <ShutterButton
+        kind={isRecording ? 'stop' : 'record'}
+        label={t(isRecording ? 'engineCapture.stop' : 'engineCapture.start')}
+        onPress={onPress}
+      />
+      <AppText variant="small" align="center" aria-live="polite">
+        {t(`engineCapture.${isRecording ? recordingHint : 'idleHint'}`)}
+      </AppText>
+    </Column>
+  );
+}
+
+function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
+  const { t } = useTranslation();
+  const { isShort } = useWindowClass();
+  const microphone = usePermission('microphone');
+  const { state, progressHistory, startRecording, stopRecording, discardRecording } =
+    useEngineRecording();
+  const isRecording = state.phase === 'recording';
+  const leaveGuard = useLeaveGuard(isRecording || state.phase === 'recorded');
+  const submitCapture = useSubmitCapture(params, leaveGuard);
+  const durationS = progressHistory.at(-1)?.durationS ?? 0;
+
+  async function startWithPermission() {
+    if ((await microphone.requestPermission()) === 'granted') await startRecording();
+  }
+
+  const header = <StackHeader isClosable title={t('engineCapture.title')} />;
+  if (microphone.status === 'denied' && state.phase !== 'recorded') {
+    return (
+      <Screen header={header}>
+        <MicrophoneDenied />
+      </Screen>
+    );
+  }
+
+  const footer =
+    state.phase === 'recorded' ? (
+      <>
+        <Button
+          label={t('engineCapture.recordAgain')}
+          icon="refresh"
+          variant="outline"
+          onPress={discardRecording}
+        />
+        <AnalyseBar
+          vehicle={vehicle}
+          params={params}
+          label={t('capture.analyse')}
+          onAnalyse={(reading) =>
+            submitCapture({ type: 'engine', recording: state.recording }, reading)
+          }
+        />
+      </>
+    ) : (
+      <RecordControl
+        isRecording={isRecording}
+        durationS={durationS}
+        onPress={isRecording ? stopRecording : startWithPermission}
+      />
+    );
+  return (
+    <Screen header={header} footer={footer}>
+      <RecordingNotices state={state} />
+      <Column justify="center" style={styles.content}>
+        <TwoColumns
+          first={<RingTimer durationS={durationS} size={isShort ? 170 : 244} />}
+          second={
+            <>
+              {/* On a short screen the safety tips take the meter's space until recording starts. */}
+              {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} />}
+              <RecordingTips powertrain={vehicle.powertrain} />
+            </>
+          }
+        />
+      </Column>
+      {leaveGuard.isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t('engineCapture.leaveTitle')}
+          message={t('engineCapture.leaveMessage')}
+          confirmLabel={t('common.discard')}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function EngineCaptureScreen({ route: { params } }: ScreenProps<'EngineCapture'>) {
+  return (
+    <CaptureGate type="engine" vehicleId={params.vehicleId}>
+      {(vehicle) => <EngineCapture vehicle={vehicle} params={params} />}
+    </CaptureGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Paragraph } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ListCard } from '@/components/common/Card';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { StackHeader } from '@/components/common/Headers';
+import { Column, TwoColumns } from '@/components/common/Layout';
+import { QueryScreen } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { CarSideView } from '@/components/garage/CarSideView';
+import { OdometerField } from '@/components/garage/OdometerField';
+import { StepRow } from '@/components/inspection/StepRow';
+import { createOdometerFormSchema } from '@/domain/formSchemas';
+import { getApplicableChecks, type Vehicle } from '@/domain/vehicle';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
+import { colors, spacing } from '@/theme/tokens';
+
+function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [startInspection, { isSuccess: isStarted }] = databaseApi.useStartInspectionMutation();
+  const form = useSchemaForm(createOdometerFormSchema, { odometer: '', odoUnit: vehicle.odoUnit });
+  const { submitReading, confirmation } = useOdometerConfirmation(vehicle, async (reading) => {
+    const inspectionId = await startInspection({ vehicleId: vehicle.id, reading }).unwrap();
+    navigation.replace('Inspection', { inspectionId });
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('inspection.title')} />}
+      footer={
+        <Button
+          label={t('inspection.start')}
+          disabled={isStarted}
+          onPress={form.handleSubmit(submitReading)}
+        />
+      }
+    >
+      <TwoColumns
+        first={
+          <Column gap={spacing.sm} align="center">
+            <CarSideView width="64%" color={colors.accent} />
+            <AppText role="heading" variant="headline" align="center">
+              {t('inspection.introTitle')}
+            </AppText>
+            <Paragraph align="center">{t('inspection.intro')}</Paragraph>
+          </Column>
+        }
+        second={
+          <>
+            <OdometerField
+              control={form.control}
+              label={t('odometer.optionalLabel')}
+              lastReading={vehicle}
+            />
+            <ListCard>
+              {getApplicableChecks(vehicle).map((type) => (
+                <StepRow key={type} step={{ type, state: 'pending', report: null }} />
+              ))}
+            </ListCard>
+          </>
+        }
+      />
+      {confirmation && <ConfirmSheet {...confirmation} />}
+    </Screen>
+  );
+}
+
+export function InspectionStartScreen({ route }: ScreenProps<'InspectionStart'>) {
+  const { t } = useTranslation();
+  const query = databaseApi.useGetVehicleQuery(route.params.vehicleId);
+  return (
+    <QueryScreen query={query} title={t('inspection.title')}>
+      {(vehicle) => <InspectionStart vehicle={vehicle} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,150 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CaptureGate } from '@/components/capture/CaptureGate';
+import { PhotoCapture } from '@/components/capture/PhotoCapture';
+import { IconButton } from '@/components/common/Button';
+import { GaugeSheet } from '@/components/tire/GaugeSheet';
+import { GaugeValues } from '@/components/tire/GaugeValues';
+import { getGuideFrame, GuideFrame } from '@/components/tire/GuideFrame';
+import { PositionPicker } from '@/components/tire/PositionPicker';
+import { TreadPhoto } from '@/components/tire/TreadPhoto';
+import { findTireItems, getNextPosition, type DraftKey, type GaugeEntry } from '@/domain/draft';
+import type { Size } from '@/domain/geometry';
+import { DEFAULT_INNER_SIDES, type Photo } from '@/domain/photo';
+import type { TirePosition } from '@/domain/tire';
+import type { Vehicle } from '@/domain/vehicle';
+import { useDraft } from '@/hooks/useDraft';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { CaptureParams, ScreenProps } from '@/navigation/routes';
+import { draftActions } from '@/store/draftsSlice';
+
+function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const key: DraftKey = { vehicleId: vehicle.id, type: 'tire' };
+  const { draft, rejections } = useDraft(key);
+  const [position, setPosition] = useState<TirePosition>(params.initialPosition ?? 'FL');
+  const [innerSides, setInnerSides] = useState(DEFAULT_INNER_SIDES);
+  // While retaking, the preview is live and the old photo stays in the draft until replaced.
+  const [isRetaking, setIsRetaking] = useState(false);
+  const [isGaugeOpen, setIsGaugeOpen] = useState(false);
+
+  const { photo: storedPhoto, gaugeEntry } = findTireItems(draft, position);
+  const photo = isRetaking ? undefined : storedPhoto;
+  const isFilled = Boolean(photo ?? gaugeEntry);
+  const innerSide = photo?.innerSide ?? innerSides[position];
+
+  function selectPosition(nextPosition: TirePosition) {
+    setPosition(nextPosition);
+    setIsRetaking(false);
+  }
+
+  /** An imported photo stays on screen, so that the user can check its inner side. */
+  function advanceAfterPhoto({ guideFrame }: Photo) {
+    selectPosition(guideFrame ? getNextPosition(draft, position) : position);
+  }
+
+  function addGaugeEntry(entry: GaugeEntry) {
+    dispatch(draftActions.gaugeEntryAdded({ key, entry }));
+    selectPosition(getNextPosition(draft, position));
+  }
+
+  function flipSides() {
+    const flippedSide = innerSide === 'left' ? 'right' : 'left';
+    setInnerSides({ ...innerSides, [position]: flippedSide });
+    if (photo)
+      dispatch(draftActions.innerSideChanged({ key, photoId: photo.id, innerSide: flippedSide }));
+  }
+
+  const frameActions = (
+    <>
+      {!gaugeEntry && (
+        <IconButton
+          icon="swap-horizontal"
+          variant="overlay"
+          label={t('tireCapture.flipSides')}
+          onPress={flipSides}
+        />
+      )}
+      {photo && (
+        <IconButton
+          icon="camera-reverse-outline"
+          variant="overlay"
+          label={t('capture.retake')}
+          onPress={() => setIsRetaking(true)}
+        />
+      )}
+      {isFilled && (
+        <IconButton
+          icon="trash-outline"
+          variant="overlay"
+          label={t('common.delete')}
+          onPress={() => dispatch(draftActions.positionCleared({ key, position }))}
+        />
+      )}
+    </>
+  );
+
+  function renderViewfinder(size: Size, cameraNotice: ReactNode) {
+    if (cameraNotice && !isFilled) return cameraNotice;
+    return (
+      <GuideFrame
+        viewfinderSize={size}
+        hasScrim={!cameraNotice}
+        innerSide={gaugeEntry ? 'left' : innerSide}
+        actions={frameActions}
+      >
+        {photo && <TreadPhoto photo={photo} />}
+        {gaugeEntry && <GaugeValues depths={gaugeEntry} />}
+      </GuideFrame>
+    );
+  }
+
+  return (
+    <>
+      <PhotoCapture
+        vehicle={vehicle}
+        params={params}
+        draft={draft}
+        title={t(`tireCapture.titles.${position}`)}
+        hint={t('tireCapture.hint')}
+        subject={{ zone: null, tirePosition: position, innerSide }}
+        remainingCount={isFilled ? 0 : 1}
+        getGuideFrame={getGuideFrame}
+        renderViewfinder={renderViewfinder}
+        subjectPicker={
+          <PositionPicker
+            draft={draft}
+            rejections={rejections}
+            position={position}
+            onChange={selectPosition}
+          />
+        }
+        secondaryAction={{
+          icon: 'create-outline',
+          caption: t('tireCapture.gauge'),
+          label: t('tireCapture.enterGauge'),
+          onPress: () => setIsGaugeOpen(true),
+        }}
+        onPhotoAdded={advanceAfterPhoto}
+      />
+      {isGaugeOpen && (
+        <GaugeSheet
+          position={position}
+          initialDepths={gaugeEntry}
+          onSave={addGaugeEntry}
+          onClose={() => setIsGaugeOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TireCaptureScreen({ route: { params } }: ScreenProps<'TireCapture'>) {
+  return (
+    <CaptureGate type="tire" vehicleId={params.vehicleId}>
+      {(vehicle) => <TireCapture vehicle={vehicle} params={params} />}
+    </CaptureGate>
+  );
+}

@@ -1,0 +1,116 @@
+import type { TFunction } from 'i18next';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton } from '@/components/common/Button';
+import { SectionHeader, TabHeader } from '@/components/common/Headers';
+import { Grid } from '@/components/common/Layout';
+import { MessageView } from '@/components/common/MessageView';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { CarSideView } from '@/components/garage/CarSideView';
+import { VehicleActionsSheet } from '@/components/garage/VehicleActionsSheet';
+import { VehicleCard } from '@/components/garage/VehicleCard';
+import { PURPOSES, type Vehicle } from '@/domain/vehicle';
+import { getVehicleStatus, type VehicleOverview } from '@/domain/vehicleOverview';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { databaseApi } from '@/store/databaseApi';
+import { colors } from '@/theme/tokens';
+
+function describeGarage(t: TFunction, overviews: readonly VehicleOverview[]): string {
+  for (const status of ['urgent', 'attention'] as const) {
+    const count = overviews.filter((overview) => getVehicleStatus(overview) === status).length;
+    if (count > 0) return t(`garage.${status}Count`, { count });
+  }
+  return t('garage.subtitle');
+}
+
+function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [selectedVehicle, setSelectedVehicle] = useState<Vehicle | null>(null);
+
+  const sections = PURPOSES.map((purpose) => ({
+    purpose,
+    members: overviews.filter(({ vehicle }) => vehicle.purpose === purpose),
+  })).filter(({ members }) => members.length > 0);
+  const compareButton = overviews.length > 1 && (
+    <Button
+      label={t('compare.title')}
+      icon="git-compare-outline"
+      variant="glass"
+      size="small"
+      onPress={() => navigation.navigate('Compare')}
+    />
+  );
+
+  return (
+    <>
+      {sections.map(({ purpose, members }, index) => (
+        <Fragment key={purpose}>
+          <SectionHeader
+            title={t(`garage.sections.${purpose}`)}
+            count={members.length}
+            action={index === sections.length - 1 && compareButton}
+          />
+          <Grid>
+            {members.map((overview) => (
+              <VehicleCard
+                key={overview.vehicle.id}
+                overview={overview}
+                onPress={() =>
+                  navigation.navigate('VehicleDetail', { vehicleId: overview.vehicle.id })
+                }
+                onShowActions={() => setSelectedVehicle(overview.vehicle)}
+              />
+            ))}
+          </Grid>
+        </Fragment>
+      ))}
+      {selectedVehicle && (
+        <VehicleActionsSheet vehicle={selectedVehicle} onClose={() => setSelectedVehicle(null)} />
+      )}
+    </>
+  );
+}
+
+export function GarageScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const query = databaseApi.useListVehicleOverviewsQuery();
+  const addVehicle = () => navigation.navigate('VehicleForm', {});
+
+  const emptyState = (
+    <MessageView
+      illustration={<CarSideView width={240} color={colors.accent} />}
+      title={t('garage.emptyTitle')}
+      message={t('garage.emptyMessage')}
+    >
+      <Button label={t('garage.addFirst')} icon="add" onPress={addVehicle} />
+    </MessageView>
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('garage.title')}
+          subtitle={describeGarage(t, query.data ?? [])}
+          action={
+            <IconButton
+              icon="add"
+              variant="primary"
+              label={t('vehicle.add')}
+              onPress={addVehicle}
+            />
+          }
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(overviews) =>
+          overviews.length > 0 ? <VehicleSections overviews={overviews} /> : emptyState
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,146 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmSheet, useDiscardChangesText } from '@/components/common/ConfirmSheet';
+import { SectionHeader, StackHeader } from '@/components/common/Headers';
+import { TwoColumns } from '@/components/common/Layout';
+import { QueryScreen } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { TextField } from '@/components/common/TextField';
+import { OdometerField } from '@/components/garage/OdometerField';
+import { PowertrainField } from '@/components/garage/PowertrainField';
+import { VinLookupField } from '@/components/garage/VinLookupField';
+import { createVehicleFormSchema, type VehicleFormValues } from '@/domain/formSchemas';
+import { PURPOSES, type Vehicle } from '@/domain/vehicle';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { getDeviceDistanceUnit } from '@/i18n/deviceLocale';
+import type { ScreenProps } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
+
+function createFormValues(vehicle?: Vehicle): VehicleFormValues {
+  return {
+    nickname: vehicle?.nickname ?? '',
+    purpose: vehicle?.purpose ?? 'owned',
+    vin: vehicle?.vin ?? '',
+    make: vehicle?.make ?? '',
+    model: vehicle?.model ?? '',
+    year: vehicle?.year?.toString() ?? '',
+    engine: vehicle?.engine ?? '',
+    powertrain: vehicle?.powertrain ?? null,
+    odometer: vehicle?.odometer?.toString() ?? '',
+    odoUnit: vehicle?.odoUnit ?? getDeviceDistanceUnit(),
+  };
+}
+
+function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [saveVehicle, { isSuccess: isSaved }] = databaseApi.useSaveVehicleMutation();
+  const form = useSchemaForm(createVehicleFormSchema, createFormValues(vehicle));
+  const { control } = form;
+  const { value: purpose, onChange: setPurpose } = useController({
+    control,
+    name: 'purpose',
+  }).field;
+  const leaveGuard = useLeaveGuard(form.formState.isDirty);
+  const discardText = useDiscardChangesText();
+
+  const submitForm = form.handleSubmit(async (details) => {
+    const vehicleId = await saveVehicle({ vehicleId: vehicle?.id, details }).unwrap();
+    leaveGuard.disableGuard();
+    navigation.popTo('VehicleDetail', { vehicleId });
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t(vehicle ? 'vehicle.edit' : 'vehicle.add')} />}
+      footer={<Button label={t('vehicle.save')} disabled={isSaved} onPress={submitForm} />}
+    >
+      <TwoColumns
+        first={
+          <TextField
+            control={control}
+            name="nickname"
+            label={t('vehicle.nickname')}
+            placeholder={t('vehicle.nicknameHint')}
+            icon="pricetag-outline"
+          />
+        }
+        second={
+          <SegmentedControl
+            label={t('vehicle.purpose')}
+            segments={PURPOSES.map((value) => ({ value, label: t(`vehicle.purposes.${value}`) }))}
+            value={purpose}
+            onChange={setPurpose}
+          />
+        }
+      />
+      <SectionHeader title={t('vehicle.optionalDetails')} />
+      <TwoColumns
+        first={<VinLookupField form={form} />}
+        second={
+          <>
+            <TextField
+              control={control}
+              name="make"
+              label={t('vehicle.make')}
+              icon="ribbon-outline"
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+            <TextField
+              control={control}
+              name="model"
+              label={t('vehicle.model')}
+              icon="car-sport-outline"
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+            <TextField
+              control={control}
+              name="year"
+              label={t('vehicle.year')}
+              icon="calendar-outline"
+              inputMode="numeric"
+            />
+            <OdometerField control={control} label={t('odometer.label')} />
+            <PowertrainField control={control} />
+            <TextField
+              control={control}
+              name="engine"
+              label={t('vehicle.engine')}
+              icon="cog-outline"
+              autoCorrect={false}
+            />
+          </>
+        }
+      />
+      {leaveGuard.isConfirming && (
+        <ConfirmSheet
+          {...discardText}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function StoredVehicleForm({ vehicleId }: { vehicleId: string }) {
+  const { t } = useTranslation();
+  const query = databaseApi.useGetVehicleQuery(vehicleId);
+  return (
+    <QueryScreen query={query} title={t('vehicle.edit')}>
+      {(vehicle) => <VehicleForm vehicle={vehicle} />}
+    </QueryScreen>
+  );
+}
+
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
+  const { vehicleId } = route.params;
+  return vehicleId ? <StoredVehicleForm vehicleId={vehicleId} /> : <VehicleForm />;
+}

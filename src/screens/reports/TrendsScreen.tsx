@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Paragraph } from '@/components/common/AppText';
+import { EngineTrend, PaintTrend, TireTrend } from '@/components/charts/TrendCharts';
+import { StackHeader } from '@/components/common/Headers';
+import { TwoColumns } from '@/components/common/Layout';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { CHECK_TYPES } from '@/domain/check';
+import { hasTrend, TREND_PERIODS, type TrendPeriod } from '@/domain/trends';
+import type { ScreenProps } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
+
+export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const [period, setPeriod] = useState<TrendPeriod>('all');
+  const query = databaseApi.useGetTrendsQuery({ vehicleId, period });
+
+  return (
+    <Screen header={<StackHeader title={t('trends.title')} />}>
+      <SegmentedControl
+        label={t('trends.period')}
+        segments={TREND_PERIODS.map((value) => ({ value, label: t(`trends.periods.${value}`) }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      <QueryView query={query}>
+        {(trends) => (
+          <>
+            <TwoColumns
+              first={<TireTrend vehicleId={vehicleId} trends={trends} />}
+              second={
+                <>
+                  <EngineTrend vehicleId={vehicleId} trends={trends} />
+                  <PaintTrend vehicleId={vehicleId} trends={trends} />
+                </>
+              }
+            />
+            {CHECK_TYPES.some((type) => hasTrend(trends[type])) && (
+              <Paragraph align="center">{t('trends.hint')}</Paragraph>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { backgroundGradient } from '@/theme/tokens';
+
+import { markup } from './markup';
+
+/** Dark text on white paper, with status colors darkened to keep a 4.5:1 contrast ratio. */
+export const DOCUMENT_STYLES = markup`<style>
+  @page { size: A4; margin: 36pt; }
+  * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact; }
+  body {
+    font: 10.5pt/1.45 -apple-system, Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif;
+    color: #1B1B3A;
+    overflow-wrap: anywhere;
+  }
+  article + article { page-break-before: always; }
+  h1 { font-size: 21pt; line-height: 1.25; }
+  h2 { font-size: 12pt; }
+  header {
+    padding: 16pt 18pt;
+    border-radius: 12pt;
+    color: white;
+    background: linear-gradient(110deg, ${backgroundGradient.colors.join(', ')});
+  }
+  header .brand { color: #7DF0C5; font-weight: 600; }
+  header .status { padding: 3pt 10pt; border-radius: 20pt; background: white; }
+  footer { margin-top: 12pt; text-align: center; }
+  .card {
+    margin-top: 10pt;
+    padding: 11pt 14pt;
+    border: 1px solid #D9DBEA;
+    border-radius: 10pt;
+    page-break-inside: avoid;
+  }
+  .card > * + * { margin-top: 5pt; }
+  .notice { border-color: #E6C25A; background: #FFF9E5; }
+  .row { display: flex; align-items: center; justify-content: space-between; gap: 12pt; }
+  .row.top { align-items: flex-start; }
+  .fill { flex: 1; min-width: 0; }
+  .right { text-align: right; }
+  .center { text-align: center; }
+  .muted { color: #5B5F80; font-size: 9pt; }
+  .figure { font-size: 16pt; font-weight: 700; }
+  .note { white-space: pre-wrap; }
+  .status { font-weight: 600; white-space: nowrap; }
+  .ok { color: #0B7A53; }
+  .fair { color: #1668A3; }
+  .attention { color: #8A6100; }
+  .urgent { color: #B92323; }
+  .neutral { color: #5B5F80; }
+  .track { position: relative; height: 7pt; border-radius: 4pt; background: #E8E9F3; overflow: hidden; }
+  .track > div { height: 100%; }
+  .column.track { height: 48pt; }
+  .column.track > div { position: absolute; bottom: 0; width: 100%; }
+  .column.track > .limit { border-top: 1.5pt dashed #B92323; }
+  .number {
+    flex: none;
+    width: 17pt;
+    border-radius: 9pt;
+    font-size: 9pt;
+    font-weight: 700;
+    line-height: 17pt;
+    text-align: center;
+  }
+  .finding { margin-top: 6pt; gap: 7pt; }
+  table { width: 100%; border-collapse: collapse; }
+  td { padding: 4pt 10pt 4pt 0; white-space: nowrap; }
+  svg { display: block; flex: none; }
+  img, .photo { border-radius: 7pt; }
+</style>`;

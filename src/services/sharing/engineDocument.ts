@@ -1,0 +1,92 @@
+import { getFrequencyTicks, getTimeTicks } from '@/analysis/engine/spectrogramAxes';
+import { getHeardFaults, sortByProbability, type EngineFinding } from '@/domain/engine';
+import type { Recording } from '@/domain/report';
+import type { ReportDetail } from '@/domain/reportDetail';
+import {
+  describeEngineSpeed,
+  describeFrequency,
+  describeSeverity,
+  explainEngineFault,
+  listEngineCaveats,
+} from '@/i18n/engineText';
+import type { Localizer } from '@/i18n/localizer';
+
+import {
+  renderBar,
+  renderCard,
+  renderNotice,
+  renderParagraph,
+  renderStatus,
+  type DocumentContext,
+} from './documentParts';
+import { markup, type Markup } from './markup';
+
+const PLOT = { left: 44, top: 6, width: 616, height: 170 };
+const TIME_AXIS_HEIGHT = 18;
+
+function renderSpectrogram(
+  localizer: Localizer,
+  { spectrogramUri, durationS, rpm }: Recording,
+): Markup {
+  const { left, top, width, height } = PLOT;
+  const bottom = top + height;
+  const frequencyLabels = getFrequencyTicks().map(
+    ({ frequencyHz, fraction }) => markup`
+      <text x="${left - 6}" y="${bottom - height * fraction + 4}" text-anchor="end">
+        ${describeFrequency(localizer, frequencyHz)}
+      </text>`,
+  );
+  const timeLabels = getTimeTicks(durationS).map(
+    ({ timeS, fraction }) => markup`
+      <text x="${left + width * fraction}" y="${bottom + 15}" text-anchor="middle">
+        ${localizer.t('engine.seconds', { value: timeS })}
+      </text>`,
+  );
+  return markup`
+    <section class="card">
+      <svg viewBox="0 0 ${left + width} ${bottom + TIME_AXIS_HEIGHT}" overflow="visible" role="img"
+        aria-label="${localizer.t('engine.spectrogram')}">
+        <image href="${spectrogramUri}" x="${left}" y="${top}" width="${width}" height="${height}"
+          preserveAspectRatio="none" />
+        <g class="muted" fill="currentColor">${frequencyLabels}${timeLabels}</g>
+      </svg>
+      ${rpm !== null && markup`<p class="right">${describeEngineSpeed(localizer, rpm)}</p>`}
+    </section>`;
+}
+
+function renderFindingRow(localizer: Localizer, { issue, probability, severity }: EngineFinding) {
+  const status = describeSeverity(localizer, severity);
+  return markup`
+    <tr>
+      <td><b>${localizer.t(`engine.issues.${issue}.name`)}</b></td>
+      <td width="60%">${renderBar(probability, status.tone)}</td>
+      <td class="right"><b>${localizer.formatPercent(probability)}</b></td>
+      <td>${renderStatus(status)}</td>
+    </tr>`;
+}
+
+function renderFault(localizer: Localizer, fault: EngineFinding): Markup {
+  return renderCard(
+    localizer.t(`engine.issues.${fault.issue}.name`),
+    explainEngineFault(localizer, fault).map(
+      ({ label, text }) => markup`<p><span class="muted">${label}</span><br />${text}</p>`,
+    ),
+  );
+}
+
+export function renderEngineBody({ localizer }: DocumentContext, detail: ReportDetail): Markup {
+  const { t } = localizer;
+  const findings = sortByProbability(detail.report.engineFindings);
+  const faults = getHeardFaults(findings);
+  const advice =
+    faults.length > 0
+      ? faults.map((fault) => renderFault(localizer, fault))
+      : renderCard(t('report.whatToDo'), renderParagraph(t('engine.noFaultAdvice')));
+  return markup`
+    ${listEngineCaveats(localizer, detail).map(({ text }) => renderNotice(text))}
+    ${detail.recording && renderSpectrogram(localizer, detail.recording)}
+    <section class="card">
+      <table>${findings.map((finding) => renderFindingRow(localizer, finding))}</table>
+    </section>
+    ${advice}`;
+}

@@ -1,0 +1,123 @@
+import {
+  getInspectionOverview,
+  getInspectionSteps,
+  type InspectionDetail,
+  type InspectionStep,
+} from '@/domain/inspection';
+import type { ChangeSummary } from '@/domain/reportChanges';
+import type { ReportDetail } from '@/domain/reportDetail';
+import { getSellerQuestions } from '@/domain/sellerQuestions';
+import type { Vehicle } from '@/domain/vehicle';
+import { describeChange } from '@/i18n/changeText';
+import { summarizeInspection } from '@/i18n/inspectionText';
+import { joinDetails, type Localizer } from '@/i18n/localizer';
+import {
+  describeReportStatus,
+  describeVerdict,
+  summarizeReport,
+  type VerdictText,
+} from '@/i18n/reportText';
+import { describeModel } from '@/i18n/vehicleText';
+import type { StatusText } from '@/theme/tones';
+
+import { renderCard, renderParagraph, renderStatus, type DocumentContext } from './documentParts';
+import { DOCUMENT_STYLES } from './documentStyles';
+import { renderEngineBody } from './engineDocument';
+import { markup, type Markup } from './markup';
+import { renderPaintBody } from './paintDocument';
+import { renderTireBody } from './tireDocument';
+
+const BODY_RENDERERS = { engine: renderEngineBody, paint: renderPaintBody, tire: renderTireBody };
+
+interface Article {
+  title: string;
+  vehicle: Vehicle;
+  verdict: VerdictText;
+  body: Markup;
+}
+
+function renderArticle({ t }: Localizer, { title, vehicle, verdict, body }: Article): Markup {
+  const vin =
+    vehicle.vin && t('formats.labelAndText', { label: t('vehicle.vin'), text: vehicle.vin });
+  return markup`
+    <article>
+      <header>
+        <p class="brand">${joinDetails(t('common.appName'), title)}</p>
+        <div class="row"><h1>${verdict.headline}</h1>${renderStatus(verdict.status)}</div>
+        <p>${verdict.subtitle}</p>
+        <p>${joinDetails(describeModel(vehicle), vehicle.engine, vin)}</p>
+      </header>
+      ${body}
+      <footer class="muted">${t('common.disclaimer')}</footer>
+    </article>`;
+}
+
+function renderChanges(localizer: Localizer, { previousCheckAt, changes }: ChangeSummary): Markup {
+  const { t, formatDate } = localizer;
+  const lines = changes.map((change) => describeChange(localizer, change).text);
+  return renderCard(
+    t('changes.title', { date: formatDate(previousCheckAt) }),
+    (lines.length > 0 ? lines : [t('changes.none')]).map(renderParagraph),
+  );
+}
+
+export function renderReportArticle(context: DocumentContext, detail: ReportDetail): Markup {
+  const { localizer } = context;
+  const { t } = localizer;
+  const { report, vehicle, changeSummary } = detail;
+  return renderArticle(localizer, {
+    title: t(`report.titles.${report.type}`),
+    vehicle,
+    verdict: summarizeReport(localizer, detail),
+    body: markup`
+      ${BODY_RENDERERS[report.type](context, detail)}
+      ${changeSummary && renderChanges(localizer, changeSummary)}
+      ${report.note && renderCard(t('report.note'), markup`<p class="note">${report.note}</p>`)}`,
+  });
+}
+
+function renderStep(localizer: Localizer, { type, state, report }: InspectionStep): Markup {
+  const { t } = localizer;
+  const result = state === 'done' ? report : null;
+  const unchecked: StatusText = { text: t('status.unchecked'), tone: 'neutral' };
+  return markup`
+    <section class="card">
+      <div class="row">
+        <h2>${t(`checks.${type}`)}</h2>
+        ${renderStatus(result ? describeReportStatus(localizer, result) : unchecked)}
+      </div>
+      ${result && renderParagraph(describeVerdict(localizer, result))}
+    </section>`;
+}
+
+export function renderInspectionArticle(localizer: Localizer, detail: InspectionDetail): Markup {
+  const { t } = localizer;
+  const { vehicle } = detail;
+  const questions = getSellerQuestions(getInspectionOverview(detail)).map((question) =>
+    renderParagraph(t(`seller.questions.${question}`)),
+  );
+  const questionsTitle = t('seller.title', { nickname: vehicle.nickname });
+  return renderArticle(localizer, {
+    title: t('inspection.title'),
+    vehicle,
+    verdict: summarizeInspection(localizer, detail),
+    body: markup`
+      ${getInspectionSteps(detail).map((step) => renderStep(localizer, step))}
+      ${questions.length > 0 && renderCard(questionsTitle, questions)}`,
+  });
+}
+
+/** The content security policy confines the document to its embedded images and styles. */
+export function renderDocument({ t, language }: Localizer, articles: Markup[]): string {
+  return markup`<!DOCTYPE html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta http-equiv="Content-Security-Policy"
+          content="default-src 'none'; img-src data:; style-src 'unsafe-inline'" />
+        <title>${t('common.appName')}</title>
+        ${DOCUMENT_STYLES}
+      </head>
+      <body>${articles}</body>
+    </html>`.html;
+}

@@ -1,0 +1,128 @@
+import type { ReportDetail } from '@/domain/reportDetail';
+import {
+  getTireSafety,
+  LEGAL_LIMIT_MM,
+  NEW_TIRE_DEPTH_MM,
+  ROAD_POSITIONS,
+  TREAD_ZONES,
+  type TirePosition,
+  type TireReading,
+  type TreadZone,
+} from '@/domain/tire';
+import type { Localizer } from '@/i18n/localizer';
+import {
+  describeGaugeRequest,
+  describeSafety,
+  describeTireAdvice,
+  describeUncertainTires,
+  describeUniformity,
+  listTireFacts,
+} from '@/i18n/tireText';
+import { CAR_TOP_VIEW } from '@/theme/carShapes';
+import { colors } from '@/theme/tokens';
+import { SAFETY_TONES, TONE_FILLS } from '@/theme/tones';
+
+import {
+  renderCard,
+  renderNotice,
+  renderParagraph,
+  renderPhotoErrors,
+  renderStatus,
+  type DocumentContext,
+} from './documentParts';
+import { markup, type Markup } from './markup';
+
+function renderDiagram(localizer: Localizer, readings: readonly TireReading[]): Markup {
+  const { width, height, wheels, wheelSize, body, windows } = CAR_TOP_VIEW;
+  const findReading = (position: TirePosition) =>
+    readings.find((reading) => reading.position === position);
+
+  const renderLabel = (position: TirePosition) => {
+    const reading = findReading(position);
+    return markup`
+      <p style="margin: 8pt">
+        <span class="muted">${localizer.t(`tire.positions.${position}`)}</span><br />
+        <span class="figure">${reading ? localizer.formatDepth(reading.minMm) : '–'}</span><br />
+        ${renderStatus(describeSafety(localizer, reading))}
+      </p>`;
+  };
+  const wheelShapes = ROAD_POSITIONS.map(
+    (position) => markup`
+      <rect x="${wheels[position].x}" y="${wheels[position].y}" rx="${wheelSize.rx}"
+        width="${wheelSize.width}" height="${wheelSize.height}"
+        fill="${TONE_FILLS[describeSafety(localizer, findReading(position)).tone]}" />`,
+  );
+
+  return markup`
+    <section class="card">
+      <div class="row">
+        <div class="fill right">${renderLabel('FL')}${renderLabel('RL')}</div>
+        <svg width="${width}" height="${height}">
+          ${wheelShapes}
+          <path d="${body}" fill="white" stroke="${colors.background}" stroke-width="1.5" />
+          <path d="${windows}" fill="${colors.textMuted}" />
+        </svg>
+        <div class="fill">${renderLabel('FR')}${renderLabel('RR')}</div>
+      </div>
+    </section>`;
+}
+
+function renderZone(
+  { localizer, alertThresholdMm }: DocumentContext,
+  zone: TreadZone,
+  depthMm: number,
+) {
+  const color = TONE_FILLS[SAFETY_TONES[getTireSafety({ minMm: depthMm, alertThresholdMm })]];
+  return markup`
+    <div class="fill center">
+      <div class="column track">
+        <div style="height: ${(100 * depthMm) / NEW_TIRE_DEPTH_MM}%; background: ${color}"></div>
+        <div class="limit" style="height: ${(100 * LEGAL_LIMIT_MM) / NEW_TIRE_DEPTH_MM}%"></div>
+      </div>
+      <span class="muted">${localizer.t(`tire.zones.${zone}`)}</span>
+      <b>${localizer.formatDepth(depthMm)}</b>
+    </div>`;
+}
+
+function renderTire(context: DocumentContext, detail: ReportDetail, reading: TireReading): Markup {
+  const { localizer, photoUris, alertThresholdMm } = context;
+  const { t, formatDepth } = localizer;
+  const { position, uniformity } = reading;
+  const name = t(`tire.positions.${position}`);
+  const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
+  const dataUri = photo && photoUris.get(photo.id);
+  const gaugeRequest = describeGaugeRequest(localizer, reading, alertThresholdMm);
+  const facts = listTireFacts(localizer, detail, reading).map(
+    ({ label, text }) => markup`<p><span class="muted">${label}</span> <b>${text}</b></p>`,
+  );
+
+  return markup`
+    <section class="card">
+      <div class="row">
+        <h2 class="fill">${name}</h2>
+        ${renderStatus(describeUniformity(localizer, uniformity))}
+        ${renderStatus(describeSafety(localizer, reading))}
+      </div>
+      <div class="row">
+        ${dataUri && markup`<img src="${dataUri}" width="88" alt="${t('tire.photo', { position: name })}" />`}
+        ${TREAD_ZONES.map((zone) => renderZone(context, zone, reading[`${zone}Mm`]))}
+        <span class="muted urgent">${t('tire.limit')}<br />${formatDepth(LEGAL_LIMIT_MM)}</span>
+      </div>
+      <div class="row">${facts}</div>
+      ${uniformity !== 'even' && renderParagraph(t(`tire.wearCauses.${uniformity}`))}
+      ${gaugeRequest && markup`<p class="attention">${gaugeRequest.text}</p>`}
+    </section>`;
+}
+
+export function renderTireBody(context: DocumentContext, detail: ReportDetail): Markup {
+  const { localizer, alertThresholdMm } = context;
+  const readings = detail.report.tireReadings;
+  const uncertainTires = describeUncertainTires(localizer, readings, alertThresholdMm);
+  const advice = renderParagraph(describeTireAdvice(localizer, readings));
+  return markup`
+    ${uncertainTires && renderNotice(uncertainTires)}
+    ${renderPhotoErrors(localizer, detail.report)}
+    ${renderDiagram(localizer, readings)}
+    ${renderCard(localizer.t('report.whatToDo'), advice)}
+    ${readings.map((reading) => renderTire(context, detail, reading))}`;
+}
