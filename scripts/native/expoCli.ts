@@ -14,6 +14,7 @@ export function runExpoExecutable(
   return execFileSync(process.execPath, [executablePath, ...commandArguments], {
     cwd: workingDirectory,
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1' },
   });
 }
