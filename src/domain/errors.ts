@@ -18,7 +18,6 @@ export const ERROR_CODES = [
   'BACKUP_NEWER_VERSION',
   'BACKUP_UNSAFE_ENTRY',
   'BACKUP_EXCEEDS_STORAGE',
-  'BACKUP_TOO_LARGE',
   'UNKNOWN',
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];

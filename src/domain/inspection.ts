@@ -1,5 +1,6 @@
 import type { CheckType } from './check';
 import type { Report } from './report';
+import { TIRE_POSITIONS } from './tire';
 import type { OdometerReading } from './units';
 import { getApplicableChecks, type Vehicle } from './vehicle';
 import type { VehicleOverview } from './vehicleOverview';
@@ -44,10 +45,13 @@ export function getInspectionSteps(detail: InspectionDetail): InspectionStep[] {
 
 /** Returns the vehicle's state according to the inspection's own reports. */
 export function getInspectionOverview({ vehicle, reports }: InspectionDetail): VehicleOverview {
+  const readings = reports.flatMap((report) => report.tireReadings);
   return {
     vehicle,
     engineReport: findCompleteReport(reports, 'engine'),
     paintReport: findCompleteReport(reports, 'paint'),
-    tireReadings: findCompleteReport(reports, 'tire')?.tireReadings ?? [],
+    tireReadings: TIRE_POSITIONS.flatMap(
+      (position) => readings.find((reading) => reading.position === position) ?? [],
+    ),
   };
 }

@@ -1,7 +1,10 @@
-import { sum } from 'd3-array';
+import { pairs, sum } from 'd3-array';
 
 import { LEGAL_LIMIT_MM, toTenths, type TirePosition } from './tire';
 import { getPeriodAt, type MountPeriod } from './tireMounts';
+
+/** A photo gives depth to about 1 mm, so two readings of one tire can differ by twice that. */
+const MAX_MEASUREMENT_GAIN_MM = 2;
 
 export interface DepthSample {
   position: TirePosition;
@@ -25,6 +28,16 @@ function computeRolledDistanceKm(periods: readonly MountPeriod[], fromKm: number
   );
 }
 
+/** A depth gain beyond measurement error means a new tire, whose wear would look too slow. */
+function dropSamplesBeforeUnrecordedChange(samples: readonly DepthSample[]): DepthSample[] {
+  const gainsTenths = pairs(
+    samples,
+    (older, newer) => toTenths(newer.minMm) - toTenths(older.minMm),
+  );
+  const gainIndex = gainsTenths.findLastIndex((gain) => gain > toTenths(MAX_MEASUREMENT_GAIN_MM));
+  return samples.slice(gainIndex + 1);
+}
+
 /** `samples` and `periods` belong to one tire, oldest first. */
 function estimateReplacementKm(
   minMm: number,
@@ -34,7 +47,7 @@ function estimateReplacementKm(
   const remainingTenths = toTenths(minMm) - toTenths(LEGAL_LIMIT_MM);
   if (remainingTenths < 0) return 0;
 
-  const points = samples.flatMap((sample) =>
+  const points = dropSamplesBeforeUnrecordedChange(samples).flatMap((sample) =>
     sample.odometerKm === null ? [] : [{ km: sample.odometerKm, tenths: toTenths(sample.minMm) }],
   );
   if (points.length < 2) return null;

@@ -15,7 +15,7 @@ const DISTANCE_SUFFIXES: Record<DistanceUnit, RegExp> = {
 };
 const DEPTH_SUFFIXES: Record<DepthUnit, RegExp> = {
   mm: /(mm|毫米)$/i,
-  '32nds': /\/\s*32\s*(in|"|英寸)?$/i,
+  '32nds': /(\/\s*32(nds?)?|\s32nds?)\s*(in|inch|["”]|′′|英寸)?$/i,
 };
 
 export type InputIssue =
@@ -37,9 +37,12 @@ export type InputIssue =
 
 export type ParseResult<Value> = { value: Value } | { issue: InputIssue };
 
+/** Zero-width spaces and direction marks, which copied text can carry. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060]/g;
+
 /** Maps full-width characters, non-breaking spaces and the ideographic full stop to ASCII. */
 function normalizeWidth(text: string): string {
-  return text.normalize('NFKC').replace(/。/g, '.').trim();
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').replace(/。/g, '.').trim();
 }
 
 function hasAnySuffix(text: string, suffixes: Record<string, RegExp>): boolean {
@@ -69,7 +72,9 @@ export function parseYear(text: string): ParseResult<number | null> {
 }
 
 export function parseVin(text: string): ParseResult<string | null> {
-  const vin = normalizeWidth(text).replace(/[\s-]/g, '').toUpperCase();
+  const vin = normalizeWidth(text)
+    .toUpperCase()
+    .replace(/^VIN[:#\s]+|[\s\u2010-\u2015-]/g, '');
   if (vin === '') return { value: null };
   if (/[IOQ]/.test(vin)) return { issue: 'vinForbiddenLetter' };
   if (/[^A-Z\d]/.test(vin)) return { issue: 'vinInvalidCharacter' };
