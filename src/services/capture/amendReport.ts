@@ -7,7 +7,7 @@ import type { ServiceContext } from '../context';
 import { insertPhotoContent, type PhotoContent } from './saveCapture';
 import type { Session } from '../database/openDatabase';
 import { media, reports, tireReadings } from '../database/schema';
-import { selectReport } from '../reports/reportQueries';
+import { getReport, selectReport } from '../reports/reportQueries';
 import { deleteMediaFiles } from '../storage/mediaFiles';
 
 async function markReportAnalysing(session: Session, reportId: string): Promise<void> {
@@ -33,11 +33,26 @@ function findReplacedPhotos(report: Report, retakes: readonly Photo[]): Photo[] 
   );
 }
 
+/** Rejects with the error of a retake that would erase a tire's reading, possibly an unsafe one. */
+async function assertReplacementsSucceed(
+  context: ServiceContext,
+  reportId: string,
+  retakes: readonly Photo[],
+): Promise<void> {
+  const report = await getReport(context, reportId);
+  for (const photo of retakes) {
+    const hasReading = report?.tireReadings.some(({ position }) => position === photo.tirePosition);
+    if (hasReading) await context.analyzers.tire(photo);
+  }
+}
+
 /** Adds retaken photos to a report and returns it to the `analysing` state. */
 export async function amendReport(
-  { database, fileStorage, settings }: ServiceContext,
+  context: ServiceContext,
   { reportId, content }: { reportId: string; content: PhotoContent },
 ): Promise<void> {
+  const { database, fileStorage, settings } = context;
+  await assertReplacementsSucceed(context, reportId, content.photos);
   const replacedPhotos = await database.write(async (session) => {
     const report = await selectReport(session, settings, reportId);
     if (!report) throw new Error(`report ${reportId} does not exist`);

@@ -9,7 +9,7 @@ import { MODEL_VERSIONS } from './modelVersions';
 import { computePhotoResults } from './photoResults';
 import type { Session } from '../database/openDatabase';
 import { reports } from '../database/schema';
-import { getReport } from '../reports/reportQueries';
+import { getReport, selectReport } from '../reports/reportQueries';
 
 export interface AnalysisRequest {
   reportId: string;
@@ -17,18 +17,15 @@ export interface AnalysisRequest {
   recording?: ProcessedRecording;
 }
 
-/** Resolves to false when the report no longer exists. */
 async function finishReport(
   session: Session,
   reportId: string,
   columns: { errorCode: ErrorCode | null; durationMs: number; modelVersion?: string },
-): Promise<boolean> {
-  const updatedRows = await session
+): Promise<void> {
+  await session
     .update(reports)
     .set({ ...columns, status: columns.errorCode ? 'failed' : 'complete' })
-    .where(eq(reports.id, reportId))
-    .returning({ id: reports.id });
-  return updatedRows.length > 0;
+    .where(eq(reports.id, reportId));
 }
 
 /** Analyses the media that has no result, then stores results and status in one transaction. */
@@ -40,15 +37,19 @@ export async function analyzeReport(
   try {
     const report = await getReport(context, reportId);
     if (!report) return;
-    const { errorCode, storeResult } =
+    const writeResult =
       report.type === 'engine'
         ? await computeEngineResult(context, reportId, recording)
         : await computePhotoResults(context, report);
 
     await context.database.write(async (session) => {
-      const modelVersion = MODEL_VERSIONS[report.type];
-      const columns = { errorCode, modelVersion, durationMs: Date.now() - startedAt };
-      if (await finishReport(session, reportId, columns)) await storeResult(session);
+      const currentReport = await selectReport(session, context.settings, reportId);
+      if (!currentReport) return;
+      await finishReport(session, reportId, {
+        errorCode: await writeResult(session, currentReport),
+        modelVersion: MODEL_VERSIONS[report.type],
+        durationMs: Date.now() - startedAt,
+      });
     });
   } catch (error) {
     const columns = { errorCode: getErrorCode(error), durationMs: Date.now() - startedAt };

@@ -5,7 +5,7 @@ import { processWavFile, type ProcessedRecording } from '@/analysis/engine/recor
 import { CodedError } from '@/domain/errors';
 
 import type { ServiceContext } from '../context';
-import type { PendingResult } from './pendingResult';
+import type { ResultWriter } from './resultWriter';
 import { engineFindings, media } from '../database/schema';
 import { selectRecording } from '../reports/reportDetail';
 import { readFile, resolveMediaUri } from '../storage/mediaFiles';
@@ -21,7 +21,7 @@ export async function computeEngineResult(
   context: ServiceContext,
   reportId: string,
   recording?: ProcessedRecording,
-): Promise<PendingResult> {
+): Promise<ResultWriter> {
   const { findings, rpm, spectrogramUri } = await analyzeEngine(
     recording ?? (await processSavedRecording(context, reportId)),
     await context.analyzers.getModel('engine'),
@@ -32,12 +32,10 @@ export async function computeEngineResult(
     reportId,
   }));
 
-  return {
-    errorCode: null,
-    storeResult: async (session) => {
-      await session.update(media).set({ rpm, spectrogramUri }).where(eq(media.reportId, reportId));
-      await session.delete(engineFindings).where(eq(engineFindings.reportId, reportId));
-      await session.insert(engineFindings).values(rows);
-    },
+  return async (session) => {
+    await session.update(media).set({ rpm, spectrogramUri }).where(eq(media.reportId, reportId));
+    await session.delete(engineFindings).where(eq(engineFindings.reportId, reportId));
+    await session.insert(engineFindings).values(rows);
+    return null;
   };
 }

@@ -4,6 +4,8 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
+import { CodedError } from '@/domain/errors';
+
 import type { SqliteConnection, SqlValue } from '../services';
 import migrations from './migrations/migrations';
 
@@ -18,6 +20,28 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
+}
+
+/** Drivers expose no result code, and Drizzle wraps their error as its `cause`. */
+export function hasSqliteMessage(error: unknown, message: string): boolean {
+  return error instanceof Error && String((error.cause as Error) ?? error).includes(message);
+}
+
+async function runTransaction<Result>(
+  connection: SqliteConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    await connection.query('BEGIN', []);
+    const result = await operation();
+    await connection.query('COMMIT', []);
+    return result;
+  } catch (cause) {
+    // When the disk is full SQLite rolls back by itself, and this failure must not hide `cause`.
+    await Promise.allSettled([connection.query('ROLLBACK', [])]);
+    if (!hasSqliteMessage(cause, 'disk is full')) throw cause;
+    throw new CodedError('LOW_STORAGE', 'database or disk is full', { cause });
+  }
 }
 
 /** Migrates the database behind `connection`. On failure it closes `connection` and deletes nothing. */
@@ -42,6 +66,6 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   const enqueue = pLimit(1);
   return {
     read: (operation) => enqueue(() => operation(session)),
-    write: (operation) => enqueue(() => session.transaction(operation)),
+    write: (operation) => enqueue(() => runTransaction(connection, () => operation(session))),
   };
 }

@@ -100,7 +100,10 @@ export const media = sqliteTable(
     rpm: real(),
     spectrogramUri: text(),
   },
-  (table) => [index('mediaByReport').on(table.reportId, table.kind)],
+  (table) => [
+    index('mediaByReport').on(table.reportId, table.kind),
+    uniqueIndex('mediaByUri').on(table.localUri),
+  ],
 );
 
 export const engineFindings = sqliteTable(

@@ -13,7 +13,6 @@ export interface TireChangeKey {
   mountedAt: number;
 }
 
-/** `mountedAt` must be later than every earlier change of the vehicle. */
 export interface TireChangeEntry extends TireChangeKey {
   change: TireChange;
   odometer: number;
@@ -32,11 +31,14 @@ export function recordTireChange(context: ServiceContext, entry: TireChangeEntry
   const { change, ...columns } = entry;
   return context.database.write(async (session) => {
     const mounts = await selectTireMounts(session, entry.vehicleId);
+    // Changes are replayed in the order of `mountedAt`, also when the clock has been set back.
+    const mountedAt = Math.max(entry.mountedAt, ...mounts.map((mount) => mount.mountedAt + 1));
     const rows = planTireMoves(change, mounts, context.generateId).map((move) => ({
       ...columns,
       ...move,
       id: context.generateId(),
       changeKind: change.kind,
+      mountedAt,
     }));
     await session.insert(tireMounts).values(rows);
     await raiseVehicleOdometer(session, entry.vehicleId, entry);

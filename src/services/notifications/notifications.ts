@@ -5,6 +5,7 @@ import { describeVerdict } from '@/i18n/reportText';
 
 import type { ServiceContext } from '../context';
 import { getReminderId, getTireAlertId } from './notificationIds';
+import { enqueueNotificationChange } from './notificationQueue';
 import { listVehicleOverviews } from '../garage/overviews';
 import { getVehicle } from '../garage/vehicles';
 import { requestPermission } from '../permissions';
@@ -17,8 +18,7 @@ async function scheduleWithPermission(context: ServiceContext, notification: Loc
   if (status === 'granted') await context.notificationScheduler.schedule(notification);
 }
 
-/** Delivers the alert of a tire report, or withdraws it when no tire needs replacing. */
-export async function updateTireAlert(context: ServiceContext, reportId: string): Promise<void> {
+async function applyTireAlert(context: ServiceContext, reportId: string): Promise<void> {
   const report = await getReport(context, reportId);
   if (report?.type !== 'tire' || report.status !== 'complete') return;
   const vehicle = await getVehicle(context, report.vehicleId);
@@ -42,8 +42,7 @@ export async function updateTireAlert(context: ServiceContext, reportId: string)
   });
 }
 
-/** Leaves exactly one future reminder for each owned vehicle that has a result. */
-export async function updateReminders(context: ServiceContext): Promise<void> {
+async function applyReminders(context: ServiceContext): Promise<void> {
   const { t } = createLocalizer(context.settings);
   for (const overview of await listVehicleOverviews(context)) {
     const { id: vehicleId, nickname } = overview.vehicle;
@@ -62,4 +61,14 @@ export async function updateReminders(context: ServiceContext): Promise<void> {
       deliverAt,
     });
   }
+}
+
+/** Delivers the alert of a tire report, or withdraws it when no tire needs replacing. */
+export function updateTireAlert(context: ServiceContext, reportId: string): Promise<void> {
+  return enqueueNotificationChange(() => applyTireAlert(context, reportId));
+}
+
+/** Leaves exactly one future reminder for each owned vehicle that has a result. */
+export function updateReminders(context: ServiceContext): Promise<void> {
+  return enqueueNotificationChange(() => applyReminders(context));
 }

@@ -1,68 +1,80 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context';
 import { deleteMediaFiles, listMediaFiles } from './mediaFiles';
 import { deletePreferences } from './preferences';
+import { yieldAfterTimeSlice } from './timeSlice';
+import type { Session } from '../database/openDatabase';
 import { media, reports, vehicles } from '../database/schema';
 import { getReminderId, getTireAlertId } from '../notifications/notificationIds';
+import { enqueueNotificationChange } from '../notifications/notificationQueue';
+
+interface Deletion {
+  /** Matches the reports that `deleteRows` removes. */
+  reportCondition: SQL;
+  notificationIds: readonly string[];
+  deleteRows: (session: Session) => Promise<unknown>;
+}
 
 /**
- * Removes what belonged to deleted rows. It runs after the commit, so that no row ever lacks its
- * file, and it does not reject, because the deletion has already happened.
+ * Notifications and caches go before the commit, because nothing would find them after a
+ * termination. Media files go after it, so that no row ever lacks its file.
  */
-async function deleteArtifacts(
-  { fileStorage, notificationScheduler }: ServiceContext,
-  files: readonly { localUri: string }[],
-  notificationIds: readonly string[],
-): Promise<void> {
-  await Promise.allSettled([
-    deleteMediaFiles(fileStorage, files),
-    fileStorage.clearCache(),
-    ...notificationIds.map((id) => notificationScheduler.cancel(id)),
-  ]);
-}
-
-export async function deleteReport(context: ServiceContext, reportId: string): Promise<void> {
-  const files = await context.database.write(async (session) => {
-    const mediaRows = await session
-      .select({ localUri: media.localUri })
-      .from(media)
-      .where(eq(media.reportId, reportId));
-    await session.delete(reports).where(eq(reports.id, reportId));
-    return mediaRows;
-  });
-  await deleteArtifacts(context, files, [getTireAlertId(reportId)]);
-}
-
-export async function deleteVehicle(context: ServiceContext, vehicleId: string): Promise<void> {
-  const { files, tireReports } = await context.database.write(async (session) => {
-    const belongsToVehicle = eq(reports.vehicleId, vehicleId);
-    const ownedRows = {
-      files: await session
+async function runDeletion(context: ServiceContext, deletion: Deletion): Promise<void> {
+  const { database, fileStorage, notificationScheduler } = context;
+  const files = await enqueueNotificationChange(async () => {
+    await Promise.allSettled([
+      fileStorage.clearCache(),
+      ...deletion.notificationIds.map((id) => notificationScheduler.cancel(id)),
+    ]);
+    return database.write(async (session) => {
+      const mediaRows = await session
         .select({ localUri: media.localUri })
         .from(media)
         .innerJoin(reports, eq(reports.id, media.reportId))
-        .where(belongsToVehicle),
-      tireReports: await session
-        .select({ id: reports.id })
-        .from(reports)
-        .where(and(belongsToVehicle, eq(reports.type, 'tire'))),
-    };
-    await session.delete(vehicles).where(eq(vehicles.id, vehicleId));
-    return ownedRows;
+        .where(deletion.reportCondition);
+      await deletion.deleteRows(session);
+      return mediaRows;
+    });
   });
-  const alertIds = tireReports.map((report) => getTireAlertId(report.id));
-  await deleteArtifacts(context, files, [getReminderId(vehicleId), ...alertIds]);
+  await deleteMediaFiles(fileStorage, files);
+}
+
+export function deleteReport(context: ServiceContext, reportId: string): Promise<void> {
+  const reportCondition = eq(reports.id, reportId);
+  return runDeletion(context, {
+    reportCondition,
+    notificationIds: [getTireAlertId(reportId)],
+    deleteRows: (session) => session.delete(reports).where(reportCondition),
+  });
+}
+
+export async function deleteVehicle(context: ServiceContext, vehicleId: string): Promise<void> {
+  const reportCondition = eq(reports.vehicleId, vehicleId);
+  const tireReports = await context.database.read((session) =>
+    session
+      .select({ id: reports.id })
+      .from(reports)
+      .where(and(reportCondition, eq(reports.type, 'tire'))),
+  );
+  await runDeletion(context, {
+    reportCondition,
+    notificationIds: [getReminderId(vehicleId), ...tireReports.map(({ id }) => getTireAlertId(id))],
+    deleteRows: (session) => session.delete(vehicles).where(eq(vehicles.id, vehicleId)),
+  });
 }
 
 /** Rejects if anything remains. Settings go last, so the user stays in Settings and can repeat it. */
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const { database, fileStorage, keyValueStorage, notificationScheduler } = context;
-  await database.write((session) => session.delete(vehicles));
+  await enqueueNotificationChange(async () => {
+    await notificationScheduler.cancelAll();
+    await fileStorage.clearCache();
+    await database.write((session) => session.delete(vehicles));
+  });
   for (const { localUri } of await listMediaFiles(fileStorage)) {
     await fileStorage.deleteFile(fileStorage.getDocumentUri(localUri));
+    await yieldAfterTimeSlice();
   }
-  await fileStorage.clearCache();
-  await notificationScheduler.cancelAll();
   await deletePreferences(keyValueStorage);
 }

@@ -1,12 +1,19 @@
 import { CodedError } from '@/domain/errors';
 
-import type { FileStorage } from '../services';
+import type { FileReader, FileStorage, FileWriter } from '../services';
+import { yieldAfterTimeSlice } from './timeSlice';
 
 export const MEDIA_DIRECTORY = 'media';
+const MEDIA_PATH_PATTERN = new RegExp(`^${MEDIA_DIRECTORY}/[\\w-]+\\.\\w+$`);
 export const MIN_FREE_BYTES = 50_000_000;
 
 export function getMediaPath(fileName: string): string {
   return `${MEDIA_DIRECTORY}/${fileName}`;
+}
+
+/** Returns true when `path` names a file directly inside the media directory. */
+export function isMediaPath(path: string): boolean {
+  return MEDIA_PATH_PATTERN.test(path);
 }
 
 export async function listMediaFiles(fileStorage: FileStorage): Promise<{ localUri: string }[]> {
@@ -31,22 +38,38 @@ export async function resolveMediaUri(fileStorage: FileStorage, localUri: string
   throw new CodedError('MEDIA_MISSING', `${localUri} does not exist`);
 }
 
-export async function readFile(fileStorage: FileStorage, uri: string): Promise<Uint8Array> {
+export async function withReader<Result>(
+  fileStorage: FileStorage,
+  uri: string,
+  operation: (reader: FileReader) => Result | Promise<Result>,
+): Promise<Result> {
   const reader = await fileStorage.openReader(uri);
   try {
-    return await reader.read(0, reader.sizeBytes);
+    return await operation(reader);
   } finally {
     reader.close();
   }
 }
 
-export async function writeFile(fileStorage: FileStorage, uri: string, bytes: Uint8Array) {
+export async function withWriter(
+  fileStorage: FileStorage,
+  uri: string,
+  operation: (writer: FileWriter) => Promise<void>,
+): Promise<void> {
   const writer = await fileStorage.openWriter(uri);
   try {
-    await writer.append(bytes);
+    await operation(writer);
   } finally {
     await writer.close();
   }
+}
+
+export function readFile(fileStorage: FileStorage, uri: string): Promise<Uint8Array> {
+  return withReader(fileStorage, uri, (reader) => reader.read(0, reader.sizeBytes));
+}
+
+export function writeFile(fileStorage: FileStorage, uri: string, bytes: Uint8Array) {
+  return withWriter(fileStorage, uri, (writer) => writer.append(bytes));
 }
 
 /** Deletes files that nothing refers to any more. The next launch removes any that remain. */
@@ -54,7 +77,8 @@ export async function deleteMediaFiles(
   fileStorage: FileStorage,
   files: readonly { localUri: string }[],
 ): Promise<void> {
-  await Promise.allSettled(
-    files.map(({ localUri }) => fileStorage.deleteFile(fileStorage.getDocumentUri(localUri))),
-  );
+  for (const { localUri } of files) {
+    await Promise.allSettled([fileStorage.deleteFile(fileStorage.getDocumentUri(localUri))]);
+    await yieldAfterTimeSlice();
+  }
 }

@@ -1,5 +1,8 @@
+import { z } from 'zod';
+
 import type { Draft } from '@/domain/draft';
 import { createSettingsSchema, type Language, type Settings } from '@/domain/settings';
+import { draftSchema } from '@/domain/storageSchemas';
 
 import type { KeyValueStorage } from '../services';
 
@@ -17,7 +20,8 @@ async function readJson(storage: KeyValueStorage, key: string): Promise<unknown>
 }
 
 export async function loadSettings(storage: KeyValueStorage, defaultLanguage: Language) {
-  return createSettingsSchema(defaultLanguage).parse((await readJson(storage, SETTINGS_KEY)) ?? {});
+  const schema = createSettingsSchema(defaultLanguage);
+  return schema.catch(schema.parse({})).parse(await readJson(storage, SETTINGS_KEY));
 }
 
 export function saveSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {
@@ -25,7 +29,8 @@ export function saveSettings(storage: KeyValueStorage, settings: Settings): Prom
 }
 
 export async function loadDrafts(storage: KeyValueStorage): Promise<Draft[]> {
-  return ((await readJson(storage, DRAFTS_KEY)) ?? []) as Draft[];
+  const schema = z.array(draftSchema).catch([]);
+  return schema.parse(await readJson(storage, DRAFTS_KEY));
 }
 
 export function saveDrafts(storage: KeyValueStorage, drafts: readonly Draft[]): Promise<void> {

@@ -1,14 +1,24 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Draft } from '@/domain/draft';
 
 import type { AppResources } from '../context';
 import { deleteMediaFiles, listMediaFiles } from './mediaFiles';
-import { loadDrafts } from './preferences';
-import { media, reports, vehicles } from '../database/schema';
+import { selectMediaPaths } from './mediaPaths';
+import { loadDrafts, saveDrafts } from './preferences';
+import type { Session } from '../database/openDatabase';
+import { reports, vehicles } from '../database/schema';
 
 function collectPaths(files: readonly { localUri: string }[]): Set<string> {
   return new Set(files.map((file) => file.localUri));
+}
+
+/** Marks the `analysing` reports as failed: those among `reportIds`, or else all of them. */
+export async function failInterruptedReports(session: Session, reportIds?: string[]) {
+  await session
+    .update(reports)
+    .set({ status: 'failed', errorCode: 'INTERRUPTED' })
+    .where(and(eq(reports.status, 'analysing'), reportIds && inArray(reports.id, reportIds)));
 }
 
 /**
@@ -17,32 +27,29 @@ function collectPaths(files: readonly { localUri: string }[]): Set<string> {
  */
 export async function recoverStorage(resources: AppResources): Promise<Draft[]> {
   const { database, fileStorage, keyValueStorage } = resources;
-  const { vehicleRows, mediaRows } = await database.write(async (session) => {
-    await session
-      .update(reports)
-      .set({ status: 'failed', errorCode: 'INTERRUPTED' })
-      .where(eq(reports.status, 'analysing'));
-    return {
-      vehicleRows: await session.select({ id: vehicles.id }).from(vehicles),
-      mediaRows: await session.select({ localUri: media.localUri }).from(media),
-    };
-  });
+  // A full disk must not prevent the launch, because deleting reports is the way to free it.
+  await Promise.allSettled([database.write((session) => failInterruptedReports(session))]);
+  const { vehicleRows, reportPaths } = await database.read(async (session) => ({
+    vehicleRows: await session.select({ id: vehicles.id }).from(vehicles),
+    reportPaths: await selectMediaPaths(session),
+  }));
 
   const files = await listMediaFiles(fileStorage);
-  const existingPaths = collectPaths(files);
-  const reportPaths = collectPaths(mediaRows);
+  const unownedFiles = files.filter(({ localUri }) => !reportPaths.has(localUri));
+  const unownedPaths = collectPaths(unownedFiles);
   const drafts = (await loadDrafts(keyValueStorage))
     .filter((draft) => vehicleRows.some((vehicle) => vehicle.id === draft.vehicleId))
     .filter((draft) => !draft.photos.some((photo) => reportPaths.has(photo.localUri)))
     .map((draft) => ({
       ...draft,
-      photos: draft.photos.filter((photo) => existingPaths.has(photo.localUri)),
+      photos: draft.photos.filter((photo) => unownedPaths.has(photo.localUri)),
     }));
+  await Promise.allSettled([saveDrafts(keyValueStorage, drafts)]);
 
   const draftPaths = collectPaths(drafts.flatMap((draft) => draft.photos));
   await deleteMediaFiles(
     fileStorage,
-    files.filter(({ localUri }) => !reportPaths.has(localUri) && !draftPaths.has(localUri)),
+    unownedFiles.filter(({ localUri }) => !draftPaths.has(localUri)),
   );
   return drafts;
 }

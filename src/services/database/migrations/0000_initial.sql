@@ -42,6 +42,7 @@ CREATE TABLE `media` (
 );
 --> statement-breakpoint
 CREATE INDEX `mediaByReport` ON `media` (`reportId`,`kind`);--> statement-breakpoint
+CREATE UNIQUE INDEX `mediaByUri` ON `media` (`localUri`);--> statement-breakpoint
 CREATE TABLE `paintFindings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`reportId` text NOT NULL,
