@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { createSettingsSchema } from '@/domain/settings';
+
+import type * as schema from '../database/schema';
+
+export const FORMAT_NAME = 'tappet-backup';
+/** Increases whenever a migration changes a table. */
+export const FORMAT_VERSION = 1;
+export const MANIFEST_PATH = 'manifest.json';
+
+/** In insertion order: a table follows the tables that it references. */
+export const TABLE_NAMES = [
+  'vehicles',
+  'inspections',
+  'tireMounts',
+  'reports',
+  'media',
+  'engineFindings',
+  'paintFindings',
+  'tireReadings',
+] as const satisfies (keyof typeof schema)[];
+
+export type TableName = (typeof TABLE_NAMES)[number];
+export type Row<Name extends TableName> = (typeof schema)[Name]['$inferSelect'];
+
+/** The entry holds one JSON object per row and line. */
+export function getTablePath(tableName: TableName): string {
+  return `tables/${tableName}.jsonl`;
+}
+
+/** The fields that every version of the manifest has. */
+export const versionSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+
+/** The language and the accepted disclaimer belong to the device. */
+export const manifestSchema = versionSchema.extend({
+  settings: createSettingsSchema('en').pick({
+    depthUnit: true,
+    alertThresholdMm: true,
+    remindersOn: true,
+  }),
+});
+
+export type Manifest = z.infer<typeof manifestSchema>;

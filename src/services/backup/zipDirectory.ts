@@ -1,0 +1,126 @@
+/*
+ * fflate reads a central directory only from an archive in memory. Its streaming reader verifies no
+ * CRC, and ends an entry at any bytes that resemble a signature. Offsets follow PKWARE's APPNOTE.
+ */
+import { strFromU8 } from 'fflate';
+
+import { CodedError } from '@/domain/errors';
+
+import type { FileReader } from '../services';
+import { yieldAfterTimeSlice } from '../storage/timeSlice';
+
+const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
+const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
+const END_RECORD = { signature: 0x06054b50, length: 22 };
+const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
+
+const MAX_COMMENT_LENGTH = 0xffff;
+/** A 32-bit field with this value has its 64-bit value in a ZIP64 record. */
+const ZIP64_MARKER = 0xffffffff;
+const ZIP64_FIELD_ID = 1;
+
+export interface ZipEntry {
+  name: string;
+  isCompressed: boolean;
+  crc: number;
+  sizeBytes: number;
+  compressedSizeBytes: number;
+  headerOffset: number;
+}
+
+/** Reads `length` bytes as little-endian fields. Reading past their end throws a `RangeError`. */
+async function readFields(reader: FileReader, offset: number, length: number) {
+  const bytes = await reader.read(offset, length);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const getUint16 = (index: number) => view.getUint16(index, true);
+  const getUint32 = (index: number) => view.getUint32(index, true);
+  const getUint64 = (index: number) => getUint32(index) + getUint32(index + 4) * 2 ** 32;
+  return { bytes, getUint16, getUint32, getUint64 };
+}
+
+type Fields = Awaited<ReturnType<typeof readFields>>;
+
+async function readRecord(reader: FileReader, offset: number, layout: typeof LOCAL_HEADER) {
+  const record = await readFields(reader, offset, layout.length);
+  if (record.bytes.length < layout.length || record.getUint32(0) !== layout.signature) {
+    throw new CodedError('BACKUP_DAMAGED', `no ZIP record at offset ${offset}`);
+  }
+  return record;
+}
+
+async function findEndRecordOffset(reader: FileReader): Promise<number> {
+  const tailOffset = Math.max(0, reader.sizeBytes - END_RECORD.length - MAX_COMMENT_LENGTH);
+  const tail = await readFields(reader, tailOffset, reader.sizeBytes - tailOffset);
+  for (let index = tail.bytes.length - END_RECORD.length; index >= 0; index--) {
+    if (tail.getUint32(index) === END_RECORD.signature) return tailOffset + index;
+  }
+  const isTruncated = 'PK'.startsWith(strFromU8(await reader.read(0, 2), true));
+  throw new CodedError(isTruncated ? 'BACKUP_DAMAGED' : 'BACKUP_FOREIGN', 'no ZIP end record');
+}
+
+async function locateDirectory(reader: FileReader): Promise<{ offset: number; length: number }> {
+  const endOffset = await findEndRecordOffset(reader);
+  const end = await readRecord(reader, endOffset, END_RECORD);
+  const directory = { length: end.getUint32(12), offset: end.getUint32(16) };
+  if (directory.offset !== ZIP64_MARKER) return directory;
+
+  const locatorOffset = Math.max(0, endOffset - ZIP64_LOCATOR.length);
+  const locator = await readRecord(reader, locatorOffset, ZIP64_LOCATOR);
+  const zip64End = await readRecord(reader, locator.getUint64(8), ZIP64_END_RECORD);
+  return { length: zip64End.getUint64(40), offset: zip64End.getUint64(48) };
+}
+
+/** Returns the values of the ZIP64 field among `extraFields`, or none when it is absent. */
+function getZip64Values({ bytes, getUint16, getUint64 }: Fields): number[] {
+  for (let offset = 4; offset <= bytes.length; offset += 4 + getUint16(offset - 2)) {
+    if (getUint16(offset - 4) !== ZIP64_FIELD_ID) continue;
+    const length = Math.floor(Math.min(getUint16(offset - 2), bytes.length - offset) / 8);
+    return Array.from({ length }, (_, index) => getUint64(offset + 8 * index));
+  }
+  return [];
+}
+
+async function readCentralHeader(reader: FileReader, offset: number) {
+  const { getUint16, getUint32 } = await readRecord(reader, offset, CENTRAL_HEADER);
+  const [nameLength, extraLength, commentLength] = [28, 30, 32].map(getUint16);
+  const nameOffset = offset + CENTRAL_HEADER.length;
+  const name = strFromU8(await reader.read(nameOffset, nameLength), true);
+  const zip64Values = getZip64Values(
+    await readFields(reader, nameOffset + nameLength, extraLength),
+  );
+  const [sizeBytes, compressedSizeBytes, headerOffset] = [24, 20, 42]
+    .map(getUint32)
+    .map((value) => (value === ZIP64_MARKER ? (zip64Values.shift() ?? value) : value));
+
+  const entry: ZipEntry = {
+    // Windows PowerShell separates directories with backslashes.
+    name: name.replace(/\\/g, '/'),
+    isCompressed: getUint16(10) !== 0,
+    crc: getUint32(16),
+    sizeBytes,
+    compressedSizeBytes,
+    headerOffset,
+  };
+  return { entry, nextOffset: nameOffset + nameLength + extraLength + commentLength };
+}
+
+/** Rejects with `BACKUP_FOREIGN` when the file is not a ZIP file, or with `BACKUP_DAMAGED`. */
+export async function readZipDirectory(reader: FileReader): Promise<ZipEntry[]> {
+  const directory = await locateDirectory(reader);
+  const entries: ZipEntry[] = [];
+  let { offset } = directory;
+  while (offset < directory.offset + directory.length) {
+    const { entry, nextOffset } = await readCentralHeader(reader, offset);
+    entries.push(entry);
+    offset = nextOffset;
+    await yieldAfterTimeSlice();
+  }
+  return entries;
+}
+
+export async function findContentOffset(reader: FileReader, entry: ZipEntry): Promise<number> {
+  const { getUint16 } = await readRecord(reader, entry.headerOffset, LOCAL_HEADER);
+  const [nameLength, extraLength] = [26, 28].map(getUint16);
+  return entry.headerOffset + LOCAL_HEADER.length + nameLength + extraLength;
+}

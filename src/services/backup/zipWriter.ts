@@ -1,0 +1,42 @@
+import { Zip, ZipPassThrough } from 'fflate';
+
+import type { FileWriter } from '../services';
+import { yieldAfterTimeSlice } from '../storage/timeSlice';
+
+export type ChunkHandler = (chunk: Uint8Array) => Promise<void>;
+
+export interface ZipWriter {
+  /** Adds one entry, whose content is the chunks that `writeContent` passes to `appendChunk`. */
+  addEntry(name: string, writeContent: (appendChunk: ChunkHandler) => Promise<void>): Promise<void>;
+  finish(): Promise<void>;
+}
+
+/** Streams a ZIP file to `writer`. Entries are stored, because photos are already compressed. */
+export function createZipWriter(writer: FileWriter): ZipWriter {
+  const pendingChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    pendingChunks.push(chunk);
+  });
+
+  async function flushChunks(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) await writer.append(chunk);
+    await yieldAfterTimeSlice();
+  }
+
+  return {
+    async addEntry(name, writeContent) {
+      const entry = new ZipPassThrough(name);
+      zip.add(entry);
+      await writeContent((chunk) => {
+        entry.push(chunk);
+        return flushChunks();
+      });
+      entry.push(new Uint8Array(), true);
+    },
+    finish() {
+      zip.end();
+      return flushChunks();
+    },
+  };
+}
