@@ -19,6 +19,8 @@ const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+      // Global lookups through Jest's sandbox are slow inside numeric loops.
+      sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
@@ -30,7 +32,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TESTS,
-    transform: { '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: { '\\.mjs$': 'babel-jest', '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setupNative.ts'],
   };
@@ -44,8 +46,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.ts', '!**/services/device/**'],
-      // Global lookups through Jest's sandbox are slow inside numeric loops.
-      sandboxInjectedGlobals: ['Math'],
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

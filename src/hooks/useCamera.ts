@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { usePermission } from './usePermission';
 
@@ -10,6 +10,7 @@ export function useCamera() {
   const { status, requestPermission } = usePermission('camera');
   const isFocused = useIsFocused();
   const [phase, setPhase] = useState<'starting' | 'ready' | 'failed'>('starting');
+  useFocusEffect(useCallback(() => () => setPhase('starting'), []));
 
   const askForPermission = useEffectEvent(() => {
     requestPermission().catch(() => setPhase('failed'));

@@ -66,7 +66,9 @@ export function createListeners(resources: AppResources) {
   });
 
   startListening({
-    matcher: tasks.restoreBackup.matchFulfilled,
+    predicate: (action, state, previous) =>
+      tasks.restoreBackup.matchFulfilled(action) ||
+      state.settings.alertThresholdMm !== previous.settings.alertThresholdMm,
     effect: (_action, api) => {
       api.dispatch(invalidateDatabaseQueries());
     },

@@ -44,8 +44,8 @@ interface PhotoCaptureProps {
   secondaryAction?: CameraActionProps;
   /** Returns the part of the viewfinder that is analysed. By default it is the whole photo. */
   getGuideFrame?: (viewfinderSize: Size) => Rectangle;
-  /** `cameraNotice` is set when there is no preview, and says why. */
-  renderViewfinder: (size: Size, cameraNotice: ReactNode) => ReactNode;
+  /** `size` is null until measured. `cameraNotice` is set when there is no preview, and says why. */
+  renderViewfinder: (size: Size | null, cameraNotice: ReactNode) => ReactNode;
   onPhotoAdded: (photo: Photo) => void;
 }
 
@@ -113,9 +113,7 @@ export function PhotoCapture(props: PhotoCaptureProps) {
             <Paragraph align="center">{props.hint}</Paragraph>
           </>
         }
-        viewfinder={
-          viewfinderLayout ? props.renderViewfinder(viewfinderLayout, cameraNotice) : cameraNotice
-        }
+        viewfinder={props.renderViewfinder(viewfinderLayout, cameraNotice)}
         controls={
           <>
             {props.subjectPicker}

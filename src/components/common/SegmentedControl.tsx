@@ -37,12 +37,14 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown;
   /** Reduces the padding, so that five segments fit on the smallest phone. */
   isDense?: boolean;
+  /** Sizes the segments by their labels. Inside a row, growing segments would take all of it. */
+  isInline?: boolean;
   /** Wraps the segments into rows of this length. */
   columnCount?: number;
 }
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
-  const { label, segments, value, onChange, isDense, columnCount } = props;
+  const { label, segments, value, onChange, isDense, isInline, columnCount } = props;
   const width = columnCount ? (`${Math.floor(100 / columnCount)}%` as const) : undefined;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -57,7 +59,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => onChange(segment.value)}
             style={[
               styles.segment,
-              isDense && styles.dense,
+              !isInline && styles.growing, isDense && styles.dense,
               isSelected && styles.selected,
               { width },
             ]}
@@ -89,12 +91,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   segment: {
-    flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.cardGap,
     borderRadius: radii.control,
   },
+  growing: { flexGrow: 1 },
   dense: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.accent },
   badge: {

@@ -24,7 +24,7 @@ export function SwitchRow({ icon, title, subtitle, value, onChange }: SwitchRowP
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={handleChange}
           trackColor={{ false: TONE_FILLS.neutral, true: colors.accent }}

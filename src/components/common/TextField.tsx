@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { InputIssue } from '@/domain/typedInput';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeInputIssue } from '@/i18n/errorText';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { getFontStyle, TEXT_VARIANTS } from '@/theme/typography';
@@ -40,6 +41,8 @@ export function TextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const maxFontScale = useMaxFontScale('body');
+  const errorText = error && describeInputIssue(t, error.message as InputIssue);
+  useAnnouncement(errorText);
 
   return (
     <View style={[styles.field, isFocused && styles.focused, error && styles.invalid]}>
@@ -77,8 +80,8 @@ export function TextField<Values extends FieldValues, Output>({
         </Column>
       </Row>
       {error && (
-        <Caption role="alert" aria-live="polite" color={colors.urgent} style={styles.error}>
-          {describeInputIssue(t, error.message as InputIssue)}
+        <Caption role="alert" color={colors.urgent} style={styles.error}>
+          {errorText}
         </Caption>
       )}
     </View>

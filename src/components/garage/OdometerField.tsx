@@ -13,6 +13,8 @@ interface OdometerFieldProps<Values extends OdometerFormValues, Output> {
   label: string;
   /** Shown as a hint while the field is empty. */
   lastReading?: OdometerReading;
+  /** The hint when there is no last reading. */
+  placeholder?: string;
   /** Shows the unit as text instead of a selector. */
   isUnitFixed?: boolean;
 }
@@ -20,8 +22,8 @@ interface OdometerFieldProps<Values extends OdometerFormValues, Output> {
 export function OdometerField<Values extends OdometerFormValues, Output>(
   props: OdometerFieldProps<Values, Output>,
 ) {
-  const { label, lastReading, isUnitFixed } = props;
   const { t, language } = useLocalizer();
+  const { label, lastReading, isUnitFixed, placeholder = t('odometer.example') } = props;
   // `Control` is invariant in its values, although every such form has these two fields.
   const control = props.control as unknown as Control<OdometerFormValues, unknown, Output>;
   const { value: unit, onChange: setUnit } = useController({ control, name: 'odoUnit' }).field;
@@ -36,7 +38,7 @@ export function OdometerField<Values extends OdometerFormValues, Output>(
           label={isUnitFixed ? `${label} (${t(`units.${unit}`)})` : label}
           icon={isUnitFixed ? undefined : 'speedometer-outline'}
           inputMode="numeric"
-          placeholder={lastValue && t('odometer.lastHint', { value: lastValue })}
+          placeholder={lastValue ? t('odometer.lastHint', { value: lastValue }) : placeholder}
         />
       </Column>
       {!isUnitFixed && (
@@ -45,7 +47,7 @@ export function OdometerField<Values extends OdometerFormValues, Output>(
           segments={DISTANCE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
           value={unit}
           onChange={setUnit}
-          isDense
+          isDense isInline
         />
       )}
     </Row>

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { getApplicableChecks } from '@/domain/vehicle';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import { getMissingChecks, type VehicleOverview } from '@/domain/vehicleOverview';
+import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
 import { colors, spacing } from '@/theme/tokens';
@@ -25,10 +26,12 @@ interface VehicleCardProps {
 export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
   const localizer = useLocalizer();
   const { t, formatOdometer } = localizer;
+  const { hasLargeText } = useWindowClass();
   const { vehicle } = overview;
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
   const { tone } = describeVehicleStatus(localizer, overview);
+  const hasLongLabel = getMissingChecks(overview).length > 0;
 
   return (
     <FadeInView>
@@ -42,14 +45,14 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
           <CarSideView width="38%" color={TONE_COLORS[tone]} />
         </Row>
         <Divider />
-        <Row wrap align="flex-start">
+        <Row wrap gap={spacing.xs} align="flex-start">
           {getApplicableChecks(vehicle).map((type) => (
-            <Column key={type} gap={2} style={styles.check}>
+            <Column key={type} gap={2} style={hasLargeText ? styles.wideCheck : styles.check}>
               <Row gap={spacing.xs}>
                 <Icon name={CHECK_ICONS[type]} size={16} color={colors.textMuted} />
                 <Caption>{t(`checks.${type}`)}</Caption>
               </Row>
-              <StatusLabel {...describeCheckStatus(localizer, overview, type)} />
+              <StatusLabel {...describeCheckStatus(localizer, overview, type)} isCompact={hasLongLabel} />
             </Column>
           ))}
         </Row>
@@ -68,7 +71,8 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   summary: { flexGrow: 1, paddingRight: spacing.md },
-  check: { flexGrow: 1, minWidth: '28%' },
+  check: { flex: 1 },
+  wideCheck: { width: '100%' },
   actions: {
     position: 'absolute',
     top: spacing.xs,

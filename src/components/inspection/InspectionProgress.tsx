@@ -62,8 +62,8 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
                 {joinDetails(detail.vehicle.nickname, formatOdometer(detail.inspection))}
               </Paragraph>
             </Column>
-            <Card>
-              <AppText variant="bodyStrong" aria-live="polite">
+            <Card aria-live="polite">
+              <AppText variant="bodyStrong">
                 {t('inspection.progress', { doneCount, total: steps.length })}
               </AppText>
               <ProgressBar fraction={doneCount / steps.length} />

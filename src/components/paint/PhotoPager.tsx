@@ -82,13 +82,13 @@ export function PhotoPager({ report, findings, view, onViewChange }: PhotoPagerP
         }}
       </PhotoFrame>
       {photoCount > 1 && (
-        <Row justify="space-between">
+        <Row aria-live="polite" justify="space-between">
           <IconButton
             icon="chevron-back"
             label={t('paint.previousPhoto')}
             onPress={() => turnPage(-1)}
           />
-          <AppText variant="smallStrong" aria-live="polite">
+          <AppText variant="smallStrong">
             {caption}
           </AppText>
           <IconButton

@@ -32,14 +32,14 @@ function ThresholdStepper() {
   );
 
   return (
-    <Row justify="space-between" style={styles.stepper}>
+    <Row aria-live="polite" justify="space-between" style={styles.stepper}>
       <IconButton
         icon="remove"
         label={t('settings.lowerThreshold')}
         disabled={alertThresholdMm <= MIN_ALERT_THRESHOLD_MM}
         onPress={() => stepThreshold(-THRESHOLD_STEP_MM)}
       />
-      <AppText variant="subheading" align="center" aria-live="polite">
+      <AppText variant="subheading" align="center">
         {value}
       </AppText>
       <IconButton

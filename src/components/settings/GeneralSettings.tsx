@@ -21,7 +21,7 @@ export function GeneralSettings() {
       <Divider />
       <SplitRow>
         <AppText variant="bodyStrong">{t('settings.depthUnit')}</AppText>
-        <DepthUnitPicker
+        <DepthUnitPicker isInline
           value={settings.depthUnit}
           onChange={(depthUnit) => changeSettings({ depthUnit })}
         />

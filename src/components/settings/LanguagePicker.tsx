@@ -15,7 +15,7 @@ export function LanguagePicker() {
   const settings = useSettings();
   const changeSettings = useChangeSettings();
   return (
-    <SegmentedControl
+    <SegmentedControl isInline
       label={t('settings.language')}
       segments={LANGUAGE_SEGMENTS}
       value={settings.language}

@@ -5,7 +5,7 @@ import { DEPTH_UNITS, type DepthUnit } from '@/domain/units';
 import { SegmentedControl } from '../common/SegmentedControl';
 
 export function DepthUnitPicker(props: {
-  value: DepthUnit;
+  isInline?: boolean; value: DepthUnit;
   onChange: (unit: DepthUnit) => unknown;
 }) {
   const { t } = useTranslation();

@@ -73,10 +73,6 @@ export const errorsStrings = {
       title: 'Not enough storage for this backup',
       text: 'Free up some space, then try again. Nothing was changed.',
     },
-    BACKUP_TOO_LARGE: {
-      title: 'Too much for one backup',
-      text: 'A backup holds up to 4 GB. Delete some old reports, then try again.',
-    },
     UNKNOWN: {
       title: "That didn't work",
       text: 'Please try again. If it keeps happening, check that the phone has free storage.',

@@ -27,6 +27,7 @@ export const garageStrings = {
     year: 'Year',
     engine: 'Engine size',
     vin: 'VIN',
+    examples: { make: 'e.g. Honda', model: 'e.g. Civic', year: 'e.g. 2016', engine: 'e.g. 1.8L' },
     vinHint: '17 characters',
     lookUpVin: 'Look up VIN',
     vinNotice: 'Only the VIN is sent, to the US vehicle database (NHTSA).',
@@ -51,6 +52,8 @@ export const garageStrings = {
   odometer: {
     label: 'Odometer',
     optionalLabel: 'Odometer (optional)',
+    example: 'e.g. 84200',
+    optionalHint: 'Optional',
     lastHint: 'Last {{value}}',
     atCheck: 'Reading at this check',
     unit: 'Odometer unit',

@@ -12,7 +12,7 @@ export const settingsStrings = {
     depthUnit: 'Depth unit',
     depthUnits: { mm: 'mm', '32nds': '1/32 in' },
     threshold: 'Replacement alert',
-    thresholdHint: 'Tread below this reads "Replace soon"',
+    thresholdHint: 'Tread below this reads “Replace soon”',
     lowerThreshold: 'Lower the alert depth',
     raiseThreshold: 'Raise the alert depth',
     reminders: 'Reminders',
@@ -39,7 +39,7 @@ export const settingsStrings = {
   },
   backup: {
     export: 'Export backup',
-    exportHint: 'One file to keep, or to move to a new phone',
+    exportHint: 'One file, also for a new phone',
     restore: 'Restore backup',
     restoreHint: 'Adds to what is already here',
     exporting: 'Creating backup',

@@ -46,10 +46,6 @@ export const errorsStrings: Translation<typeof english> = {
       title: '存储空间放不下该备份',
       text: '请清理存储空间后重试。现有数据未改动。',
     },
-    BACKUP_TOO_LARGE: {
-      title: '数据量超出备份上限',
-      text: '单个备份最大 4 GB。请删除部分旧报告后重试。',
-    },
     UNKNOWN: { title: '操作未成功', text: '请重试。如仍失败，请检查手机的可用存储空间。' },
   },
   validation: {

@@ -28,6 +28,7 @@ export const garageStrings: Translation<typeof english> = {
     year: '年款',
     engine: '排量',
     vin: '车架号（VIN）',
+    examples: { make: '例如：本田', model: '例如：思域', year: '例如：2016', engine: '例如：1.8L' },
     vinHint: '17 位字母和数字',
     lookUpVin: '查询车架号',
     vinNotice: '仅会将车架号发送至美国车辆数据库（NHTSA）。',
@@ -52,6 +53,8 @@ export const garageStrings: Translation<typeof english> = {
   odometer: {
     label: '里程',
     optionalLabel: '里程（选填）',
+    example: '例如：84200',
+    optionalHint: '选填',
     lastHint: '上次 {{value}}',
     atCheck: '检测时的里程',
     unit: '里程单位',

@@ -17,6 +17,7 @@ import { RecordingTips } from '@/components/engine/RecordingTips';
 import { RingTimer } from '@/components/engine/RingTimer';
 import { MIN_RECORDING_DURATION_S } from '@/domain/engine';
 import type { Vehicle } from '@/domain/vehicle';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEngineRecording } from '@/hooks/useEngineRecording';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -49,6 +50,9 @@ interface RecordControlProps {
 function RecordControl({ isRecording, durationS, onPress }: RecordControlProps) {
   const { t } = useTranslation();
   const recordingHint = durationS >= MIN_RECORDING_DURATION_S ? 'longEnoughHint' : 'recordingHint';
+  const hint = t(`engineCapture.${isRecording ? recordingHint : 'idleHint'}`);
+  // Speech would be recorded, so the only announcement comes when the user can stop.
+  useAnnouncement(recordingHint === 'longEnoughHint' && hint);
   return (
     <Column gap={spacing.sm} align="center">
       <ShutterButton
@@ -56,8 +60,8 @@ function RecordControl({ isRecording, durationS, onPress }: RecordControlProps) 
         label={t(isRecording ? 'engineCapture.stop' : 'engineCapture.start')}
         onPress={onPress}
       />
-      <AppText variant="small" align="center" aria-live="polite">
-        {t(`engineCapture.${isRecording ? recordingHint : 'idleHint'}`)}
+      <AppText variant="small" align="center">
+        {hint}
       </AppText>
     </Column>
   );

@@ -86,8 +86,8 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
     </>
   );
 
-  function renderViewfinder(size: Size, cameraNotice: ReactNode) {
-    if (cameraNotice && !isFilled) return cameraNotice;
+  function renderViewfinder(size: Size | null, cameraNotice: ReactNode) {
+    if (!size || (cameraNotice && !isFilled)) return cameraNotice;
     return (
       <GuideFrame
         viewfinderSize={size}
