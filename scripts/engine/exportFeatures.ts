@@ -71,7 +71,9 @@ async function exportFeatures(): Promise<void> {
 
   const recordings: Recording[] = [];
   for (const clip of readClips(datasetDirectory)) {
-    if (clip.licence_tier !== 'noncommercial') recordings.push(await loadRecording(clip));
+    if (clip.licence_tier === 'noncommercial') continue;
+    const recording = await loadRecording(clip);
+    if (recording.samples.length >= WINDOW_SAMPLE_COUNT) recordings.push(recording);
   }
   mkdirSync(outputDirectory, { recursive: true });
   const random = createRandom(Number(values.seed));

@@ -20,17 +20,21 @@ export function getMelFraction(frequencyHz: number): number {
 }
 
 export function createMelFilterBank(binCount: number, binWidthHz: number): MelFilter[] {
-  const bandPositions = Array.from(
-    { length: binCount },
-    (_, binIndex) => getMelFraction(binIndex * binWidthHz) * (MEL_BAND_COUNT + 1) - 1,
-  );
-  return Array.from({ length: MEL_BAND_COUNT }, (_, bandIndex) => {
-    const getWeight = (position: number) => 1 - Math.abs(position - bandIndex);
-    const weights = bandPositions.map(getWeight).filter((weight) => weight > 0);
+  const filters = Array.from({ length: MEL_BAND_COUNT }, (): MelFilter => ({
+    firstBinIndex: 0,
+    weights: [],
+  }));
+  for (let binIndex = 0; binIndex < binCount; binIndex++) {
+    const position = getMelFraction(binIndex * binWidthHz) * (MEL_BAND_COUNT + 1) - 1;
+    for (const bandIndex of [Math.floor(position), Math.floor(position) + 1]) {
+      if (bandIndex < 0 || bandIndex >= MEL_BAND_COUNT) continue;
+      const filter = filters[bandIndex];
+      if (filter.weights.length === 0) filter.firstBinIndex = binIndex;
+      filter.weights.push(1 - Math.abs(position - bandIndex));
+    }
+  }
+  return filters.map(({ firstBinIndex, weights }) => {
     const totalWeight = weights.reduce((total, weight) => total + weight);
-    return {
-      firstBinIndex: bandPositions.findIndex((position) => getWeight(position) > 0),
-      weights: weights.map((weight) => weight / totalWeight),
-    };
+    return { firstBinIndex, weights: weights.map((weight) => weight / totalWeight) };
   });
 }

@@ -1,5 +1,7 @@
 import { strToU8, zlibSync } from 'fflate';
 
+import { concatenateBytes } from '@/domain/bytes';
+
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 4;
 const INDEXED_COLOR_TYPE = 3;
@@ -28,16 +30,6 @@ function computeCrc(bytes: Uint8Array): number {
 
 function encodeUint32(value: number): Uint8Array {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-}
-
-function concatenateBytes(parts: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }
 
 function encodeChunk(type: string, parts: Uint8Array[]): Uint8Array {

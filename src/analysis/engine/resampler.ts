@@ -63,8 +63,9 @@ export function createResampler(inputRateHz: number, outputRateHz: number): Resa
     const output = new Float32Array(Math.max(0, completeCount - outputCount));
     for (let index = 0; index < output.length; index++) {
       const position = Math.floor((outputCount++ * inputRateHz * PHASE_COUNT) / outputRateHz);
-      const phase = position % PHASE_COUNT;
-      const offset = (position - phase) / PHASE_COUNT - (radius - 1) - inputStartIndex;
+      const inputIndex = Math.floor(position / PHASE_COUNT);
+      const phase = position - inputIndex * PHASE_COUNT;
+      const offset = inputIndex - (radius - 1) - inputStartIndex;
       output[index] = computeDotProduct(input, offset, kernel, phase * tapCount, tapCount);
     }
     return output;

@@ -1,5 +1,3 @@
-import FFT from 'fft.js';
-
 import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from './audioFormat';
 import {
   createMelFilterBank,
@@ -7,6 +5,7 @@ import {
   MEL_BAND_COUNT,
   type MelFilter,
 } from './melFilterBank';
+import { createPowerSpectrumTransform } from './powerSpectrum';
 
 export const FFT_SIZE = 2048;
 export const HOP_SIZE = 512;
@@ -26,18 +25,9 @@ export interface Spectra {
   linearSpectrumDb: Float32Array;
 }
 
-function applyWindow(samples: Float32Array, window: number[], frame: number[]): void {
-  for (let index = 0; index < FFT_SIZE; index++) frame[index] = samples[index] * window[index];
-}
-
-/** Writes the power of each bin to `framePower`, and adds its share to the mean `blockPower`. */
-function accumulatePower(spectrum: number[], framePower: number[], blockPower: number[]): void {
+function addToBlockMean(framePower: number[], blockPower: number[]): void {
   for (let binIndex = 0; binIndex < BIN_COUNT; binIndex++) {
-    const real = spectrum[2 * binIndex];
-    const imaginary = spectrum[2 * binIndex + 1];
-    const power = real * real + imaginary * imaginary;
-    framePower[binIndex] = power;
-    blockPower[binIndex] += power / FRAMES_PER_BLOCK;
+    blockPower[binIndex] += framePower[binIndex] / FRAMES_PER_BLOCK;
   }
 }
 
@@ -53,14 +43,10 @@ function convertPowerToDb(power: number): number {
   return 10 * Math.log10(power + MIN_POWER);
 }
 
-/** Returns an incremental short-time Fourier transform with a Hann window. */
+/** Returns an incremental extractor of the log-mel and linear spectrograms. */
 export function createSpectrumExtractor() {
-  const fft = new FFT(FFT_SIZE);
+  const computePowerSpectrum = createPowerSpectrumTransform(FFT_SIZE, BIN_COUNT);
   const melFilters = createMelFilterBank(BIN_COUNT, BIN_WIDTH_HZ);
-  const frame = new Array<number>(FFT_SIZE).fill(0);
-  const window = frame.map((_, index) => Math.sin((Math.PI * index) / FFT_SIZE) ** 2);
-  const spectrum = fft.createComplexArray() as number[];
-  const framePower = new Array<number>(BIN_COUNT).fill(0);
   const blockPower = new Array<number>(BIN_COUNT).fill(0);
   const logMelDb = new Float32Array(MAX_FRAME_COUNT * MEL_BAND_COUNT);
   const linearSpectrumDb = new Float32Array((MAX_FRAME_COUNT * BIN_COUNT) / FRAMES_PER_BLOCK);
@@ -68,9 +54,8 @@ export function createSpectrumExtractor() {
   let blockCount = 0;
 
   function appendFrame(samples: Float32Array): void {
-    applyWindow(samples, window, frame);
-    fft.realTransform(spectrum, frame);
-    accumulatePower(spectrum, framePower, blockPower);
+    const framePower = computePowerSpectrum(samples);
+    addToBlockMean(framePower, blockPower);
     const melPower = melFilters.map((filter) => applyMelFilter(filter, framePower));
     logMelDb.set(melPower.map(convertPowerToDb), frameCount * MEL_BAND_COUNT);
     frameCount++;
