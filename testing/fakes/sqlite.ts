@@ -13,13 +13,14 @@ export function createSqliteDatabase(initialBytes?: Uint8Array) {
     return (results.at(0)?.values ?? []) as SqlValue[][];
   }
 
-  /** Like a restart, this rolls back an open transaction and resets every pragma. */
   async function exportFile(): Promise<Uint8Array> {
     return (await databasePromise).export();
   }
 
+  /** Like a restart, this discards an open transaction and turns foreign keys off. */
   async function openConnection(): Promise<SqliteConnection> {
-    await exportFile();
+    await Promise.allSettled([query('ROLLBACK')]);
+    await query('PRAGMA foreign_keys = OFF');
     // Resolved on each call, so that a test can spy on `query` after the app has launched.
     return { query: (sql, parameters) => sqlite.query(sql, parameters), close: async () => {} };
   }

@@ -26,7 +26,7 @@ export interface ZipEntry {
   crc: number;
   sizeBytes: number;
   compressedSizeBytes: number;
-  headerOffset: number;
+  contentOffset: number;
 }
 
 /** Reads `length` bytes as little-endian fields. Reading past their end throws a `RangeError`. */
@@ -59,16 +59,33 @@ async function findEndRecordOffset(reader: FileReader): Promise<number> {
   throw new CodedError(isTruncated ? 'BACKUP_DAMAGED' : 'BACKUP_FOREIGN', 'no ZIP end record');
 }
 
-async function locateDirectory(reader: FileReader): Promise<{ offset: number; length: number }> {
+async function locateDirectory(reader: FileReader) {
   const endOffset = await findEndRecordOffset(reader);
-  const end = await readRecord(reader, endOffset, END_RECORD);
-  const directory = { length: end.getUint32(12), offset: end.getUint32(16) };
-  if (directory.offset !== ZIP64_MARKER) return directory;
-
   const locatorOffset = Math.max(0, endOffset - ZIP64_LOCATOR.length);
-  const locator = await readRecord(reader, locatorOffset, ZIP64_LOCATOR);
-  const zip64End = await readRecord(reader, locator.getUint64(8), ZIP64_END_RECORD);
-  return { length: zip64End.getUint64(40), offset: zip64End.getUint64(48) };
+  const locator = await readFields(reader, locatorOffset, ZIP64_LOCATOR.length);
+  if (locator.getUint32(0) === ZIP64_LOCATOR.signature) {
+    const zip64EndOffset = locator.getUint64(8);
+    const zip64End = await readRecord(reader, zip64EndOffset, ZIP64_END_RECORD);
+    return { startOffset: zip64End.getUint64(48), endOffset: zip64EndOffset };
+  }
+  const end = await readRecord(reader, endOffset, END_RECORD);
+  return { startOffset: end.getUint32(16), endOffset };
+}
+
+/** Reads one character per byte. Every name that the app writes is ASCII. */
+async function readName(reader: FileReader, offset: number, length: number): Promise<string> {
+  return strFromU8(await reader.read(offset, length), true);
+}
+
+/** No CRC covers a name, and a corrupt one would pass for a file that was missing at export. */
+async function findContentOffset(reader: FileReader, headerOffset: number, expectedName: string) {
+  const { getUint16 } = await readRecord(reader, headerOffset, LOCAL_HEADER);
+  const [nameLength, extraLength] = [26, 28].map(getUint16);
+  const nameOffset = headerOffset + LOCAL_HEADER.length;
+  if ((await readName(reader, nameOffset, nameLength)) !== expectedName) {
+    throw new CodedError('BACKUP_DAMAGED', `the local header of ${expectedName} has another name`);
+  }
+  return nameOffset + nameLength + extraLength;
 }
 
 /** Returns the values of the ZIP64 field among `extraFields`, or none when it is absent. */
@@ -85,7 +102,7 @@ async function readCentralHeader(reader: FileReader, offset: number) {
   const { getUint16, getUint32 } = await readRecord(reader, offset, CENTRAL_HEADER);
   const [nameLength, extraLength, commentLength] = [28, 30, 32].map(getUint16);
   const nameOffset = offset + CENTRAL_HEADER.length;
-  const name = strFromU8(await reader.read(nameOffset, nameLength), true);
+  const name = await readName(reader, nameOffset, nameLength);
   const zip64Values = getZip64Values(
     await readFields(reader, nameOffset + nameLength, extraLength),
   );
@@ -100,27 +117,22 @@ async function readCentralHeader(reader: FileReader, offset: number) {
     crc: getUint32(16),
     sizeBytes,
     compressedSizeBytes,
-    headerOffset,
+    contentOffset: await findContentOffset(reader, headerOffset, name),
   };
   return { entry, nextOffset: nameOffset + nameLength + extraLength + commentLength };
 }
 
 /** Rejects with `BACKUP_FOREIGN` when the file is not a ZIP file, or with `BACKUP_DAMAGED`. */
 export async function readZipDirectory(reader: FileReader): Promise<ZipEntry[]> {
-  const directory = await locateDirectory(reader);
+  const { startOffset, endOffset } = await locateDirectory(reader);
   const entries: ZipEntry[] = [];
-  let { offset } = directory;
-  while (offset < directory.offset + directory.length) {
+  let offset = startOffset;
+  // A corrupt length skips `endOffset`, and then the next header fails its signature check.
+  while (offset !== endOffset) {
     const { entry, nextOffset } = await readCentralHeader(reader, offset);
     entries.push(entry);
     offset = nextOffset;
     await yieldAfterTimeSlice();
   }
   return entries;
-}
-
-export async function findContentOffset(reader: FileReader, entry: ZipEntry): Promise<number> {
-  const { getUint16 } = await readRecord(reader, entry.headerOffset, LOCAL_HEADER);
-  const [nameLength, extraLength] = [26, 28].map(getUint16);
-  return entry.headerOffset + LOCAL_HEADER.length + nameLength + extraLength;
 }

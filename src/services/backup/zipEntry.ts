@@ -3,7 +3,7 @@ import { Inflate, ZipPassThrough } from 'fflate';
 import { CodedError } from '@/domain/errors';
 
 import type { FileReader } from '../services';
-import { findContentOffset, type ZipEntry } from './zipDirectory';
+import type { ZipEntry } from './zipDirectory';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
 /** Hermes computes the CRC of a chunk of this size in about 8 ms. */
@@ -30,8 +30,7 @@ export async function readZipEntry(
   entry: ZipEntry,
   handleChunk: (chunk: Uint8Array) => unknown,
 ): Promise<void> {
-  const { name, isCompressed, sizeBytes, compressedSizeBytes } = entry;
-  const contentOffset = await findContentOffset(reader, entry);
+  const { name, isCompressed, sizeBytes, compressedSizeBytes, contentOffset } = entry;
   if (contentOffset + compressedSizeBytes > reader.sizeBytes) {
     throw new CodedError('BACKUP_DAMAGED', `${name} extends past the end of the archive`);
   }

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { Photo } from '@/domain/photo';
 import { getPhotosWithoutResult, type Report, type ReportPhoto } from '@/domain/report';
 import { createTreadProfile, orientDepths, roundDepth } from '@/domain/tire';
@@ -76,9 +76,10 @@ export async function computePhotoResults(
   return async (session, report) => {
     // A gauge value or a retake that arrived during the analysis takes precedence over its photo.
     const photos = getPhotosWithoutResult(report);
-    const errorCodes = [];
+    const errorCodes: (ErrorCode | null)[] = [];
     for (const photo of photos) {
-      errorCodes.push(await writersByPhotoId.get(photo.id)?.(session, report));
+      const writeResult = writersByPhotoId.get(photo.id);
+      if (writeResult) errorCodes.push(await writeResult(session, report));
     }
     const hadResult = photos.length < report.photos.length || report.tireReadings.length > 0;
     if (hadResult || errorCodes.includes(null)) return null;

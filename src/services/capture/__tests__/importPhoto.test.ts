@@ -1,0 +1,106 @@
+import { CodedError } from '@/domain/errors';
+
+import { createTestContext } from '../../../../testing/createTestServices';
+import { createPhotoFile } from '../../../../testing/fakes/imageDecoder';
+import { createTireOutput } from '../../../../testing/modelOutputs';
+import { addPhoto } from '../../../../testing/seed';
+import { findPhotoRejections, importPhoto } from '../importPhoto';
+
+const SUBJECT = { zone: null, tirePosition: 'FL', innerSide: 'left' };
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+function importTirePhoto(description = {}, overrides = {}) {
+  const sourceUri = createPhotoFile(context.fileStorage, description);
+  return importPhoto(context, {
+    type: 'tire',
+    sourceUri,
+    subject: SUBJECT,
+    guide: null,
+    ...overrides,
+  });
+}
+
+async function expectRejectionWithoutFile(promise, code) {
+  await expect(promise).rejects.toMatchObject({ code });
+  expect(context.fileStorage.listDocumentPaths()).toEqual([]);
+}
+
+describe('importPhoto', () => {
+  it('moves the original into the media directory with its extension', async () => {
+    const { fileStorage } = context;
+    const sourceUri = fileStorage.getCacheUri('IMG 1.HEIC');
+    await fileStorage.moveFile(createPhotoFile(fileStorage), sourceUri);
+    const original = fileStorage.readBytes(sourceUri);
+    const { photo } = await importTirePhoto({}, { sourceUri });
+    expect(fileStorage.readBytes(fileStorage.getDocumentUri(`media/${photo.id}.heic`))).toBe(
+      original,
+    );
+  });
+
+  it('decodes only the part inside the guide frame', async () => {
+    const decodePixels = jest.spyOn(context.imageDecoder, 'decodePixels');
+    const guide = {
+      frame: { left: 50, top: 200, width: 300, height: 300 },
+      previewSize: { width: 400, height: 800 },
+    };
+    await importTirePhoto({}, { guide });
+    expect(decodePixels.mock.calls[0][1].crop).toEqual({ x: 0.25, y: 0.25, w: 0.5, h: 0.375 });
+  });
+
+  it.each([
+    ['sharp', null],
+    ['blurry', 'blurry'],
+    ['dark', 'dark'],
+  ])('gives a %s photo the quality issue %s', async (quality, expected) => {
+    expect((await importTirePhoto({ quality })).qualityIssue).toBe(expected);
+  });
+
+  it.each([
+    [{ quality: 'corrupt' }, 'MEDIA_UNREADABLE'],
+    [{ width: 20_000, height: 20_000 }, 'PHOTO_TOO_LARGE'],
+  ])('rejects a photo with %j', async (description, code) => {
+    await expectRejectionWithoutFile(importTirePhoto(description), code);
+  });
+
+  it('rejects a photo whose header is readable and whose pixels are not', async () => {
+    jest
+      .spyOn(context.imageDecoder, 'decodePixels')
+      .mockRejectedValue(new CodedError('MEDIA_UNREADABLE', 'truncated'));
+    await expectRejectionWithoutFile(importTirePhoto(), 'MEDIA_UNREADABLE');
+  });
+
+  it('rejects when less than 50 MB are free', async () => {
+    context.fileStorage.freeBytes = 49_999_999;
+    await expectRejectionWithoutFile(importTirePhoto(), 'LOW_STORAGE');
+  });
+
+  it('keeps the photo when the model does not load', async () => {
+    jest
+      .spyOn(context.modelRuntime, 'loadModel')
+      .mockRejectedValue(new CodedError('MODEL_FAILED', 'corrupt model'));
+    const { photo } = await importTirePhoto();
+    expect(context.fileStorage.listDocumentPaths()).toEqual([photo.localUri]);
+  });
+});
+
+describe('findPhotoRejections', () => {
+  it('lists only the photos that another attempt cannot analyse', async () => {
+    context.modelRuntime.setOutputs(
+      'tire',
+      createTireOutput(),
+      createTireOutput({ treadProbability: 0 }),
+      new CodedError('MODEL_FAILED', 'run failed'),
+    );
+    const photos = [];
+    for (const tirePosition of ['FL', 'FR', 'RL'])
+      photos.push(await addPhoto(context, { tirePosition }));
+    expect(await findPhotoRejections(context, { type: 'tire', photos })).toEqual({
+      [photos[1].id]: 'TREAD_NOT_FOUND',
+    });
+  });
+});

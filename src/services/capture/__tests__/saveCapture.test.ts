@@ -1,0 +1,77 @@
+import { createTestContext } from '../../../../testing/createTestServices';
+import {
+  addPhoto,
+  addTireReport,
+  addVehicle,
+  createCapture,
+  createRecording,
+  getDefaultRecording,
+} from '../../../../testing/seed';
+import { EMPTY_SNAPSHOT, takeStorageSnapshot } from '../../../../testing/storageSnapshot';
+import { getVehicle } from '../../garage/vehicles';
+import { listReports } from '../../reports/history';
+import { getReportDetail } from '../../reports/reportDetail';
+import { getReport } from '../../reports/reportQueries';
+import { deleteVehicle } from '../../storage/deletion';
+import { saveCapture } from '../saveCapture';
+
+let context, vehicleId;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  vehicleId = await addVehicle(context, { odometer: 80_000 });
+});
+
+function saveRecording(recording = getDefaultRecording()) {
+  return saveCapture(context, createCapture({ vehicleId }, { type: 'engine', recording }));
+}
+
+describe('saveCapture', () => {
+  it('stores an analysing report without an overall status', async () => {
+    expect(await getReport(context, await saveRecording())).toMatchObject({
+      type: 'engine',
+      status: 'analysing',
+      overall: null,
+    });
+  });
+
+  it('stores the WAV file at a path relative to the document directory', async () => {
+    const { recording } = await getReportDetail(context, await saveRecording());
+    const bytes = context.fileStorage.readBytes(
+      context.fileStorage.getDocumentUri(recording.localUri),
+    );
+    expect(Buffer.compare(bytes, getDefaultRecording().wav)).toBe(0);
+  });
+
+  it.each([
+    [{ durationS: 7 }, 'RECORDING_TOO_SHORT'],
+    [{ amplitude: 0 }, 'RECORDING_SILENT'],
+  ])('stores nothing of a recording with %j', async (options, code) => {
+    const expected = await takeStorageSnapshot(context);
+    await expect(saveRecording(createRecording(options))).rejects.toMatchObject({ code });
+    expect(await takeStorageSnapshot(context)).toEqual(expected);
+  });
+
+  it('stores nothing for a deleted vehicle', async () => {
+    await deleteVehicle(context, vehicleId);
+    await expect(saveRecording()).rejects.toThrow();
+    expect(await takeStorageSnapshot(context)).toEqual(EMPTY_SNAPSHOT);
+  });
+
+  it('makes one report when the same photos are submitted twice', async () => {
+    const photos = [await addPhoto(context, { zone: 'hood' })];
+    const capture = createCapture({ vehicleId }, { type: 'paint', photos, gaugeEntries: [] });
+    await Promise.allSettled([saveCapture(context, capture), saveCapture(context, capture)]);
+    expect(await listReports(context, { pageSize: 5 })).toHaveLength(1);
+  });
+
+  it.each([
+    [84_200, 'km', 84_200],
+    [60_000, 'mi', 96_561],
+    [70_000, 'km', 80_000],
+    [null, 'km', 80_000],
+  ])('applies %s %s to an odometer of 80,000 km as %d', async (odometer, odoUnit, expected) => {
+    await addTireReport(context, { vehicleId, odometer, odoUnit, gaugeDepthsMm: { FL: 5 } });
+    expect((await getVehicle(context, vehicleId)).odometer).toBe(expected);
+  });
+});
