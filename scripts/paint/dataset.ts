@@ -26,7 +26,7 @@ interface CocoDataset {
     image_id: number;
     category_id: number;
     bbox: [number, number, number, number];
-    depth_class?: DepthClass;
+    depth_class?: DepthClass | null;
   }[];
 }
 
@@ -35,7 +35,7 @@ export interface Label {
   box: Box;
   isVisible: boolean;
   /** Known only for simulated scratches. */
-  depthClass?: DepthClass;
+  depthClass: DepthClass | null;
 }
 
 export interface LabelledPhoto {
@@ -66,7 +66,7 @@ export function readLabelledPhotos(datasetDirectory: string, split: string): Lab
         kind: kindById[annotation.category_id],
         box: { x: x / image.width, y: y / image.height, w: w / image.width, h: h / image.height },
         isVisible: Math.max(w, h) >= MIN_VISIBLE_SIDE_PX,
-        depthClass: annotation.depth_class,
+        depthClass: annotation.depth_class ?? null,
       };
     }),
   }));

@@ -14,6 +14,7 @@ Weights = dict[str, NDArray[np.float32]]
 WEIGHT_PREFIX = "FeatureExtractor/MobilenetV2/"
 DOWNSAMPLING_BLOCK_INDICES = (1, 3, 6, 13)
 MIN_KERNEL_NORM = 1e-6
+NORMALIZATION_MOMENTUM = 0.97
 
 
 @tf.custom_gradient
@@ -78,7 +79,11 @@ def load_coco_weights(backbone_directory: Path) -> Weights:
 
 
 def apply_block(
-    inputs: keras.KerasTensor, weights: Weights, block_index: int, is_trainable: bool
+    inputs: keras.KerasTensor,
+    weights: Weights,
+    block_index: int,
+    is_trainable: bool,
+    is_normalized: bool,
 ) -> keras.KerasTensor:
     """Applies the inverted residual block `block_index` (0-16) to `inputs`."""
     scope = f"expanded_conv_{block_index}" if block_index else "expanded_conv"
@@ -97,25 +102,45 @@ def apply_block(
     ):
         layer.trainable = is_trainable
         outputs = layer(outputs)
+    if is_trainable and is_normalized:
+        outputs = keras.layers.BatchNormalization(momentum=NORMALIZATION_MOMENTUM)(outputs)
     has_residual = stride == 1 and outputs.shape[-1] == inputs.shape[-1]
     return keras.layers.Add()([inputs, outputs]) if has_residual else outputs
 
 
 def build_backbone(
-    backbone_directory: Path, output_block_indices: Sequence[int], frozen_block_count: int = 0
+    backbone_directory: Path,
+    output_block_indices: Sequence[int],
+    frozen_block_count: int = 0,
+    *,
+    is_normalized: bool = False,
 ) -> keras.Model:
     """Returns a model from RGB in [-1, 1], of any size, to a list of feature maps.
 
     The last block of each stage, with its stride and channel count: 2 (4, 24), 5 (8, 32),
     9 (16, 64), 12 (16, 96), 15 (32, 160), 16 (32, 320). Later blocks than those in
     `output_block_indices` are not built. The first `frozen_block_count` blocks are not trainable.
+    `is_normalized` ends each trainable block with batch normalization, which allows a higher
+    learning rate and requires a call to `calibrate_normalization` before training.
     """
     weights = load_coco_weights(backbone_directory)
     images = keras.Input((None, None, 3))
     features = images
     block_outputs = []
     for block_index in range(max(output_block_indices) + 1):
-        features = apply_block(features, weights, block_index, block_index >= frozen_block_count)
+        is_trainable = block_index >= frozen_block_count
+        features = apply_block(features, weights, block_index, is_trainable, is_normalized)
         block_outputs.append(features)
     outputs = [block_outputs[block_index] for block_index in output_block_indices]
     return keras.Model(images, outputs, name="backbone")
+
+
+def calibrate_normalization(backbone: keras.Model, images: np.ndarray) -> None:
+    """Makes the batch normalization of a new `backbone` the identity on `images` in [-1, 1]."""
+    layers = [
+        layer for layer in backbone.layers if isinstance(layer, keras.layers.BatchNormalization)
+    ]
+    feature_maps = keras.Model(backbone.input, [layer.input for layer in layers])(images)
+    for layer, feature_map in zip(layers, feature_maps, strict=True):
+        mean, variance = tf.nn.moments(feature_map, axes=[0, 1, 2])
+        layer.set_weights([tf.sqrt(variance + layer.epsilon), mean, mean, variance])

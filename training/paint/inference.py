@@ -1,0 +1,87 @@
+"""Wraps the detector in the graph that the app runs: RGBA bytes in, candidate boxes out."""
+
+import keras
+import numpy as np
+import tensorflow as tf
+
+from training.paint.car_classifier import CLASSIFIER_INPUT_SIZE
+from training.paint.dataset import DAMAGE_KINDS
+from training.paint.targets import OUTPUT_STRIDE
+
+# `MODEL_INPUT_SIZE` in src/analysis/paint/analyzePaintPhoto.ts.
+INPUT_SIZE = 384
+# The side in pixels, and whether it is mirrored, of each view whose predictions are averaged.
+VIEWS = ((384, False), (320, True), (256, False))
+GRID_SIZE = 40
+CANDIDATE_COUNT = 32
+MIN_VOTING_IOU = 0.5
+
+
+def predict_view(
+    detector: keras.Model, image: tf.Tensor, size: int, is_mirrored: bool
+) -> tf.Tensor:
+    """Returns the heatmaps, quality and relative distances at `GRID_SIZE`."""
+    image = tf.image.resize(image, (size, size))
+    outputs = detector(tf.reverse(image, [2]) if is_mirrored else image)
+    left, top, right, bottom = tf.split(outputs["distances"] * (OUTPUT_STRIDE / size), 4, axis=3)
+    distances = [right, top, left, bottom] if is_mirrored else [left, top, right, bottom]
+    probabilities = [tf.sigmoid(outputs[name]) for name in ("heatmap_logits", "quality_logits")]
+    maps = tf.image.resize(tf.concat(probabilities + distances, 3), (GRID_SIZE, GRID_SIZE))
+    return tf.reverse(maps, [2]) if is_mirrored else maps
+
+
+def compute_pairwise_iou(first: tf.Tensor, second: tf.Tensor) -> tf.Tensor:
+    def compute_area(top_left: tf.Tensor, bottom_right: tf.Tensor) -> tf.Tensor:
+        width, height = tf.unstack(tf.nn.relu(bottom_right - top_left), axis=2)
+        return width * height
+
+    first_start, first_end = tf.split(tf.expand_dims(first, 1), 2, axis=2)
+    second_start, second_end = tf.split(tf.expand_dims(second, 0), 2, axis=2)
+    overlap = compute_area(tf.maximum(first_start, second_start), tf.minimum(first_end, second_end))
+    union = compute_area(first_start, first_end) + compute_area(second_start, second_end) - overlap
+    return overlap / union
+
+
+def extract_candidates(maps: tf.Tensor) -> tf.Tensor:
+    """Returns rows of kind index, score, left, top, right and bottom for the highest peaks."""
+    kind_count = len(DAMAGE_KINDS)
+    kind_heatmaps, damage_heatmap, quality, distances = tf.split(maps, [kind_count, 1, 1, 4], 3)
+    scores = (kind_heatmaps * damage_heatmap * quality) ** (1 / 3)
+    coordinates = (np.arange(GRID_SIZE, dtype=np.float32) + 0.5) / GRID_SIZE
+    cell_centers = np.tile(np.stack(np.meshgrid(coordinates, coordinates), axis=2), 2)
+    boxes = tf.reshape(tf.clip_by_value(cell_centers + distances * [-1, -1, 1, 1], 0, 1), (-1, 4))
+
+    is_peak = tf.cast(scores >= tf.nn.max_pool2d(scores, 3, 1, "SAME"), tf.float32)
+    peak_scores, peak_indices = tf.math.top_k(tf.reshape(scores * is_peak, [-1]), CANDIDATE_COUNT)
+    kind_indices = peak_indices % kind_count
+    peak_boxes = tf.gather(boxes, peak_indices // kind_count)
+
+    # Box voting: a peak takes the score-weighted mean of all boxes that agree with its own.
+    cell_scores = tf.gather(tf.transpose(tf.reshape(scores, (-1, kind_count))), kind_indices)
+    agrees = tf.cast(compute_pairwise_iou(peak_boxes, boxes) > MIN_VOTING_IOU, tf.float32)
+    votes = agrees * (tf.square(cell_scores) + 1e-9)
+    voted_boxes = (votes @ boxes) / tf.reduce_sum(votes, axis=1, keepdims=True)
+    return tf.concat(
+        [tf.stack([tf.cast(kind_indices, tf.float32), peak_scores], 1), voted_boxes], 1
+    )
+
+
+class PhotoAnalysis(keras.layers.Layer):
+    """Outputs the car probability, followed by the flattened rows of `extract_candidates`."""
+
+    def __init__(self, detector: keras.Model, car_classifier: keras.Model) -> None:
+        super().__init__()
+        self.detector = detector
+        self.car_classifier = car_classifier
+
+    def call(self, rgba: tf.Tensor) -> tf.Tensor:
+        image = tf.cast(rgba, tf.float32)[:, :, :, :3] / 127.5 - 1
+        thumbnail = tf.image.resize(image, (CLASSIFIER_INPUT_SIZE, CLASSIFIER_INPUT_SIZE))
+        maps = sum(predict_view(self.detector, image, *view) for view in VIEWS) / len(VIEWS)
+        candidates = tf.reshape(extract_candidates(maps), (1, -1))
+        return tf.concat([self.car_classifier(thumbnail), candidates], 1)
+
+
+def build_inference_model(detector: keras.Model, car_classifier: keras.Model) -> keras.Model:
+    rgba = keras.Input((INPUT_SIZE, INPUT_SIZE, 4), batch_size=1, dtype="uint8")
+    return keras.Model(rgba, PhotoAnalysis(detector, car_classifier)(rgba))

@@ -1,0 +1,76 @@
+"""Converts a photo's boxes to the per-cell targets and weights of the loss."""
+
+import numpy as np
+
+from training.paint.dataset import DAMAGE_KINDS, Damage, Photo
+
+OUTPUT_STRIDE = 8
+# One heatmap per kind, then one for damage of any kind.
+HEATMAP_COUNT = len(DAMAGE_KINDS) + 1
+# A box with no longer side is a speck, which the loss ignores.
+MIN_BOX_SIDE = 11
+# The Gaussian's standard deviation, in half-sides of its box.
+GAUSSIAN_SIGMA = 0.5
+# A labeller who drew a box saw its surroundings, up to this many half-sides from its center.
+SURROUNDINGS_RADIUS = 2.0
+SURROUNDINGS_WEIGHT = 0.5
+# A Gaussian with a smaller sum is weighted up, so that large boxes do not dominate.
+REFERENCE_GAUSSIAN_SUM = 25.0
+MAX_SMALL_BOX_WEIGHT = 3.0
+
+
+def is_learnable(damage: Damage) -> bool:
+    return damage.kind in DAMAGE_KINDS and max(damage.box[2:] - damage.box[:2]) >= MIN_BOX_SIDE
+
+
+def compute_offsets(cell_centers: np.ndarray, box: np.ndarray) -> np.ndarray:
+    """Returns each cell's absolute (x, y) offset from the center of `box`, in half-sides."""
+    half_sides = np.maximum((box[2:] - box[:2]) / 2, OUTPUT_STRIDE)
+    return np.abs(cell_centers - (box[:2] + box[2:]) / 2) / half_sides
+
+
+def compute_label_mask(photo: Photo, cell_centers: np.ndarray) -> np.ndarray:
+    """Returns, per cell and heatmap, how far the absence of a box means absence of damage."""
+    is_exhaustive = [kind in photo.exhaustive_kinds for kind in DAMAGE_KINDS]
+    is_exhaustive.append({"scratch", "dent"} <= set(photo.exhaustive_kinds))
+    mask = np.full((*cell_centers.shape[:2], HEATMAP_COUNT), is_exhaustive, np.float32)
+    for damage in filter(is_learnable, photo.damages):
+        is_near = compute_offsets(cell_centers, damage.box).max(axis=2) <= SURROUNDINGS_RADIUS
+        mask[is_near] = np.maximum(mask[is_near], SURROUNDINGS_WEIGHT)
+    for damage in photo.damages:
+        if not is_learnable(damage):
+            mask[compute_offsets(cell_centers, damage.box).max(axis=2) <= 1] = 0
+    return mask
+
+
+def build_targets(photo: Photo) -> dict[str, np.ndarray]:
+    """Returns the float32 targets of the square `photo`. Distances are in cells."""
+    grid_size = len(photo.pixels) // OUTPUT_STRIDE
+    coordinates = (np.arange(grid_size) + 0.5) * OUTPUT_STRIDE
+    cell_centers = np.stack(np.meshgrid(coordinates, coordinates), axis=2)
+    heatmaps = np.zeros((grid_size, grid_size, HEATMAP_COUNT), np.float32)
+    heatmap_weights = compute_label_mask(photo, cell_centers)
+    distances = np.ones((grid_size, grid_size, 4), np.float32)
+    box_weights = np.zeros((grid_size, grid_size), np.float32)
+
+    for damage in filter(is_learnable, photo.damages):
+        offsets = compute_offsets(cell_centers, damage.box)
+        gaussian = np.exp(-np.square(offsets).sum(axis=2) / (2 * GAUSSIAN_SIGMA**2))
+        is_inside = offsets.max(axis=2) <= 1
+        gaussian *= is_inside / gaussian.max()
+        weight = min(np.sqrt(REFERENCE_GAUSSIAN_SUM / gaussian.sum()), MAX_SMALL_BOX_WEIGHT)
+
+        is_owner = gaussian > heatmaps[..., -1]
+        edge_distances = np.dstack([cell_centers - damage.box[:2], damage.box[2:] - cell_centers])
+        distances[is_owner] = edge_distances[is_owner] / OUTPUT_STRIDE
+        box_weights[is_owner] = weight * gaussian[is_owner] / REFERENCE_GAUSSIAN_SUM
+        for channel in (DAMAGE_KINDS.index(damage.kind), -1):
+            heatmaps[..., channel] = np.maximum(heatmaps[..., channel], gaussian)
+            heatmap_weights[is_inside, channel] = max(weight, 1)
+
+    return {
+        "heatmaps": heatmaps,
+        "heatmap_weights": heatmap_weights,
+        "distances": distances,
+        "box_weights": box_weights,
+    }

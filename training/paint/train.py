@@ -1,0 +1,41 @@
+"""Trains the paint model, resuming from the last checkpoint, and exports paint.tflite."""
+
+from pathlib import Path
+
+import cv2
+import keras
+import tensorflow as tf
+
+from training.common.arguments import create_argument_parser
+from training.common.export import export_tflite
+from training.paint.car_classifier import train_car_classifier
+from training.paint.dataset import load_photos
+from training.paint.inference import build_inference_model
+from training.paint.network import build_detector
+from training.paint.trainer import SHARD_COUNT, DetectorTrainer
+
+
+def main() -> None:
+    parser = create_argument_parser(__doc__)
+    parser.add_argument(
+        "--backbone-directory", type=Path, required=True, help="COCO SSDLite TensorFlow.js export"
+    )
+    arguments = parser.parse_args()
+
+    cv2.setNumThreads(1)
+    tf.config.threading.set_intra_op_parallelism_threads(1)
+    tf.config.threading.set_inter_op_parallelism_threads(SHARD_COUNT)
+    keras.utils.set_random_seed(arguments.seed)
+    photos = load_photos(arguments.dataset_directory, "train", arguments.licence_tiers)
+
+    detector = build_detector(arguments.backbone_directory)
+    DetectorTrainer(detector, photos, arguments.seed).train(
+        arguments.output_directory / "checkpoints"
+    )
+    car_classifier = train_car_classifier(arguments.backbone_directory, photos, arguments.seed)
+    model = build_inference_model(detector, car_classifier)
+    export_tflite(model, arguments.output_directory / "paint.tflite", float16_weights=True)
+
+
+if __name__ == "__main__":
+    main()

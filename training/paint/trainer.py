@@ -1,0 +1,122 @@
+"""The detector's training loop."""
+
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+from pathlib import Path
+
+import keras
+import numpy as np
+import tensorflow as tf
+
+from training.common.backbone import calibrate_normalization
+from training.paint.dataset import Photo
+from training.paint.losses import Tensors, compute_losses
+from training.paint.sampling import ExampleSampler
+from training.paint.targets import build_targets
+
+STEP_COUNT = 8000
+WARMUP_STEP_COUNT = 100
+DECAY_START_STEP = 4500
+# Small crops are cheap and teach dents and layout; larger ones then add thin scratches.
+CROP_SIZE_BY_FIRST_STEP = {0: 192, 3001: 256, 7001: 320}
+# Each shard of a batch is drawn and differentiated on its own thread.
+SHARD_COUNT = 2
+SHARD_SIZE = 8
+BACKBONE_LEARNING_RATE = 3e-4
+HEAD_LEARNING_RATE = 2e-3
+WEIGHT_DECAY = 0.05
+WEIGHT_AVERAGE_MOMENTUM = 0.998
+CHECKPOINT_INTERVAL_STEPS = 100
+STATISTICS_SHARD_COUNT = 100
+
+
+def get_crop_size(step: int) -> int:
+    return max(size for first_step, size in CROP_SIZE_BY_FIRST_STEP.items() if first_step <= step)
+
+
+def get_learning_rate_factor(step: int) -> float:
+    steps = [0, WARMUP_STEP_COUNT, DECAY_START_STEP, STEP_COUNT]
+    return float(np.interp(step, steps, [0, 1, 1, 0.05]))
+
+
+def create_optimizer(variables: list[keras.Variable]) -> keras.Optimizer:
+    optimizer = keras.optimizers.AdamW(
+        weight_decay=WEIGHT_DECAY,
+        beta_2=0.99,
+        use_ema=True,
+        ema_momentum=WEIGHT_AVERAGE_MOMENTUM,
+    )
+    optimizer.build(variables)
+    return optimizer
+
+
+class DetectorTrainer:
+    """Trains `detector` on `photos`, with one optimizer for its backbone and one for its head."""
+
+    def __init__(self, detector: keras.Model, photos: list[Photo], seed: int) -> None:
+        self.detector = detector
+        self.sampler = ExampleSampler(photos)
+        self.seed = seed
+        backbone = detector.get_layer("backbone")
+        calibration_images = [self.draw_shard(0, shard_index)[0] for shard_index in range(6)]
+        calibrate_normalization(backbone, np.concatenate(calibration_images))
+        head_layers = [layer for layer in detector.layers if layer is not backbone]
+        self.variable_groups = [
+            backbone.trainable_variables,
+            [variable for layer in head_layers for variable in layer.trainable_variables],
+        ]
+        self.optimizers = [create_optimizer(variables) for variables in self.variable_groups]
+        owners = [detector, *self.optimizers]
+        self.checkpoint = tf.train.Checkpoint(
+            variables=[variable.value for owner in owners for variable in owner.variables]
+        )
+
+    def draw_shard(self, step: int, shard_index: int) -> tuple[np.ndarray, Tensors]:
+        """Returns images and targets that a resumed run draws identically."""
+        rng = np.random.default_rng([self.seed, step, shard_index])
+        photos = [self.sampler.draw_example(get_crop_size(step), rng) for _ in range(SHARD_SIZE)]
+        targets = [build_targets(photo) for photo in photos]
+        images = np.stack([photo.pixels for photo in photos]).astype(np.float32) / 127.5 - 1
+        return images, {name: np.stack([target[name] for target in targets]) for name in targets[0]}
+
+    @tf.function
+    def compute_gradients(self, images: tf.Tensor, targets: Tensors) -> tuple[tf.Tensor, list]:
+        with tf.GradientTape() as tape:
+            loss = sum(compute_losses(targets, self.detector(images, training=True)).values())
+        return loss, tape.gradient(loss, self.variable_groups)
+
+    def process_shard(self, step: int, shard_index: int) -> tuple[tf.Tensor, list]:
+        return self.compute_gradients(*self.draw_shard(step, shard_index))
+
+    @tf.function
+    def apply_gradients(self, shard_gradients: tuple[list], rate_factor: tf.Tensor) -> None:
+        gradient_groups = tf.nest.map_structure(lambda *parts: tf.add_n(parts), *shard_gradients)
+        rates = (BACKBONE_LEARNING_RATE, HEAD_LEARNING_RATE)
+        for optimizer, gradients, rate in zip(self.optimizers, gradient_groups, rates, strict=True):
+            optimizer.learning_rate.assign(rate * rate_factor)
+            optimizer.apply(gradients)
+
+    def load_averaged_weights(self, step: int) -> None:
+        """Swaps in the weights' moving average and recomputes the normalization statistics."""
+        for optimizer, variables in zip(self.optimizers, self.variable_groups, strict=True):
+            optimizer.finalize_variable_values(variables)
+        update_statistics = tf.function(lambda images: self.detector(images, training=True))
+        for shard_index in range(STATISTICS_SHARD_COUNT):
+            update_statistics(self.draw_shard(step, shard_index)[0])
+
+    def train(self, checkpoint_directory: Path) -> None:
+        """Trains from the last checkpoint in `checkpoint_directory` up to `STEP_COUNT`."""
+        manager = tf.train.CheckpointManager(self.checkpoint, checkpoint_directory, max_to_keep=3)
+        manager.restore_or_initialize()
+        losses: list[tf.Tensor] = []
+        with ThreadPoolExecutor(SHARD_COUNT) as executor:
+            for step in range(int(self.optimizers[0].iterations) + 1, STEP_COUNT + 1):
+                results = executor.map(partial(self.process_shard, step), range(SHARD_COUNT))
+                shard_losses, shard_gradients = zip(*results, strict=True)
+                self.apply_gradients(shard_gradients, tf.constant(get_learning_rate_factor(step)))
+                losses.extend(shard_losses)
+                if step % CHECKPOINT_INTERVAL_STEPS == 0:
+                    manager.save(step)
+                    print(f"step={step}/{STEP_COUNT} loss={np.mean(losses):.3f}", flush=True)
+                    losses.clear()
+        self.load_averaged_weights(STEP_COUNT)
