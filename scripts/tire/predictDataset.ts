@@ -1,11 +1,12 @@
 import { group } from 'd3-array';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Model } from '@/analysis/model';
 import { getErrorCode } from '@/domain/errors';
 
 import type { EvaluationOptions } from '../common/checkCommands';
-import { loadModelFile } from '../common/loadModel';
+import { loadModel, loadModelFile } from '../common/loadModel';
 import { readManifest } from '../common/readManifest';
 import { analyzeTireFile, type TireFileResult } from './analyzeTireFile';
 
@@ -66,6 +67,15 @@ async function predictRow(
   };
 }
 
+function loadFoldModel(modelDirectory: string, fold: string): Promise<Model> {
+  const modelPath = path.join(modelDirectory, `tire-fold-${fold}.tflite`);
+  if (existsSync(modelPath)) return loadModelFile(modelPath);
+  console.error(
+    `No ${modelPath}: figures are valid only if tire.tflite never trained on the fold.`,
+  );
+  return loadModel('tire', modelDirectory);
+}
+
 /** Scores each fold of the manifest, or only `fold`, with the model that left it out. */
 export async function predictDataset(options: EvaluationOptions): Promise<Prediction[]> {
   const { datasetDirectory, modelDirectory } = options;
@@ -76,7 +86,7 @@ export async function predictDataset(options: EvaluationOptions): Promise<Predic
 
   const predictions: Prediction[] = [];
   for (const [fold, foldRows] of group(rows, (row) => row.fold)) {
-    const model = await loadModelFile(path.join(modelDirectory, `tire-fold-${fold}.tflite`));
+    const model = await loadFoldModel(modelDirectory, fold);
     for (const row of foldRows) predictions.push(await predictRow(row, datasetDirectory, model));
   }
   return predictions;

@@ -1,0 +1,87 @@
+"""Calibration of the lowest zone's depth and of its 80% interval, from out-of-fold estimates."""
+
+from dataclasses import dataclass
+
+import numpy as np
+import tensorflow as tf
+from numpy.typing import NDArray
+from sklearn.linear_model import QuantileRegressor
+
+Depths = NDArray[np.floating]
+
+LEGAL_LIMIT_MM = 1.6
+ALERT_THRESHOLD_MM = 3.0
+GOOD_DEPTH_MM = 4.0
+MAX_DEPTH_MM = 9.0
+# The app rounds to 0.1 mm before it compares a depth with a threshold.
+ROUNDING_MARGIN_MM = 0.05
+
+UNSAFE_RECALL = 0.95
+WORN_AS_GOOD_RATE = 0.05
+INTERVAL_QUANTILES = (0.1, 0.9)
+
+
+@dataclass(frozen=True)
+class Curve:
+    """A piecewise linear function, constant beyond its first and last knot."""
+
+    inputs_mm: list[float]
+    outputs_mm: list[float]
+
+    def interpolate_depths(self, depths_mm: tf.Tensor) -> tf.Tensor:
+        """Evaluate the curve at `depths_mm`, of shape (batch, 1)."""
+        starts_mm = np.array(self.inputs_mm[:-1], np.float32)
+        widths_mm = np.diff(self.inputs_mm).astype(np.float32)
+        rises_mm = np.diff(self.outputs_mm).astype(np.float32)
+        fractions = tf.clip_by_value((depths_mm - starts_mm) / widths_mm, 0.0, 1.0)
+        return self.outputs_mm[0] + tf.reduce_sum(fractions * rises_mm, axis=1, keepdims=True)
+
+
+@dataclass(frozen=True)
+class Calibration:
+    """Curves from the network's estimate of the lowest zone to the values that the app shows."""
+
+    depth: Curve
+    lower_bound: Curve
+    upper_bound: Curve
+
+
+def fit_depth_curve(estimates_mm: Depths, measurements_mm: Depths) -> Curve:
+    """Lower the estimates near the safety thresholds until the target rates hold.
+
+    Regression pulls worn tires upward. A constant offset would also correct that, but it would add
+    error to the very shallow and very deep treads, whose safety level is not in doubt.
+    """
+    unsafe_estimates_mm = estimates_mm[measurements_mm < LEGAL_LIMIT_MM]
+    worn_estimates_mm = estimates_mm[measurements_mm < ALERT_THRESHOLD_MM]
+    alert_mm = max(float(np.quantile(unsafe_estimates_mm, UNSAFE_RECALL)), ALERT_THRESHOLD_MM)
+    good_mm = max(
+        float(np.quantile(worn_estimates_mm, 1 - WORN_AS_GOOD_RATE)),
+        alert_mm + GOOD_DEPTH_MM - ALERT_THRESHOLD_MM,
+    )
+    deep_mm = (good_mm + MAX_DEPTH_MM) / 2
+    output_by_input_mm = {
+        0.0: 0.0,
+        LEGAL_LIMIT_MM: LEGAL_LIMIT_MM - ROUNDING_MARGIN_MM,
+        alert_mm: ALERT_THRESHOLD_MM - ROUNDING_MARGIN_MM,
+        good_mm: GOOD_DEPTH_MM - ROUNDING_MARGIN_MM,
+        deep_mm: deep_mm,
+        MAX_DEPTH_MM: MAX_DEPTH_MM,
+    }
+    return Curve(list(output_by_input_mm), list(output_by_input_mm.values()))
+
+
+def fit_quantile_curve(estimates_mm: Depths, measurements_mm: Depths, quantile: float) -> Curve:
+    """Return the line below which `quantile` of `measurements_mm` lie."""
+    regression = QuantileRegressor(quantile=quantile, alpha=0)
+    regression.fit(estimates_mm[:, None], measurements_mm)
+    return Curve([0.0, MAX_DEPTH_MM], regression.predict([[0.0], [MAX_DEPTH_MM]]).tolist())
+
+
+def fit_calibration(estimates_mm: Depths, measurements_mm: Depths) -> Calibration:
+    """Fit all curves to the estimated and measured depths of each tire's lowest zone."""
+    lower_bound, upper_bound = (
+        fit_quantile_curve(estimates_mm, measurements_mm, quantile)
+        for quantile in INTERVAL_QUANTILES
+    )
+    return Calibration(fit_depth_curve(estimates_mm, measurements_mm), lower_bound, upper_bound)
