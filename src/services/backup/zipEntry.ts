@@ -1,12 +1,13 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
+import { computeCrc32 } from '@/domain/crc32';
 import { CodedError } from '@/domain/errors';
 
 import type { FileReader } from '../services';
 import type { ZipEntry } from './zipDirectory';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
-/** Hermes computes the CRC of a chunk of this size in about 8 ms. */
+/** Hermes computes the CRC of a chunk of this size in about 5 ms. */
 export const CHUNK_SIZE_BYTES = 128 * 1024;
 /** Inflating is slower, and JSON expands about tenfold. */
 const COMPRESSED_CHUNK_SIZE_BYTES = 8 * 1024;
@@ -36,16 +37,16 @@ export async function readZipEntry(
   }
   const chunkSizeBytes = isCompressed ? COMPRESSED_CHUNK_SIZE_BYTES : CHUNK_SIZE_BYTES;
   const decodeChunk = isCompressed ? createInflater(entry) : (chunk: Uint8Array) => [chunk];
-  // fflate exposes its CRC-32 only through this class.
-  const checksum = new ZipPassThrough(name);
-  checksum.ondata = () => undefined;
+  let byteCount = 0;
+  let crc = 0;
 
   for (let offset = 0; offset < compressedSizeBytes; offset += chunkSizeBytes) {
     const length = Math.min(chunkSizeBytes, compressedSizeBytes - offset);
     const storedChunk = await reader.read(contentOffset + offset, length);
     for (const chunk of decodeChunk(storedChunk, offset + length === compressedSizeBytes)) {
-      checksum.push(chunk);
-      if (checksum.size > sizeBytes) {
+      byteCount += chunk.length;
+      crc = computeCrc32(chunk, crc);
+      if (byteCount > sizeBytes) {
         throw new CodedError('BACKUP_DAMAGED', `${name} exceeds its size of ${sizeBytes} bytes`);
       }
       await handleChunk(chunk);
@@ -53,8 +54,7 @@ export async function readZipEntry(
     await yieldAfterTimeSlice();
   }
 
-  checksum.push(new Uint8Array(), true);
-  if (checksum.size !== sizeBytes || checksum.crc >>> 0 !== entry.crc) {
+  if (byteCount !== sizeBytes || crc !== entry.crc) {
     throw new CodedError('BACKUP_DAMAGED', `${name} does not match its size or CRC`);
   }
 }

@@ -1,4 +1,6 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
+
+import { computeCrc32 } from '@/domain/crc32';
 
 import type { FileWriter } from '../services';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
@@ -26,13 +28,15 @@ export function createZipWriter(writer: FileWriter): ZipWriter {
 
   return {
     async addEntry(name, writeContent) {
-      const entry = new ZipPassThrough(name);
+      const entry: ZipInputFile = { filename: name, size: 0, crc: 0, compression: 0 };
       zip.add(entry);
       await writeContent((chunk) => {
-        entry.push(chunk);
+        entry.size += chunk.length;
+        entry.crc = computeCrc32(chunk, entry.crc);
+        entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
         return flushChunks();
       });
-      entry.push(new Uint8Array(), true);
+      entry.ondata?.(null, new Uint8Array(), true);
     },
     finish() {
       zip.end();

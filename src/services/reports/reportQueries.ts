@@ -22,10 +22,6 @@ function toPhoto({ width, height, ...columns }: typeof media.$inferSelect): Repo
   return { ...columns, width, height };
 }
 
-function groupByReport<Row extends { reportId: string }>(rows: Row[]): Map<string, Row[]> {
-  return group(rows, (row) => row.reportId);
-}
-
 export function matchCompleteReports(vehicleId: string, type: CheckType): SQL | undefined {
   return and(
     eq(reports.vehicleId, vehicleId),
@@ -47,24 +43,31 @@ export async function selectReports(
     .where(condition)
     .orderBy(desc(reports.createdAt), desc(reports.id))
     .limit(limit);
-  if (rows.length === 0) return [];
 
-  const ids = rows.map((row) => row.id);
-  const photoRows = groupByReport(
-    await session
+  /** Groups rows by report, and skips the query when no report is of one of `types`. */
+  async function selectChildRows<Row extends { reportId: string }>(
+    types: CheckType[],
+    selectRows: (reportIds: string[]) => Promise<Row[]>,
+  ): Promise<Map<string, Row[]>> {
+    const ids = rows.filter((row) => types.includes(row.type)).map((row) => row.id);
+    return group(ids.length > 0 ? await selectRows(ids) : [], (row) => row.reportId);
+  }
+
+  const photoRows = await selectChildRows(['paint', 'tire'], (ids) =>
+    session
       .select()
       .from(media)
       .where(and(inArray(media.reportId, ids), eq(media.kind, 'photo')))
       .orderBy(asc(media.capturedAt)),
   );
-  const engineRows = groupByReport(
-    await session.select().from(engineFindings).where(inArray(engineFindings.reportId, ids)),
+  const engineRows = await selectChildRows(['engine'], (ids) =>
+    session.select().from(engineFindings).where(inArray(engineFindings.reportId, ids)),
   );
-  const paintRows = groupByReport(
-    await session.select().from(paintFindings).where(inArray(paintFindings.reportId, ids)),
+  const paintRows = await selectChildRows(['paint'], (ids) =>
+    session.select().from(paintFindings).where(inArray(paintFindings.reportId, ids)),
   );
-  const tireRows = groupByReport(
-    await session.select().from(tireReadings).where(inArray(tireReadings.reportId, ids)),
+  const tireRows = await selectChildRows(['tire'], (ids) =>
+    session.select().from(tireReadings).where(inArray(tireReadings.reportId, ids)),
   );
 
   return rows.map((row) => {
