@@ -19,8 +19,8 @@ const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
-      // Global lookups through Jest's sandbox are slow inside numeric loops.
-      sandboxInjectedGlobals: ['Math'],
+  // Global lookups through Jest's sandbox are slow inside numeric loops.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
@@ -32,7 +32,10 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TESTS,
-    transform: { '\\.mjs$': 'babel-jest', '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.tflite$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setupNative.ts'],
   };

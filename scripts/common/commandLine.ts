@@ -1,9 +1,9 @@
 import type { CheckType } from '@/domain/check';
 
+import type { CheckCommands } from './checkCommands';
 import { engineCommands } from '../engine/commands';
 import { paintCommands } from '../paint/commands';
 import { tireCommands } from '../tire/commands';
-import type { CheckCommands } from './checkCommands';
 
 export const COMMANDS_BY_CHECK: Record<CheckType, CheckCommands> = {
   engine: engineCommands,

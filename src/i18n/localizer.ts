@@ -45,7 +45,11 @@ export function createLocalizer({ language, depthUnit }: Pick<Settings, 'languag
     formatDepth: (...depthsMm: number[]) =>
       t(`formats.depth.${depthUnit}`, { value: depthsMm.map(formatDepthValue).join('–') }),
     /** Rounds down, so that the percentage never reaches a severity that the value has not. */
-    formatPercent: (fraction: number) => `${Math.floor(Number((fraction * 100).toFixed(6)))}%`,
+    formatPercent: (fraction: number) => {
+      const percent = Math.floor(Number((fraction * 100).toFixed(6)));
+      // A model's output is never certain.
+      return percent < 1 ? '<1%' : `${Math.min(percent, 99)}%`;
+    },
     joinList: (items: readonly string[]) => items.join(t('formats.listSeparator')),
   };
 }

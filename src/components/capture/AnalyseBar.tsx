@@ -41,7 +41,8 @@ export function AnalyseBar({ vehicle, params, label, disabled, onAnalyse }: Anal
           <OdometerField
             control={form.control}
             label={t('odometer.label')}
-            lastReading={vehicle} placeholder={t('odometer.optionalHint')}
+            lastReading={vehicle}
+            placeholder={t('odometer.optionalHint')}
             isUnitFixed
           />
         </Column>

@@ -59,7 +59,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             onPress={() => onChange(segment.value)}
             style={[
               styles.segment,
-              !isInline && styles.growing, isDense && styles.dense,
+              !isInline && styles.growing,
+              isDense && styles.dense,
               isSelected && styles.selected,
               { width },
             ]}

@@ -27,6 +27,7 @@ export function Skeleton() {
     <Animated.View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('common.loading')}
       style={[styles.cards, animatedStyle]}
     >

@@ -47,7 +47,8 @@ export function OdometerField<Values extends OdometerFormValues, Output>(
           segments={DISTANCE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
           value={unit}
           onChange={setUnit}
-          isDense isInline
+          isDense
+          isInline
         />
       )}
     </Row>

@@ -52,7 +52,10 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
                 <Icon name={CHECK_ICONS[type]} size={16} color={colors.textMuted} />
                 <Caption>{t(`checks.${type}`)}</Caption>
               </Row>
-              <StatusLabel {...describeCheckStatus(localizer, overview, type)} isCompact={hasLongLabel} />
+              <StatusLabel
+                {...describeCheckStatus(localizer, overview, type)}
+                isCompact={hasLongLabel}
+              />
             </Column>
           ))}
         </Row>

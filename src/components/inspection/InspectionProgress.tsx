@@ -2,15 +2,16 @@ import type { CheckType } from '@/domain/check';
 import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { joinDetails } from '@/i18n/localizer';
+import { summarizeInspection } from '@/i18n/inspectionText';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
-import { colors, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
+import { TONE_COLORS } from '@/theme/tones';
 
 import { StepRow } from './StepRow';
 import { AppText, Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card, ListCard } from '../common/Card';
+import { Card, CardTitle, ListCard } from '../common/Card';
 import { StackHeader } from '../common/Headers';
 import { Column, TwoColumns } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
@@ -18,7 +19,9 @@ import { Screen } from '../common/Screen';
 import { CarSideView } from '../garage/CarSideView';
 
 export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
-  const { t, formatOdometer } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { status, subtitle } = summarizeInspection(localizer, detail);
   const navigation = useAppNavigation();
   const [updateInspection] = databaseApi.useUpdateInspectionMutation();
   const { id, vehicleId, odometer, odoUnit, skippedChecks } = detail.inspection;
@@ -57,10 +60,8 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
         first={
           <>
             <Column gap={spacing.xs} align="center">
-              <CarSideView width="64%" color={colors.accent} />
-              <Paragraph align="center">
-                {joinDetails(detail.vehicle.nickname, formatOdometer(detail.inspection))}
-              </Paragraph>
+              <CarSideView width="64%" color={TONE_COLORS[status.tone]} />
+              <Paragraph align="center">{subtitle}</Paragraph>
             </Column>
             <Card aria-live="polite">
               <AppText variant="bodyStrong">
@@ -71,16 +72,27 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
           </>
         }
         second={
-          <ListCard>
-            {steps.map((step) => (
-              <StepRow
-                key={step.type}
-                step={step}
-                isCurrent={step === currentStep}
-                onStart={() => startCheck(step.type)}
-              />
-            ))}
-          </ListCard>
+          <>
+            <ListCard>
+              {steps.map((step) => (
+                <StepRow
+                  key={step.type}
+                  step={step}
+                  isCurrent={step === currentStep}
+                  onStart={() => startCheck(step.type)}
+                />
+              ))}
+            </ListCard>
+            {currentStep && (
+              <Card>
+                <CardTitle
+                  icon="bulb-outline"
+                  title={t('inspection.nextStep', { check: t(`checks.${currentStep.type}`) })}
+                />
+                <Paragraph>{t(`inspection.preparations.${currentStep.type}`)}</Paragraph>
+              </Card>
+            )}
+          </>
         }
       />
     </Screen>

@@ -88,9 +88,7 @@ export function PhotoPager({ report, findings, view, onViewChange }: PhotoPagerP
             label={t('paint.previousPhoto')}
             onPress={() => turnPage(-1)}
           />
-          <AppText variant="smallStrong">
-            {caption}
-          </AppText>
+          <AppText variant="smallStrong">{caption}</AppText>
           <IconButton
             icon="chevron-forward"
             label={t('paint.nextPhoto')}

@@ -1,5 +1,5 @@
-import { spacing } from '@/theme/tokens';
 import type { VerdictText } from '@/i18n/reportText';
+import { spacing } from '@/theme/tokens';
 
 import { AppText, Paragraph } from '../common/AppText';
 import { Column, SplitRow } from '../common/Layout';

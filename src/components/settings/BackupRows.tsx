@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/hooks/useServices';
-import { useShareFile } from '@/hooks/useShareFile';
 import { useChangeSettings } from '@/hooks/useSettings';
+import { useShareFile } from '@/hooks/useShareFile';
 import { taskApi } from '@/store/taskApi';
 
 import { IconTile } from '../common/Icon';

@@ -21,7 +21,8 @@ export function GeneralSettings() {
       <Divider />
       <SplitRow>
         <AppText variant="bodyStrong">{t('settings.depthUnit')}</AppText>
-        <DepthUnitPicker isInline
+        <DepthUnitPicker
+          isInline
           value={settings.depthUnit}
           onChange={(depthUnit) => changeSettings({ depthUnit })}
         />

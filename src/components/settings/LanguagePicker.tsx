@@ -15,7 +15,8 @@ export function LanguagePicker() {
   const settings = useSettings();
   const changeSettings = useChangeSettings();
   return (
-    <SegmentedControl isInline
+    <SegmentedControl
+      isInline
       label={t('settings.language')}
       segments={LANGUAGE_SEGMENTS}
       value={settings.language}

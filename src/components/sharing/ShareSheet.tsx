@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReportDetail } from '@/domain/reportDetail';
+import { useWindowClass } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
 import { useShareFile } from '@/hooks/useShareFile';
 import { taskApi } from '@/store/taskApi';
@@ -16,6 +17,7 @@ import { Figure } from '../common/Figure';
 function ShareOptions({ detail }: { detail: ReportDetail }) {
   const { t } = useTranslation();
   const { exporter } = useServices();
+  const { isShort } = useWindowClass();
   const shareFile = useShareFile();
   const [createReportPdf] = taskApi.useCreateReportPdfMutation();
   const [nameReportImage] = taskApi.useNameReportImageMutation();
@@ -30,7 +32,7 @@ function ShareOptions({ detail }: { detail: ReportDetail }) {
     shareFile(await nameReportImage({ detail, imageUri }).unwrap(), 'png');
   }
 
-  return (
+  const buttons = (
     <>
       <Button label={t('sharing.pdf')} icon="document-text-outline" onPress={sharePdf} />
       <Button
@@ -39,11 +41,17 @@ function ShareOptions({ detail }: { detail: ReportDetail }) {
         variant="outline"
         onPress={shareImage}
       />
+    </>
+  );
+  return (
+    <>
+      {isShort && buttons}
       <Figure label={t('sharing.preview')} style={styles.preview}>
         <View ref={cardRef} collapsable={false} style={styles.opaque}>
           <SummaryCard detail={detail} />
         </View>
       </Figure>
+      {!isShort && buttons}
     </>
   );
 }

@@ -5,7 +5,8 @@ import { DEPTH_UNITS, type DepthUnit } from '@/domain/units';
 import { SegmentedControl } from '../common/SegmentedControl';
 
 export function DepthUnitPicker(props: {
-  isInline?: boolean; value: DepthUnit;
+  isInline?: boolean;
+  value: DepthUnit;
   onChange: (unit: DepthUnit) => unknown;
 }) {
   const { t } = useTranslation();

@@ -12,6 +12,14 @@ export const buyerStrings = {
       tire: 'One close photo of each tread',
     },
     progress: '{{doneCount}} of {{total}} checks done',
+    nextStep: 'Next: {{check}}',
+    preparations: {
+      engine:
+        'Let the engine warm up and idle. Open the hood, and ask everyone to keep quiet for a moment.',
+      paint:
+        'Shade or an overcast sky shows damage best. Wipe off dirt and water, which can hide scratches.',
+      tire: 'Turn the steering wheel to one side to expose the front treads. Switch the engine off before you crouch by the wheels.',
+    },
     skip: 'Skip this step',
     skipped: 'Skipped',
     finish: 'See the summary',
@@ -32,7 +40,7 @@ export const buyerStrings = {
     latestResults: 'Latest results',
     lowestTread: 'Lowest tread',
     tiresToReplace: 'Tires to replace',
-    wornCount: '{{wornCount}} of {{checkedCount}} checked',
+    wornCount: '{{wornCount}} of {{checkedCount}}',
     zoneCount: '{{checkedCount}} of 6 zones',
     noEngine: 'No engine',
     runCheck: {

@@ -1,7 +1,7 @@
 export const garageStrings = {
   garage: {
     title: 'Garage',
-    subtitle: 'Engine, paint and tires at a glance',
+    subtitle: 'Your vehicles at a glance',
     urgentCount_one: '{{count}} vehicle needs urgent care',
     urgentCount_other: '{{count}} vehicles need urgent care',
     attentionCount_one: '{{count}} vehicle needs attention',

@@ -49,7 +49,7 @@ export const paintStrings = {
       chip: 'Seal it with touch-up paint before it rusts',
       aging: 'Fading may polish out; peeling needs a respray',
     },
-    confidence: '{{percent}} sure',
+    confidence: '{{percent}} confidence',
     markedByUser: 'Marked by you',
     aging: 'Paint aging',
     agingScore: '{{score}} of 100',

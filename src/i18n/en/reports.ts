@@ -24,7 +24,7 @@ export const reportsStrings = {
       better: '{{issue}} is fainter',
       gone: '{{issue}} is no longer heard',
     },
-    paint: { new: '{{zone}}: {{damage}} more', worse: '{{zone}}: {{damage}} got worse' },
+    paint: { new: '{{zone}}: {{damage}} not seen before', worse: '{{zone}}: {{damage}} got worse' },
     treadLost: '{{position}} lost {{depth}}',
     treadGained:
       '{{position}} reads {{depth}} deeper. If it was moved or replaced, record a tire change.',

@@ -26,7 +26,7 @@ export const tireStrings = {
       fair: 'Grip on wet roads is starting to drop. Check again in a couple of months.',
       'replace soon': 'Plan new tires in the next few weeks, and leave extra distance in the rain.',
       unsafe:
-        'The tread is below the 1.6 mm limit. Replace it before you drive on, above all in the rain.',
+        'The tread is below the 1.6 mm limit. It has little grip in the rain. Replace the tire before you drive on.',
     },
     uniformities: {
       even: 'Even wear',

@@ -15,6 +15,12 @@ export const buyerStrings: Translation<typeof english> = {
       tire: '每条轮胎拍一张胎面特写',
     },
     progress: '已完成 {{doneCount}}/{{total}} 项',
+    nextStep: '下一项：{{check}}',
+    preparations: {
+      engine: '先热车并保持怠速，打开机盖，请周围的人暂时保持安静。',
+      paint: '阴凉处或阴天最容易看出损伤。请先擦掉泥污和水渍，以免遮住划痕。',
+      tire: '把方向盘打向一侧，露出前轮胎面。蹲到车轮旁之前请先熄火。',
+    },
     skip: '跳过此项',
     skipped: '已跳过',
     finish: '查看检测总结',

@@ -126,7 +126,7 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
             <>
               {/* On a short screen the safety tips take the meter's space until recording starts. */}
               {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} />}
-              <RecordingTips powertrain={vehicle.powertrain} />
+              {state.phase !== 'recorded' && <RecordingTips powertrain={vehicle.powertrain} />}
             </>
           }
         />

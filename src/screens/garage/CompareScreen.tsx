@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { DIAGRAM_FONT_SCALE, MaxFontScaleContext } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -19,6 +20,7 @@ import { getMissingChecks, type VehicleOverview } from '@/domain/vehicleOverview
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
+import { spacing } from '@/theme/tokens';
 
 const MIN_VEHICLE_COUNT = 2;
 const MAX_VEHICLE_COUNT = 3;
@@ -77,7 +79,12 @@ function Comparison({ overviews }: { overviews: readonly VehicleOverview[] }) {
   return (
     <>
       {overviews.length > MIN_VEHICLE_COUNT && (
-        <Row wrap role="group" aria-label={t('compare.choose')}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.chips}
+          contentContainerStyle={styles.chipRow}
+        >
           {overviews.map(({ vehicle: { id, nickname } }) => (
             <Chip
               key={id}
@@ -87,7 +94,7 @@ function Comparison({ overviews }: { overviews: readonly VehicleOverview[] }) {
               onPress={() => setSelectedIds(toggleSelection(selectedIds, id))}
             />
           ))}
-        </Row>
+        </ScrollView>
       )}
       {selection.length >= MIN_VEHICLE_COUNT ? (
         <ComparisonResults overviews={selection} />
@@ -111,3 +118,8 @@ export function CompareScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 0, marginHorizontal: -spacing.screen },
+  chipRow: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+});

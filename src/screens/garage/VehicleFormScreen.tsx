@@ -87,7 +87,8 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
             <TextField
               control={control}
               name="make"
-              label={t('vehicle.make')} placeholder={t('vehicle.examples.make')}
+              label={t('vehicle.make')}
+              placeholder={t('vehicle.examples.make')}
               icon="ribbon-outline"
               autoCapitalize="words"
               autoCorrect={false}
@@ -95,7 +96,8 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
             <TextField
               control={control}
               name="model"
-              label={t('vehicle.model')} placeholder={t('vehicle.examples.model')}
+              label={t('vehicle.model')}
+              placeholder={t('vehicle.examples.model')}
               icon="car-sport-outline"
               autoCapitalize="words"
               autoCorrect={false}
@@ -103,7 +105,8 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
             <TextField
               control={control}
               name="year"
-              label={t('vehicle.year')} placeholder={t('vehicle.examples.year')}
+              label={t('vehicle.year')}
+              placeholder={t('vehicle.examples.year')}
               icon="calendar-outline"
               inputMode="numeric"
             />
@@ -112,7 +115,8 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
             <TextField
               control={control}
               name="engine"
-              label={t('vehicle.engine')} placeholder={t('vehicle.examples.engine')}
+              label={t('vehicle.engine')}
+              placeholder={t('vehicle.examples.engine')}
               icon="cog-outline"
               autoCorrect={false}
             />

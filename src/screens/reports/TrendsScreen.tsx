@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Paragraph } from '@/components/common/AppText';
 import { EngineTrend, PaintTrend, TireTrend } from '@/components/charts/TrendCharts';
+import { Paragraph } from '@/components/common/AppText';
 import { StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
 import { QueryView } from '@/components/common/QueryView';

@@ -17,7 +17,7 @@ export interface DocumentContext {
   localizer: Localizer;
   alertThresholdMm: number;
   /** Maps the id of each readable photo to a downsized data URI. */
-  photoUris: ReadonlyMap<string, string>;
+  photoUris: ReadonlyMap<string, Markup>;
 }
 
 export function renderStatus({ text, tone }: StatusText): Markup {

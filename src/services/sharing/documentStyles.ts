@@ -22,7 +22,7 @@ export const DOCUMENT_STYLES = markup`<style>
   }
   header .brand { color: #7DF0C5; font-weight: 600; }
   header .status { padding: 3pt 10pt; border-radius: 20pt; background: white; }
-  footer { margin-top: 12pt; text-align: center; }
+  .disclaimer { margin-top: 6pt; text-align: center; }
   .card {
     margin-top: 10pt;
     padding: 11pt 14pt;

@@ -7,7 +7,7 @@ import type { Photo } from '@/domain/photo';
 import type { ReportDetail } from '@/domain/reportDetail';
 import { createLocalizer } from '@/i18n/localizer';
 
-import type { Markup } from './markup';
+import { markup, type Markup } from './markup';
 import { renderDocument, renderInspectionArticle, renderReportArticle } from './reportDocument';
 import { getDecodeOptions } from '../capture/analyzers';
 import type { ServiceContext } from '../context';
@@ -65,12 +65,13 @@ function getPrintOptions(photo: Photo): DecodeOptions {
 /** Embeds re-encoded photos: iOS omits local files from a PDF, and originals carry EXIF location. */
 async function createReportArticle(context: ServiceContext, detail: ReportDetail): Promise<Markup> {
   const { fileStorage, imageDecoder, settings } = context;
-  const photoUris = new Map<string, string>();
+  const photoUris = new Map<string, Markup>();
   for (const photo of detail.report.photos) {
     const uri = fileStorage.getDocumentUri(photo.localUri);
     // The findings of an unreadable photo are printed without it.
     const dataUri = await imageDecoder.encodeDataUri(uri, getPrintOptions(photo)).catch(() => null);
-    if (dataUri) photoUris.set(photo.id, dataUri);
+    // Escaping one photo at a time keeps each block of the JavaScript thread short.
+    if (dataUri) photoUris.set(photo.id, markup`${dataUri}`);
   }
   const { alertThresholdMm } = settings;
   return renderReportArticle(

@@ -47,8 +47,8 @@ function renderArticle({ t }: Localizer, { title, vehicle, verdict, body }: Arti
         <p>${verdict.subtitle}</p>
         <p>${joinDetails(describeModel(vehicle), vehicle.engine, vin)}</p>
       </header>
+      <p class="muted disclaimer">${t('common.disclaimer')}</p>
       ${body}
-      <footer class="muted">${t('common.disclaimer')}</footer>
     </article>`;
 }
 
@@ -119,5 +119,5 @@ export function renderDocument({ t, language }: Localizer, articles: Markup[]): 
         ${DOCUMENT_STYLES}
       </head>
       <body>${articles}</body>
-    </html>`.html;
+    </html>`.fragments.join('');
 }

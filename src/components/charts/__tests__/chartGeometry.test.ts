@@ -3,7 +3,11 @@ import { createChartGeometry, createValueTicks } from '../chartGeometry';
 const LAYOUT = { size: { width: 322, height: 138 }, maxValue: 10, axisWidth: 0 };
 
 function createPoints(timestamps: number[]) {
-  return timestamps.map((createdAt, index) => ({ reportId: `report-${index}`, createdAt, value: 5 }));
+  return timestamps.map((createdAt, index) => ({
+    reportId: `report-${index}`,
+    createdAt,
+    value: 5,
+  }));
 }
 
 describe('createChartGeometry', () => {
@@ -24,7 +28,9 @@ describe('createChartGeometry', () => {
   });
 
   it('finds no point for a tap far from all of them', () => {
-    expect(createChartGeometry(createPoints([0, 1000]), LAYOUT).findPointNear(160, 60)).toBeUndefined();
+    expect(
+      createChartGeometry(createPoints([0, 1000]), LAYOUT).findPointNear(160, 60),
+    ).toBeUndefined();
   });
 });
 
