@@ -1,0 +1,52 @@
+import { maxIndex, range } from 'd3-array';
+import sharp from 'sharp';
+
+import { processAudio } from '../../../../scripts/engine/processAudio';
+import {
+  getSpectrogramHeightFraction,
+  renderSpectrogram,
+  SPECTROGRAM_MAX_HZ,
+  SPECTROGRAM_MIN_HZ,
+} from '../spectrogram';
+import { createSine } from './createSine';
+
+async function renderOverNoise(signal: Float32Array) {
+  const samples = signal.map((sample, index) => sample + 0.1 * Math.sin(index ** 2));
+  const uri = await renderSpectrogram(processAudio({ samples }).spectra);
+  const png = Buffer.from(uri.replace('data:image/png;base64,', ''), 'base64');
+  const { data, info } = await sharp(png).greyscale().raw().toBuffer({ resolveWithObject: true });
+  const getColumn = (x: number) => range(info.height).map((y) => data[y * info.width + x]);
+  return { uri, firstColumn: getColumn(0), lastColumn: getColumn(info.width - 1) };
+}
+
+describe('renderSpectrogram', () => {
+  it.each([500, 2000, 6000])(
+    'draws a %d Hz tone at its height on the axis',
+    async (frequencyHz) => {
+      const { firstColumn } = await renderOverNoise(createSine({ frequencyHz, amplitude: 0.1 }));
+
+      const heightFraction = 1 - (maxIndex(firstColumn) + 0.5) / firstColumn.length;
+      expect(heightFraction).toBeCloseTo(getSpectrogramHeightFraction(frequencyHz), 1);
+    },
+  );
+
+  it('draws later sound further right', async () => {
+    const lateTone = createSine({ durationS: 1 }).fill(0, 0, 22_050);
+
+    const { firstColumn, lastColumn } = await renderOverNoise(lateTone);
+
+    expect(Math.max(...lastColumn)).toBeGreaterThan(Math.max(...firstColumn));
+  });
+
+  it('keeps the longest recording under 50 KB', async () => {
+    const { uri } = await renderOverNoise(createSine({ durationS: 15 }));
+
+    expect(uri.length).toBeLessThan(50_000);
+  });
+});
+
+it('maps the frequency limits to the bottom and top edges', () => {
+  expect([SPECTROGRAM_MIN_HZ, SPECTROGRAM_MAX_HZ].map(getSpectrogramHeightFraction)).toEqual([
+    0, 1,
+  ]);
+});
