@@ -1,31 +1,17 @@
 import { strToU8, zlibSync } from 'fflate';
 
 import { concatenateBytes } from '@/domain/bytes';
+import { computeCrc32 } from '@/domain/crc32';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 4;
 const INDEXED_COLOR_TYPE = 3;
-const CRC_POLYNOMIAL = 0xedb88320;
-
-const CRC_TABLE = Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? CRC_POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
 
 export interface PaletteImage {
   /** Rows of indices into `palette`, from top to bottom. */
   rows: Uint8ClampedArray[];
   /** At most 16 colors, as 0xRRGGBB. */
   palette: readonly number[];
-}
-
-function computeCrc(bytes: Uint8Array): number {
-  let crc = -1;
-  for (let index = 0; index < bytes.length; index++) {
-    crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
-  }
-  return ~crc;
 }
 
 function encodeUint32(value: number): Uint8Array {
@@ -35,7 +21,7 @@ function encodeUint32(value: number): Uint8Array {
 function encodeChunk(type: string, parts: Uint8Array[]): Uint8Array {
   const body = concatenateBytes([strToU8(type), ...parts]);
   const dataByteCount = body.length - type.length;
-  return concatenateBytes([encodeUint32(dataByteCount), body, encodeUint32(computeCrc(body))]);
+  return concatenateBytes([encodeUint32(dataByteCount), body, encodeUint32(computeCrc32(body))]);
 }
 
 /** Returns the filter type 0, then two pixels per byte. */

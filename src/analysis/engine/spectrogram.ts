@@ -24,6 +24,7 @@ const DB_PER_COLOR = 1.8;
 /** The palette index of a level on the recording's spectral trend. */
 const TREND_COLOR_INDEX = 5;
 const TREND_FRAME_STRIDE = 16;
+const ROWS_PER_YIELD = 48;
 
 /** Returns the height of `frequencyHz` in the image: 0 at the bottom edge, 1 at the top edge. */
 export function getSpectrogramHeightFraction(frequencyHz: number): number {
@@ -62,9 +63,12 @@ function renderRow({ logMelDb, frameCount }: Spectra, bandIndex: number, trendDb
 
 /** Resolves to a PNG data URI, with time from left to right and low frequencies at the bottom. */
 export async function renderSpectrogram(spectra: Spectra): Promise<string> {
-  const rows = fitSpectralTrendDb(spectra)
-    .map((trendDb, bandIndex) => renderRow(spectra, bandIndex, trendDb))
-    .reverse();
+  const rows: Uint8ClampedArray[] = [];
+  for (const [bandIndex, trendDb] of fitSpectralTrendDb(spectra).entries()) {
+    rows.unshift(renderRow(spectra, bandIndex, trendDb));
+    if (rows.length % ROWS_PER_YIELD === 0) await yieldToEventLoop();
+  }
+  const png = encodePalettePng({ rows, palette: PALETTE });
   await yieldToEventLoop();
-  return `data:image/png;base64,${fromByteArray(encodePalettePng({ rows, palette: PALETTE }))}`;
+  return `data:image/png;base64,${fromByteArray(png)}`;
 }
