@@ -16,6 +16,9 @@ import type { TreadEstimate } from '@/domain/tire';
 import type { Services } from '../services';
 import { resolveMediaUri } from '../storage/mediaFiles';
 
+/** When imports outpace the model, further photos wait without their pixels. */
+const MAX_QUEUED_IMAGE_COUNT = 8;
+
 /** `image` saves a second decode when the caller already has the pixels. */
 export type PhotoAnalyzer<Result> = (photo: Photo, image?: RgbaImage) => Promise<Result>;
 
@@ -62,12 +65,14 @@ export function createAnalyzers(services: Services): Analyzers {
     analyzeImage: (image: RgbaImage, model: Model) => Promise<Result>,
   ): PhotoAnalyzer<Result> {
     const getCachedResult = createPromiseCache<Result>();
-    return (photo, image) =>
-      getCachedResult(photo.id, () =>
+    return (photo, image) => {
+      const queuedImage = enqueue.pendingCount < MAX_QUEUED_IMAGE_COUNT ? image : undefined;
+      return getCachedResult(photo.id, () =>
         enqueue(async () =>
-          analyzeImage(image ?? (await decodePhoto(services, photo)), await getModel(type)),
+          analyzeImage(queuedImage ?? (await decodePhoto(services, photo)), await getModel(type)),
         ),
       );
+    };
   }
 
   return {

@@ -79,6 +79,22 @@ describe('importPhoto', () => {
     await expectRejectionWithoutFile(importTirePhoto(), 'LOW_STORAGE');
   });
 
+  it('decodes a photo again instead of holding its pixels behind a long backlog', async () => {
+    const model = await context.modelRuntime.loadModel('tire');
+    let resolveModel;
+    jest
+      .spyOn(context.modelRuntime, 'loadModel')
+      .mockReturnValue(new Promise((resolve) => (resolveModel = resolve)));
+    const photos = [];
+    while (photos.length < 10) photos.push((await importTirePhoto()).photo);
+    const decodePixels = jest.spyOn(context.imageDecoder, 'decodePixels');
+
+    resolveModel(model);
+    await findPhotoRejections(context, { type: 'tire', photos });
+
+    expect(decodePixels).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the photo when the model does not load', async () => {
     jest
       .spyOn(context.modelRuntime, 'loadModel')
