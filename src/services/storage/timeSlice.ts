@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from '@/analysis/scheduling';
 
 /** With one more iteration on top, a block of the JavaScript thread stays below 50 ms. */
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 15;
 
 let sliceStartedAt = 0;
 
