@@ -1,7 +1,6 @@
+const { getDefaultConfig } = require('expo/metro-config');
 const { cpSync } = require('node:fs');
 const path = require('node:path');
-
-const { getDefaultConfig } = require('expo/metro-config');
 
 // LiteRT.js loads its WebAssembly runtime by URL, so the files must be served from public/.
 cpSync(

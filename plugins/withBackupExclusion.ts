@@ -1,6 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import {
   AndroidConfig,
   CodeGenerator,
@@ -10,6 +7,8 @@ import {
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
 const RULES_RESOURCE_NAME = 'data_extraction_rules';
 

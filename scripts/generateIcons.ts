@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import sharp from 'sharp';
 
 const IMAGE_DIRECTORY = path.join('assets', 'images');

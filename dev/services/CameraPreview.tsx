@@ -1,6 +1,7 @@
+import { useImperativeHandle, useState, type CSSProperties } from 'react';
+
 import type { PhotoCheckType } from '@/domain/check';
 import type { CameraPreviewProps, FileStorage } from '@/services/services';
-import { useImperativeHandle, useState, type CSSProperties } from 'react';
 
 import {
   PHOTO_VARIANTS,

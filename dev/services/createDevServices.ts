@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
 import { audioPlayer } from '@/services/device/audioPlayer';
 import { openSqliteConnection } from '@/services/device/sqliteConnection';
 import type { Services } from '@/services/services';
 import { createVpicLookup } from '@/services/vin/vpicLookup';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 
 import type { DevOptions } from '../options';
 import { createAudioRecorder } from './audioRecorder';

@@ -1,5 +1,6 @@
-import type { Exporter } from '@/services/services';
 import { captureRef } from 'react-native-view-shot';
+
+import type { Exporter } from '@/services/services';
 
 import { fetchBlob } from './fetchBlob';
 import { createTemporaryFile, readBlob } from './fileStorage';

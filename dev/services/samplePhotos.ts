@@ -1,8 +1,9 @@
 /// <reference types="expo/types/metro-require" />
 
+import { Asset } from 'expo-asset';
+
 import type { PhotoCheckType } from '@/domain/check';
 import type { Services } from '@/services/services';
-import { Asset } from 'expo-asset';
 
 import { SAMPLE_PHOTO_NAMES, type SamplePhotoName } from '../options';
 import { createCanvasContext } from './createCanvasContext';
@@ -11,7 +12,7 @@ import { fetchBlob } from './fetchBlob';
 const requireSample = require.context('../samples', true, /\.jpg$/);
 
 const VARIANT_FILTERS: Partial<Record<SamplePhotoName, string>> = {
-  blurry: 'blur(12px)',
+  blurry: 'blur(6px)',
   dark: 'brightness(0.08)',
 };
 

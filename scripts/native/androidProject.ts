@@ -1,7 +1,6 @@
+import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
 import type { LinkedPackage } from './autolinking';
 

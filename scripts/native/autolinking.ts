@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod';
 
 import { runExpoExecutable, type Platform } from './expoCli';

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod';
 
 import { CHECK_TYPES, type CheckType } from '@/domain/check';

@@ -1,7 +1,6 @@
+import plist from '@expo/plist';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import plist from '@expo/plist';
 
 export const USAGE_DESCRIPTION_KEYS = [
   'NSCameraUsageDescription',
