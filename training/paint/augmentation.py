@@ -1,6 +1,7 @@
 """Random changes of framing, color and image quality."""
 
 from dataclasses import replace
+from string import ascii_letters, digits
 
 import cv2
 import numpy as np
@@ -67,6 +68,15 @@ def vary_color(pixels: np.ndarray, rng: Generator, *, keeps_hue: bool) -> np.nda
     levels = np.linspace(0, 1, 256) ** draw_log_uniform(rng, 0.7, 1.45)
     levels = levels * rng.uniform(0.75, 1.2) + rng.uniform(-0.06, 0.08)
     return cv2.LUT(pixels, (levels.clip(0, 1) * 255).astype(np.uint8))
+
+
+def add_caption(pixels: np.ndarray, rng: Generator) -> None:
+    """Draws lettering like a badge, date stamp or camera watermark into `pixels`."""
+    text = "".join(rng.choice(list(ascii_letters + digits + "./  "), rng.integers(3, 14)))
+    origin = (rng.uniform((0, 0.05), (0.8, 1)) * len(pixels)).astype(int).tolist()
+    color = (rng.choice([30, 200, 255]) + rng.normal(0, 25, 3)).tolist()
+    font, thickness = int(rng.integers(5)), int(rng.integers(1, 3))
+    cv2.putText(pixels, text, origin, font, rng.uniform(0.22, 0.6), color, thickness, cv2.LINE_AA)
 
 
 def vary_quality(pixels: np.ndarray, rng: Generator) -> np.ndarray:

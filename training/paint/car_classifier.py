@@ -14,9 +14,10 @@ from training.common.backbone import build_backbone
 from training.paint.augmentation import crop_photo, draw_log_uniform, vary_color, vary_quality
 from training.paint.dataset import NON_CAR_SOURCE, Photo
 from training.paint.sampling import ExampleSampler
+from training.paint.schedule import COARSE_STAGE
 from training.paint.textures import generate_abstract_image
 
-CLASSIFIER_INPUT_SIZE = 192
+CLASSIFIER_INPUT_SIZE = COARSE_STAGE.crop_size
 CAR_EXAMPLE_COUNT = 2000
 NON_CAR_EXAMPLE_COUNT = 500
 ABSTRACT_IMAGE_SHARE = 0.2
@@ -39,9 +40,7 @@ def train_car_classifier(backbone_directory: Path, photos: list[Photo], seed: in
     rng = np.random.default_rng(seed)
     sampler = ExampleSampler(photos)
     non_car_photos = [photo for photo in photos if photo.source == NON_CAR_SOURCE]
-    cars = [
-        sampler.draw_example(CLASSIFIER_INPUT_SIZE, rng).pixels for _ in range(CAR_EXAMPLE_COUNT)
-    ]
+    cars = [sampler.draw_example(COARSE_STAGE, rng).pixels for _ in range(CAR_EXAMPLE_COUNT)]
     non_cars = [draw_non_car(non_car_photos, rng) for _ in range(NON_CAR_EXAMPLE_COUNT)]
 
     backbone = build_backbone(backbone_directory, [16])

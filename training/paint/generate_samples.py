@@ -42,10 +42,10 @@ def render_landscape(rng: Generator) -> np.ndarray:
     for ridge_y, haze in ((0.38, 0.72), (0.5, 0.5), (0.63, 0.25), (0.8, 0.0)):
         outline = ridge_y + 0.04 * generate_noise(shape, 300, rng, 0.45)[0]
         treetops = generate_noise(shape, 22 * (1 - haze), rng, 0.85)
-        forest = np.exp(0.3 * treetops)[..., None] * (52, 88, 40)
+        forest = np.exp(0.22 * treetops)[..., None] * (52, 88, 40)
         alpha = fill_inside(outline - Y + 0.005 * (1 - haze) * treetops)
         blend_layer(pixels, forest + (haze_color * 0.9 - forest) * haze, alpha)
-    return pixels
+    return cv2.GaussianBlur(pixels, (0, 0), 0.9)
 
 
 def main() -> None:
@@ -61,7 +61,7 @@ def main() -> None:
             (22, 72, 160), draw_deep_scratch, np.s_[420:590, 130:610], create_rng(2)
         ),
         "chips": render_damaged_car(
-            (185, 22, 30), draw_chips, np.s_[430:600, 230:500], create_rng(3)
+            (185, 22, 30), draw_chips, np.s_[450:600, 250:470], create_rng(7)
         ),
         "aging": render_damaged_car(
             (24, 84, 70), draw_fading, np.s_[330:700, 30:650], create_rng(4)

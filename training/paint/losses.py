@@ -8,6 +8,7 @@ Tensors = dict[str, tf.Tensor]
 
 HEATMAP_LOSS_WEIGHT = 2.0
 BOX_LOSS_WEIGHT = 2.0
+MIN_SIDE_CELLS = 0.25
 EPSILON = 1e-6
 
 
@@ -16,8 +17,12 @@ def compute_area(distances: tf.Tensor) -> tf.Tensor:
     return tf.nn.relu(left + right) * tf.nn.relu(top + bottom)
 
 
-def compute_losses(targets: Tensors, outputs: Tensors) -> Tensors:
-    """Returns the weighted terms of the loss, each a mean over the batch."""
+def compute_log_sides(distances: tf.Tensor) -> tf.Tensor:
+    return tf.math.log(tf.maximum(distances[..., :2] + distances[..., 2:], MIN_SIDE_CELLS))
+
+
+def compute_loss(targets: Tensors, outputs: Tensors, size_loss_weight: float) -> tf.Tensor:
+    """Returns the mean loss per image."""
     cross_entropy = tf.nn.sigmoid_cross_entropy_with_logits
 
     # Quality focal loss: cross-entropy on soft targets, scaled by the squared error.
@@ -34,9 +39,11 @@ def compute_losses(targets: Tensors, outputs: Tensors) -> Tensors:
     generalized_iou = iou - (hull - union) / hull
     quality_loss = cross_entropy(tf.stop_gradient(iou), outputs["quality_logits"][..., 0])
 
-    losses = {
-        "heatmap": HEATMAP_LOSS_WEIGHT * heatmap_loss,
-        "box": BOX_LOSS_WEIGHT * targets["box_weights"] * (1 - generalized_iou),
-        "quality": targets["box_weights"] * quality_loss,
-    }
-    return {name: tf.reduce_sum(loss) / len(iou) for name, loss in losses.items()}
+    # IoU has almost no gradient for a box that is several times too large; the log ratio has.
+    size_loss = tf.reduce_sum(
+        tf.abs(compute_log_sides(expected) - compute_log_sides(predicted)), -1
+    )
+
+    box_loss = BOX_LOSS_WEIGHT * (1 - generalized_iou) + size_loss_weight * size_loss + quality_loss
+    total_box_loss = tf.reduce_sum(targets["box_weights"] * box_loss)
+    return (HEATMAP_LOSS_WEIGHT * tf.reduce_sum(heatmap_loss) + total_box_loss) / len(iou)

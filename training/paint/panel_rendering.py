@@ -23,6 +23,11 @@ def fill_inside(distance: np.ndarray, softness: float = 0.002) -> np.ndarray:
     return ramp * ramp * (3 - 2 * ramp)
 
 
+def compute_ramp(distance: np.ndarray, softness: float) -> np.ndarray:
+    """Returns the positive part of `distance`, with its corner rounded over `softness`."""
+    return softness * np.logaddexp(0, distance / softness)
+
+
 def generate_environment(rng: Generator) -> np.ndarray:
     """Returns the linear radiance of a cloudy sky over a line of trees and a paved lot."""
     shape = (ENVIRONMENT_SIZE, ENVIRONMENT_SIZE)
@@ -33,7 +38,7 @@ def generate_environment(rng: Generator) -> np.ndarray:
     tree_line = 0.06 + 0.035 * generate_noise(shape, 70, rng, 0.6)
     foliage = np.exp(0.4 * generate_noise(shape, 20, rng))[..., None] * (0.12, 0.17, 0.11)
     blend_layer(radiance, foliage, fill_inside(elevation - tree_line, 0.02))
-    pavement = (0.55 + 0.05 * generate_noise(shape, 300, rng) + 0.5 * elevation).clip(0.05)
+    pavement = (0.6 + 0.04 * generate_noise(shape, 300, rng) + 0.85 * elevation).clip(0.05)
     blend_layer(radiance, pavement[..., None], fill_inside(elevation + 0.12, 0.03))
     return cv2.GaussianBlur(radiance, (0, 0), 2.5)
 
@@ -68,7 +73,9 @@ def draw_handle(radiance: np.ndarray, y: np.ndarray, environment: np.ndarray) ->
 
 def draw_window(radiance: np.ndarray, y: np.ndarray, environment: np.ndarray) -> None:
     """Draws tinted glass, a pillar, a rubber seal and a chrome strip above the doors."""
-    glass = shade_surface(0.1 * y - 0.04 * X**2, np.array([0.004, 0.008, 0.01]), 0.06, environment)
+    glass = shade_surface(
+        0.035 * y - 0.1 * y**2 - 0.04 * X**2, np.array([0.004, 0.009, 0.012]), 0.04, environment
+    )
     blend_layer(glass, 0.004, 0.85 * fill_inside(np.abs(X - 0.93 - 0.15 * y) - 0.07))
     blend_layer(radiance, 0.006, fill_inside(y - 0.152))
     blend_layer(radiance, glass, fill_inside(y - 0.115))
@@ -92,11 +99,10 @@ def render_car_side(paint_color: tuple[int, int, int], rng: Generator) -> np.nda
     hub_distance = np.hypot(X - 1.5, Y - 1.22)
     recess_radius = np.hypot((X - 0.68) / 0.085, (y - 0.375) / 0.06)
     heights = (
-        -0.17 * (y - 0.45) ** 2
+        -0.24 * (y - 0.47) ** 2
         - 0.03 * (X - 0.6) ** 2
-        - 0.17 * 0.006 * np.logaddexp(0, (0.28 - y) / 0.006)  # Shoulder crease.
-        + 0.2 * 0.012 * np.logaddexp(0, (y + 0.05 * X - 0.92) / 0.012)  # Sill crease.
-        + 0.02 * fill_inside(hub_distance - 0.57, 0.17)  # Wheel arch flare.
+        - 0.17 * compute_ramp(0.27 - y, 0.003)  # Shoulder crease.
+        + 0.3 * compute_ramp(0.6 - hub_distance.clip(0.505), 0.03)  # Flare.
         - 0.007 * fill_inside(recess_radius - 0.7, 0.7)  # Handle recess.
     )
     heights += 0.00003 * cv2.GaussianBlur(generate_noise(X.shape, 220, rng, 0.3), (0, 0), 9)

@@ -5,9 +5,16 @@ from dataclasses import replace
 import numpy as np
 from numpy.random import Generator
 
-from training.paint.augmentation import crop_photo, draw_log_uniform, vary_color, vary_quality
+from training.paint.augmentation import (
+    add_caption,
+    crop_photo,
+    draw_log_uniform,
+    vary_color,
+    vary_quality,
+)
 from training.paint.compositing import DEFECTS, composite_defect
 from training.paint.dataset import DAMAGE_KINDS, NON_CAR_SOURCE, Photo
+from training.paint.schedule import Stage
 
 DAMAGED_SHARE = 0.72
 DAMAGED_DEFECT_PROBABILITY = 0.1
@@ -61,23 +68,29 @@ class ExampleSampler:
         self.damaged_weights = weights * is_damaged
         self.undamaged_weights = weights * (is_car & ~is_damaged)
 
-    def draw_example(self, size: int, rng: Generator) -> Photo:
+    def draw_example(self, stage: Stage, rng: Generator) -> Photo:
         photo = (
-            self.draw_damaged(size, rng)
+            self.draw_damaged(stage, rng)
             if rng.random() < DAMAGED_SHARE
-            else self.draw_undamaged(size, rng)
+            else self.draw_undamaged(stage.crop_size, rng)
         )
         may_show_rust = any(damage.kind == "aging" for damage in photo.damages)
         pixels = vary_color(photo.pixels, rng, keeps_hue=may_show_rust)
+        if stage.caption_probability > 0 and rng.random() < stage.caption_probability:
+            add_caption(pixels, rng)
         return replace(photo, pixels=vary_quality(pixels, rng))
 
-    def draw_damaged(self, size: int, rng: Generator) -> Photo:
+    def draw_damaged(self, stage: Stage, rng: Generator) -> Photo:
         photo = choose_photo(self.photos, self.damaged_weights, rng)
         box = photo.damages[rng.integers(len(photo.damages))].box
         extent = draw_log_uniform(rng, 0.5, 1.2)
+        box_fraction = max((box[2:] - box[:2]) / photo.pixels.shape[1::-1])
+        box_side = box_fraction * stage.crop_size / extent
+        if box_side < stage.min_box_side:
+            extent = max(extent * box_side / stage.min_box_side, rng.uniform(0.45, 0.65))
         box_center = (box[:2] + box[2:]) / 2 / photo.pixels.shape[1::-1]
         center = box_center + rng.uniform(-0.35, 0.35, 2) * extent
-        photo = crop_photo(photo, center, extent, size, rng)
+        photo = crop_photo(photo, center, extent, stage.crop_size, rng)
         return add_random_defect(photo, DAMAGED_DEFECT_PROBABILITY, rng)
 
     def draw_undamaged(self, size: int, rng: Generator) -> Photo:

@@ -10,15 +10,11 @@ import tensorflow as tf
 
 from training.common.backbone import calibrate_normalization
 from training.paint.dataset import Photo
-from training.paint.losses import Tensors, compute_losses
+from training.paint.losses import Tensors, compute_loss
 from training.paint.sampling import ExampleSampler
+from training.paint.schedule import STEP_COUNT, get_learning_rate_factor, get_stage
 from training.paint.targets import build_targets
 
-STEP_COUNT = 8000
-WARMUP_STEP_COUNT = 100
-DECAY_START_STEP = 4500
-# Small crops are cheap and teach dents and layout; larger ones then add thin scratches.
-CROP_SIZE_BY_FIRST_STEP = {0: 192, 3001: 256, 7001: 320}
 # Each shard of a batch is drawn and differentiated on its own thread.
 SHARD_COUNT = 2
 SHARD_SIZE = 8
@@ -28,15 +24,6 @@ WEIGHT_DECAY = 0.05
 WEIGHT_AVERAGE_MOMENTUM = 0.998
 CHECKPOINT_INTERVAL_STEPS = 100
 STATISTICS_SHARD_COUNT = 100
-
-
-def get_crop_size(step: int) -> int:
-    return max(size for first_step, size in CROP_SIZE_BY_FIRST_STEP.items() if first_step <= step)
-
-
-def get_learning_rate_factor(step: int) -> float:
-    steps = [0, WARMUP_STEP_COUNT, DECAY_START_STEP, STEP_COUNT]
-    return float(np.interp(step, steps, [0, 1, 1, 0.05]))
 
 
 def create_optimizer(variables: list[keras.Variable]) -> keras.Optimizer:
@@ -74,19 +61,22 @@ class DetectorTrainer:
     def draw_shard(self, step: int, shard_index: int) -> tuple[np.ndarray, Tensors]:
         """Returns images and targets that a resumed run draws identically."""
         rng = np.random.default_rng([self.seed, step, shard_index])
-        photos = [self.sampler.draw_example(get_crop_size(step), rng) for _ in range(SHARD_SIZE)]
+        photos = [self.sampler.draw_example(get_stage(step), rng) for _ in range(SHARD_SIZE)]
         targets = [build_targets(photo) for photo in photos]
         images = np.stack([photo.pixels for photo in photos]).astype(np.float32) / 127.5 - 1
         return images, {name: np.stack([target[name] for target in targets]) for name in targets[0]}
 
     @tf.function
-    def compute_gradients(self, images: tf.Tensor, targets: Tensors) -> tuple[tf.Tensor, list]:
+    def compute_gradients(
+        self, images: tf.Tensor, targets: Tensors, size_loss_weight: float
+    ) -> tuple[tf.Tensor, list]:
         with tf.GradientTape() as tape:
-            loss = sum(compute_losses(targets, self.detector(images, training=True)).values())
+            loss = compute_loss(targets, self.detector(images, training=True), size_loss_weight)
         return loss, tape.gradient(loss, self.variable_groups)
 
     def process_shard(self, step: int, shard_index: int) -> tuple[tf.Tensor, list]:
-        return self.compute_gradients(*self.draw_shard(step, shard_index))
+        images, targets = self.draw_shard(step, shard_index)
+        return self.compute_gradients(images, targets, get_stage(step).size_loss_weight)
 
     @tf.function
     def apply_gradients(self, shard_gradients: tuple[list], rate_factor: tf.Tensor) -> None:
