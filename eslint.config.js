@@ -71,6 +71,12 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [entryOnlyImports] }] },
   },
+  {
+    // VIN lookup is the app's only network request.
+    files: ['src/**'],
+    ignores: [...TEST_FILES, 'src/services/vin/**', '**/createDeviceServices.ts'],
+    rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
+  },
   ...LAYERS.map(createLayerConfig),
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,

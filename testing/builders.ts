@@ -124,6 +124,7 @@ export function createTireReading(overrides: Partial<TireReading> = {}): TireRea
     measuredAt: TIMESTAMP,
     position: 'FL',
     safety: getTireSafety({ minMm: profile.minMm, alertThresholdMm: DEFAULT_ALERT_THRESHOLD_MM }),
+    isGaugeCheckNeeded: false,
     measurementMethod: 'gauge',
     mediaId: null,
     lowerBoundMm: null,

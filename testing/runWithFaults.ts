@@ -19,7 +19,7 @@ async function waitUntilIdle(getCallCount: () => number): Promise<void> {
 }
 
 /** Lists the orphan rows, the orphan and missing files, and the reports stuck in `analysing`. */
-export async function findInconsistencies({ sqlite, fileStorage }: TestServices, store: AppStore) {
+async function findInconsistencies({ sqlite, fileStorage }: TestServices, store: AppStore) {
   const draftPhotos = store.getState().drafts.flatMap((draft) => draft.photos);
   const reportPaths = (await sqlite.query('SELECT localUri FROM media')).flat();
   const expectedPaths = [...reportPaths, ...draftPhotos.map((photo) => photo.localUri)];

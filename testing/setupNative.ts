@@ -1,3 +1,11 @@
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-AU', measurementSystem: 'metric' }]),
+}));

@@ -38,7 +38,7 @@ export function getSeverity(probability: number): Severity {
   return 'none';
 }
 
-export function getMaxSeverity(findings: readonly EngineFinding[]): Severity {
+function getMaxSeverity(findings: readonly EngineFinding[]): Severity {
   const severities = findings.map((finding) => finding.severity);
   return findWorst(SEVERITIES, severities) ?? 'none';
 }

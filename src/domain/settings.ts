@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DEFAULT_ALERT_THRESHOLD_MM } from './tire';
 import { DEPTH_UNITS } from './units';
 
-export const LANGUAGES = ['en', 'zh-Hans'] as const;
+const LANGUAGES = ['en', 'zh-Hans'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const MIN_ALERT_THRESHOLD_MM = 2;

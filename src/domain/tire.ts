@@ -27,7 +27,7 @@ export const MEASUREMENT_METHODS = ['photo', 'gauge'] as const;
 export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
 
 export const LEGAL_LIMIT_MM = 1.6;
-export const GOOD_DEPTH_MM = 4;
+const GOOD_DEPTH_MM = 4;
 /** A typical new passenger tire; it sets the scale of the charts. */
 export const NEW_TIRE_DEPTH_MM = 8;
 export const DEFAULT_ALERT_THRESHOLD_MM = 3;
@@ -69,6 +69,7 @@ export interface TireReading extends TreadProfile {
   measuredAt: number;
   position: TirePosition;
   safety: TireSafety;
+  isGaugeCheckNeeded: boolean;
   measurementMethod: MeasurementMethod;
   mediaId: string | null;
   lowerBoundMm: number | null;
@@ -134,9 +135,18 @@ export function getTireOverall(readings: readonly { safety: TireSafety }[]): Ove
 }
 
 /** Returns true when the interval of a photo reading reaches below `alertThresholdMm`. */
-export function needsGaugeCheck(reading: TireReading, alertThresholdMm: number): boolean {
-  const { lowerBoundMm } = reading;
+export function needsGaugeCheck(
+  { lowerBoundMm }: Pick<TireReading, 'lowerBoundMm'>,
+  alertThresholdMm: number,
+): boolean {
   return lowerBoundMm !== null && toTenths(lowerBoundMm) < toTenths(alertThresholdMm);
+}
+
+/** Counts the tires that read as ok although their interval reaches below the threshold. */
+export function countUncertainTires(readings: readonly TireReading[]): number {
+  return readings.filter(
+    (reading) => reading.isGaugeCheckNeeded && !needsReplacement(reading.safety),
+  ).length;
 }
 
 export function findLowestReading(readings: readonly TireReading[]): TireReading | undefined {

@@ -4,7 +4,13 @@ import { addDays } from 'date-fns/addDays';
 import type { CheckType } from './check';
 import type { Report } from './report';
 import { findWorst, OVERALL_STATUSES, type OverallStatus } from './status';
-import { countRoadTires, getTireOverall, ROAD_POSITIONS, type TireReading } from './tire';
+import {
+  countRoadTires,
+  countUncertainTires,
+  getTireOverall,
+  ROAD_POSITIONS,
+  type TireReading,
+} from './tire';
 import { getApplicableChecks, type Vehicle } from './vehicle';
 
 const RECHECK_INTERVAL_DAYS: Record<OverallStatus, number> = { ok: 90, attention: 30, urgent: 30 };
@@ -34,13 +40,15 @@ export function getWorstCheckStatus(overview: VehicleOverview): OverallStatus | 
   return findWorst(OVERALL_STATUSES, statuses);
 }
 
-/** A vehicle is ok only when every applicable check has run and covers all four road tires. */
+/** A vehicle is ok only when every applicable check has run and leaves no road tire in doubt. */
 export function getVehicleStatus(
   overview: VehicleOverview,
 ): OverallStatus | 'partial' | 'unchecked' {
   const worstStatus = getWorstCheckStatus(overview);
   if (worstStatus !== 'ok') return worstStatus ?? 'unchecked';
-  return getMissingChecks(overview).length === 0 ? 'ok' : 'partial';
+  const isComplete =
+    getMissingChecks(overview).length === 0 && countUncertainTires(overview.tireReadings) === 0;
+  return isComplete ? 'ok' : 'partial';
 }
 
 export function getMissingChecks(overview: VehicleOverview): CheckType[] {

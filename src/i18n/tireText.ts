@@ -1,8 +1,8 @@
 import type { ReportDetail } from '@/domain/reportDetail';
 import {
   countRoadTires,
+  countUncertainTires,
   findLowestReading,
-  needsGaugeCheck,
   needsReplacement,
   ROAD_POSITIONS,
   type TireReading,
@@ -18,6 +18,10 @@ const ESTIMATE_STEP = 100;
 export function describeTireVerdict({ t }: Localizer, readings: readonly TireReading[]): string {
   const safety = findLowestReading(readings)?.safety;
   if (!safety) return t('status.unchecked');
+  const uncertainCount = countUncertainTires(readings);
+  if (!needsReplacement(safety) && uncertainCount > 0) {
+    return t('tire.verdicts.uncertain', { count: uncertainCount });
+  }
   if (safety === 'good' && countRoadTires(readings) === ROAD_POSITIONS.length) {
     return t('tire.allGood');
   }
@@ -67,22 +71,17 @@ export function listTireFacts(localizer: Localizer, detail: ReportDetail, readin
 export function describeGaugeRequest(
   { t, formatDepth }: Localizer,
   reading: TireReading,
-  alertThresholdMm: number,
 ): StatusText | null {
-  if (reading.lowerBoundMm === null || !needsGaugeCheck(reading, alertThresholdMm)) return null;
+  if (reading.lowerBoundMm === null || !reading.isGaugeCheckNeeded) return null;
   const text = t('tire.gaugeRequest', { depth: formatDepth(reading.lowerBoundMm) });
   return { text, tone: 'attention' };
 }
 
-/** Counts the tires that read as ok although their interval reaches below the threshold. */
 export function describeUncertainTires(
   { t }: Localizer,
   readings: readonly TireReading[],
-  alertThresholdMm: number,
 ): string | null {
-  const count = readings.filter(
-    (reading) => !needsReplacement(reading.safety) && needsGaugeCheck(reading, alertThresholdMm),
-  ).length;
+  const count = countUncertainTires(readings);
   return count > 0 ? t('tire.uncertainCount', { count }) : null;
 }
 

@@ -1,7 +1,12 @@
 import type { CheckType } from '@/domain/check';
 import { getHeardFaults } from '@/domain/engine';
 import { getActiveFindings } from '@/domain/paint';
-import { countRoadTires, findLowestReading, ROAD_POSITIONS } from '@/domain/tire';
+import {
+  countRoadTires,
+  countUncertainTires,
+  findLowestReading,
+  ROAD_POSITIONS,
+} from '@/domain/tire';
 import type { Vehicle } from '@/domain/vehicle';
 import { getCheckStatus, getVehicleStatus, type VehicleOverview } from '@/domain/vehicleOverview';
 import { SAFETY_TONES, type StatusText } from '@/theme/tones';
@@ -18,7 +23,7 @@ export function describeVehicleStatus({ t }: Localizer, overview: VehicleOvervie
   return { text: t(`status.${status}`), tone };
 }
 
-/** Returns a check's status word. Tires read "OK" only when all four road tires were checked. */
+/** Returns a check's status word. Tires read "OK" only when all four road tires are beyond doubt. */
 export function describeCheckStatus(
   { t }: Localizer,
   overview: VehicleOverview,
@@ -26,9 +31,13 @@ export function describeCheckStatus(
 ): StatusText {
   const status = getCheckStatus(overview, type);
   if (!status) return { text: t('status.unchecked'), tone: 'neutral' };
-  const checkedCount = countRoadTires(overview.tireReadings);
-  if (type === 'tire' && status === 'ok' && checkedCount < ROAD_POSITIONS.length) {
-    return { text: t('tire.partlyOk', { checkedCount }), tone: 'fair' };
+  if (type === 'tire' && status === 'ok') {
+    const { tireReadings } = overview;
+    if (countUncertainTires(tireReadings) > 0) return { text: t('tire.unconfirmed'), tone: 'fair' };
+    const checkedCount = countRoadTires(tireReadings);
+    if (checkedCount < ROAD_POSITIONS.length) {
+      return { text: t('tire.partlyOk', { checkedCount }), tone: 'fair' };
+    }
   }
   return { text: t(`status.${status}`), tone: status };
 }

@@ -28,7 +28,7 @@ import { deleteAllData, deleteReport, deleteVehicle } from '@/services/storage/d
 
 import { createQueryFn, type ServiceError, type ServiceFunction } from './serviceCall';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 
 /** One tag covers the whole database: any write refetches every query that is on screen. */
 const DATABASE_TAGS = ['Database'] as const;

@@ -39,7 +39,6 @@ export const spacing = {
   screen: 20,
   lg: 24,
   xl: 32,
-  xxl: 48,
 } as const;
 
 export const radii = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } as const;

@@ -8,6 +8,8 @@ import { getFontStyle, TEXT_VARIANTS, type TextVariant } from '@/theme/typograph
 /** Limits the system text size inside diagrams, camera overlays and exported images. */
 export const MaxFontScaleContext = createContext(Infinity);
 export const DIAGRAM_FONT_SCALE = 1.2;
+/** For text that never scrolls away, which would otherwise crowd out the content. */
+export const FIXED_BAR_FONT_SCALE = 1.4;
 
 export function useMaxFontScale(variant: TextVariant): number {
   return Math.min(TEXT_VARIANTS[variant].maxScale, useContext(MaxFontScaleContext));

@@ -4,12 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme/tokens';
 
-import { Caption, MaxFontScaleContext } from './AppText';
+import { Caption, FIXED_BAR_FONT_SCALE, MaxFontScaleContext } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-
-/** The bar never scrolls away, so its text grows less than the report's. */
-const MAX_FONT_SCALE = 1.4;
 
 export function DisclaimerBar() {
   const { t } = useTranslation();
@@ -18,7 +15,7 @@ export function DisclaimerBar() {
   return (
     <Row justify="center" style={[styles.bar, { paddingBottom }]}>
       <Icon name="information-circle-outline" size={16} color={colors.textSecondary} />
-      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>
         <Caption color={colors.textSecondary}>{t('common.shortDisclaimer')}</Caption>
       </MaxFontScaleContext>
     </Row>

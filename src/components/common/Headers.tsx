@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, FIXED_BAR_FONT_SCALE, MaxFontScaleContext } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row, SplitRow } from './Layout';
 
@@ -45,7 +45,9 @@ export function TabHeader({ title, subtitle, action }: HeaderProps & { subtitle:
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText color={colors.textSecondary}>{subtitle}</AppText>
+        <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>
+          <AppText color={colors.textSecondary}>{subtitle}</AppText>
+        </MaxFontScaleContext>
       </Column>
       {action}
     </Row>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Powertrain } from '@/domain/vehicle';
+import { useWindowClass } from '@/hooks/useLayout';
 import { spacing } from '@/theme/tokens';
 
 import { Caption, Paragraph } from '../common/AppText';
@@ -19,13 +20,14 @@ const TIPS = [
 
 export function RecordingTips({ powertrain }: { powertrain: Powertrain | null }) {
   const { t } = useTranslation();
+  const tipWidth = useWindowClass().hasLargeText ? '50%' : '25%';
   return (
     <>
       {powertrain === 'hybrid' && <Notice tone="fair" text={t('engineCapture.hybridTip')} />}
       <Card style={styles.card}>
-        <Row gap={spacing.xs} align="flex-start">
+        <Row wrap gap={0} align="flex-start">
           {TIPS.map(({ name, icon }) => (
-            <Column key={name} fill gap={spacing.xs} align="center">
+            <Column key={name} style={{ width: tipWidth }} gap={spacing.xs} align="center">
               <Icon name={icon} size={22} />
               <Caption align="center">{t(`engineCapture.tips.${name}`)}</Caption>
             </Column>

@@ -1,10 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CHECK_TYPES, type CheckType } from '@/domain/check';
 import { getCheckedZones } from '@/domain/report';
 import { needsReplacement } from '@/domain/tire';
 import { getApplicableChecks } from '@/domain/vehicle';
 import { getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
+import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeCheckResult } from '@/i18n/vehicleText';
@@ -12,7 +14,7 @@ import { spacing } from '@/theme/tokens';
 
 import { AppText, Caption, Paragraph } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Column, Divider, Row } from '../common/Layout';
+import { Column, Divider } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
 
 function ResultCell({ overview, type }: { overview: VehicleOverview; type: CheckType }) {
@@ -49,17 +51,19 @@ function WornTiresCell({ overview: { vehicle, tireReadings } }: { overview: Vehi
 
 export function ComparisonTable({ overviews }: { overviews: readonly VehicleOverview[] }) {
   const { t } = useLocalizer();
+  const { hasLargeText } = useWindowClass();
 
   const renderRow = (label: string, renderCell: (overview: VehicleOverview) => ReactNode) => (
     <Column gap={spacing.xs}>
       <Caption>{label}</Caption>
-      <Row align="flex-start">
+      <Column gap={spacing.sm} style={!hasLargeText && styles.columns}>
         {overviews.map((overview) => (
-          <Column key={overview.vehicle.id} fill>
+          <Column key={overview.vehicle.id} fill={!hasLargeText} gap={0}>
+            {hasLargeText && <AppText variant="smallStrong">{overview.vehicle.nickname}</AppText>}
             {renderCell(overview)}
           </Column>
         ))}
-      </Row>
+      </Column>
     </Column>
   );
 
@@ -82,3 +86,7 @@ export function ComparisonTable({ overviews }: { overviews: readonly VehicleOver
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+});

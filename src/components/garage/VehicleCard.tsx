@@ -26,12 +26,13 @@ interface VehicleCardProps {
 export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
   const localizer = useLocalizer();
   const { t, formatOdometer } = localizer;
-  const { hasLargeText } = useWindowClass();
+  const { hasLargeText, isNarrow } = useWindowClass();
   const { vehicle } = overview;
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
   const { tone } = describeVehicleStatus(localizer, overview);
-  const hasLongLabel = getMissingChecks(overview).length > 0;
+  // "Not checked" is wider than a third of the card at the regular size.
+  const isCompact = isNarrow || getMissingChecks(overview).length > 0;
 
   return (
     <FadeInView>
@@ -42,7 +43,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
             {model ? <Paragraph>{model}</Paragraph> : null}
             {odometer ? <Caption>{odometer}</Caption> : null}
           </Column>
-          <CarSideView width="38%" color={TONE_COLORS[tone]} />
+          {!hasLargeText && <CarSideView width="38%" color={TONE_COLORS[tone]} />}
         </Row>
         <Divider />
         <Row wrap gap={spacing.xs} align="flex-start">
@@ -54,7 +55,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
               </Row>
               <StatusLabel
                 {...describeCheckStatus(localizer, overview, type)}
-                isCompact={hasLongLabel}
+                isCompact={isCompact}
               />
             </Column>
           ))}

@@ -6,7 +6,6 @@ import { numberFindings } from '@/domain/paintNumbering';
 import type { Report } from '@/domain/report';
 import type { ReportDetail } from '@/domain/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings } from '@/hooks/useSettings';
 import { joinDetails } from '@/i18n/localizer';
 import { describePhoto, describeUncheckedZones } from '@/i18n/paintText';
 import { summarizeReport } from '@/i18n/reportText';
@@ -54,12 +53,11 @@ function PaintEvidence({ report }: { report: Report }) {
 
 function TireEvidence({ report: { tireReadings } }: { report: Report }) {
   const localizer = useLocalizer();
-  const { alertThresholdMm } = useSettings();
   return (
     <>
       <TireDiagram readings={tireReadings} carHeight={116} />
       <Caption align="center" numberOfLines={3}>
-        {describeUncertainTires(localizer, tireReadings, alertThresholdMm) ??
+        {describeUncertainTires(localizer, tireReadings) ??
           describeTireAdvice(localizer, tireReadings)}
       </Caption>
     </>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { ReportDetail } from '@/domain/reportDetail';
 import type { TireReading } from '@/domain/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings } from '@/hooks/useSettings';
 import {
   describeGaugeRequest,
   describeSafety,
@@ -32,12 +31,11 @@ interface TireCardProps {
 export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { alertThresholdMm } = useSettings();
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const { position, uniformity } = reading;
   const name = t(`tire.positions.${position}`);
   const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
-  const gaugeRequest = describeGaugeRequest(localizer, reading, alertThresholdMm);
+  const gaugeRequest = describeGaugeRequest(localizer, reading);
 
   return (
     <Card role="group" aria-label={name}>

@@ -4,7 +4,6 @@ import type { ReportDetail } from '@/domain/reportDetail';
 import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings } from '@/hooks/useSettings';
 import { joinDetails } from '@/i18n/localizer';
 import { describeTireAdvice, describeUncertainTires } from '@/i18n/tireText';
 import { databaseApi } from '@/store/databaseApi';
@@ -24,13 +23,12 @@ export function TireReport({ detail }: { detail: ReportDetail }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isNarrow } = useWindowClass();
-  const { alertThresholdMm } = useSettings();
   const [saveGaugeReading] = databaseApi.useSaveGaugeReadingMutation();
   const [gaugePosition, setGaugePosition] = useState<TirePosition | null>(null);
 
   const { report } = detail;
   const readings = [...report.tireReadings].sort((first, second) => first.minMm - second.minMm);
-  const uncertainTires = describeUncertainTires(localizer, readings, alertThresholdMm);
+  const uncertainTires = describeUncertainTires(localizer, readings);
   const uncheckedPositions = TIRE_POSITIONS.filter(
     (position) => !readings.some((reading) => reading.position === position),
   );

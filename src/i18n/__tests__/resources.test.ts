@@ -9,7 +9,9 @@ const NON_PROSE_KEYS = /^(formats\.|about\.credits\.\w+\.text)/;
 
 function flattenResource(resource: object, prefix = ''): [string, string][] {
   return Object.entries(resource).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenResource(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenResource(value, `${prefix}${key}.`),
   );
 }
 
@@ -23,7 +25,9 @@ describe('Simplified Chinese', () => {
 
   it('has no untranslated word', () => {
     const untranslatedEntries = [...chineseTexts].filter(
-      ([key, text]) => !NON_PROSE_KEYS.test(key) && /[a-z]{2}/i.test(text.replace(PLACEHOLDER, '').replace(LATIN_TERMS, '')),
+      ([key, text]) =>
+        !NON_PROSE_KEYS.test(key) &&
+        /[a-z]{2}/i.test(text.replace(PLACEHOLDER, '').replace(LATIN_TERMS, '')),
     );
 
     expect(untranslatedEntries).toEqual([]);

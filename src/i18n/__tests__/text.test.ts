@@ -2,7 +2,7 @@ import { createEngineFindings, createOverview, createTireReading } from '../../.
 import { describeEngineVerdict } from '../engineText';
 import { createLocalizer } from '../localizer';
 import { describeRemainingDistance, describeTireVerdict } from '../tireText';
-import { describeCheckResult } from '../vehicleText';
+import { describeCheckResult, describeCheckStatus } from '../vehicleText';
 
 const localizer = createLocalizer({ language: 'en', depthUnit: 'mm' });
 
@@ -17,6 +17,8 @@ describe('createLocalizer', () => {
   });
 
   it.each([
+    [0.004, '<1%'],
+    [1, '99%'],
     [0.299, '29%'],
     [0.29, '29%'],
     [0.3, '30%'],
@@ -51,6 +53,24 @@ describe('describeTireVerdict', () => {
     const readings = depthsMm.map((minMm) => createTireReading({ minMm }));
 
     expect(describeTireVerdict(localizer, readings)).toBe(expected);
+  });
+
+  it('asks for a measurement instead of calling an uncertain tire good', () => {
+    const readings = [createTireReading({ minMm: 4.2, isGaugeCheckNeeded: true })];
+
+    expect(describeTireVerdict(localizer, readings)).toBe('Measure 1 tire to be sure');
+  });
+});
+
+describe('describeCheckStatus', () => {
+  it('does not read OK while one of four good tires is uncertain', () => {
+    const tireReadings = [true, false, false, false].map((isGaugeCheckNeeded) =>
+      createTireReading({ isGaugeCheckNeeded }),
+    );
+
+    expect(describeCheckStatus(localizer, createOverview({ tireReadings }), 'tire').text).toBe(
+      'Measure',
+    );
   });
 });
 

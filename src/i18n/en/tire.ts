@@ -12,6 +12,8 @@ export const tireStrings = {
     safetyLevels: { good: 'Good', fair: 'Fair', 'replace soon': 'Replace soon', unsafe: 'Unsafe' },
     allGood: 'Tread looks good',
     verdicts: {
+      uncertain_one: 'Measure {{count}} tire to be sure',
+      uncertain_other: 'Measure {{count}} tires to be sure',
       good_one: '{{count}} tire looks good',
       good_other: '{{count}} tires look good',
       fair_one: 'Keep an eye on {{count}} tire',
@@ -45,6 +47,7 @@ export const tireStrings = {
       'The photo leaves {{count}} tire in doubt. Confirm it with a gauge or coin.',
     uncertainCount_other:
       'The photos leave {{count}} tires in doubt. Confirm them with a gauge or coin.',
+    unconfirmed: 'Measure',
     partlyOk: '{{checkedCount}} of 4 OK',
     partialDepth: '{{depth}} ({{checkedCount}}\u00a0of\u00a04)',
     limit: 'Limit',

@@ -9,6 +9,7 @@ export const tireStrings: Translation<typeof english> = {
     safetyLevels: { good: '良好', fair: '一般', 'replace soon': '尽快更换', unsafe: '不安全' },
     allGood: '胎纹状况良好',
     verdicts: {
+      uncertain_other: '{{count}} 条轮胎需实测确认',
       good_other: '{{count}} 条轮胎状况良好',
       fair_other: '{{count}} 条轮胎已有磨损',
       'replace soon_other': '{{count}} 条轮胎需尽快更换',
@@ -34,6 +35,7 @@ export const tireStrings: Translation<typeof english> = {
       'edge wear': '两侧胎肩磨损较快，多因胎压不足。',
     },
     uncertainCount_other: '有 {{count}} 条轮胎仅凭照片无法确定，请用胎纹尺或硬币确认。',
+    unconfirmed: '需实测',
     partlyOk: '{{checkedCount}}/4 正常',
     partialDepth: '{{depth}} (已检\u00a0{{checkedCount}}/4)',
     limit: '极限',

@@ -44,8 +44,8 @@ function ComparisonResults({ overviews }: { overviews: readonly VehicleOverview[
             <CandidateCard key={overview.vehicle.id} overview={overview} />
           ))}
         </Row>
-        <ComparisonTable overviews={overviews} />
       </MaxFontScaleContext>
+      <ComparisonTable overviews={overviews} />
       <Grid>
         {overviews
           .filter((overview) => getSellerQuestions(overview).length > 0)

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -70,7 +71,9 @@ function UnfinishedReport({ detail }: { detail: ReportDetail }) {
 }
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
-  const query = databaseApi.useGetReportDetailQuery(route.params.reportId);
+  // A skipped query keeps its last data, so a deleted report stays visible as its screen closes.
+  const skip = !useIsFocused();
+  const query = databaseApi.useGetReportDetailQuery(route.params.reportId, { skip });
   return (
     <QueryScreen query={query} title="">
       {(detail) =>

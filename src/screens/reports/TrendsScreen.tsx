@@ -10,6 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { CHECK_TYPES } from '@/domain/check';
 import { hasTrend, TREND_PERIODS, type TrendPeriod } from '@/domain/trends';
+import { getApplicableChecks } from '@/domain/vehicle';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
 
@@ -18,6 +19,8 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
   const { vehicleId } = route.params;
   const [period, setPeriod] = useState<TrendPeriod>('all');
   const query = databaseApi.useGetTrendsQuery({ vehicleId, period });
+  const { data: vehicle } = databaseApi.useGetVehicleQuery(vehicleId);
+  const hasEngine = vehicle && getApplicableChecks(vehicle).includes('engine');
 
   return (
     <Screen header={<StackHeader title={t('trends.title')} />}>
@@ -34,7 +37,7 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
               first={<TireTrend vehicleId={vehicleId} trends={trends} />}
               second={
                 <>
-                  <EngineTrend vehicleId={vehicleId} trends={trends} />
+                  {hasEngine && <EngineTrend vehicleId={vehicleId} trends={trends} />}
                   <PaintTrend vehicleId={vehicleId} trends={trends} />
                 </>
               }

@@ -11,7 +11,11 @@ import { selectTireMounts } from './tireChanges';
 import { getVehicle, listVehicles } from './vehicles';
 import type { Session } from '../database/openDatabase';
 import { tireReadings } from '../database/schema';
-import { addSafety, matchCompleteReports, selectLatestReport } from '../reports/reportQueries';
+import {
+  applyAlertThreshold,
+  matchCompleteReports,
+  selectLatestReport,
+} from '../reports/reportQueries';
 
 /** Returns the latest reading taken during any of `periods`, which are oldest first. */
 async function selectLatestReading(session: Session, vehicleId: string, periods: MountPeriod[]) {
@@ -42,7 +46,7 @@ async function selectMountedTireReadings(session: Session, settings: Settings, v
     const { tireId } = getPeriodAt(periods, position);
     const tirePeriods = periods.filter((period) => period.tireId === tireId);
     const row = await selectLatestReading(session, vehicleId, tirePeriods);
-    if (row) readings.push({ ...addSafety(row, settings), position });
+    if (row) readings.push({ ...applyAlertThreshold(row, settings), position });
   }
   return readings;
 }

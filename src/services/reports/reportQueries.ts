@@ -4,17 +4,21 @@ import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { CheckType } from '@/domain/check';
 import { getReportOverall, type Report, type ReportPhoto } from '@/domain/report';
 import type { Settings } from '@/domain/settings';
-import { getTireSafety, TIRE_POSITIONS, type TireReading } from '@/domain/tire';
+import { getTireSafety, needsGaugeCheck, TIRE_POSITIONS, type TireReading } from '@/domain/tire';
 
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
 import { engineFindings, media, paintFindings, reports, tireReadings } from '../database/schema';
 
-export function addSafety(
+export function applyAlertThreshold(
   row: typeof tireReadings.$inferSelect,
   { alertThresholdMm }: Settings,
 ): TireReading {
-  return { ...row, safety: getTireSafety({ minMm: row.minMm, alertThresholdMm }) };
+  return {
+    ...row,
+    safety: getTireSafety({ minMm: row.minMm, alertThresholdMm }),
+    isGaugeCheckNeeded: needsGaugeCheck(row, alertThresholdMm),
+  };
 }
 
 function toPhoto({ width, height, ...columns }: typeof media.$inferSelect): ReportPhoto {
@@ -71,7 +75,9 @@ export async function selectReports(
   );
 
   return rows.map((row) => {
-    const readings = (tireRows.get(row.id) ?? []).map((reading) => addSafety(reading, settings));
+    const readings = (tireRows.get(row.id) ?? []).map((reading) =>
+      applyAlertThreshold(reading, settings),
+    );
     const report = {
       ...row,
       photos: (photoRows.get(row.id) ?? []).map(toPhoto),

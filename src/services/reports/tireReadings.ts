@@ -6,7 +6,7 @@ import type { Session } from '../database/openDatabase';
 import { tireReadings } from '../database/schema';
 
 type ReadingOwner = Pick<Report, 'id' | 'vehicleId' | 'createdAt'>;
-type Measurement = Omit<TireReading, 'reportId' | 'measuredAt' | 'safety'>;
+type Measurement = Omit<TireReading, 'reportId' | 'measuredAt' | 'safety' | 'isGaugeCheckNeeded'>;
 
 /** Stores `measurement`, replacing the report's reading at the same position. */
 export async function upsertTireReading(

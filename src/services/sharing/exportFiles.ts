@@ -31,6 +31,7 @@ export function createFileName({ title, nickname, createdAt, type }: FileNamePar
   return `${baseName.replace(/[^\w\u00a1-\uffff]+/g, '-')}.${type}`;
 }
 
+/** Resolves to the URI of the file in the cache, ready to share. */
 async function renameExport(
   { fileStorage }: ServiceContext,
   temporaryUri: string,
@@ -80,7 +81,6 @@ async function createReportArticle(context: ServiceContext, detail: ReportDetail
   );
 }
 
-/** Each function below resolves to the URI of a file in the cache that is ready to share. */
 export function nameReportImage(
   context: ServiceContext,
   { detail, imageUri }: { detail: ReportDetail; imageUri: string },

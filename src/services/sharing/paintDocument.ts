@@ -14,6 +14,7 @@ import {
 import { colors } from '@/theme/tokens';
 import { DAMAGE_COLORS } from '@/theme/tones';
 
+import { yieldAfterTimeSlice } from '../storage/timeSlice';
 import {
   renderBar,
   renderCard,
@@ -88,20 +89,21 @@ function renderAging(localizer: Localizer, agingScore: number): Markup {
     </section>`;
 }
 
-export function renderPaintBody(context: DocumentContext, { report }: ReportDetail): Markup {
+export async function renderPaintBody(
+  context: DocumentContext,
+  { report }: ReportDetail,
+): Promise<Markup> {
   const { localizer } = context;
   const { t } = localizer;
   const findings = numberFindings(report);
   const agingScore = getReportAgingScore(report);
   const uncheckedZones = describeUncheckedZones(localizer, report);
-  const photos = report.photos.map((_, index) =>
-    renderPhoto(
-      context,
-      report,
-      index,
-      findings.filter((finding) => finding.photoIndex === index),
-    ),
-  );
+  const photos: Markup[] = [];
+  for (const index of report.photos.keys()) {
+    const photoFindings = findings.filter((finding) => finding.photoIndex === index);
+    photos.push(renderPhoto(context, report, index, photoFindings));
+    await yieldAfterTimeSlice();
+  }
   const advice = renderCard(t('report.whatToDo'), renderParagraph(t('paint.noDamageAdvice')));
   return markup`
     ${renderPhotoErrors(localizer, report)}

@@ -61,7 +61,10 @@ function renderChanges(localizer: Localizer, { previousCheckAt, changes }: Chang
   );
 }
 
-export function renderReportArticle(context: DocumentContext, detail: ReportDetail): Markup {
+export async function renderReportArticle(
+  context: DocumentContext,
+  detail: ReportDetail,
+): Promise<Markup> {
   const { localizer } = context;
   const { t } = localizer;
   const { report, vehicle, changeSummary } = detail;
@@ -70,7 +73,7 @@ export function renderReportArticle(context: DocumentContext, detail: ReportDeta
     vehicle,
     verdict: summarizeReport(localizer, detail),
     body: markup`
-      ${BODY_RENDERERS[report.type](context, detail)}
+      ${await BODY_RENDERERS[report.type](context, detail)}
       ${changeSummary && renderChanges(localizer, changeSummary)}
       ${report.note && renderCard(t('report.note'), markup`<p class="note">${report.note}</p>`)}`,
   });

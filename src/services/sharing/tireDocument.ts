@@ -85,13 +85,13 @@ function renderZone(
 }
 
 function renderTire(context: DocumentContext, detail: ReportDetail, reading: TireReading): Markup {
-  const { localizer, photoUris, alertThresholdMm } = context;
+  const { localizer, photoUris } = context;
   const { t, formatDepth } = localizer;
   const { position, uniformity } = reading;
   const name = t(`tire.positions.${position}`);
   const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
   const dataUri = photo && photoUris.get(photo.id);
-  const gaugeRequest = describeGaugeRequest(localizer, reading, alertThresholdMm);
+  const gaugeRequest = describeGaugeRequest(localizer, reading);
   const facts = listTireFacts(localizer, detail, reading).map(
     ({ label, text }) => markup`<p><span class="muted">${label}</span> <b>${text}</b></p>`,
   );
@@ -115,9 +115,9 @@ function renderTire(context: DocumentContext, detail: ReportDetail, reading: Tir
 }
 
 export function renderTireBody(context: DocumentContext, detail: ReportDetail): Markup {
-  const { localizer, alertThresholdMm } = context;
+  const { localizer } = context;
   const readings = detail.report.tireReadings;
-  const uncertainTires = describeUncertainTires(localizer, readings, alertThresholdMm);
+  const uncertainTires = describeUncertainTires(localizer, readings);
   const advice = renderParagraph(describeTireAdvice(localizer, readings));
   return markup`
     ${uncertainTires && renderNotice(uncertainTires)}

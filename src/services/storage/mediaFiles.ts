@@ -3,7 +3,7 @@ import { CodedError } from '@/domain/errors';
 import type { FileReader, FileStorage, FileWriter } from '../services';
 import { yieldAfterTimeSlice } from './timeSlice';
 
-export const MEDIA_DIRECTORY = 'media';
+const MEDIA_DIRECTORY = 'media';
 const MEDIA_PATH_PATTERN = new RegExp(`^${MEDIA_DIRECTORY}/[\\w-]+\\.\\w+$`);
 export const MIN_FREE_BYTES = 50_000_000;
 
