@@ -1,0 +1,158 @@
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+
+import type { CheckType, PhotoCheckType } from '@/domain/check';
+import type { Language } from '@/domain/settings';
+import { TREAD_ZONES, type TirePosition } from '@/domain/tire';
+import { createLocalizer } from '@/i18n/localizer';
+
+const LAUNCH_TIMEOUT_MS = 120_000;
+
+export function getSamplePath(type: PhotoCheckType, name: string): string {
+  return path.join(__dirname, '../../dev/samples', type, `${name}.jpg`);
+}
+
+/** The user's actions in the development entry, by role and visible text. */
+export class AppDriver {
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    language: Language,
+  ) {
+    this.t = createLocalizer({ language, depthUnit: 'mm' }).t;
+  }
+
+  /** `query` holds the development entry's URL parameters. */
+  async launch(query = '') {
+    await this.page.goto(`/?${query}`);
+    await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  }
+
+  async launchToGarage(query = '') {
+    await this.launch(query);
+    await this.tapButton(this.t('onboarding.accept'));
+  }
+
+  /** Ends on Vehicle Detail. */
+  async launchWithVehicle(query = '', nickname = 'Blue hatch') {
+    await this.launchToGarage(query);
+    await this.addVehicle(nickname);
+  }
+
+  getButton(name: string | RegExp) {
+    // A sheet is last in the document, and covers any button of the same name.
+    return this.page.getByRole('button', { name, exact: true }).last();
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name });
+  }
+
+  /** Matches only the screen in front: those behind it are hidden from accessibility. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).and(this.page.locator(':not([aria-hidden="true"] *)'));
+  }
+
+  tapButton(name: string | RegExp) {
+    return this.getButton(name).click();
+  }
+
+  /** Taps the first card or row that contains `text`. */
+  tapRow(text: string) {
+    return this.page.getByRole('button', { name: text }).first().click();
+  }
+
+  chooseOption(name: string) {
+    return this.page.getByRole('radio', { name }).last().click();
+  }
+
+  openTab(tab: 'garage' | 'history' | 'settings') {
+    return this.page.getByRole('tab', { name: this.t(`${tab}.title`) }).click();
+  }
+
+  async goBack(screenCount = 1) {
+    for (let index = 0; index < screenCount; index++) await this.tapButton(this.t('common.back'));
+  }
+
+  async addVehicle(nickname: string) {
+    await this.tapButton(this.t('vehicle.add'));
+    await this.getField(this.t('vehicle.nickname')).fill(nickname);
+    await this.tapButton(this.t('vehicle.save'));
+    await expect(this.getHeading(nickname)).toBeVisible();
+  }
+
+  startCheck(type: CheckType) {
+    return this.tapRow(this.t(`vehicle.startCheck.${type}`));
+  }
+
+  async waitUntilRecorded(durationS: number) {
+    const readElapsedS = async () => Number(await this.getText(/^\d+\.\d$/).textContent());
+    await expect
+      .poll(readElapsedS, { intervals: [100], timeout: 60_000 })
+      .toBeGreaterThanOrEqual(durationS);
+  }
+
+  async recordEngine(durationS: number) {
+    await this.tapButton(this.t('engineCapture.start'));
+    await this.waitUntilRecorded(durationS);
+    await this.tapButton(this.t('engineCapture.stop'));
+  }
+
+  async chooseFiles(buttonText: string, files: Parameters<Page['setInputFiles']>[1]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapRow(buttonText);
+    await (await fileChooser).setFiles(files);
+  }
+
+  async downloadFile(buttonText: string) {
+    const download = this.page.waitForEvent('download');
+    await this.tapRow(buttonText);
+    return download;
+  }
+
+  async fillGaugeSheet(depths: string[]) {
+    for (const [index, zone] of TREAD_ZONES.entries()) {
+      await this.getField(this.t(`tire.zones.${zone}`)).fill(depths[index]);
+    }
+    await this.tapButton(this.t('common.save'));
+  }
+
+  async enterGaugeValues(position: TirePosition, depths: string[]) {
+    await this.chooseOption(this.t(`tire.positions.${position}`));
+    await this.tapButton(this.t('tireCapture.enterGauge'));
+    await this.fillGaugeSheet(depths);
+  }
+
+  analysePhotos(type: PhotoCheckType, count: number) {
+    return this.tapButton(this.t(`${type}Capture.analyse`, { count }));
+  }
+
+  async waitForReport() {
+    await expect(this.getButton(this.t('sharing.title'))).toBeVisible();
+  }
+
+  /** Goes from Vehicle Detail to a complete tire report. */
+  async runGaugeCheck(depthsByPosition: Partial<Record<TirePosition, string[]>>, odometer = '') {
+    const entries = Object.entries(depthsByPosition) as [TirePosition, string[]][];
+    await this.startCheck('tire');
+    for (const [position, depths] of entries) await this.enterGaugeValues(position, depths);
+    await this.getField(this.t('odometer.label')).fill(odometer);
+    await this.analysePhotos('tire', entries.length);
+    await this.waitForReport();
+  }
+
+  listMediaFiles(): Promise<string[]> {
+    return this.page.evaluate(async () => {
+      const requests = await (await caches.open('files')).keys();
+      return requests
+        .map(({ url }) => url)
+        .filter((url) => url.includes('/documents/media/'))
+        .sort();
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import { CHECK_TYPES } from '@/domain/check';
+
+import { capturePdf, captureScreen } from './captureScreen';
+import { test } from '../../e2e/support/fixtures';
+
+test('reports', async ({ app, page }) => {
+  const { t } = app;
+  await app.launch('garage=sample');
+  await app.openTab('history');
+  await app.tapRow(t('history.allVehicles'));
+  await app.chooseOption('Blue hatch');
+
+  for (const type of CHECK_TYPES) {
+    await app.chooseOption(t(`checks.${type}`));
+    await page.waitForTimeout(1000);
+    await app.tapRow('Blue hatch ·');
+    await app.waitForReport();
+    await captureScreen(page, `report-${type}`);
+    if (type === 'paint') {
+      await app.tapButton(t('paint.markMissed'));
+      await captureScreen(page, 'mark-damage');
+      await app.tapButton(t('common.close'));
+    }
+
+    await app.tapButton(t('report.addNote'));
+    await app.getField(t('report.note')).fill(t('report.noteHint'));
+    if (type === 'engine') await captureScreen(page, 'report-note');
+    await app.tapButton(t('common.save'));
+    await app.tapButton(t('sharing.title'));
+    await captureScreen(page, `share-${type}`);
+    await capturePdf(await app.downloadFile(t('sharing.pdf')), `report-${type}`);
+    await app.tapButton(t('common.close'));
+    await app.goBack();
+  }
+});
+
+test('full inspection', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchToGarage('denied=notifications');
+  await app.tapButton(t('garage.addFirst'));
+  await app.getField(t('vehicle.nickname')).fill('Dealer Golf');
+  await app.chooseOption(t('vehicle.purposes.evaluating'));
+  await app.tapButton(t('vehicle.save'));
+  await app.tapButton(t('inspection.title'));
+  await captureScreen(page, 'inspection-start');
+  await app.getField(t('odometer.label')).fill('61900');
+  await app.tapButton(t('inspection.start'));
+  await app.tapButton(t('inspection.skip'));
+  await app.startCheck('paint');
+  await app.tapButton(t('capture.takePhoto'));
+  await app.analysePhotos('paint', 1);
+  await app.getButton(t('vehicle.startCheck.tire')).waitFor();
+  await captureScreen(page, 'inspection-progress');
+
+  await app.startCheck('tire');
+  await app.enterGaugeValues('FL', ['2.4', '3.1', '3']);
+  await app.analysePhotos('tire', 1);
+  await app.tapButton(t('inspection.finish'));
+  await app.getHeading(t('inspection.summaryTitle')).waitFor();
+  await captureScreen(page, 'inspection-summary');
+  await capturePdf(await app.downloadFile(t('inspection.sharePdf')), 'inspection');
+});
