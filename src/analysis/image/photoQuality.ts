@@ -1,4 +1,4 @@
-import { mean, sum } from 'd3-array';
+import { descending, median, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '@/analysis/scheduling';
 import type { Rectangle } from '@/domain/geometry';
@@ -11,14 +11,22 @@ const BYTES_PER_PIXEL = 4;
 const TILES_PER_SIDE = 6;
 const SAMPLE_STRIDE_PX = 3;
 const FINE_RADIUS_PX = 1;
-const COARSE_RADIUS_PX = 4;
+const COARSE_RADIUS_PX = 8;
 /** Only the sharpest and the brightest tiles count, because smooth or black surfaces are normal. */
 const SCORED_TILE_COUNT = 4;
 
-// docs/models.md gives the rates at which these thresholds flag sharp, blurred and darkened photos.
-const MIN_BRIGHTNESS = 32;
-const SHARP_LAPLACIAN_VARIANCE = 20;
-const MIN_FINE_TO_COARSE_RATIO = 0.03;
+const MIN_BRIGHTNESS = 40;
+/** From this fine variance a photo is sharp, whatever it shows. */
+const SHARP_VARIANCE = 80;
+/** Below this coarse variance a surface is featureless, and blur cannot be told from smoothness. */
+const FEATURELESS_VARIANCE = 2;
+/** Sensor noise and 8-bit rounding survive blur, and add up to this much to both variances. */
+const MAX_NOISE_VARIANCE = 15;
+const ROUNDING_VARIANCE = 1;
+/** The factor by which noise alone puts the highest tiles above the median tile. */
+const NOISE_PEAK_FACTOR = 1.4;
+/** Unlike the variance itself, this ratio does not depend on the contrast of the subject. */
+const MIN_FINE_TO_COARSE_RATIO = 0.006;
 
 interface TileStatistics {
   /** The mean of each pixel's largest channel (0–255). */
@@ -80,21 +88,26 @@ async function measureTiles(image: RgbaImage): Promise<TileStatistics[]> {
   return tiles;
 }
 
-function selectHighestTiles(tiles: TileStatistics[], key: keyof TileStatistics): TileStatistics[] {
-  return [...tiles].sort((a, b) => b[key] - a[key]).slice(0, SCORED_TILE_COUNT);
+function averageHighestTiles(tiles: TileStatistics[], key: keyof TileStatistics): number {
+  const descendingValues = tiles.map((tile) => tile[key]).sort(descending);
+  return sum(descendingValues.slice(0, SCORED_TILE_COUNT)) / SCORED_TILE_COUNT;
 }
 
 function isDark(tiles: TileStatistics[]): boolean {
-  return (
-    (mean(selectHighestTiles(tiles, 'brightness'), (tile) => tile.brightness) ?? 0) < MIN_BRIGHTNESS
-  );
+  return averageHighestTiles(tiles, 'brightness') < MIN_BRIGHTNESS;
+}
+
+function estimateNoiseVariance(tiles: TileStatistics[]): number {
+  const medianVariance = median(tiles, (tile) => tile.fineVariance) ?? 0;
+  return Math.min(NOISE_PEAK_FACTOR * medianVariance + ROUNDING_VARIANCE, MAX_NOISE_VARIANCE);
 }
 
 function isBlurry(tiles: TileStatistics[]): boolean {
-  const sharpestTiles = selectHighestTiles(tiles, 'fineVariance');
-  const fine = sum(sharpestTiles, (tile) => tile.fineVariance) / SCORED_TILE_COUNT;
-  const coarse = sum(sharpestTiles, (tile) => tile.coarseVariance) / SCORED_TILE_COUNT;
-  return fine < SHARP_LAPLACIAN_VARIANCE && fine < MIN_FINE_TO_COARSE_RATIO * coarse;
+  const noiseVariance = estimateNoiseVariance(tiles);
+  const fineVariance = averageHighestTiles(tiles, 'fineVariance') - noiseVariance;
+  const coarseVariance = averageHighestTiles(tiles, 'coarseVariance') - noiseVariance;
+  if (fineVariance >= SHARP_VARIANCE || coarseVariance < FEATURELESS_VARIANCE) return false;
+  return fineVariance / coarseVariance < MIN_FINE_TO_COARSE_RATIO;
 }
 
 /** Darkness takes precedence, because a dark photo also lacks detail. */

@@ -1,0 +1,58 @@
+import { analyzeTirePhoto, getTireDecodeOptions } from '../analyzeTirePhoto';
+
+const IMAGE = { width: 1, height: 1, data: Uint8Array.of(10, 20, 30, 255) };
+
+function createModel(treadProbability = 1) {
+  return { run: jest.fn().mockResolvedValue(Float32Array.of(treadProbability, 2, 3, 4, 1, 3.5)) };
+}
+
+describe('getTireDecodeOptions', () => {
+  it('crops a camera photo to its guide frame', () => {
+    const guideFrame = { x: 0.1, y: 0.2, w: 0.8, h: 0.6 };
+
+    expect(getTireDecodeOptions({ width: 3000, height: 4000 }, guideFrame).crop).toEqual(
+      guideFrame,
+    );
+  });
+
+  it.each([
+    ['portrait', { width: 3000, height: 4000 }, { x: 0, y: 0.125, w: 1, h: 0.75 }],
+    ['landscape', { width: 4000, height: 3000 }, { x: 0.125, y: 0, w: 0.75, h: 1 }],
+  ])('crops an imported %s photo to its center square', (_orientation, photoSize, expectedCrop) => {
+    expect(getTireDecodeOptions(photoSize, null).crop).toEqual(expectedCrop);
+  });
+});
+
+describe('analyzeTirePhoto', () => {
+  it('returns the zone depths and the interval from the model output', async () => {
+    expect(await analyzeTirePhoto(IMAGE, createModel())).toEqual({
+      leftMm: 2,
+      centerMm: 3,
+      rightMm: 4,
+      lowerBoundMm: 1,
+      upperBoundMm: 3.5,
+    });
+  });
+
+  it('rejects with TREAD_NOT_FOUND when the tread probability is low', async () => {
+    await expect(analyzeTirePhoto(IMAGE, createModel(0.1))).rejects.toMatchObject({
+      code: 'TREAD_NOT_FOUND',
+    });
+  });
+
+  it('appends 0 to the pixels by default', async () => {
+    const model = createModel();
+
+    await analyzeTirePhoto(IMAGE, model);
+
+    expect(model.run).toHaveBeenCalledWith(Uint8Array.of(10, 20, 30, 255, 0));
+  });
+
+  it('appends 1 to the pixels when isNormalized is true', async () => {
+    const model = createModel();
+
+    await analyzeTirePhoto(IMAGE, model, { isNormalized: true });
+
+    expect(model.run).toHaveBeenCalledWith(Uint8Array.of(10, 20, 30, 255, 1));
+  });
+});
