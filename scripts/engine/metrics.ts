@@ -1,6 +1,12 @@
 import { groups, mean, sum } from 'd3-array';
 
-import { ENGINE_ISSUES, MIN_PROBABILITY_BY_SEVERITY, type EngineIssue } from '@/domain/engine';
+import {
+  ENGINE_ISSUES,
+  getSeverity,
+  SEVERITIES,
+  MIN_PROBABILITY_BY_SEVERITY,
+  type EngineIssue,
+} from '@/domain/engine';
 
 import { measureRate, measureStatistic, type Metric } from '../common/metrics';
 
@@ -49,6 +55,26 @@ function computeMacroAuroc(scores: readonly GroupScore[]): number {
   return mean(MACRO_AUROC_ISSUES, (issue) => computeAuroc(scores, issue)) ?? NaN;
 }
 
+/** Measures calibration: how often a finding of each severity names the group's labelled fault. */
+function measureCalibration(scores: GroupScore[]): Record<string, Metric> {
+  const findings = scores.flatMap((score) =>
+    ENGINE_ISSUES.map((issue) => ({
+      severity: getSeverity(getProbability(score, issue)),
+      isPresent: score.label === issue,
+    })),
+  );
+  return Object.fromEntries(
+    SEVERITIES.map((severity) => [
+      `fault_rate_at_severity_${severity}`,
+      measureRate(
+        findings
+          .filter((finding) => finding.severity === severity)
+          .map(({ isPresent }) => isPresent),
+      ),
+    ]),
+  );
+}
+
 /** Clips labelled `other_fault` count only as engines, because many resemble one of the faults. */
 export function measureAccuracy(predictions: ClipPrediction[]): Record<string, Metric> {
   const { low, high } = MIN_PROBABILITY_BY_SEVERITY;
@@ -76,5 +102,6 @@ export function measureAccuracy(predictions: ClipPrediction[]): Record<string, M
     urgent_false_positive_rate: measureRate(healthyMaxima.map((maximum) => maximum >= high)),
     non_engine_rejection_rate: measureRate(nonEngines.map(isRejected)),
     engine_rejection_rate: measureRate(engines.map(isRejected)),
+    ...measureCalibration(scores),
   };
 }

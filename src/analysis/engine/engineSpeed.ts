@@ -22,8 +22,10 @@ const MAX_CYCLE_LAG = Math.ceil(CYCLE_LAG_AT_ONE_RPM / MIN_IDLE_RPM);
 const LAG_COUNT = MAX_CYCLE_LAG + 2;
 
 const MIN_CYCLE_CORRELATION = 0.1;
-/** The factor by which the cycle's autocorrelation peak must exceed every other peak. */
+/** An autocorrelation peak is dominant if it exceeds every other peak by this factor. */
 const MIN_PEAK_RATIO = 1.25;
+/** A fraction of the cycle. */
+const FIRING_LAG_TOLERANCE = 0.02;
 
 export interface EngineSpeed {
   rpm: number;
@@ -51,18 +53,23 @@ function findPeaks(values: number[]): { lag: number; height: number }[] {
     });
 }
 
-/** No two cylinders sound the same, so the envelope repeats best after one whole cycle. */
+/**
+ * No two cylinders sound the same, so the envelope repeats best after one whole cycle. A peak that
+ * leads only narrowly is trusted if it spans four firings, the most common cylinder count.
+ */
 function estimateEngineSpeed(autocorrelation: number[]): EngineSpeed | null {
   const peaks = findPeaks(autocorrelation);
   const idlePeaks = peaks.filter(({ lag }) => lag >= MIN_CYCLE_LAG);
   const cyclePeak = greatest(idlePeaks, ({ height }) => height);
   if (!cyclePeak) return null;
   const otherPeakHeight = max(peaks, (peak) => (peak === cyclePeak ? 0 : peak.height)) ?? 0;
+  const isDominant = cyclePeak.height >= MIN_PEAK_RATIO * otherPeakHeight;
+  const previousLag = max(peaks, ({ lag }) => (lag < cyclePeak.lag ? lag : 0)) ?? 0;
+  const hasFourFirings = Math.abs(previousLag / cyclePeak.lag - 3 / 4) < FIRING_LAG_TOLERANCE;
+  const isPeriodic = cyclePeak.height >= MIN_CYCLE_CORRELATION * autocorrelation[0];
   return {
     rpm: CYCLE_LAG_AT_ONE_RPM / cyclePeak.lag,
-    isReliable:
-      cyclePeak.height >= MIN_CYCLE_CORRELATION * autocorrelation[0] &&
-      cyclePeak.height >= MIN_PEAK_RATIO * otherPeakHeight,
+    isReliable: isPeriodic && (isDominant || hasFourFirings),
   };
 }
 

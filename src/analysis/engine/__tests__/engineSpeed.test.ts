@@ -26,6 +26,12 @@ describe('createEngineSpeedEstimator', () => {
     );
   });
 
+  it('is reliable for a four-cylinder idle', () => {
+    const samples = synthesizeEngine(createContext(), { rpm: 750, cylinderCount: 4 });
+
+    expect(estimateSpeed(samples)?.isReliable).toBe(true);
+  });
+
   it('is unreliable above idle speed', () => {
     const samples = synthesizeEngine(createContext(), { rpm: 2000, cylinderCount: 4 });
 
