@@ -1,9 +1,9 @@
 import { STATUS_BY_SAFETY } from '@/domain/tire';
 
-import type { CheckCommands } from '../common/checkCommands';
 import { analyzeTireFile } from './analyzeTireFile';
 import { predictDataset } from './predictDataset';
 import { computeTireMetrics } from './tireMetrics';
+import type { CheckCommands } from '../common/checkCommands';
 
 export const tireCommands: CheckCommands = {
   async analyzeFile(filePath, model, options) {

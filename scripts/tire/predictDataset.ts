@@ -5,10 +5,10 @@ import path from 'node:path';
 import type { Model } from '@/analysis/model';
 import { getErrorCode } from '@/domain/errors';
 
+import { analyzeTireFile, type TireFileResult } from './analyzeTireFile';
 import type { EvaluationOptions } from '../common/checkCommands';
 import { loadModel, loadModelFile } from '../common/loadModel';
 import { readManifest } from '../common/readManifest';
-import { analyzeTireFile, type TireFileResult } from './analyzeTireFile';
 
 const DEPTH_COLUMNS = ['depth_mm', 'inner_mm', 'center_mm', 'outer_mm'] as const;
 type Column =

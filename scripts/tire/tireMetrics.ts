@@ -2,8 +2,8 @@ import { groups, mean } from 'd3-array';
 
 import { DEFAULT_ALERT_THRESHOLD_MM, LEGAL_LIMIT_MM, needsReplacement } from '@/domain/tire';
 
-import { measureRate, measureStatistic, type Metric } from '../common/metrics';
 import type { Measurement, Prediction } from './predictDataset';
+import { measureRate, measureStatistic, type Metric } from '../common/metrics';
 
 /** The estimate that a rejected photo counts as: the median of the measured depths. */
 const MEDIAN_DEPTH_MM = 3.4;

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+import pandas as pd
 import tensorflow as tf
 from numpy.typing import NDArray
 from sklearn.linear_model import QuantileRegressor
@@ -18,32 +19,35 @@ ROUNDING_MARGIN_MM = 0.05
 
 UNSAFE_RECALL = 0.95
 WORN_AS_GOOD_RATE = 0.05
+NON_TREAD_REJECTION_RATE = 0.94
+MAX_BALD_LOGIT_OFFSET = 2.5
 INTERVAL_QUANTILES = (0.1, 0.9)
 
 
 @dataclass(frozen=True)
 class Curve:
-    """A piecewise linear function, constant beyond its first and last knot."""
+    """A piecewise linear function of depth, constant beyond its first and last knot."""
 
     inputs_mm: list[float]
-    outputs_mm: list[float]
+    outputs: list[float]
 
-    def interpolate_depths(self, depths_mm: tf.Tensor) -> tf.Tensor:
+    def compute_outputs(self, depths_mm: tf.Tensor) -> tf.Tensor:
         """Evaluate the curve at `depths_mm`, of shape (batch, 1)."""
         starts_mm = np.array(self.inputs_mm[:-1], np.float32)
         widths_mm = np.diff(self.inputs_mm).astype(np.float32)
-        rises_mm = np.diff(self.outputs_mm).astype(np.float32)
+        rises = np.diff(self.outputs).astype(np.float32)
         fractions = tf.clip_by_value((depths_mm - starts_mm) / widths_mm, 0.0, 1.0)
-        return self.outputs_mm[0] + tf.reduce_sum(fractions * rises_mm, axis=1, keepdims=True)
+        return self.outputs[0] + tf.reduce_sum(fractions * rises, axis=1, keepdims=True)
 
 
 @dataclass(frozen=True)
 class Calibration:
-    """Curves from the network's estimate of the lowest zone to the values that the app shows."""
+    """Curves over the uncalibrated estimate of the lowest zone."""
 
     depth: Curve
     lower_bound: Curve
     upper_bound: Curve
+    tread_logit_offset: Curve
 
 
 def fit_depth_curve(estimates_mm: Depths, measurements_mm: Depths) -> Curve:
@@ -78,10 +82,31 @@ def fit_quantile_curve(estimates_mm: Depths, measurements_mm: Depths, quantile: 
     return Curve([0.0, MAX_DEPTH_MM], regression.predict([[0.0], [MAX_DEPTH_MM]]).tolist())
 
 
-def fit_calibration(estimates_mm: Depths, measurements_mm: Depths) -> Calibration:
-    """Fit all curves to the estimated and measured depths of each tire's lowest zone."""
+def fit_tread_logit_offset(non_treads: pd.DataFrame) -> Curve:
+    """Raise the tread logit of shallow estimates as far as `NON_TREAD_REJECTION_RATE` allows.
+
+    A bald tread resembles a sidewall, and must be reported as unsafe rather than rejected.
+    """
+    knots_mm = [LEGAL_LIMIT_MM, ALERT_THRESHOLD_MM]
+    for offset in np.linspace(MAX_BALD_LOGIT_OFFSET, 0):
+        logits = non_treads.tread_logit + np.interp(non_treads.estimate_mm, knots_mm, [offset, 0])
+        if np.mean(logits < 0) >= NON_TREAD_REJECTION_RATE:
+            break
+    return Curve(knots_mm, [float(offset), 0.0])
+
+
+def fit_calibration(predictions: pd.DataFrame) -> Calibration:
+    """Fit all curves to the columns `is_tread`, `tread_logit`, `estimate_mm` and `measured_mm`."""
+    estimates_mm, measurements_mm = (
+        predictions[["estimate_mm", "measured_mm"]].dropna().to_numpy().T
+    )
     lower_bound, upper_bound = (
         fit_quantile_curve(estimates_mm, measurements_mm, quantile)
         for quantile in INTERVAL_QUANTILES
     )
-    return Calibration(fit_depth_curve(estimates_mm, measurements_mm), lower_bound, upper_bound)
+    return Calibration(
+        depth=fit_depth_curve(estimates_mm, measurements_mm),
+        lower_bound=lower_bound,
+        upper_bound=upper_bound,
+        tread_logit_offset=fit_tread_logit_offset(predictions[~predictions.is_tread]),
+    )

@@ -12,7 +12,8 @@ import numpy as np
 import pandas as pd
 from numpy.typing import NDArray
 
-from training.tire.rendering.ground import render_ground
+from training.tire.normalization import PHOTO_SIZE_PX
+from training.tire.rendering.ground import render_blank_wall, render_ground
 from training.tire.rendering.tread import render_tread
 
 FOLD_COUNT = 4
@@ -31,16 +32,20 @@ LOW_READING_SCALE = 0.55
 RENDER_SIZE_PX = 336
 RENDERED_TREAD_COUNT = 1800
 RENDERED_GROUND_COUNT = 200
+RENDERED_PAVING_COUNT = 250
+RENDERED_WALL_COUNT = 120
 
 
 class Category(IntEnum):
-    """A stratum of the training batches."""
+    """A stratum of the training data."""
 
     NORMALIZED_TREAD = 0
     RAW_TREAD = 1
     RENDERED_TREAD = 2
     SIDEWALL = 3
     OTHER_SURFACE = 4
+    # Only the linear probe trains on these: paving and blank walls, which resemble worn treads.
+    HARD_NEGATIVE = 5
 
 
 TREAD_CATEGORIES = (Category.NORMALIZED_TREAD, Category.RAW_TREAD, Category.RENDERED_TREAD)
@@ -107,7 +112,7 @@ def draw_zone_depths(rng: np.random.Generator) -> list[float]:
 
 
 def render_examples(rng: np.random.Generator) -> Iterator[Example]:
-    """Yield rendered treads with exact zone depths, then rendered ground."""
+    """Yield rendered treads with exact zone depths, then rendered ground, paving and walls."""
     for _ in range(RENDERED_TREAD_COUNT):
         depths_mm = draw_zone_depths(rng)
         mean_mm = float(np.mean(depths_mm))
@@ -119,3 +124,8 @@ def render_examples(rng: np.random.Generator) -> Iterator[Example]:
         )
     for _ in range(RENDERED_GROUND_COUNT):
         yield Example(render_ground(rng, RENDER_SIZE_PX, RENDER_SIZE_PX), Category.OTHER_SURFACE)
+    for _ in range(RENDERED_PAVING_COUNT):
+        photo = render_ground(rng, PHOTO_SIZE_PX, PHOTO_SIZE_PX, paving_probability=1)
+        yield Example(photo, Category.HARD_NEGATIVE)
+    for _ in range(RENDERED_WALL_COUNT):
+        yield Example(render_blank_wall(rng, PHOTO_SIZE_PX), Category.HARD_NEGATIVE)

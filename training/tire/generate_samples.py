@@ -12,17 +12,17 @@ from training.tire.rendering.tread import render_tread
 
 WIDTH_PX = 900
 HEIGHT_PX = 1200
-VIEW_FRACTION = 0.9
+VIEW_FRACTION = 1.0
 MAX_FILE_SIZE_BYTES = 145_000
 # Each seed selects a pattern, a camera and a light. The depths run from left to right.
 SEED_AND_DEPTHS_MM_BY_NAME = {
-    "good": (31, (7.4, 7.6, 7.4)),
-    "fair": (31, (4.2, 4.4, 4.2)),
-    "worn": (31, (2.6, 2.8, 2.6)),
-    "bald": (31, (0.7, 0.9, 0.7)),
-    "left-worn": (31, (1.4, 4.2, 6.4)),
+    "good": (108, (7.4, 7.6, 7.4)),
+    "fair": (117, (3.7, 3.7, 3.7)),
+    "worn": (123, (2.6, 2.8, 2.6)),
+    "bald": (138, (0.7, 0.9, 0.7)),
+    "left-worn": (100, (1.4, 4.2, 6.4)),
 }
-GROUND_SEED = 1
+GROUND_SEED = 6
 # Gamma of the blue, green and red channels: rubber under a sky is slightly blue.
 CHANNEL_GAMMAS = np.array([0.86, 0.89, 0.91])
 

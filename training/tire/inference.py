@@ -6,47 +6,84 @@ import keras
 import numpy as np
 import tensorflow as tf
 
-from training.tire.calibration import Calibration
+from training.tire.calibration import Calibration, Curve
 from training.tire.examples import LOW_READING_SCALE
 from training.tire.network import DEPTH_STEP_MM, BranchOutputs
 from training.tire.normalization import PHOTO_SIZE_PX, downsample_photos, normalize_contrast
+from training.tire.probe import ProbeOutputs
 
 PIXEL_BYTE_COUNT = PHOTO_SIZE_PX * PHOTO_SIZE_PX * 4
 RGBA_TO_GRAY_KERNEL = np.array([0.299, 0.587, 0.114, 0], np.float32).reshape(1, 1, 4, 1) / 255
+DEPTH_PROBE_WEIGHT = 0.3
+TREAD_PROBE_WEIGHT = 0.6
+LOW_READING_TEMPERATURE = 2.0
+# On real treads, small estimated differences between zones do not correlate with measured ones.
+OFFSET_GAIN_BY_SPREAD = Curve(inputs_mm=[0.8, 1.8], outputs=[0.4, 1.0])
 MIN_BOUND_DISTANCE_MM = 0.1
 
 
+def has_more_contrast_on_left(images: tf.Tensor) -> tf.Tensor:
+    """Return, for each image, whether its left half deviates more from the mean than its right."""
+    deviations = tf.abs(images - tf.reduce_mean(images, [1, 2], keepdims=True))
+    left, right = (tf.reduce_mean(half, [1, 2, 3]) for half in tf.split(deviations, 2, axis=2))
+    return left > right
+
+
+def blend_estimates(
+    branch_estimates: Sequence[tf.Tensor], probe_estimate: tf.Tensor, probe_weight: float
+) -> tf.Tensor:
+    """Return the mean of `branch_estimates`, moved by `probe_weight` toward `probe_estimate`."""
+    branch_mean = tf.reduce_mean(branch_estimates, axis=0)
+    return (1 - probe_weight) * branch_mean + probe_weight * probe_estimate
+
+
+def decode_zone_offsets(branches: Sequence[BranchOutputs]) -> tf.Tensor:
+    """Return each zone's offset in mm from the mean depth."""
+    depths_mm = tf.reduce_mean([branch.zone_depths_mm for branch in branches], axis=0)
+    spread_mm = tf.reduce_max(depths_mm, axis=1) - tf.reduce_min(depths_mm, axis=1)
+    offsets_mm = depths_mm - tf.reduce_mean(depths_mm, axis=1, keepdims=True)
+    return offsets_mm * OFFSET_GAIN_BY_SPREAD.compute_outputs(spread_mm[:, None])
+
+
+def decode_depths(branches: Sequence[BranchOutputs], probe: ProbeOutputs) -> tf.Tensor:
+    """Return the expected gauge readings in mm of the left, center and right zone."""
+    mean_mm = blend_estimates(
+        [DEPTH_STEP_MM * tf.reduce_sum(tf.sigmoid(branch.depth_logits), 1) for branch in branches],
+        probe.mean_depths_mm,
+        DEPTH_PROBE_WEIGHT,
+    )
+    low_reading_probability = blend_estimates(
+        [tf.sigmoid(branch.low_reading_logits / LOW_READING_TEMPERATURE) for branch in branches],
+        tf.clip_by_value(probe.low_reading_scores, 0.0, 1.0),
+        DEPTH_PROBE_WEIGHT,
+    )
+    scale = 1 - (1 - LOW_READING_SCALE) * low_reading_probability
+    return (mean_mm[:, None] + decode_zone_offsets(branches)) * scale[:, None]
+
+
 class TreadEstimator(keras.layers.Layer):
-    """Estimates the tread probability and the uncalibrated zone depths of normalized images.
+    """Estimates the tread logit and the uncalibrated zone depths of normalized images."""
 
-    Every branch sees each image and its mirror image, so mirroring swaps left and right exactly.
-    """
-
-    def __init__(self, stem: keras.Model, branches: Sequence[keras.Model]) -> None:
+    def __init__(self, stem: keras.Model, branches: list[keras.Model], probe: keras.Model) -> None:
         super().__init__()
         self.stem = stem
-        self.branches = list(branches)
-
-    def run_branches(self, images: tf.Tensor) -> list[BranchOutputs]:
-        features = self.stem(images)
-        return [BranchOutputs(*branch(features)) for branch in self.branches]
+        self.branches = branches
+        self.probe = probe
 
     def call(self, images: tf.Tensor) -> tuple[tf.Tensor, tf.Tensor]:
-        mirrored_runs = [
-            run._replace(zone_depths_mm=tf.reverse(run.zone_depths_mm, [1]))
-            for run in self.run_branches(tf.reverse(images, [2]))
-        ]
-        runs = self.run_branches(images) + mirrored_runs
-        tread_probabilities = tf.add_n([tf.sigmoid(run.tread_logits) for run in runs]) / len(runs)
-        return tread_probabilities, tf.add_n([decode_depths(run) for run in runs]) / len(runs)
-
-
-def decode_depths(outputs: BranchOutputs) -> tf.Tensor:
-    """Return the expected gauge readings in mm of the left, center and right zone."""
-    mean_mm = DEPTH_STEP_MM * tf.reduce_sum(tf.sigmoid(outputs.depth_logits), 1, keepdims=True)
-    offsets_mm = outputs.zone_depths_mm - tf.reduce_mean(outputs.zone_depths_mm, 1, keepdims=True)
-    scale = 1 - (1 - LOW_READING_SCALE) * tf.sigmoid(outputs.low_reading_logits)
-    return (mean_mm + offsets_mm) * scale[:, None]
+        # The network always sees the side with more contrast on the right. An image and its mirror
+        # image therefore give the same depths in opposite order, at the cost of a single pass.
+        is_mirrored = has_more_contrast_on_left(images)[:, None]
+        features = self.stem(
+            tf.where(is_mirrored[..., None, None], tf.reverse(images, [2]), images)
+        )
+        branches = [BranchOutputs(*branch(features)) for branch in self.branches]
+        probe = ProbeOutputs(*tf.unstack(self.probe(features), axis=1))
+        tread_logits = blend_estimates(
+            [branch.tread_logits for branch in branches], probe.tread_logits, TREAD_PROBE_WEIGHT
+        )
+        depths_mm = decode_depths(branches, probe)
+        return tread_logits, tf.where(is_mirrored, tf.reverse(depths_mm, [1]), depths_mm)
 
 
 def decode_input(inputs: tf.Tensor) -> tf.Tensor:
@@ -59,15 +96,16 @@ def decode_input(inputs: tf.Tensor) -> tf.Tensor:
 
 
 def encode_output(
-    tread_probabilities: tf.Tensor, depths_mm: tf.Tensor, calibration: Calibration
+    tread_logits: tf.Tensor, depths_mm: tf.Tensor, calibration: Calibration
 ) -> tf.Tensor:
     """Return the tread probability, the three zone depths and the bounds of the lowest zone."""
     estimate_mm = tf.reduce_min(depths_mm, axis=1, keepdims=True)
-    min_mm = calibration.depth.interpolate_depths(estimate_mm)
-    lower_bound_mm = calibration.lower_bound.interpolate_depths(estimate_mm)
-    upper_bound_mm = calibration.upper_bound.interpolate_depths(estimate_mm)
+    min_mm = calibration.depth.compute_outputs(estimate_mm)
+    lower_bound_mm = calibration.lower_bound.compute_outputs(estimate_mm)
+    upper_bound_mm = calibration.upper_bound.compute_outputs(estimate_mm)
+    logit_offset = calibration.tread_logit_offset.compute_outputs(estimate_mm)
     columns = [
-        tread_probabilities[:, None],
+        tf.sigmoid(tread_logits[:, None] + logit_offset),
         min_mm + (depths_mm - estimate_mm),
         tf.nn.relu(tf.minimum(lower_bound_mm, min_mm - MIN_BOUND_DISTANCE_MM)),
         tf.maximum(upper_bound_mm, min_mm + MIN_BOUND_DISTANCE_MM),

@@ -1,21 +1,16 @@
 """Train one branch per fold and export them as tire-fold-N.tflite and, together, as tire.tflite."""
 
 import argparse
-import math
 from collections.abc import Sequence
 from itertools import chain
 from pathlib import Path
 
-import cv2
 import keras
 import numpy as np
-import tensorflow as tf
+from numpy.typing import NDArray
 
 from training.common.arguments import create_argument_parser
 from training.common.backbone import load_coco_weights
-from training.common.export import export_tflite
-from training.tire.augmentation import prepare_image
-from training.tire.calibration import Depths, fit_calibration
 from training.tire.examples import (
     FOLD_COUNT,
     Example,
@@ -23,10 +18,12 @@ from training.tire.examples import (
     load_tire_examples,
     render_examples,
 )
+from training.tire.export import export_models
+from training.tire.features import extract_features
 from training.tire.fitting import fit_branch
-from training.tire.inference import TreadEstimator, build_app_model
+from training.tire.inference import TreadEstimator
 from training.tire.network import build_branch, build_stem
-from training.tire.normalization import PHOTO_SIZE_PX
+from training.tire.probe import build_probe_backbone, fit_probe
 from training.tire.views import Views, create_views
 
 
@@ -56,43 +53,11 @@ def load_views(
     return Views(**np.load(cache_path))
 
 
-def estimate_out_of_fold(
-    fold_estimators: Sequence[TreadEstimator], measured_examples: Sequence[Example]
-) -> Depths:
-    """Return the lowest zone's depth of each example, from the estimator that left out its fold."""
-    functions = [tf.function(estimator) for estimator in fold_estimators]
-    estimates_mm = []
-    for example in measured_examples:
-        size = (PHOTO_SIZE_PX, PHOTO_SIZE_PX)
-        photo = cv2.resize(example.photo, size, interpolation=cv2.INTER_CUBIC)
-        image = prepare_image(photo, is_normalized=True)
-        _, depths_mm = functions[example.fold](image[None, ..., None])
-        estimates_mm.append(np.min(depths_mm))
-    return np.array(estimates_mm)
-
-
-def export_models(
-    stem: keras.Model,
-    branches: Sequence[keras.Model],
-    tire_examples: Sequence[Example],
-    output_directory: Path,
-) -> None:
-    """Export each branch, calibrated without its own fold, and the ensemble, calibrated on all."""
-    measured = [example for example in tire_examples if not math.isnan(example.measured_min_mm)]
-    folds = np.array([example.fold for example in measured])
-    measurements_mm = np.array([example.measured_min_mm for example in measured])
-    fold_estimators = [TreadEstimator(stem, [branch]) for branch in branches]
-    estimates_mm = estimate_out_of_fold(fold_estimators, measured)
-
-    for fold, estimator in enumerate(fold_estimators):
-        calibration = fit_calibration(estimates_mm[folds != fold], measurements_mm[folds != fold])
-        model = build_app_model(estimator, calibration)
-        export_tflite(model, output_directory / f"tire-fold-{fold}.tflite", float16_weights=True)
-
-    calibration = fit_calibration(estimates_mm, measurements_mm)
-    print(calibration)
-    model = build_app_model(TreadEstimator(stem, branches), calibration)
-    export_tflite(model, output_directory / "tire.tflite", float16_weights=True)
+def load_activations(cache_path: Path, backbone: keras.Model, views: Views) -> NDArray[np.float16]:
+    """Return the activations of `backbone` on `views`, creating `cache_path` on the first run."""
+    if not cache_path.exists():
+        np.save(cache_path, extract_features(backbone, views.features))
+    return np.load(cache_path)
 
 
 def train_models(arguments: argparse.Namespace) -> None:
@@ -107,7 +72,16 @@ def train_models(arguments: argparse.Namespace) -> None:
         branch = build_branch(weights)
         fit_branch(branch, views, fold, arguments.seed, arguments.output_directory / f"fold-{fold}")
         branches.append(branch)
-    export_models(stem, branches, tire_examples, arguments.output_directory)
+
+    backbone = build_probe_backbone(weights)
+    activations = load_activations(arguments.output_directory / "activations.npy", backbone, views)
+    fold_estimators = [
+        TreadEstimator(stem, [branch], fit_probe(backbone, activations, views, excluded_fold=fold))
+        for fold, branch in enumerate(branches)
+    ]
+    probe = fit_probe(backbone, activations, views, excluded_fold=None)
+    ensemble = TreadEstimator(stem, branches, probe)
+    export_models(fold_estimators, ensemble, tire_examples, arguments.output_directory)
 
 
 if __name__ == "__main__":

@@ -1,4 +1,4 @@
-"""Asphalt, paving and planks: the background of a tire, and photos without a tread."""
+"""Asphalt, paving and walls: the background of a tire, and photos without a tread."""
 
 import numpy as np
 from numpy.typing import NDArray
@@ -36,12 +36,22 @@ def create_joint_mask(rng: np.random.Generator, grid: Grid) -> Field:
     return np.clip((rng.uniform(2, 5) - distance_mm) / 2, 0, 1)
 
 
-def render_ground(rng: np.random.Generator, width_px: int, height_px: int) -> NDArray[np.uint8]:
+def render_ground(
+    rng: np.random.Generator, width_px: int, height_px: int, paving_probability: float = 0.6
+) -> NDArray[np.uint8]:
     """Return a grayscale photo of the ground, seen from above."""
     grid = Grid(width_px, height_px, width_px / rng.uniform(250, 600))
     albedo = create_gravel_albedo(rng, grid)
     height_mm = rng.uniform(1, 6) * albedo
-    if rng.random() < 0.6:
+    if rng.random() < paving_probability:
         albedo = 0.2 + rng.uniform(0, 1) * albedo
         height_mm = rng.uniform(0, 0.5) * height_mm - 5 * create_joint_mask(rng, grid)
     return expose_photo(rng, grid, compute_radiance(rng, grid, height_mm, albedo))
+
+
+def render_blank_wall(rng: np.random.Generator, size_px: int) -> NDArray[np.uint8]:
+    """Return a square grayscale photo of uneven light and sensor noise, or of one uniform value."""
+    light = rng.uniform(0, 20) * create_noise(rng, Grid(size_px, size_px, 1), size_px)
+    sensor_noise = rng.normal(0, rng.uniform(0, 4), light.shape)
+    variation = max(rng.uniform(-0.2, 1), 0) * (light + sensor_noise)
+    return np.clip(rng.uniform(0, 255) + variation, 0, 255).astype(np.uint8)

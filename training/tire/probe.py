@@ -1,0 +1,76 @@
+"""Linear models on the frozen backbone's mean activations, whose errors differ from a branch's."""
+
+from typing import NamedTuple
+
+import keras
+import numpy as np
+import tensorflow as tf
+from keras import layers
+from numpy.typing import NDArray
+from sklearn.linear_model import LogisticRegression, Ridge
+from sklearn.utils.class_weight import compute_sample_weight
+
+from training.common.backbone import FoldedConvolution, Weights, apply_block
+from training.tire.examples import TREAD_CATEGORIES
+from training.tire.network import STEM_BLOCK_COUNT, STEM_OUTPUT_SHAPE
+from training.tire.rendering.pattern import NEW_DEPTH_MM
+from training.tire.views import Views
+
+LAST_BLOCK_INDEX = 11
+RIDGE_PENALTY = 5000.0
+LOGISTIC_PENALTY = 30.0
+# Keeps standardization from amplifying channels that are almost constant.
+DEVIATION_FLOOR = 0.02
+
+
+class ProbeOutputs(NamedTuple):
+    """The columns of a probe's output, in order."""
+
+    tread_logits: tf.Tensor
+    mean_depths_mm: tf.Tensor
+    low_reading_scores: tf.Tensor
+
+
+def build_probe_backbone(weights: Weights) -> keras.Model:
+    """Return the frozen model from the stem's features to each depthwise channel's mean."""
+    stem_features = keras.Input(STEM_OUTPUT_SHAPE)
+    features = stem_features
+    for block_index in range(STEM_BLOCK_COUNT, LAST_BLOCK_INDEX + 1):
+        features = apply_block(
+            features, weights, block_index, is_trainable=False, is_normalized=False
+        )
+    means = [
+        layers.GlobalAveragePooling2D()(layer.output)
+        for layer in keras.Model(stem_features, features).layers
+        if isinstance(layer, FoldedConvolution) and layer.is_depthwise
+    ]
+    return keras.Model(stem_features, layers.Concatenate()(means))
+
+
+def fit_probe(
+    backbone: keras.Model,
+    activations: NDArray[np.float16],
+    views: Views,
+    excluded_fold: int | None,
+) -> keras.Model:
+    """Return `backbone` with linear `ProbeOutputs`, fitted to its `activations` on `views`."""
+    inputs = activations.astype(np.float32)
+    means, deviations = inputs.mean(axis=0), inputs.std(axis=0) + DEVIATION_FLOOR
+    inputs = (inputs - means) / deviations
+
+    is_included = views.folds != excluded_fold
+    is_tread = np.isin(views.categories, TREAD_CATEGORIES)
+    classifier = LogisticRegression(C=1 / LOGISTIC_PENALTY, tol=2e-4, max_iter=300)
+    category_weights = compute_sample_weight("balanced", views.categories[is_included])
+    classifier.fit(inputs[is_included], is_tread[is_included], category_weights)
+
+    has_depth = is_included & np.isfinite(views.depth_ranges_mm).any(axis=1)
+    depths_mm = np.clip(views.depth_ranges_mm, 0, NEW_DEPTH_MM).mean(axis=1)
+    targets = np.column_stack([depths_mm, views.is_low_reading])
+    regressor = Ridge(RIDGE_PENALTY).fit(inputs[has_depth], targets[has_depth])
+
+    head = layers.Dense(len(ProbeOutputs._fields))
+    outputs = head((backbone.output - means) / deviations)
+    kernel = np.vstack([classifier.coef_, regressor.coef_]).T
+    head.set_weights([kernel, np.hstack([classifier.intercept_, regressor.intercept_])])
+    return keras.Model(backbone.input, outputs)
