@@ -3,8 +3,6 @@ import { getErrorCode } from '@/domain/errors';
 import type { Box } from '@/domain/geometry';
 import { getPaintOverall } from '@/domain/paint';
 
-import type { CheckCommands } from '../common/checkCommands';
-import { loadModel } from '../common/loadModel';
 import { analyzePhotoFile } from './analyzePhotoFile';
 import { readLabelledPhotos, type LabelledPhoto } from './dataset';
 import {
@@ -13,6 +11,8 @@ import {
   measureSimulatedMetrics,
   type PhotoResult,
 } from './metrics';
+import type { CheckCommands } from '../common/checkCommands';
+import { loadModel } from '../common/loadModel';
 
 /** The split that training/paint/generate_simulated_set.py writes. */
 const SIMULATED_SPLIT = 'simulated';

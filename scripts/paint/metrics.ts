@@ -3,8 +3,8 @@ import { groups } from 'd3-array';
 import { computeIou } from '@/analysis/paint/boxOverlap';
 import { DAMAGE_KINDS, type PaintDetection } from '@/domain/paint';
 
-import { measureRate, type Metric } from '../common/metrics';
 import type { Label, LabelledPhoto } from './dataset';
+import { measureRate, type Metric } from '../common/metrics';
 
 const MIN_MATCH_IOU = 0.3;
 

@@ -4,13 +4,15 @@ import type { Box } from '@/domain/geometry';
 import { clamp } from '@/domain/numbers';
 import { MIN_AGING_FINDING_SCORE } from '@/domain/paint';
 
-import { computeArea } from './boxOverlap';
+import { computeArea, hasOverlap } from './boxOverlap';
 import { MIN_SCORE_BY_KIND } from './candidates';
 import type { Candidate } from './modelOutput';
 
 const MAX_AGING_SCORE = 100;
 /** Aged paint over this fraction of a photo scores `MAX_AGING_SCORE`. */
 const FULL_AGING_COVERAGE = 0.6;
+/** Nine in ten undamaged validation photos have no aging candidate above this score. */
+const CLEAN_PAINT_SCORE = 0.2;
 
 function isAging({ kind }: Candidate): boolean {
   return kind === 'aging';
@@ -33,8 +35,11 @@ export function scorePhotoAging(
   const agedBoxes = selected.filter(isAging).map(({ box }) => box);
   if (agedBoxes.length > 0) return scoreAgedArea(agedBoxes);
 
-  const bestScore = max(candidates.filter(isAging), ({ score }) => score) ?? 0;
-  const evidence = clamp(bestScore / MIN_SCORE_BY_KIND.aging, 0, 1);
-  // Squaring keeps the low scores that any clean panel receives near 0.
-  return Math.round((MIN_AGING_FINDING_SCORE - 1) * evidence ** 2);
+  // Any damage raises the aging output around it, which is no evidence of aged paint.
+  const unexplained = candidates
+    .filter(isAging)
+    .filter(({ box }) => selected.every((finding) => !hasOverlap(finding.box, box)));
+  const bestScore = max(unexplained, ({ score }) => score) ?? 0;
+  const evidence = (bestScore - CLEAN_PAINT_SCORE) / (MIN_SCORE_BY_KIND.aging - CLEAN_PAINT_SCORE);
+  return Math.round((MIN_AGING_FINDING_SCORE - 1) * clamp(evidence, 0, 1));
 }

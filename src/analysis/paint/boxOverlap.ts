@@ -20,3 +20,19 @@ export function computeIou(first: Box, second: Box): number {
 export function computeContainment(first: Box, second: Box): number {
   return computeIntersectionArea(first, second) / Math.min(computeArea(first), computeArea(second));
 }
+
+/** Returns the smallest box that contains both boxes. */
+export function encloseBoxes(first: Box, second: Box): Box {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  return {
+    x,
+    y,
+    w: Math.max(first.x + first.w, second.x + second.w) - x,
+    h: Math.max(first.y + first.h, second.y + second.h) - y,
+  };
+}
+
+export function hasOverlap(first: Box, second: Box): boolean {
+  return computeIntersectionArea(first, second) > 0;
+}

@@ -1,6 +1,6 @@
 import type { DamageKind } from '@/domain/paint';
 
-import { computeContainment, computeIou } from './boxOverlap';
+import { computeContainment, computeIou, encloseBoxes, hasOverlap } from './boxOverlap';
 import type { Candidate } from './modelOutput';
 
 /** Chosen on the validation split. */
@@ -20,14 +20,31 @@ function isSameDamage(first: Candidate, second: Candidate): boolean {
     : computeIou(first.box, second.box) > MAX_OTHER_KIND_IOU;
 }
 
-/** Returns the best candidate for each damage that reaches its kind's threshold, best first. */
+function removeDuplicates(ranked: readonly Candidate[]): Candidate[] {
+  const distinct: Candidate[] = [];
+  for (const candidate of ranked) {
+    if (!distinct.some((better) => isSameDamage(better, candidate))) distinct.push(candidate);
+  }
+  return distinct;
+}
+
+/** Joins overlapping boxes of one kind, such as the two ends of a long scratch. */
+function mergeFragments(ranked: readonly Candidate[]): Candidate[] {
+  const merged: Candidate[] = [];
+  for (const fragment of ranked) {
+    const better = merged.find(
+      ({ kind, box }) => kind === fragment.kind && hasOverlap(box, fragment.box),
+    );
+    if (better) better.box = encloseBoxes(better.box, fragment.box);
+    else merged.push({ ...fragment });
+  }
+  return merged;
+}
+
+/** Returns one candidate for each damage that reaches its kind's threshold, best first. */
 export function selectCandidates(candidates: readonly Candidate[]): Candidate[] {
   const ranked = candidates
     .filter(({ kind, score }) => score >= MIN_SCORE_BY_KIND[kind])
     .sort((first, second) => second.score - first.score);
-  const selected: Candidate[] = [];
-  for (const candidate of ranked) {
-    if (!selected.some((better) => isSameDamage(better, candidate))) selected.push(candidate);
-  }
-  return selected.slice(0, MAX_FINDINGS_PER_PHOTO);
+  return mergeFragments(removeDuplicates(ranked)).slice(0, MAX_FINDINGS_PER_PHOTO);
 }

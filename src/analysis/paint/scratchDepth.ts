@@ -8,11 +8,11 @@ import type { DepthClass } from '@/domain/paint';
 const SCAN_LINE_COUNT = 12;
 /** Distance from a scratch pixel to the paint that it is compared with. */
 const PAINT_DISTANCE_PX = 4;
-/** A scratch is as deep as its deeper parts; the top fifth of crossings may be panel edges. */
-const DEPTH_QUANTILE = 0.8;
+/** A scratch is as deep as its deeper parts; the top third of crossings may be trim or glints. */
+const DEPTH_QUANTILE = 0.65;
 /** Chosen on simulated scratches of the validation split. */
-const MIN_BASE_COAT_OPACITY = 0.2;
-const MIN_PRIMER_OPACITY = 0.42;
+const MIN_BASE_COAT_OPACITY = 0.14;
+const MIN_PRIMER_OPACITY = 0.33;
 
 /**
  * Returns how completely (0–1) the pixel at `byteOffset` hides the paint `paintByteOffset` to

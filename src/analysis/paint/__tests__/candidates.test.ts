@@ -1,0 +1,45 @@
+import { DAMAGE_KINDS } from '@/domain/paint';
+
+import { MAX_FINDINGS_PER_PHOTO, MIN_SCORE_BY_KIND, selectCandidates } from '../candidates';
+import { createCandidate } from './builders';
+
+const INNER_BOX = { x: 0.15, y: 0.15, w: 0.1, h: 0.1 };
+
+describe('selectCandidates', () => {
+  it.each(DAMAGE_KINDS)('keeps %s at its threshold', (kind) => {
+    const candidate = createCandidate({ kind, score: MIN_SCORE_BY_KIND[kind] });
+    expect(selectCandidates([candidate])).toEqual([candidate]);
+  });
+
+  it.each(DAMAGE_KINDS)('drops %s below its threshold', (kind) => {
+    const candidate = createCandidate({ kind, score: MIN_SCORE_BY_KIND[kind] - 0.01 });
+    expect(selectCandidates([candidate])).toEqual([]);
+  });
+
+  it('keeps the better of two nested boxes of one kind', () => {
+    const better = createCandidate({ box: INNER_BOX, score: 0.9 });
+    expect(selectCandidates([createCandidate(), better])).toEqual([better]);
+  });
+
+  it('keeps the better kind when two kinds share a box', () => {
+    const better = createCandidate({ kind: 'dent', score: 0.9 });
+    expect(selectCandidates([createCandidate(), better])).toEqual([better]);
+  });
+
+  it('keeps a small scratch inside a dent', () => {
+    const candidates = [createCandidate({ kind: 'dent' }), createCandidate({ box: INNER_BOX })];
+    expect(selectCandidates(candidates)).toHaveLength(2);
+  });
+
+  it('merges the overlapping ends of one scratch', () => {
+    const ends = [0, 0.375].map((x) => createCandidate({ box: { x, y: 0, w: 0.5, h: 0.25 } }));
+    expect(selectCandidates(ends)).toMatchObject([{ box: { x: 0, y: 0, w: 0.875, h: 0.25 } }]);
+  });
+
+  it('returns at most MAX_FINDINGS_PER_PHOTO', () => {
+    const candidates = Array.from({ length: 20 }, (_, index) =>
+      createCandidate({ box: { x: index / 20, y: 0, w: 0.04, h: 0.04 } }),
+    );
+    expect(selectCandidates(candidates)).toHaveLength(MAX_FINDINGS_PER_PHOTO);
+  });
+});
