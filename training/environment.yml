@@ -10,8 +10,6 @@ dependencies:
   - scipy
   - scikit-learn
   - pandas
-  - pillow
   - py-opencv
-  - pysoundfile
   - ruff=0.16.9
   - mypy=2.3.0

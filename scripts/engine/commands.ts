@@ -5,15 +5,15 @@ import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
 import type { Model } from '@/analysis/model';
 import { getEngineOverall } from '@/domain/engine';
 
-import type { CheckCommands, EvaluationOptions } from '../common/checkCommands';
-import { loadModel, loadModelFile } from '../common/loadModel';
-import type { Metric } from '../common/metrics';
 import { readClips } from './dataset';
 import { measureAccuracy, type ClipPrediction } from './metrics';
 import { predictProbabilities } from './predictProbabilities';
 import { processAudio } from './processAudio';
 import { readAudioFile } from './readAudioFile';
 import { createRobustnessEvaluator } from './robustness';
+import type { CheckCommands, EvaluationOptions } from '../common/checkCommands';
+import { loadModel, loadModelFile } from '../common/loadModel';
+import type { Metric } from '../common/metrics';
 
 async function analyzeFile(filePath: string, model: Model) {
   const recording = processAudio(await readAudioFile(filePath));

@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import type { AudioChunk } from '@/analysis/engine/audioChunk';
 
-import { readManifest } from '../common/readManifest';
 import { readAudioFile } from './readAudioFile';
+import { readManifest } from '../common/readManifest';
 
 type Column = 'file' | 'label' | 'group_id' | 'fold' | 'source' | 'licence_tier';
 

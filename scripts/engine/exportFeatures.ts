@@ -10,8 +10,6 @@ import {
 } from '@/analysis/engine/modelInput';
 import { encodePcm } from '@/analysis/engine/wav';
 
-import { createRandom } from '../../dev/simulation/random';
-import { scaleSignal } from '../../dev/simulation/signals';
 import { readClips } from './dataset';
 import { processAudio } from './processAudio';
 import {
@@ -20,6 +18,8 @@ import {
   type Recording,
   type TrainingExample,
 } from './trainingExamples';
+import { createRandom } from '../../dev/simulation/random';
+import { scaleSignal } from '../../dev/simulation/signals';
 
 const USAGE =
   'Usage: tsx scripts/engine/exportFeatures.ts --dataset-directory <path> ' +

@@ -7,13 +7,13 @@ import { decodePcm, encodePcm } from '@/analysis/engine/wav';
 import type { Model } from '@/analysis/model';
 import { ENGINE_ISSUES, SILENCE_THRESHOLD_DBFS, type EngineIssue } from '@/domain/engine';
 
+import { predictProbabilities } from './predictProbabilities';
+import { processAudio } from './processAudio';
+import { estimateRpm } from './trainingExamples';
 import { addFault } from '../../dev/simulation/addFault';
 import { createRandom } from '../../dev/simulation/random';
 import { convertDbToGain, scaleSignal } from '../../dev/simulation/signals';
 import { measureRate, measureStatistic, type Metric } from '../common/metrics';
-import { predictProbabilities } from './predictProbabilities';
-import { processAudio } from './processAudio';
-import { estimateRpm } from './trainingExamples';
 
 const GAIN_CHANGE_DB = 12;
 const ALTERNATE_SAMPLE_RATE_HZ = 48_000;

@@ -6,6 +6,8 @@ import { WINDOW_SAMPLE_COUNT } from '@/analysis/engine/modelInput';
 import { createResampler } from '@/analysis/engine/resampler';
 import { ENGINE_ISSUES } from '@/domain/engine';
 
+import { augmentSignal, mixBackground } from './augmentation';
+import type { Clip } from './dataset';
 import { addFault } from '../../dev/simulation/addFault';
 import {
   synthesizeAlarm,
@@ -17,8 +19,6 @@ import {
 } from '../../dev/simulation/nonEngineSounds';
 import type { SignalContext } from '../../dev/simulation/signals';
 import { drawEngineParameters, synthesizeEngine } from '../../dev/simulation/synthesizeEngine';
-import { augmentSignal, mixBackground } from './augmentation';
-import type { Clip } from './dataset';
 
 const AUGMENTED_COUNT_PER_GROUP: Record<string, number> = {
   healthy: 20,

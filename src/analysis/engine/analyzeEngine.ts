@@ -46,11 +46,14 @@ async function classifyRecording(
       `engineProbability must be at least ${MIN_ENGINE_PROBABILITY}, received ${engineProbability}`,
     );
   }
-  // The weights keep a window of speech or handling noise from deciding a finding.
+  // The root mean square keeps a fault that lasts a few seconds from being averaged away. The weights
+  // keep a window of speech or handling noise from deciding a finding.
   return ENGINE_ISSUES.map((issue, index) => {
-    const probability =
-      sum(windows, (window) => window.engineProbability * window.faultProbabilities[index]) /
-      totalWeight;
+    const sumOfSquares = sum(
+      windows,
+      (window) => window.engineProbability * window.faultProbabilities[index] ** 2,
+    );
+    const probability = Math.sqrt(sumOfSquares / totalWeight);
     return { issue, probability, severity: getSeverity(probability) };
   });
 }

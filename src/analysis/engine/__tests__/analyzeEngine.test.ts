@@ -77,6 +77,15 @@ describe('analyzeEngine with the shipped model', () => {
     expect(getHeardFaults(findings)).toMatchObject([{ issue: 'knock' }]);
   });
 
+  it('finds a belt noise that lasts 3 s of 15 s', async () => {
+    const { samples } = recordSound('healthy', 15);
+    samples.set(recordSound('belt', 3).samples, 6 * 44_100);
+
+    const { findings } = await analyzeEngine(processAudio({ samples }), model);
+
+    expect(getHeardFaults(findings)).toMatchObject([{ issue: 'belt' }]);
+  });
+
   it('accepts 1.5 s', async () => {
     const { findings } = await analyzeEngine(recordSound('belt', 1.5), model);
 
