@@ -11,10 +11,11 @@ from training.paint.targets import OUTPUT_STRIDE
 # `MODEL_INPUT_SIZE` in src/analysis/paint/analyzePaintPhoto.ts.
 INPUT_SIZE = 384
 # The side in pixels, and whether it is mirrored, of each view whose predictions are averaged.
-VIEWS = ((384, False), (320, True), (256, False))
-GRID_SIZE = 40
+VIEWS = ((INPUT_SIZE, False), (256, True))
+GRID_SIZE = INPUT_SIZE // OUTPUT_STRIDE
 CANDIDATE_COUNT = 32
-MIN_VOTING_IOU = 0.5
+# A frame with a lower mean absolute deviation is blank, which the classifier takes for paint.
+MIN_PIXEL_DEVIATION = 1.5 / 127.5
 
 
 def predict_view(
@@ -30,18 +31,6 @@ def predict_view(
     return tf.reverse(maps, [2]) if is_mirrored else maps
 
 
-def compute_pairwise_iou(first: tf.Tensor, second: tf.Tensor) -> tf.Tensor:
-    def compute_area(top_left: tf.Tensor, bottom_right: tf.Tensor) -> tf.Tensor:
-        width, height = tf.unstack(tf.nn.relu(bottom_right - top_left), axis=2)
-        return width * height
-
-    first_start, first_end = tf.split(tf.expand_dims(first, 1), 2, axis=2)
-    second_start, second_end = tf.split(tf.expand_dims(second, 0), 2, axis=2)
-    overlap = compute_area(tf.maximum(first_start, second_start), tf.minimum(first_end, second_end))
-    union = compute_area(first_start, first_end) + compute_area(second_start, second_end) - overlap
-    return overlap / union
-
-
 def extract_candidates(maps: tf.Tensor) -> tf.Tensor:
     """Returns rows of kind index, score, left, top, right and bottom for the highest peaks."""
     kind_count = len(DAMAGE_KINDS)
@@ -55,15 +44,8 @@ def extract_candidates(maps: tf.Tensor) -> tf.Tensor:
     peak_scores, peak_indices = tf.math.top_k(tf.reshape(scores * is_peak, [-1]), CANDIDATE_COUNT)
     kind_indices = peak_indices % kind_count
     peak_boxes = tf.gather(boxes, peak_indices // kind_count)
-
-    # Box voting: a peak takes the score-weighted mean of all boxes that agree with its own.
-    cell_scores = tf.gather(tf.transpose(tf.reshape(scores, (-1, kind_count))), kind_indices)
-    agrees = tf.cast(compute_pairwise_iou(peak_boxes, boxes) > MIN_VOTING_IOU, tf.float32)
-    votes = agrees * (tf.square(cell_scores) + 1e-9)
-    voted_boxes = (votes @ boxes) / tf.reduce_sum(votes, axis=1, keepdims=True)
-    return tf.concat(
-        [tf.stack([tf.cast(kind_indices, tf.float32), peak_scores], 1), voted_boxes], 1
-    )
+    kinds_and_scores = tf.stack([tf.cast(kind_indices, tf.float32), peak_scores], axis=1)
+    return tf.concat([kinds_and_scores, peak_boxes], axis=1)
 
 
 class PhotoAnalysis(keras.layers.Layer):
@@ -77,9 +59,11 @@ class PhotoAnalysis(keras.layers.Layer):
     def call(self, rgba: tf.Tensor) -> tf.Tensor:
         image = tf.cast(rgba, tf.float32)[:, :, :, :3] / 127.5 - 1
         thumbnail = tf.image.resize(image, (CLASSIFIER_INPUT_SIZE, CLASSIFIER_INPUT_SIZE))
+        deviations = tf.abs(thumbnail - tf.reduce_mean(thumbnail, axis=(1, 2), keepdims=True))
+        has_content = tf.cast(tf.reduce_mean(deviations) >= MIN_PIXEL_DEVIATION, tf.float32)
         maps = sum(predict_view(self.detector, image, *view) for view in VIEWS) / len(VIEWS)
         candidates = tf.reshape(extract_candidates(maps), (1, -1))
-        return tf.concat([self.car_classifier(thumbnail), candidates], 1)
+        return tf.concat([self.car_classifier(thumbnail) * has_content, candidates], 1)
 
 
 def build_inference_model(detector: keras.Model, car_classifier: keras.Model) -> keras.Model:

@@ -11,8 +11,7 @@ HEATMAP_COUNT = len(DAMAGE_KINDS) + 1
 MIN_BOX_SIDE = 11
 # The Gaussian's standard deviation, in half-sides of its box.
 GAUSSIAN_SIGMA = 0.5
-# A labeller who drew a box saw its surroundings, up to this many half-sides from its center.
-SURROUNDINGS_RADIUS = 2.0
+# A labeller who drew a box saw its surroundings, which are therefore probable negatives.
 SURROUNDINGS_WEIGHT = 0.5
 # A Gaussian with a smaller sum is weighted up, so that large boxes do not dominate.
 REFERENCE_GAUSSIAN_SUM = 25.0
@@ -29,13 +28,15 @@ def compute_offsets(cell_centers: np.ndarray, box: np.ndarray) -> np.ndarray:
     return np.abs(cell_centers - (box[:2] + box[2:]) / 2) / half_sides
 
 
-def compute_label_mask(photo: Photo, cell_centers: np.ndarray) -> np.ndarray:
+def compute_label_mask(
+    photo: Photo, cell_centers: np.ndarray, surroundings_radius: float
+) -> np.ndarray:
     """Returns, per cell and heatmap, how far the absence of a box means absence of damage."""
     is_exhaustive = [kind in photo.exhaustive_kinds for kind in DAMAGE_KINDS]
     is_exhaustive.append({"scratch", "dent"} <= set(photo.exhaustive_kinds))
     mask = np.full((*cell_centers.shape[:2], HEATMAP_COUNT), is_exhaustive, np.float32)
     for damage in filter(is_learnable, photo.damages):
-        is_near = compute_offsets(cell_centers, damage.box).max(axis=2) <= SURROUNDINGS_RADIUS
+        is_near = compute_offsets(cell_centers, damage.box).max(axis=2) <= surroundings_radius
         mask[is_near] = np.maximum(mask[is_near], SURROUNDINGS_WEIGHT)
     for damage in photo.damages:
         if not is_learnable(damage):
@@ -43,13 +44,13 @@ def compute_label_mask(photo: Photo, cell_centers: np.ndarray) -> np.ndarray:
     return mask
 
 
-def build_targets(photo: Photo) -> dict[str, np.ndarray]:
+def build_targets(photo: Photo, surroundings_radius: float) -> dict[str, np.ndarray]:
     """Returns the float32 targets of the square `photo`. Distances are in cells."""
     grid_size = len(photo.pixels) // OUTPUT_STRIDE
     coordinates = (np.arange(grid_size) + 0.5) * OUTPUT_STRIDE
     cell_centers = np.stack(np.meshgrid(coordinates, coordinates), axis=2)
     heatmaps = np.zeros((grid_size, grid_size, HEATMAP_COUNT), np.float32)
-    heatmap_weights = compute_label_mask(photo, cell_centers)
+    heatmap_weights = compute_label_mask(photo, cell_centers, surroundings_radius)
     distances = np.ones((grid_size, grid_size, 4), np.float32)
     box_weights = np.zeros((grid_size, grid_size), np.float32)
 

@@ -12,7 +12,7 @@ from training.common.backbone import calibrate_normalization
 from training.paint.dataset import Photo
 from training.paint.losses import Tensors, compute_loss
 from training.paint.sampling import ExampleSampler
-from training.paint.schedule import STEP_COUNT, get_learning_rate_factor, get_stage
+from training.paint.schedule import AVERAGED_STEPS, STEP_COUNT, get_learning_rate_factor, get_stage
 from training.paint.targets import build_targets
 
 # Each shard of a batch is drawn and differentiated on its own thread.
@@ -22,7 +22,7 @@ BACKBONE_LEARNING_RATE = 3e-4
 HEAD_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 WEIGHT_AVERAGE_MOMENTUM = 0.998
-CHECKPOINT_INTERVAL_STEPS = 100
+CHECKPOINT_INTERVAL_STEPS = 200
 STATISTICS_SHARD_COUNT = 100
 
 
@@ -61,8 +61,9 @@ class DetectorTrainer:
     def draw_shard(self, step: int, shard_index: int) -> tuple[np.ndarray, Tensors]:
         """Returns images and targets that a resumed run draws identically."""
         rng = np.random.default_rng([self.seed, step, shard_index])
-        photos = [self.sampler.draw_example(get_stage(step), rng) for _ in range(SHARD_SIZE)]
-        targets = [build_targets(photo) for photo in photos]
+        stage = get_stage(step)
+        photos = [self.sampler.draw_example(stage, rng) for _ in range(SHARD_SIZE)]
+        targets = [build_targets(photo, stage.surroundings_radius) for photo in photos]
         images = np.stack([photo.pixels for photo in photos]).astype(np.float32) / 127.5 - 1
         return images, {name: np.stack([target[name] for target in targets]) for name in targets[0]}
 
@@ -86,17 +87,24 @@ class DetectorTrainer:
             optimizer.learning_rate.assign(rate * rate_factor)
             optimizer.apply(gradients)
 
-    def load_averaged_weights(self, step: int) -> None:
-        """Swaps in the weights' moving average and recomputes the normalization statistics."""
-        for optimizer, variables in zip(self.optimizers, self.variable_groups, strict=True):
-            optimizer.finalize_variable_values(variables)
+    def load_averaged_weights(self, checkpoint_directory: Path) -> None:
+        """Loads the mean of the moving averages at `AVERAGED_STEPS` and renormalizes it."""
+        snapshots = []
+        for step in AVERAGED_STEPS:
+            self.checkpoint.restore(str(checkpoint_directory / f"ckpt-{step}"))
+            for optimizer, variables in zip(self.optimizers, self.variable_groups, strict=True):
+                optimizer.finalize_variable_values(variables)
+            snapshots.append(self.detector.get_weights())
+        self.detector.set_weights([np.mean(values, 0) for values in zip(*snapshots, strict=True)])
         update_statistics = tf.function(lambda images: self.detector(images, training=True))
         for shard_index in range(STATISTICS_SHARD_COUNT):
-            update_statistics(self.draw_shard(step, shard_index)[0])
+            update_statistics(self.draw_shard(STEP_COUNT, shard_index)[0])
 
     def train(self, checkpoint_directory: Path) -> None:
         """Trains from the last checkpoint in `checkpoint_directory` up to `STEP_COUNT`."""
-        manager = tf.train.CheckpointManager(self.checkpoint, checkpoint_directory, max_to_keep=3)
+        manager = tf.train.CheckpointManager(
+            self.checkpoint, checkpoint_directory, max_to_keep=None
+        )
         manager.restore_or_initialize()
         losses: list[tf.Tensor] = []
         with ThreadPoolExecutor(SHARD_COUNT) as executor:
@@ -109,4 +117,4 @@ class DetectorTrainer:
                     manager.save(step)
                     print(f"step={step}/{STEP_COUNT} loss={np.mean(losses):.3f}", flush=True)
                     losses.clear()
-        self.load_averaged_weights(STEP_COUNT)
+        self.load_averaged_weights(checkpoint_directory)

@@ -13,7 +13,8 @@ import { classifyScratchDepth } from './scratchDepth';
 export const PAINT_MODEL_VERSION = 'paint-1.0';
 
 const MODEL_INPUT_SIZE: Size = { width: 384, height: 384 };
-const MIN_CAR_PROBABILITY = 0.5;
+/** Rejects about 1% of the cars in the validation split. */
+const MIN_CAR_PROBABILITY = 0.4;
 
 export interface PaintAnalysis {
   /** Ordered by descending confidence. */

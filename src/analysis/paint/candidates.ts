@@ -5,14 +5,14 @@ import type { Candidate } from './modelOutput';
 
 /** Chosen on the validation split. */
 export const MIN_SCORE_BY_KIND: Record<DamageKind, number> = {
-  scratch: 0.35,
-  dent: 0.35,
-  chip: 0.35,
-  aging: 0.35,
+  scratch: 0.52,
+  dent: 0.47,
+  chip: 0.51,
+  aging: 0.52,
 };
 export const MAX_FINDINGS_PER_PHOTO = 10;
 const MAX_SAME_KIND_CONTAINMENT = 0.5;
-const MAX_OTHER_KIND_IOU = 0.4;
+const MAX_OTHER_KIND_IOU = 0.7;
 
 function isSameDamage(first: Candidate, second: Candidate): boolean {
   return first.kind === second.kind
