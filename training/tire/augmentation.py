@@ -50,6 +50,18 @@ def reduce_resolution(rng: np.random.Generator, photo: Photo) -> Photo:
     return cv2.imdecode(jpeg, cv2.IMREAD_GRAYSCALE)
 
 
+def apply_random_blur(rng: np.random.Generator, photo: Photo) -> Photo:
+    """Return the 448 px `photo` out of focus or with motion blur."""
+    if rng.random() < 0.6:
+        return cv2.GaussianBlur(photo, (0, 0), 2.8 + rng.exponential(2.5))
+    length_px = int(rng.integers(14, 40))
+    line = np.zeros((length_px, length_px), np.float32)
+    line[length_px // 2] = 1
+    rotation = cv2.getRotationMatrix2D((length_px / 2, length_px / 2), rng.uniform(0, 180), 1)
+    kernel = cv2.warpAffine(line, rotation, line.shape)
+    return cv2.filter2D(photo, -1, kernel / kernel.sum())
+
+
 def crop_example(rng: np.random.Generator, example: Example) -> Photo:
     """Return a 448 px crop for which the labels of `example` still hold."""
     photo = example.photo
@@ -57,6 +69,8 @@ def crop_example(rng: np.random.Generator, example: Example) -> Photo:
         if rng.random() < 0.5:
             return crop_random_square(rng, photo, 0.88)
         return crop_random_square(rng, remove_padding(photo), 0.65)
+    if example.category == Category.BLURRED_TREAD:
+        return apply_random_blur(rng, crop_random_square(rng, remove_padding(photo), 0.8))
     is_rendered = example.category == Category.RENDERED_TREAD
     if rng.random() < (0.15 if is_rendered else 0.4):
         photo = reduce_resolution(rng, photo)

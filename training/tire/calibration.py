@@ -21,7 +21,8 @@ UNSAFE_RECALL = 0.95
 WORN_AS_GOOD_RATE = 0.05
 NON_TREAD_REJECTION_RATE = 0.94
 MAX_BALD_LOGIT_OFFSET = 2.5
-INTERVAL_QUANTILES = (0.1, 0.9)
+# Wider than 80%, because each photo session has its own bias, which lowers coverage on new ones.
+INTERVAL_QUANTILES = (0.085, 0.915)
 
 
 @dataclass(frozen=True)

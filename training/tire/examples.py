@@ -46,6 +46,8 @@ class Category(IntEnum):
     OTHER_SURFACE = 4
     # Only the linear probe trains on these: paving and blank walls, which resemble worn treads.
     HARD_NEGATIVE = 5
+    # Blur makes worn rubber look as smooth as new rubber, so the linear probe learns to reject it.
+    BLURRED_TREAD = 6
 
 
 TREAD_CATEGORIES = (Category.NORMALIZED_TREAD, Category.RAW_TREAD, Category.RENDERED_TREAD)

@@ -14,27 +14,39 @@ from training.tire.probe import ProbeOutputs
 
 PIXEL_BYTE_COUNT = PHOTO_SIZE_PX * PHOTO_SIZE_PX * 4
 RGBA_TO_GRAY_KERNEL = np.array([0.299, 0.587, 0.114, 0], np.float32).reshape(1, 1, 4, 1) / 255
-DEPTH_PROBE_WEIGHT = 0.3
-TREAD_PROBE_WEIGHT = 0.6
+PROBE_WEIGHT = 0.6
+BLUR_LOGIT_WEIGHT = 5.0
 LOW_READING_TEMPERATURE = 2.0
 # On real treads, small estimated differences between zones do not correlate with measured ones.
 OFFSET_GAIN_BY_SPREAD = Curve(inputs_mm=[0.8, 1.8], outputs=[0.4, 1.0])
 MIN_BOUND_DISTANCE_MM = 0.1
+# A normalized photo of a real tire deviates from its mean by more than twice this value.
+MIN_MEAN_DEVIATION = 0.01
+BLANK_IMAGE_LOGIT = -10.0
+
+
+def compute_deviations(images: tf.Tensor) -> tf.Tensor:
+    """Return each pixel's absolute difference from the mean of its image."""
+    return tf.abs(images - tf.reduce_mean(images, [1, 2], keepdims=True))
+
+
+def is_blank(images: tf.Tensor) -> tf.Tensor:
+    """Return, for each image, whether it is almost uniform."""
+    return tf.reduce_mean(compute_deviations(images), [1, 2, 3]) < MIN_MEAN_DEVIATION
 
 
 def has_more_contrast_on_left(images: tf.Tensor) -> tf.Tensor:
     """Return, for each image, whether its left half deviates more from the mean than its right."""
-    deviations = tf.abs(images - tf.reduce_mean(images, [1, 2], keepdims=True))
+    deviations = compute_deviations(images)
     left, right = (tf.reduce_mean(half, [1, 2, 3]) for half in tf.split(deviations, 2, axis=2))
     return left > right
 
 
-def blend_estimates(
-    branch_estimates: Sequence[tf.Tensor], probe_estimate: tf.Tensor, probe_weight: float
-) -> tf.Tensor:
-    """Return the mean of `branch_estimates`, moved by `probe_weight` toward `probe_estimate`."""
-    branch_mean = tf.reduce_mean(branch_estimates, axis=0)
-    return (1 - probe_weight) * branch_mean + probe_weight * probe_estimate
+def decode_tread_logits(branches: Sequence[BranchOutputs], probe: ProbeOutputs) -> tf.Tensor:
+    """Return the logit that an image shows a tread and is sharp enough to judge its wear."""
+    branch_logits = tf.reduce_mean([branch.tread_logits for branch in branches], axis=0)
+    tread_logits = (1 - PROBE_WEIGHT) * branch_logits + PROBE_WEIGHT * probe.tread_logits
+    return tread_logits - BLUR_LOGIT_WEIGHT * tf.nn.relu(probe.blur_logits)
 
 
 def decode_zone_offsets(branches: Sequence[BranchOutputs]) -> tf.Tensor:
@@ -45,17 +57,13 @@ def decode_zone_offsets(branches: Sequence[BranchOutputs]) -> tf.Tensor:
     return offsets_mm * OFFSET_GAIN_BY_SPREAD.compute_outputs(spread_mm[:, None])
 
 
-def decode_depths(branches: Sequence[BranchOutputs], probe: ProbeOutputs) -> tf.Tensor:
+def decode_depths(branches: Sequence[BranchOutputs]) -> tf.Tensor:
     """Return the expected gauge readings in mm of the left, center and right zone."""
-    mean_mm = blend_estimates(
-        [DEPTH_STEP_MM * tf.reduce_sum(tf.sigmoid(branch.depth_logits), 1) for branch in branches],
-        probe.mean_depths_mm,
-        DEPTH_PROBE_WEIGHT,
-    )
-    low_reading_probability = blend_estimates(
-        [tf.sigmoid(branch.low_reading_logits / LOW_READING_TEMPERATURE) for branch in branches],
-        tf.clip_by_value(probe.low_reading_scores, 0.0, 1.0),
-        DEPTH_PROBE_WEIGHT,
+    exceedances = tf.reduce_mean([tf.sigmoid(branch.depth_logits) for branch in branches], axis=0)
+    mean_mm = DEPTH_STEP_MM * tf.reduce_sum(exceedances, axis=1)
+    low_reading_logits = tf.stack([branch.low_reading_logits for branch in branches])
+    low_reading_probability = tf.reduce_mean(
+        tf.sigmoid(low_reading_logits / LOW_READING_TEMPERATURE), axis=0
     )
     scale = 1 - (1 - LOW_READING_SCALE) * low_reading_probability
     return (mean_mm[:, None] + decode_zone_offsets(branches)) * scale[:, None]
@@ -79,11 +87,10 @@ class TreadEstimator(keras.layers.Layer):
         )
         branches = [BranchOutputs(*branch(features)) for branch in self.branches]
         probe = ProbeOutputs(*tf.unstack(self.probe(features), axis=1))
-        tread_logits = blend_estimates(
-            [branch.tread_logits for branch in branches], probe.tread_logits, TREAD_PROBE_WEIGHT
-        )
-        depths_mm = decode_depths(branches, probe)
-        return tread_logits, tf.where(is_mirrored, tf.reverse(depths_mm, [1]), depths_mm)
+        depths_mm = decode_depths(branches)
+        oriented_depths_mm = tf.where(is_mirrored, tf.reverse(depths_mm, [1]), depths_mm)
+        tread_logits = decode_tread_logits(branches, probe)
+        return tf.where(is_blank(images), BLANK_IMAGE_LOGIT, tread_logits), oriented_depths_mm
 
 
 def decode_input(inputs: tf.Tensor) -> tf.Tensor:

@@ -1,4 +1,4 @@
-"""Linear models on the frozen backbone's mean activations, whose errors differ from a branch's."""
+"""Linear classifiers on the frozen backbone's mean activations, for tread and for blur."""
 
 from typing import NamedTuple
 
@@ -7,17 +7,15 @@ import numpy as np
 import tensorflow as tf
 from keras import layers
 from numpy.typing import NDArray
-from sklearn.linear_model import LogisticRegression, Ridge
+from sklearn.linear_model import LogisticRegression
 from sklearn.utils.class_weight import compute_sample_weight
 
 from training.common.backbone import FoldedConvolution, Weights, apply_block
-from training.tire.examples import TREAD_CATEGORIES
+from training.tire.examples import TREAD_CATEGORIES, Category
 from training.tire.network import STEM_BLOCK_COUNT, STEM_OUTPUT_SHAPE
-from training.tire.rendering.pattern import NEW_DEPTH_MM
 from training.tire.views import Views
 
 LAST_BLOCK_INDEX = 11
-RIDGE_PENALTY = 5000.0
 LOGISTIC_PENALTY = 30.0
 # Keeps standardization from amplifying channels that are almost constant.
 DEVIATION_FLOOR = 0.02
@@ -27,8 +25,7 @@ class ProbeOutputs(NamedTuple):
     """The columns of a probe's output, in order."""
 
     tread_logits: tf.Tensor
-    mean_depths_mm: tf.Tensor
-    low_reading_scores: tf.Tensor
+    blur_logits: tf.Tensor
 
 
 def build_probe_backbone(weights: Weights) -> keras.Model:
@@ -60,17 +57,19 @@ def fit_probe(
 
     is_included = views.folds != excluded_fold
     is_tread = np.isin(views.categories, TREAD_CATEGORIES)
-    classifier = LogisticRegression(C=1 / LOGISTIC_PENALTY, tol=2e-4, max_iter=300)
-    category_weights = compute_sample_weight("balanced", views.categories[is_included])
-    classifier.fit(inputs[is_included], is_tread[is_included], category_weights)
+    is_blurred = views.categories == Category.BLURRED_TREAD
 
-    has_depth = is_included & np.isfinite(views.depth_ranges_mm).any(axis=1)
-    depths_mm = np.clip(views.depth_ranges_mm, 0, NEW_DEPTH_MM).mean(axis=1)
-    targets = np.column_stack([depths_mm, views.is_low_reading])
-    regressor = Ridge(RIDGE_PENALTY).fit(inputs[has_depth], targets[has_depth])
+    def fit_classifier(labels: NDArray[np.bool_], mask: NDArray[np.bool_]) -> LogisticRegression:
+        category_weights = compute_sample_weight("balanced", views.categories[mask])
+        classifier = LogisticRegression(C=1 / LOGISTIC_PENALTY, tol=2e-4, max_iter=300)
+        return classifier.fit(inputs[mask], labels[mask], category_weights)
 
-    head = layers.Dense(len(ProbeOutputs._fields))
+    classifiers = (
+        fit_classifier(is_tread, is_included & ~is_blurred),
+        fit_classifier(is_blurred, is_included & (is_tread | is_blurred)),
+    )
+    head = layers.Dense(len(classifiers))
     outputs = head((backbone.output - means) / deviations)
-    kernel = np.vstack([classifier.coef_, regressor.coef_]).T
-    head.set_weights([kernel, np.hstack([classifier.intercept_, regressor.intercept_])])
+    kernel = np.vstack([classifier.coef_ for classifier in classifiers]).T
+    head.set_weights([kernel, np.hstack([classifier.intercept_ for classifier in classifiers])])
     return keras.Model(backbone.input, outputs)

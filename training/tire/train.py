@@ -13,6 +13,8 @@ from training.common.arguments import create_argument_parser
 from training.common.backbone import load_coco_weights
 from training.tire.examples import (
     FOLD_COUNT,
+    TREAD_CATEGORIES,
+    Category,
     Example,
     load_paint_examples,
     load_tire_examples,
@@ -47,7 +49,12 @@ def load_views(
     if not cache_path.exists():
         rng = np.random.default_rng(arguments.seed)
         paint_examples = load_paint_examples(arguments.paint_directory, arguments.licence_tiers)
-        examples = chain(tire_examples, paint_examples, render_examples(rng))
+        blurred_examples = (
+            Example(example.photo, Category.BLURRED_TREAD, example.fold)
+            for example in tire_examples
+            if example.category in TREAD_CATEGORIES
+        )
+        examples = chain(tire_examples, paint_examples, render_examples(rng), blurred_examples)
         cache_path.parent.mkdir(parents=True, exist_ok=True)
         np.savez(cache_path, **create_views(rng, examples, stem)._asdict())
     return Views(**np.load(cache_path))

@@ -18,6 +18,7 @@ VIEW_COUNT_BY_CATEGORY = {
     Category.SIDEWALL: 5,
     Category.OTHER_SURFACE: 1,
     Category.HARD_NEGATIVE: 2,
+    Category.BLURRED_TREAD: 1,
 }
 
 

@@ -92,6 +92,12 @@ describe('tire model', () => {
     },
   );
 
+  it.each([8, 16])('rejects a worn tread blurred with sigma %d px', async (sigmaPx) => {
+    await expect(estimateTread(openSample('worn').blur(sigmaPx))).rejects.toMatchObject({
+      code: 'TREAD_NOT_FOUND',
+    });
+  });
+
   it.each(['black', 'gray', 'white'])(
     'rejects a uniformly %s photo with TREAD_NOT_FOUND',
     async (background) => {
