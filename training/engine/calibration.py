@@ -14,7 +14,8 @@ from training.engine.networks import CONDITIONS, FAULT_CLASSIFICATION
 
 # MIN_ENGINE_PROBABILITY in analyzeEngine.ts.
 MIN_ENGINE_PROBABILITY = 0.5
-TARGET_ENGINE_REJECTION_RATE = 0.035
+# With the clips that are silent or too short, the total stays below 5%.
+TARGET_ENGINE_REJECTION_RATE = 0.03
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 /** Slightly below 1, because the largest 8-bit sample is 127/128. */
 const FULL_SCALE_AMPLITUDE = 0.99;
 /** The level reported for digital silence, so that every level is finite. */
-export const MIN_LEVEL_DBFS = -120;
+const MIN_LEVEL_DBFS = -120;
 
 function accumulateEnergy(samples: Float32Array, initialEnergy: number): number {
   const sampleCount = samples.length;
