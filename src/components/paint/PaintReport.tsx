@@ -58,9 +58,9 @@ export function PaintReport({
         <>
           <PhotoErrorNotices report={report} />
           <FindingList report={report} findings={findings} onSelect={focusFinding} />
+          {findings.length === 0 && <AdviceCard text={localizer.t('paint.noDamageAdvice')} />}
           {agingScore !== null && <AgingCard agingScore={agingScore} />}
           {uncheckedZones !== null && <Notice tone="neutral" text={uncheckedZones} />}
-          {findings.length === 0 && <AdviceCard text={localizer.t('paint.noDamageAdvice')} />}
           <Button
             label={localizer.t('paint.markMissed')}
             icon="add-circle-outline"

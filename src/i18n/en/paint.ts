@@ -24,7 +24,7 @@ export const paintStrings = {
     noDamage: 'No damage found',
     noDamageShort: 'None found',
     noDamageAdvice:
-      'Photos can miss fine scratches and shallow dents. Look along each panel at a low angle, and mark anything you see.',
+      'This does not prove that the paint is clean: small scratches and shallow dents are often missed. Look along each panel at a low angle, and mark anything you see.',
     uncheckedZones: 'Not checked: {{zones}}',
     depthClasses: {
       'clear-coat': {

@@ -14,7 +14,8 @@ export const paintStrings: Translation<typeof english> = {
     findingCount_other: '{{count}} 处损伤',
     noDamage: '未发现损伤',
     noDamageShort: '未见损伤',
-    noDamageAdvice: '照片可能漏掉细小划痕和浅凹陷。请侧着光贴近漆面再看一遍，发现损伤可手动标记。',
+    noDamageAdvice:
+      '未发现不代表没有损伤，细小划痕和浅凹陷常会漏检。请侧着光贴近漆面再看一遍，发现损伤可手动标记。',
     uncheckedZones: '未检测：{{zones}}',
     depthClasses: {
       'clear-coat': { name: '清漆层', repair: '抛光一般可去除', test: '指甲划过没有阻滞感' },
