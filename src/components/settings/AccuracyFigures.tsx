@@ -1,5 +1,31 @@
+import { MODEL_ACCURACY } from '@/analysis/modelAccuracy';
 import type { CheckType } from '@/domain/check';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { colors } from '@/theme/tokens';
 
-export function AccuracyFigures(_props: { type: CheckType }) {
-  return null;
+import { AppText, Caption } from '../common/AppText';
+import { Column, Row } from '../common/Layout';
+
+export function AccuracyFigures({ type }: { type: CheckType }) {
+  const { t } = useLocalizer();
+
+  return MODEL_ACCURACY[type].map(({ name, value, interval, sampleCount }) => {
+    const formatValues = (...values: number[]) =>
+      name === 'depthError'
+        ? t('formats.depth.mm', { value: values.map((errorMm) => errorMm.toFixed(1)).join('–') })
+        : `${values.map((rate) => Math.round(rate * 100)).join('–')}%`;
+    return (
+      <Row key={name} accessible>
+        <Column fill gap={0}>
+          <AppText variant="small">{t(`about.figures.${name}`)}</AppText>
+          <Caption>
+            {t('about.figureDetail', { sampleCount, range: formatValues(...interval) })}
+          </Caption>
+        </Column>
+        <AppText variant="subheading" color={colors.accent}>
+          {formatValues(value)}
+        </AppText>
+      </Row>
+    );
+  });
 }

@@ -4,15 +4,48 @@ export const aboutStrings = {
     subtitle: 'Accuracy, limits and credits',
     version: 'Version {{version}}',
     accuracyTitle: 'How accurate is it?',
+    method:
+      'We tested each check on public recordings and photos that it had not learned from. Your phone, car and light can give different results.',
+    figures: {
+      faultRecall: 'Faulty engines whose fault it names',
+      healthySpecificity: 'Sound engines with no false alarm',
+      damageRecall: 'Photos of damage in which it finds some',
+      boxPrecision: 'Marks on those photos that are right',
+      cleanFalsePositiveRate: 'Undamaged photos with a false mark',
+      depthError: 'Average error in tread depth',
+      unsafeRecall: 'Unsafe tires that it says to replace',
+      wornAsGoodRate: 'Worn tires wrongly called good',
+    },
+    figureDetail: '{{sampleCount}} tested · 95% confidence range {{range}}',
+    limits: {
+      engine:
+        'No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
+      paint:
+        'Small scratches and shallow dents are often missed. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
+      tire: 'The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. When it matters, measure by hand.',
+    },
     creditsTitle: 'Credits',
-    method: '',
-    limits: { engine: '', paint: '', tire: '' },
     credits: {
-      engine: { title: '', text: '' },
-      paint: { title: '', text: '' },
-      tire: { title: '', text: '' },
-      models: { title: '', text: '' },
-      software: { title: '', text: '' },
+      engine: {
+        title: 'Engine recordings',
+        text: 'Public collections on GitHub by AwaisSabit, santifonttt, KaroDievas (MIT) and others, many with no stated licence; ESC-50 by Karol Piczak, and Freesound contributors (CC0, CC BY).',
+      },
+      paint: {
+        title: 'Paint photos',
+        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
+      },
+      tire: {
+        title: 'Tire photos',
+        text: 'Smart Tire Analyzer by Markes10 (MIT). TyreNet by Pathmanaban P, Abishek C, Kousik Muthayala Sai, Karthick S and Aakash S (CC BY 4.0).',
+      },
+      models: {
+        title: 'Models',
+        text: 'The photo models start from SSDLite MobileNetV2 by Google (Apache 2.0).',
+      },
+      software: {
+        title: 'Software and fonts',
+        text: 'React Native, Expo and Ionicons (MIT); LiteRT (Apache 2.0); Raleway and DM Sans (SIL Open Font License).',
+      },
     },
   },
 };

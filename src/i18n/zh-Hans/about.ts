@@ -7,15 +7,48 @@ export const aboutStrings: Translation<typeof english> = {
     subtitle: '准确度、局限与致谢',
     version: '版本 {{version}}',
     accuracyTitle: '准确度如何？',
+    method:
+      '每项检测都用未参与训练的公开录音和照片做过测试。手机、车型和光线不同，结果可能有差异。',
+    figures: {
+      faultRecall: '故障发动机被正确指出故障',
+      healthySpecificity: '正常发动机没有被误报',
+      damageRecall: '有损伤的照片被检出',
+      boxPrecision: '这些照片上的标记正确',
+      cleanFalsePositiveRate: '无损伤的照片被误报',
+      depthError: '胎纹深度的平均误差',
+      unsafeRecall: '不安全的轮胎被提示更换',
+      wornAsGoodRate: '已磨损的轮胎被误判为良好',
+    },
+    figureDetail: '测试 {{sampleCount}} 例 · 95% 置信区间 {{range}}',
+    limits: {
+      engine:
+        '无法确定测试录音中的故障是否经技师确认。气门异响和缺缸的录音太少，还不能判断这两项的准确度。',
+      paint:
+        '细小划痕和浅凹陷常会漏检。反光可能被误判为损伤。掉漆、划痕深度和老化评分基本只用模拟损伤验证过。',
+      tire: '带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。拿不准时请实际测量。',
+    },
     creditsTitle: '致谢',
-    method: '',
-    limits: { engine: '', paint: '', tire: '' },
     credits: {
-      engine: { title: '', text: '' },
-      paint: { title: '', text: '' },
-      tire: { title: '', text: '' },
-      models: { title: '', text: '' },
-      software: { title: '', text: '' },
+      engine: {
+        title: '发动机录音',
+        text: 'AwaisSabit、santifonttt、KaroDievas（MIT）等人在 GitHub 上公开的数据集，其中多数未声明许可；Karol Piczak 的 ESC-50 以及 Freesound 贡献者（CC0、CC BY）。',
+      },
+      paint: {
+        title: '车漆照片',
+        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
+      },
+      tire: {
+        title: '轮胎照片',
+        text: 'Markes10 的 Smart Tire Analyzer（MIT）。Pathmanaban P、Abishek C、Kousik Muthayala Sai、Karthick S 和 Aakash S 的 TyreNet（CC BY 4.0）。',
+      },
+      models: {
+        title: '模型',
+        text: '图像模型基于 Google 的 SSDLite MobileNetV2（Apache 2.0）训练。',
+      },
+      software: {
+        title: '软件与字体',
+        text: 'React Native、Expo 和 Ionicons（MIT）；LiteRT（Apache 2.0）；Raleway 和 DM Sans（SIL Open Font License）。',
+      },
     },
   },
 };

@@ -34,7 +34,8 @@ export const commonStrings: Translation<typeof english> = {
     analysing: '分析中',
     failed: '无结果',
   },
-  units: { km: '公里', mi: '英里', mm: '毫米', '32nds': '/32 英寸' },
+  // U+2060 prevents a line break inside a distance unit.
+  units: { km: '公\u2060里', mi: '英\u2060里', mm: '毫米', '32nds': '/32 英寸' },
   formats: {
     date: 'yyyy年M月d日',
     dayAndMonth: 'M月d日',

@@ -14,7 +14,6 @@ import {
 import { colors } from '@/theme/tokens';
 import { DAMAGE_COLORS } from '@/theme/tones';
 
-import { yieldAfterTimeSlice } from '../storage/timeSlice';
 import {
   renderBar,
   renderCard,
@@ -25,6 +24,7 @@ import {
   type DocumentContext,
 } from './documentParts';
 import { markup, type Markup } from './markup';
+import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
 const PHOTO_BOUNDS = { width: 360, height: 290 };
 const NUMBER_RADIUS = 9;

@@ -1,0 +1,14 @@
+/** The figures on the About screen. docs/models.md has their method; update both with a model. */
+export const MODEL_ACCURACY = {
+  engine: [],
+  paint: [
+    { name: 'damageRecall', value: 0.544, interval: [0.469, 0.618], sampleCount: 169 },
+    { name: 'boxPrecision', value: 0.655, interval: [0.576, 0.727], sampleCount: 148 },
+    { name: 'cleanFalsePositiveRate', value: 0.077, interval: [0.047, 0.123], sampleCount: 195 },
+  ],
+  tire: [
+    { name: 'depthError', value: 1.1, interval: [0.93, 1.28], sampleCount: 691 },
+    { name: 'unsafeRecall', value: 0.941, interval: [0.883, 0.971], sampleCount: 118 },
+    { name: 'wornAsGoodRate', value: 0.062, interval: [0.041, 0.094], sampleCount: 322 },
+  ],
+} as const;
