@@ -23,7 +23,7 @@ test('acceptance 6: 2.4 / 3.1 / 3.0 mm reads replace soon, inner wear and attent
   await expect(app.getText('Attention')).toBeVisible();
 });
 
-test('acceptance 7: 2.4 mm displays as 3/32 after switching units', async ({ app }) => {
+test('acceptance 7: 2.4 mm displays as 3/32 after switching units', async ({ app, page }) => {
   await app.launchWithVehicle();
   await app.runGaugeCheck({ FL: INNER_WEAR_DEPTHS });
   await app.goBack(2);
@@ -32,7 +32,9 @@ test('acceptance 7: 2.4 mm displays as 3/32 after switching units', async ({ app
   await app.openTab('history');
   await app.tapRow('Blue hatch · Today');
 
-  await expect(app.getText(/^3\/32\sin$/)).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'Front left' }).getByText(/^3\/32\sin$/),
+  ).toBeVisible();
 });
 
 test('acceptance 8: 4.0 mm then 3.5 mm over 5,000 km estimates about 19,000 km', async ({

@@ -12,7 +12,7 @@ import { fetchBlob } from './fetchBlob';
 const requireSample = require.context('../samples', true, /\.jpg$/);
 
 const VARIANT_FILTERS: Partial<Record<SamplePhotoName, string>> = {
-  blurry: 'blur(6px)',
+  blurry: 'blur(12px)',
   dark: 'brightness(0.08)',
 };
 
