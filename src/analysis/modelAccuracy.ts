@@ -1,6 +1,10 @@
 /** The figures on the About screen. docs/models.md has their method; update both with a model. */
 export const MODEL_ACCURACY = {
-  engine: [],
+  engine: [
+    { name: 'faultRecall', value: 0.763, interval: [0.685, 0.826], sampleCount: 139 },
+    { name: 'unseenSourceFaultRecall', value: 0.2949, interval: [0.225, 0.375], sampleCount: 139 },
+    { name: 'healthySpecificity', value: 0.9245, interval: [0.881, 0.953], sampleCount: 212 },
+  ],
   paint: [
     { name: 'damageRecall', value: 0.544, interval: [0.469, 0.618], sampleCount: 169 },
     { name: 'boxPrecision', value: 0.655, interval: [0.576, 0.727], sampleCount: 148 },

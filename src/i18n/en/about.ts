@@ -8,7 +8,8 @@ export const aboutStrings = {
       'We tested each check on public recordings and photos that it had not learned from. Your phone, car and light can give different results.',
     figures: {
       faultRecall: 'Faulty engines whose fault it names',
-      healthySpecificity: 'Sound engines with no false alarm',
+      unseenSourceFaultRecall: 'The same, on recordings from an unfamiliar source',
+      healthySpecificity: 'Normal engines with no false alarm',
       damageRecall: 'Photos of damage in which it finds some',
       boxPrecision: 'Marks on those photos that are right',
       cleanFalsePositiveRate: 'Undamaged photos with a false mark',
@@ -19,7 +20,7 @@ export const aboutStrings = {
     figureDetail: '{{sampleCount}} tested · 95% confidence range {{range}}',
     limits: {
       engine:
-        'No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
+        'For your phone, the lower figure is the safer guide; knocking in particular was missed in unfamiliar recordings. No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
       paint:
         'Small scratches and shallow dents are often missed. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
       tire: 'The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. When it matters, measure by hand.',

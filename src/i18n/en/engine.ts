@@ -50,7 +50,7 @@ export const engineStrings = {
     faintAction:
       'The signs are weak. Check the oil level and record again with the engine warm. If it shows again, ask a mechanic.',
     noFaultAdvice:
-      'None of the five faults stood out in this recording. Many problems make no sound at idle, so see a mechanic about any warning light, leak or change in how the car drives.',
+      'None of the five faults stood out in this recording. The check can miss a fault, and many problems make no sound at idle. See a mechanic about any odd noise, warning light, leak or change in how the car drives.',
     dieselCaveat:
       'Some clatter is normal for a diesel, and can sound like knocking or valve tapping. Compare with an earlier recording or a similar car.',
     clippingCaveat:

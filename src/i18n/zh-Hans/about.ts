@@ -11,6 +11,7 @@ export const aboutStrings: Translation<typeof english> = {
       '每项检测都用未参与训练的公开录音和照片做过测试。手机、车型和光线不同，结果可能有差异。',
     figures: {
       faultRecall: '故障发动机被正确指出故障',
+      unseenSourceFaultRecall: '同上，但录音来自陌生来源',
       healthySpecificity: '正常发动机没有被误报',
       damageRecall: '有损伤的照片被检出',
       boxPrecision: '这些照片上的标记正确',
@@ -22,7 +23,7 @@ export const aboutStrings: Translation<typeof english> = {
     figureDetail: '测试 {{sampleCount}} 例 · 95% 置信区间 {{range}}',
     limits: {
       engine:
-        '无法确定测试录音中的故障是否经技师确认。气门异响和缺缸的录音太少，还不能判断这两项的准确度。',
+        '用你的手机录音时，请以较低的检出率为参考，敲缸在陌生来源的录音中尤其容易漏检。无法确定测试录音中的故障是否经技师确认。气门异响和缺缸的录音太少，还不能判断这两项的准确度。',
       paint:
         '细小划痕和浅凹陷常会漏检。反光可能被误判为损伤。掉漆、划痕深度和老化评分基本只用模拟损伤验证过。',
       tire: '带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。拿不准时请实际测量。',
