@@ -17,6 +17,8 @@ test('reports', async ({ app, page }) => {
     await app.waitForReport();
     await captureScreen(page, `report-${type}`);
     if (type === 'paint') {
+      await app.tapRow(t('paint.repairs.chip'));
+      await captureScreen(page, 'report-paint-zoomed');
       await app.tapButton(t('paint.markMissed'));
       await captureScreen(page, 'mark-damage');
       await app.tapButton(t('common.close'));

@@ -1,7 +1,6 @@
 import { MODEL_ACCURACY } from '@/analysis/modelAccuracy';
 import type { CheckType } from '@/domain/check';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { colors } from '@/theme/tokens';
 
 import { AppText, Caption } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
@@ -22,9 +21,7 @@ export function AccuracyFigures({ type }: { type: CheckType }) {
             {t('about.figureDetail', { sampleCount, range: formatValues(...interval) })}
           </Caption>
         </Column>
-        <AppText variant="subheading" color={colors.accent}>
-          {formatValues(value)}
-        </AppText>
+        <AppText variant="subheading">{formatValues(value)}</AppText>
       </Row>
     );
   });

@@ -26,12 +26,12 @@ export function SettingsScreen() {
             <GeneralSettings />
             <SectionHeader title={t('settings.sections.alerts')} />
             <AlertSettings />
-            <SectionHeader title={t('settings.sections.permissions')} />
-            <PermissionSettings />
           </>
         }
         second={
           <>
+            <SectionHeader title={t('settings.sections.permissions')} />
+            <PermissionSettings />
             <SectionHeader title={t('settings.sections.data')} />
             <ListCard>
               <ExportBackupRow />
