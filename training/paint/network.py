@@ -16,7 +16,7 @@ INITIAL_HEATMAP_LOGIT = -3.0
 INITIAL_LOG_DISTANCE = 1.3
 
 
-def convolve(
+def apply_convolution(
     inputs: keras.KerasTensor, channel_count: int, kernel_size: int = 1
 ) -> keras.KerasTensor:
     outputs = layers.Conv2D(channel_count, kernel_size, padding="same", use_bias=False)(inputs)
@@ -32,7 +32,7 @@ def predict_map(inputs: keras.KerasTensor, channel_count: int, bias: float) -> k
     )(inputs)
 
 
-def upsample(inputs: keras.KerasTensor) -> keras.KerasTensor:
+def upsample_features(inputs: keras.KerasTensor) -> keras.KerasTensor:
     return layers.UpSampling2D(interpolation="bilinear")(inputs)
 
 
@@ -50,15 +50,19 @@ def build_detector(backbone_directory: Path) -> keras.Model:
     middle = layers.SpatialDropout2D(DROPOUT_RATE)(ops.concatenate([early_middle, late_middle], -1))
     coarse = layers.SpatialDropout2D(DROPOUT_RATE)(coarse)
 
-    scene = layers.GlobalAveragePooling2D(keepdims=True)(convolve(coarse, PYRAMID_CHANNEL_COUNT))
-    pyramid = convolve(coarse, PYRAMID_CHANNEL_COUNT) + predict_map(
+    scene = layers.GlobalAveragePooling2D(keepdims=True)(
+        apply_convolution(coarse, PYRAMID_CHANNEL_COUNT)
+    )
+    pyramid = apply_convolution(coarse, PYRAMID_CHANNEL_COUNT) + predict_map(
         scene, PYRAMID_CHANNEL_COUNT, 0.0
     )
-    pyramid += convolve(pyramid, PYRAMID_CHANNEL_COUNT, 3)
-    pyramid = upsample(pyramid) + convolve(middle, PYRAMID_CHANNEL_COUNT)
-    pyramid += convolve(pyramid, PYRAMID_CHANNEL_COUNT, 3)
-    head = upsample(convolve(pyramid, HEAD_CHANNEL_COUNT, 3)) + convolve(fine, HEAD_CHANNEL_COUNT)
-    head = convolve(head, HEAD_CHANNEL_COUNT, 3)
+    pyramid += apply_convolution(pyramid, PYRAMID_CHANNEL_COUNT, 3)
+    pyramid = upsample_features(pyramid) + apply_convolution(middle, PYRAMID_CHANNEL_COUNT)
+    pyramid += apply_convolution(pyramid, PYRAMID_CHANNEL_COUNT, 3)
+    head = upsample_features(apply_convolution(pyramid, HEAD_CHANNEL_COUNT, 3)) + apply_convolution(
+        fine, HEAD_CHANNEL_COUNT
+    )
+    head = apply_convolution(head, HEAD_CHANNEL_COUNT, 3)
 
     outputs = {
         "heatmap_logits": predict_map(head, HEATMAP_COUNT, INITIAL_HEATMAP_LOGIT),
