@@ -3,7 +3,7 @@ import { SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
 import type { GaugeEntry } from '@/domain/draft';
 import { ENGINE_ISSUES, getSeverity, type EngineFinding, type EngineIssue } from '@/domain/engine';
 import type { Inspection } from '@/domain/inspection';
-import type { PaintFinding } from '@/domain/paint';
+import { BODY_ZONES, type BodyZone, type PaintFinding } from '@/domain/paint';
 import { getReportOverall, type Report, type ReportPhoto } from '@/domain/report';
 import { createSettingsSchema, type Settings } from '@/domain/settings';
 import {
@@ -93,6 +93,12 @@ export function createPhoto(overrides: Partial<ReportPhoto> = {}): ReportPhoto {
     agingScore: null,
     ...overrides,
   };
+}
+
+/** Returns a paint report without findings, with one analysed photo of each of `zones`. */
+export function createCleanPaintReport(zones: readonly BodyZone[] = BODY_ZONES): Report {
+  const photos = zones.map((zone) => createPhoto({ id: zone, zone, agingScore: 0 }));
+  return createReport({ type: 'paint', photos });
 }
 
 export function createPaintFinding(overrides: Partial<PaintFinding> = {}): PaintFinding {

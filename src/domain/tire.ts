@@ -142,11 +142,9 @@ export function needsGaugeCheck(
   return lowerBoundMm !== null && toTenths(lowerBoundMm) < toTenths(alertThresholdMm);
 }
 
-/** Counts the tires that read as ok although their interval reaches below the threshold. */
-export function countUncertainTires(readings: readonly TireReading[]): number {
-  return readings.filter(
-    (reading) => reading.isGaugeCheckNeeded && !needsReplacement(reading.safety),
-  ).length;
+/** Returns true when a tire reads as ok although its interval reaches below the threshold. */
+export function isUncertain(reading: TireReading): boolean {
+  return reading.isGaugeCheckNeeded && !needsReplacement(reading.safety);
 }
 
 export function findLowestReading(readings: readonly TireReading[]): TireReading | undefined {

@@ -2,12 +2,13 @@ import { max } from 'd3-array';
 import { addDays } from 'date-fns/addDays';
 
 import type { CheckType } from './check';
-import type { Report } from './report';
+import { BODY_ZONES } from './paint';
+import { getCheckedZones, type Report } from './report';
 import { findWorst, OVERALL_STATUSES, type OverallStatus } from './status';
 import {
   countRoadTires,
-  countUncertainTires,
   getTireOverall,
+  isUncertain,
   ROAD_POSITIONS,
   type TireReading,
 } from './tire';
@@ -40,23 +41,40 @@ export function getWorstCheckStatus(overview: VehicleOverview): OverallStatus | 
   return findWorst(OVERALL_STATUSES, statuses);
 }
 
-/** A vehicle is ok only when every applicable check has run and leaves no road tire in doubt. */
+/** A vehicle is ok only when every applicable check is complete and leaves no road tire in doubt. */
 export function getVehicleStatus(
   overview: VehicleOverview,
 ): OverallStatus | 'partial' | 'unchecked' {
   const worstStatus = getWorstCheckStatus(overview);
   if (worstStatus !== 'ok') return worstStatus ?? 'unchecked';
   const isComplete =
-    getMissingChecks(overview).length === 0 && countUncertainTires(overview.tireReadings) === 0;
+    getIncompleteChecks(overview).length === 0 && !overview.tireReadings.some(isUncertain);
   return isComplete ? 'ok' : 'partial';
 }
 
-export function getMissingChecks(overview: VehicleOverview): CheckType[] {
-  return getApplicableChecks(overview.vehicle).filter((type) =>
-    type === 'tire'
-      ? countRoadTires(overview.tireReadings) < ROAD_POSITIONS.length
-      : getCheckStatus(overview, type) === null,
-  );
+/** Returns how many of a check's engines, body zones or road tires have a current result. */
+export function getCheckCoverage(overview: VehicleOverview, type: CheckType) {
+  const { engineReport, paintReport, tireReadings } = overview;
+  switch (type) {
+    case 'engine':
+      return { checkedCount: engineReport ? 1 : 0, totalCount: 1 };
+    case 'paint':
+      return {
+        checkedCount: paintReport ? getCheckedZones(paintReport).length : 0,
+        totalCount: BODY_ZONES.length,
+      };
+    case 'tire':
+      return { checkedCount: countRoadTires(tireReadings), totalCount: ROAD_POSITIONS.length };
+  }
+}
+
+export function isCheckComplete(overview: VehicleOverview, type: CheckType): boolean {
+  const { checkedCount, totalCount } = getCheckCoverage(overview, type);
+  return checkedCount === totalCount;
+}
+
+export function getIncompleteChecks(overview: VehicleOverview): CheckType[] {
+  return getApplicableChecks(overview.vehicle).filter((type) => !isCheckComplete(overview, type));
 }
 
 /** Counts from the latest check, by the worst current result. Null when no reminder applies. */

@@ -50,7 +50,8 @@ export function listEngineCaveats({ t }: Localizer, { vehicle, recording }: Repo
   if (recording && recording.clippingRatio > MAX_CLIPPING_RATIO) {
     caveats.push({ text: t('engine.clippingCaveat'), tone: 'attention' });
   }
-  if (vehicle.powertrain === 'diesel')
+  if (vehicle.powertrain === 'diesel') {
     caveats.push({ text: t('engine.dieselCaveat'), tone: 'fair' });
+  }
   return caveats;
 }

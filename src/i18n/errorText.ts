@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ErrorCode } from '@/domain/errors';
-import type { PhotoSubject } from '@/domain/photo';
+import type { Report, ReportPhoto } from '@/domain/report';
 import {
   getMaxModelYear,
   MAX_NAME_LENGTH,
@@ -10,7 +10,8 @@ import {
   type InputIssue,
 } from '@/domain/typedInput';
 
-import { joinDetails } from './localizer';
+import { joinDetails, type Localizer } from './localizer';
+import { describePhoto } from './paintText';
 
 export function describeError(t: TFunction, code: ErrorCode): { title: string; text: string } {
   return { title: t(`errors.${code}.title`), text: t(`errors.${code}.text`) };
@@ -25,15 +26,12 @@ export function describeInputIssue(t: TFunction, issue: InputIssue): string {
   });
 }
 
-/** Describes an error of one photo, with its tire position or body zone in the title. */
-export function describePhotoError(
-  t: TFunction,
-  { zone, tirePosition }: PhotoSubject,
-  code: ErrorCode,
-) {
-  const { title, text } = describeError(t, code);
-  const subject = tirePosition
-    ? t(`tire.positions.${tirePosition}`)
-    : zone && t(`paint.zones.${zone}`);
-  return { title: joinDetails(subject, title), text, tone: 'attention' as const };
+/** Describes why `photo` has no result, and identifies it in the title. */
+export function describePhotoError(localizer: Localizer, report: Report, photo: ReportPhoto) {
+  const { t } = localizer;
+  const { title, text } = describeError(t, photo.errorCode ?? 'INTERRUPTED');
+  const subject = photo.tirePosition
+    ? t(`tire.positions.${photo.tirePosition}`)
+    : describePhoto(localizer, report, report.photos.indexOf(photo));
+  return { title: joinDetails(subject, title), text };
 }

@@ -1,5 +1,6 @@
 import type { Report } from '@/domain/report';
 import type { ReportDetail } from '@/domain/reportDetail';
+import { isUncertain } from '@/domain/tire';
 import type { StatusText } from '@/theme/tones';
 
 import { describeEngineVerdict } from './engineText';
@@ -23,6 +24,9 @@ export function describeVerdict(localizer: Localizer, report: Report): string {
 }
 
 export function describeReportStatus({ t }: Localizer, report: Report): StatusText {
+  if (report.overall === 'ok' && report.tireReadings.some(isUncertain)) {
+    return { text: t('status.uncertain'), tone: 'fair' };
+  }
   if (report.overall) return { text: t(`status.${report.overall}`), tone: report.overall };
   return {
     text: t(report.status === 'analysing' ? 'status.analysing' : 'status.failed'),

@@ -1,8 +1,8 @@
 import type { ReportDetail } from '@/domain/reportDetail';
 import {
   countRoadTires,
-  countUncertainTires,
   findLowestReading,
+  isUncertain,
   needsReplacement,
   ROAD_POSITIONS,
   type TireReading,
@@ -18,7 +18,7 @@ const ESTIMATE_STEP = 100;
 export function describeTireVerdict({ t }: Localizer, readings: readonly TireReading[]): string {
   const safety = findLowestReading(readings)?.safety;
   if (!safety) return t('status.unchecked');
-  const uncertainCount = countUncertainTires(readings);
+  const uncertainCount = readings.filter(isUncertain).length;
   if (!needsReplacement(safety) && uncertainCount > 0) {
     return t('tire.verdicts.uncertain', { count: uncertainCount });
   }
@@ -31,7 +31,8 @@ export function describeTireVerdict({ t }: Localizer, readings: readonly TireRea
 
 export function describeSafety({ t }: Localizer, reading: TireReading | undefined): StatusText {
   if (!reading) return { text: t('status.unchecked'), tone: 'neutral' };
-  return { text: t(`tire.safetyLevels.${reading.safety}`), tone: SAFETY_TONES[reading.safety] };
+  const tone = isUncertain(reading) ? 'fair' : SAFETY_TONES[reading.safety];
+  return { text: t(`tire.safetyLevels.${reading.safety}`), tone };
 }
 
 export function describeUniformity({ t }: Localizer, uniformity: Uniformity): StatusText {
@@ -78,11 +79,12 @@ export function describeGaugeRequest(
 }
 
 export function describeUncertainTires(
-  { t }: Localizer,
+  { t, joinList }: Localizer,
   readings: readonly TireReading[],
 ): string | null {
-  const count = countUncertainTires(readings);
-  return count > 0 ? t('tire.uncertainCount', { count }) : null;
+  const names = readings.filter(isUncertain).map(({ position }) => t(`tire.positions.${position}`));
+  if (names.length === 0) return null;
+  return t('tire.uncertainTires', { count: names.length, positions: joinList(names) });
 }
 
 export function describeTireAdvice({ t }: Localizer, readings: readonly TireReading[]): string {

@@ -1,15 +1,16 @@
 import type { CheckType } from '@/domain/check';
 import { getHeardFaults } from '@/domain/engine';
 import { getActiveFindings } from '@/domain/paint';
-import {
-  countRoadTires,
-  countUncertainTires,
-  findLowestReading,
-  ROAD_POSITIONS,
-} from '@/domain/tire';
+import { findLowestReading, isUncertain } from '@/domain/tire';
 import type { Vehicle } from '@/domain/vehicle';
-import { getCheckStatus, getVehicleStatus, type VehicleOverview } from '@/domain/vehicleOverview';
-import { SAFETY_TONES, type StatusText } from '@/theme/tones';
+import {
+  getCheckCoverage,
+  getCheckStatus,
+  getVehicleStatus,
+  isCheckComplete,
+  type VehicleOverview,
+} from '@/domain/vehicleOverview';
+import type { StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';
 
@@ -23,7 +24,7 @@ export function describeVehicleStatus({ t }: Localizer, overview: VehicleOvervie
   return { text: t(`status.${status}`), tone };
 }
 
-/** Returns a check's status word. Tires read "OK" only when all four road tires are beyond doubt. */
+/** Returns a check's status word. It is "OK" only when the check is complete and beyond doubt. */
 export function describeCheckStatus(
   { t }: Localizer,
   overview: VehicleOverview,
@@ -31,45 +32,50 @@ export function describeCheckStatus(
 ): StatusText {
   const status = getCheckStatus(overview, type);
   if (!status) return { text: t('status.unchecked'), tone: 'neutral' };
-  if (type === 'tire' && status === 'ok') {
-    const { tireReadings } = overview;
-    if (countUncertainTires(tireReadings) > 0) return { text: t('tire.unconfirmed'), tone: 'fair' };
-    const checkedCount = countRoadTires(tireReadings);
-    if (checkedCount < ROAD_POSITIONS.length) {
-      return { text: t('tire.partlyOk', { checkedCount }), tone: 'fair' };
-    }
+  if (status === 'ok' && type === 'tire' && overview.tireReadings.some(isUncertain)) {
+    return { text: t('status.uncertain'), tone: 'fair' };
+  }
+  if (status === 'ok' && !isCheckComplete(overview, type)) {
+    return { text: t('status.partlyOk', getCheckCoverage(overview, type)), tone: 'fair' };
   }
   return { text: t(`status.${status}`), tone: status };
 }
 
-/** Returns a check's latest result in a few words, such as "Belt noise" or "2.4 mm". */
-export function describeCheckResult(
+function formatCheckResult(
   { t, formatDepth }: Localizer,
   overview: VehicleOverview,
   type: CheckType,
-): StatusText {
+): string {
   const { engineReport, paintReport, tireReadings } = overview;
   const lowestReading = findLowestReading(tireReadings);
-
-  if (type === 'engine' && engineReport?.overall) {
+  const coverage = getCheckCoverage(overview, type);
+  const isComplete = isCheckComplete(overview, type);
+  if (type === 'engine' && engineReport) {
     const fault = getHeardFaults(engineReport.engineFindings).at(0);
-    const text = t(fault ? `engine.issues.${fault.issue}.name` : 'engine.verdicts.none');
-    return { text, tone: engineReport.overall };
+    return t(fault ? `engine.issues.${fault.issue}.name` : 'engine.verdicts.none');
   }
-  if (type === 'paint' && paintReport?.overall) {
+  if (type === 'paint' && paintReport) {
     const count = getActiveFindings(paintReport.paintFindings).length;
-    const text = count > 0 ? t('paint.findingCount', { count }) : t('paint.noDamageShort');
-    return { text, tone: paintReport.overall };
+    if (count > 0) return t('paint.findingCount', { count });
+    return isComplete ? t('paint.noDamageShort') : t('paint.noDamageInZones', coverage);
   }
   if (type === 'tire' && lowestReading) {
     const depth = formatDepth(lowestReading.minMm);
-    const tone = SAFETY_TONES[lowestReading.safety];
-    const checkedCount = countRoadTires(tireReadings);
-    if (checkedCount === ROAD_POSITIONS.length) return { text: depth, tone };
-    return {
-      text: t('tire.partialDepth', { depth, checkedCount }),
-      tone: tone === 'ok' ? 'fair' : tone,
-    };
+    return isComplete ? depth : t('tire.partialDepth', { ...coverage, depth });
   }
-  return { text: t('status.unchecked'), tone: 'neutral' };
+  return t('status.unchecked');
+}
+
+/** Returns a check's latest result in a few words, such as "Belt noise" or "2.4 mm". */
+export function describeCheckResult(
+  localizer: Localizer,
+  overview: VehicleOverview,
+  type: CheckType,
+): StatusText {
+  const hasFairTread =
+    type === 'tire' && findLowestReading(overview.tireReadings)?.safety === 'fair';
+  return {
+    text: formatCheckResult(localizer, overview, type),
+    tone: hasFairTread ? 'fair' : describeCheckStatus(localizer, overview, type).tone,
+  };
 }

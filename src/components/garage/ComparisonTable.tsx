@@ -2,10 +2,9 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CHECK_TYPES, type CheckType } from '@/domain/check';
-import { getCheckedZones } from '@/domain/report';
 import { needsReplacement } from '@/domain/tire';
 import { getApplicableChecks } from '@/domain/vehicle';
-import { getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
+import { getCheckCoverage, getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
@@ -20,6 +19,7 @@ import { StatusLabel } from '../common/Status';
 function ResultCell({ overview, type }: { overview: VehicleOverview; type: CheckType }) {
   const localizer = useLocalizer();
   const { t, formatRelativeDate } = localizer;
+  const { isNarrow } = useWindowClass();
   const { vehicle, paintReport } = overview;
   if (!getApplicableChecks(vehicle).includes(type)) {
     return <Paragraph>{t('compare.noEngine')}</Paragraph>;
@@ -27,15 +27,19 @@ function ResultCell({ overview, type }: { overview: VehicleOverview; type: Check
 
   const result = describeCheckResult(localizer, overview, type);
   const checkedAt = getCheckedAt(overview, type);
-  const checkedZones = type === 'paint' && paintReport && getCheckedZones(paintReport);
-  const details = joinDetails(
-    checkedAt !== undefined && formatRelativeDate(checkedAt),
-    checkedZones && t('compare.zoneCount', { checkedCount: checkedZones.length }),
-  );
+  const date = checkedAt !== undefined && formatRelativeDate(checkedAt);
+  // A result without findings already names its zone count.
+  const hasFindings = type === 'paint' && paintReport?.overall === 'attention';
+  const zoneCount = hasFindings && t('compare.zoneCount', getCheckCoverage(overview, type));
   return (
-    <Column accessible aria-label={joinDetails(vehicle.nickname, result.text, details)} gap={0}>
-      <StatusLabel {...result} />
-      {details ? <Caption>{details}</Caption> : null}
+    <Column
+      accessible
+      aria-label={joinDetails(vehicle.nickname, result.text, zoneCount, date)}
+      gap={0}
+    >
+      <StatusLabel {...result} isCompact={isNarrow} />
+      {zoneCount && <Caption>{zoneCount}</Caption>}
+      {date && <Caption>{date}</Caption>}
     </Column>
   );
 }

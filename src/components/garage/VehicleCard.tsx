@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { getApplicableChecks } from '@/domain/vehicle';
-import { getMissingChecks, type VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/vehicleOverview';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
@@ -26,13 +26,11 @@ interface VehicleCardProps {
 export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
   const localizer = useLocalizer();
   const { t, formatOdometer } = localizer;
-  const { hasLargeText, isNarrow } = useWindowClass();
+  const { hasLargeText } = useWindowClass();
   const { vehicle } = overview;
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
   const { tone } = describeVehicleStatus(localizer, overview);
-  // "Not checked" is wider than a third of the card at the regular size.
-  const isCompact = isNarrow || getMissingChecks(overview).length > 0;
 
   return (
     <FadeInView>
@@ -53,10 +51,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
                 <Icon name={CHECK_ICONS[type]} size={16} color={colors.textMuted} />
                 <Caption>{t(`checks.${type}`)}</Caption>
               </Row>
-              <StatusLabel
-                {...describeCheckStatus(localizer, overview, type)}
-                isCompact={isCompact}
-              />
+              <StatusLabel {...describeCheckStatus(localizer, overview, type)} isCompact />
             </Column>
           ))}
         </Row>

@@ -11,14 +11,15 @@ import { Notice } from '../common/Status';
 
 /** Lists the photos of a complete report that gave no result. */
 export function PhotoErrorNotices({ report }: { report: Report }) {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { retryAnalysis } = useAnalysis();
   const retakePhoto = useRecapture(report);
 
   return getPhotosWithoutResult(report).map((photo) => {
-    const errorCode = photo.errorCode ?? 'INTERRUPTED';
+    const canRetry = !photo.errorCode || !requiresNewCapture(photo.errorCode);
     return (
-      <Notice key={photo.id} {...describePhotoError(t, photo, errorCode)}>
+      <Notice key={photo.id} tone="attention" {...describePhotoError(localizer, report, photo)}>
         <Row wrap>
           <Button
             label={t('capture.retake')}
@@ -27,7 +28,7 @@ export function PhotoErrorNotices({ report }: { report: Report }) {
             size="small"
             onPress={() => retakePhoto(photo)}
           />
-          {!requiresNewCapture(errorCode) && (
+          {canRetry && (
             <Button
               label={t('common.retry')}
               icon="refresh"

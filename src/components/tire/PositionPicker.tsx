@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { findTireItems, type Draft } from '@/domain/draft';
 import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire';
-import { describePhotoError } from '@/i18n/errorText';
 import { joinDetails } from '@/i18n/localizer';
 import type { PhotoRejections } from '@/services/capture/importPhoto';
 import { colors, spacing } from '@/theme/tokens';
@@ -29,7 +28,7 @@ export function PositionPicker({ draft, rejections, position, onChange }: Positi
   function describeRejection(value: TirePosition): string | undefined {
     const { photo } = findTireItems(draft, value);
     const errorCode = photo && rejections[photo.id];
-    return errorCode && describePhotoError(t, photo, errorCode).title;
+    return errorCode && joinDetails(t(`tire.positions.${value}`), t(`errors.${errorCode}.title`));
   }
 
   function createSegment(value: TirePosition): Segment<TirePosition> {

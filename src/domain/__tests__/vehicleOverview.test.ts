@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import {
+  createCleanPaintReport,
   createEngineFindings,
   createOverview,
   createReport,
@@ -14,7 +15,7 @@ import { getRecheckAt, getVehicleStatus } from '../vehicleOverview';
 function createOkOverview(overrides = {}) {
   return createOverview({
     engineReport: createReport({ engineFindings: createEngineFindings() }),
-    paintReport: createReport({ type: 'paint' }),
+    paintReport: createCleanPaintReport(),
     tireReadings: ROAD_POSITIONS.map((position) => createTireReading({ position })),
     ...overrides,
   });
@@ -38,6 +39,11 @@ describe('getVehicleStatus', () => {
       createTireReading({ position }),
     );
     expect(getVehicleStatus(createOkOverview({ tireReadings }))).toBe('partial');
+  });
+
+  it('returns partial when a body zone is unchecked', () => {
+    const paintReport = createCleanPaintReport(['left']);
+    expect(getVehicleStatus(createOkOverview({ paintReport }))).toBe('partial');
   });
 
   it('requires no engine check of an electric vehicle', () => {

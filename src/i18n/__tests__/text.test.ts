@@ -1,7 +1,19 @@
-import { createEngineFindings, createOverview, createTireReading } from '../../../testing/builders';
+import {
+  createCleanPaintReport,
+  createEngineFindings,
+  createOverview,
+  createReport,
+  createTireReading,
+} from '../../../testing/builders';
 import { describeEngineVerdict } from '../engineText';
 import { createLocalizer } from '../localizer';
-import { describeRemainingDistance, describeTireVerdict } from '../tireText';
+import { describeReportStatus } from '../reportText';
+import {
+  describeRemainingDistance,
+  describeSafety,
+  describeTireVerdict,
+  describeUncertainTires,
+} from '../tireText';
 import { describeCheckResult, describeCheckStatus } from '../vehicleText';
 
 const localizer = createLocalizer({ language: 'en', depthUnit: 'mm' });
@@ -62,7 +74,50 @@ describe('describeTireVerdict', () => {
   });
 });
 
+describe('describeSafety', () => {
+  it('does not use the ok tone for a good tire that is uncertain', () => {
+    const reading = createTireReading({ minMm: 4.2, isGaugeCheckNeeded: true });
+
+    expect(describeSafety(localizer, reading)).toEqual({ text: 'Good', tone: 'fair' });
+  });
+});
+
+describe('describeUncertainTires', () => {
+  it('names only the uncertain positions', () => {
+    const readings = [
+      createTireReading({ position: 'FL' }),
+      createTireReading({ position: 'RR', isGaugeCheckNeeded: true }),
+    ];
+
+    expect(describeUncertainTires(localizer, readings)).toMatch(/^Rear right: /);
+  });
+});
+
+describe('describeReportStatus', () => {
+  it.each([
+    [4.2, 'Measure'],
+    [2.4, 'Attention'],
+  ])('describes an uncertain depth of %d mm as "%s"', (minMm, expected) => {
+    const tireReadings = [createTireReading({ minMm, isGaugeCheckNeeded: true })];
+    const report = createReport({ type: 'tire', tireReadings });
+
+    expect(describeReportStatus(localizer, report).text).toBe(expected);
+  });
+});
+
 describe('describeCheckStatus', () => {
+  it('reads OK when every body zone is without findings', () => {
+    const overview = createOverview({ paintReport: createCleanPaintReport() });
+
+    expect(describeCheckStatus(localizer, overview, 'paint').text).toBe('OK');
+  });
+
+  it('counts the zones of a partial paint check', () => {
+    const overview = createOverview({ paintReport: createCleanPaintReport(['left', 'hood']) });
+
+    expect(describeCheckStatus(localizer, overview, 'paint').text).toBe('2 of 6 OK');
+  });
+
   it('does not read OK while one of four good tires is uncertain', () => {
     const tireReadings = [true, false, false, false].map((isGaugeCheckNeeded) =>
       createTireReading({ isGaugeCheckNeeded }),
@@ -86,6 +141,16 @@ describe('describeRemainingDistance', () => {
 });
 
 describe('describeCheckResult', () => {
+  it('does not use the ok tone while one of four good tires is uncertain', () => {
+    const tireReadings = [true, false, false, false].map((isGaugeCheckNeeded) =>
+      createTireReading({ isGaugeCheckNeeded }),
+    );
+
+    expect(describeCheckResult(localizer, createOverview({ tireReadings }), 'tire').tone).toBe(
+      'fair',
+    );
+  });
+
   it('does not use the ok tone when only one good tire was checked', () => {
     const overview = createOverview({ tireReadings: [createTireReading({ minMm: 7 })] });
 

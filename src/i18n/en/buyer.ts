@@ -41,7 +41,7 @@ export const buyerStrings = {
     lowestTread: 'Lowest tread',
     tiresToReplace: 'Tires to replace',
     wornCount: '{{wornCount}} of {{checkedCount}}',
-    zoneCount: '{{checkedCount}} of 6 zones',
+    zoneCount: '{{checkedCount}} of {{totalCount}} zones',
     noEngine: 'No engine',
     runCheck: {
       engine: 'Check the engine of {{nickname}}',

@@ -27,6 +27,8 @@ export const commonStrings = {
     attention: 'Attention',
     urgent: 'Urgent',
     partial: 'Partly checked',
+    partlyOk: '{{checkedCount}} of {{totalCount}} OK',
+    uncertain: 'Measure',
     unchecked: 'Not checked',
     analysing: 'Analysing',
     failed: 'No result',

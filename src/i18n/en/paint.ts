@@ -23,6 +23,7 @@ export const paintStrings = {
     findingCount_other: '{{count}} findings',
     noDamage: 'No damage found',
     noDamageShort: 'None found',
+    noDamageInZones: 'None in {{checkedCount}}\u00a0of\u00a0{{totalCount}} zones',
     noDamageAdvice:
       'This does not prove that the paint is clean: small scratches and shallow dents are often missed. Look along each panel at a low angle, and mark anything you see.',
     uncheckedZones: 'Not checked: {{zones}}',

@@ -43,13 +43,11 @@ export const tireStrings = {
       'center wear': 'Wear in the middle points to too much pressure.',
       'edge wear': 'Wear on both edges points to too little pressure.',
     },
-    uncertainCount_one:
-      'The photo leaves {{count}} tire in doubt. Confirm it with a gauge or coin.',
-    uncertainCount_other:
-      'The photos leave {{count}} tires in doubt. Confirm them with a gauge or coin.',
-    unconfirmed: 'Measure',
-    partlyOk: '{{checkedCount}} of 4 OK',
-    partialDepth: '{{depth}} ({{checkedCount}}\u00a0of\u00a04)',
+    uncertainTires_one:
+      '{{positions}}: the photo leaves it in doubt. Confirm with a gauge or coin.',
+    uncertainTires_other:
+      '{{positions}}: the photos leave them in doubt. Confirm with a gauge or coin.',
+    partialDepth: '{{depth}} ({{checkedCount}}\u00a0of\u00a0{{totalCount}})',
     limit: 'Limit',
     newDepth: 'New',
     distanceLeft: 'Distance left',

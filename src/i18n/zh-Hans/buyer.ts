@@ -42,7 +42,7 @@ export const buyerStrings: Translation<typeof english> = {
     lowestTread: '最浅胎纹',
     tiresToReplace: '需更换的轮胎',
     wornCount: '已检 {{checkedCount}} 条，需换 {{wornCount}} 条',
-    zoneCount: '已检 {{checkedCount}}/6 个区域',
+    zoneCount: '已检 {{checkedCount}}/{{totalCount}} 个区域',
     noEngine: '无发动机',
     runCheck: {
       engine: '检测“{{nickname}}”的发动机',

@@ -30,6 +30,8 @@ export const commonStrings: Translation<typeof english> = {
     attention: '需留意',
     urgent: '紧急',
     partial: '未检完',
+    partlyOk: '{{checkedCount}}/{{totalCount}} 正常',
+    uncertain: '需实测',
     unchecked: '未检测',
     analysing: '分析中',
     failed: '无结果',

@@ -14,6 +14,7 @@ export const paintStrings: Translation<typeof english> = {
     findingCount_other: '{{count}} 处损伤',
     noDamage: '未发现损伤',
     noDamageShort: '未见损伤',
+    noDamageInZones: '{{checkedCount}}/{{totalCount}} 区域未见损伤',
     noDamageAdvice:
       '未发现不代表没有损伤，细小划痕和浅凹陷常会漏检。请侧着光贴近漆面再看一遍，发现损伤可手动标记。',
     uncheckedZones: '未检测：{{zones}}',

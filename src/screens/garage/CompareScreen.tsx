@@ -16,7 +16,7 @@ import { CandidateCard } from '@/components/garage/CandidateCard';
 import { ComparisonTable } from '@/components/garage/ComparisonTable';
 import { SellerQuestions } from '@/components/garage/SellerQuestions';
 import { getSellerQuestions } from '@/domain/sellerQuestions';
-import { getMissingChecks, type VehicleOverview } from '@/domain/vehicleOverview';
+import { getIncompleteChecks, type VehicleOverview } from '@/domain/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
@@ -56,7 +56,7 @@ function ComparisonResults({ overviews }: { overviews: readonly VehicleOverview[
       <Grid>
         {overviews.flatMap((overview) => {
           const { id: vehicleId, nickname } = overview.vehicle;
-          return getMissingChecks(overview).map((type) => (
+          return getIncompleteChecks(overview).map((type) => (
             <Button
               key={`${vehicleId}-${type}`}
               label={t(`compare.runCheck.${type}`, { nickname })}

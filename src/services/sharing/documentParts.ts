@@ -41,8 +41,8 @@ export function renderBar(fraction: number, tone: Tone): Markup {
   return markup`<div class="track"><div style="${style}"></div></div>`;
 }
 
-export function renderPhotoErrors({ t }: Localizer, report: Report): Markup[] {
+export function renderPhotoErrors(localizer: Localizer, report: Report): Markup[] {
   return getPhotosWithoutResult(report).map((photo) =>
-    renderNotice(describePhotoError(t, photo, photo.errorCode ?? 'INTERRUPTED').title),
+    renderNotice(describePhotoError(localizer, report, photo).title),
   );
 }
