@@ -11,7 +11,11 @@ import {
   type PaintFinding,
 } from './paint';
 import type { Report } from './report';
-import type { TirePosition } from './tire';
+import { roundDepth, type TirePosition, type TireReading } from './tire';
+import type { DepthSample } from './tireWear';
+
+/** A smaller gain is measurement error, and no sign of a tire change. */
+const MIN_NOTABLE_GAIN_MM = 1;
 
 export type Trend = 'new' | 'worse' | 'better' | 'gone';
 
@@ -38,6 +42,12 @@ export function findEngineChanges(previous: Report, current: Report): ReportChan
     const trend = getSeverityTrend(previousFinding?.severity ?? 'none', severity);
     return trend ? [{ type: 'engine', issue, trend }] : [];
   });
+}
+
+export function findTreadChanges(previous: DepthSample, current: TireReading): ReportChange[] {
+  const lostMm = roundDepth(previous.minMm - current.minMm);
+  const isNotable = lostMm > 0 || -lostMm >= MIN_NOTABLE_GAIN_MM;
+  return isNotable ? [{ type: 'tire', position: current.position, lostMm }] : [];
 }
 
 function getZoneFindings(report: Report, zone: BodyZone, kind: DamageKind): PaintFinding[] {

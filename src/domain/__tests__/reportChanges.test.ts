@@ -3,9 +3,10 @@ import {
   createPaintFinding,
   createPhoto,
   createReport,
+  createTireReading,
   TIMESTAMP,
 } from '../../../testing/builders';
-import { findEngineChanges, findPaintChanges } from '../reportChanges';
+import { findEngineChanges, findPaintChanges, findTreadChanges } from '../reportChanges';
 
 function createBeltReport(probability) {
   return createReport({ engineFindings: createEngineFindings({ belt: probability }) });
@@ -68,5 +69,18 @@ describe('findPaintChanges', () => {
 
   it('does not report damage that the new photos lack as repaired', () => {
     expect(findHoodChanges([{ kind: 'dent' }], [])).toEqual([]);
+  });
+});
+
+describe('findTreadChanges', () => {
+  it.each([
+    [4.9, [0.1]],
+    [5, []],
+    [5.9, []],
+    [6, [-1]],
+  ])('reports a change from 5 mm to %d mm as the losses %j', (minMm, expectedLossesMm) => {
+    const changes = findTreadChanges(createTireReading({ minMm: 5 }), createTireReading({ minMm }));
+
+    expect(changes.map(({ lostMm }) => lostMm)).toEqual(expectedLossesMm);
   });
 });

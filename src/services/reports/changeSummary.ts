@@ -1,10 +1,14 @@
 import { and, eq, exists, isNotNull, lt, type SQL } from 'drizzle-orm';
 
 import { getCheckedZones, type Report } from '@/domain/report';
-import { findEngineChanges, findPaintChanges, type ChangeSummary } from '@/domain/reportChanges';
+import {
+  findEngineChanges,
+  findPaintChanges,
+  findTreadChanges,
+  type ChangeSummary,
+} from '@/domain/reportChanges';
 import type { WearByPosition } from '@/domain/reportDetail';
 import type { Settings } from '@/domain/settings';
-import { roundDepth } from '@/domain/tire';
 
 import { matchCompleteReports, selectLatestReport } from './reportQueries';
 import type { Session } from '../database/openDatabase';
@@ -50,15 +54,11 @@ async function selectPaintSummary(session: Session, settings: Settings, report: 
 
 function getTireSummary(report: Report, tireWear: WearByPosition): ChangeSummary | null {
   return mergeSummaries(
-    report.tireReadings.flatMap(({ position, minMm }): ChangeSummary[] => {
-      const previous = tireWear[position]?.previousSample;
+    report.tireReadings.flatMap((reading): ChangeSummary[] => {
+      const previous = tireWear[reading.position]?.previousSample;
       if (!previous) return [];
-      const lostMm = roundDepth(previous.minMm - minMm);
       return [
-        {
-          previousCheckAt: previous.measuredAt,
-          changes: lostMm === 0 ? [] : [{ type: 'tire', position, lostMm }],
-        },
+        { previousCheckAt: previous.measuredAt, changes: findTreadChanges(previous, reading) },
       ];
     }),
   );
