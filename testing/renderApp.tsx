@@ -40,7 +40,7 @@ export async function createContextWithVehicle(details?: Partial<VehicleDetails>
 }
 
 export async function pressControl(
-  role: 'button' | 'radio' | 'tab' | 'checkbox',
+  role: 'button' | 'radio' | 'tab' | 'checkbox' | 'switch',
   name: string | RegExp,
 ) {
   const controls = await screen.findAllByRole(role, { name, disabled: false, busy: false });

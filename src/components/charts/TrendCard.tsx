@@ -8,6 +8,7 @@ import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 import type { StatusText } from '@/theme/tones';
 
+import { EmptyChart } from './EmptyChart';
 import { LineChart, type LineChartProps } from './LineChart';
 import { AppText, Caption, Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -73,6 +74,7 @@ export function TrendCard({ type, vehicleId, latestResult, ...chart }: TrendCard
         />
       ) : (
         <Column align="flex-start">
+          <EmptyChart />
           <Paragraph>{t('trends.empty')}</Paragraph>
           <Button
             label={t(`vehicle.startCheck.${type}`)}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
@@ -8,6 +8,8 @@ import { ConfirmationContent, useDiscardChangesText, type Confirmation } from '.
 interface FormSheetProps extends BottomSheetProps {
   isDirty: boolean;
   onSave: () => unknown;
+  /** Follows the Save button, so that the fields fit a short screen. */
+  instructions?: ReactNode;
   /** Replaces the form while set: iOS cannot reliably stack two modals. */
   confirmation?: Confirmation | null;
 }
@@ -19,6 +21,7 @@ export function FormSheet({
   onSave,
   onClose,
   confirmation,
+  instructions,
   children,
 }: FormSheetProps) {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ export function FormSheet({
     <BottomSheet title={title} onClose={isDirty ? () => setIsDiscarding(true) : onClose}>
       {children}
       <Button label={t('common.save')} onPress={onSave} />
+      {instructions}
     </BottomSheet>
   );
 }

@@ -38,11 +38,22 @@ export function SplitRow({ children }: PropsWithChildren) {
   );
 }
 
+interface TwoColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+  /** Centers both columns in the free height of the screen. */
+  isCentered?: boolean;
+}
+
 /** Side by side on a tablet; stacked on a phone. */
-export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
+export function TwoColumns({ first, second, isCentered }: TwoColumnsProps) {
   const { isWide } = useWindowClass();
+  const alignment = isCentered ? 'center' : 'flex-start';
   return (
-    <Column style={isWide && styles.wideColumns}>
+    <Column
+      align={isWide ? alignment : 'stretch'}
+      style={[isWide && styles.wideColumns, isCentered && styles.centered]}
+    >
       <Column fill={isWide}>{first}</Column>
       <Column fill={isWide}>{second}</Column>
     </Column>
@@ -72,7 +83,8 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
   splitRow: { rowGap: spacing.xs },
-  wideColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.screen },
+  wideColumns: { flexDirection: 'row', gap: spacing.screen },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.cardGap / 2 },
   cell: { padding: spacing.cardGap / 2 },
   divider: { height: 1, backgroundColor: colors.control },

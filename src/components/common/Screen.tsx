@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { backgroundGradient, sizes, spacing } from '@/theme/tokens';
 
+import { FIXED_BAR_FONT_SCALE, MaxFontScaleContext } from './AppText';
+
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** The main action. It stays above the keyboard and the home indicator. */
@@ -54,7 +56,9 @@ export function Screen(props: ScreenProps) {
           <View style={[styles.section, styles.fill]}>{children}</View>
         )}
         {footer ? (
-          <View style={[styles.section, styles.footer, { paddingBottom }]}>{footer}</View>
+          <View style={[styles.section, styles.footer, { paddingBottom }]}>
+            <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
         ) : null}
         {bottomBar}
       </KeyboardAvoidingView>

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   growing: { flexGrow: 1 },
-  dense: { paddingHorizontal: 0 },
+  dense: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.accent },
   badge: {
     position: 'absolute',

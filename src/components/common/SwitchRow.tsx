@@ -1,11 +1,11 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { useAction } from '@/hooks/useAction';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';
 
 import { IconTile, type IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -15,23 +15,29 @@ interface SwitchRowProps {
   onChange: (value: boolean) => unknown;
 }
 
+/** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({ icon, title, subtitle, value, onChange }: SwitchRowProps) {
-  const [handleChange] = useAction(onChange);
   return (
-    <ListRow
-      leading={<IconTile name={icon} />}
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Switch
-          accessibilityLabel={title}
-          value={value}
-          onValueChange={handleChange}
-          trackColor={{ false: TONE_FILLS.neutral, true: colors.accent }}
-          ios_backgroundColor={TONE_FILLS.neutral}
-          thumbColor={colors.text}
-        />
-      }
-    />
+    <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+      <ListRow
+        leading={<IconTile name={icon} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              trackColor={{ false: TONE_FILLS.neutral, true: colors.accent }}
+              ios_backgroundColor={TONE_FILLS.neutral}
+              thumbColor={colors.text}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { VehicleOverview } from '@/domain/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { joinDetails } from '@/i18n/localizer';
 import { describeVehicleStatus } from '@/i18n/vehicleText';
 import { spacing } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
@@ -30,9 +29,8 @@ export function CandidateCard({ overview }: { overview: VehicleOverview }) {
         <AppText variant="bodyStrong" numberOfLines={3}>
           {vehicle.nickname}
         </AppText>
-        <Caption>
-          {joinDetails(vehicle.year?.toString(), localizer.formatOdometer(vehicle))}
-        </Caption>
+        {vehicle.year !== null && <Caption>{vehicle.year}</Caption>}
+        {vehicle.odometer !== null && <Caption>{localizer.formatOdometer(vehicle)}</Caption>}
       </Column>
       <StatusLabel {...status} isCompact />
     </TouchableCard>

@@ -7,13 +7,13 @@ import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeCheckResult, describeCheckStatus } from '@/i18n/vehicleText';
-import { spacing } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 import { TONE_COLORS, TONE_ICONS } from '@/theme/tones';
 
 import { AppText, Caption, Paragraph } from '../common/AppText';
 import { TouchableCard } from '../common/Card';
 import { CHECK_ICONS, Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { Column, Divider, Row } from '../common/Layout';
 
 interface CheckTilesProps {
   overview: VehicleOverview;
@@ -43,13 +43,20 @@ export function CheckTiles({ overview, onStartCheck }: CheckTilesProps) {
               <Icon name={CHECK_ICONS[type]} size={26} />
               <Icon name={TONE_ICONS[tone]} size={18} color={TONE_COLORS[tone]} />
             </Row>
-            <Column gap={0}>
+            <Column gap={0} style={styles.result}>
               <Paragraph>{t(`checks.${type}`)}</Paragraph>
               <AppText variant="smallStrong" color={TONE_COLORS[tone]}>
                 {text}
               </AppText>
-              <Caption>{date ?? t('vehicle.tapToCheck')}</Caption>
+              {date !== null && <Caption>{date}</Caption>}
             </Column>
+            <Divider />
+            <Row gap={0} justify="space-between">
+              <AppText variant="captionStrong">
+                {t(date ? 'vehicle.repeatCheck' : 'vehicle.firstCheck')}
+              </AppText>
+              <Icon name="chevron-forward" size={14} color={colors.textMuted} />
+            </Row>
           </TouchableCard>
         );
       })}
@@ -59,6 +66,7 @@ export function CheckTiles({ overview, onStartCheck }: CheckTilesProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tile: { padding: spacing.cardGap, paddingRight: spacing.sm },
+  tile: { gap: spacing.sm, padding: spacing.cardGap, paddingRight: spacing.sm },
+  result: { flexGrow: 1 },
   rowTile: { flex: 1 },
 });

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
 import { databaseApi } from '@/store/databaseApi';
 
 import { Button } from '../common/Button';
@@ -14,7 +14,7 @@ import { ReportRow } from '../reports/ReportRow';
 const RECENT_REPORT_COUNT = 5;
 
 export function RecentReports({ vehicleId }: { vehicleId: string }) {
-  const { t } = useTranslation();
+  const { t, formatOdometer, formatRelativeDate } = useLocalizer();
   const navigation = useAppNavigation();
   const query = databaseApi.useListReportsQuery({ vehicleId, pageSize: RECENT_REPORT_COUNT });
 
@@ -43,7 +43,11 @@ export function RecentReports({ vehicleId }: { vehicleId: string }) {
               />
             )}
             {reports.map((report) => (
-              <ReportRow key={report.id} report={report} />
+              <ReportRow
+                key={report.id}
+                report={report}
+                subtitle={joinDetails(formatRelativeDate(report.createdAt), formatOdometer(report))}
+              />
             ))}
             {reports.length === RECENT_REPORT_COUNT && (
               <ListRow

@@ -57,6 +57,7 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
   return (
     <Screen header={<StackHeader title={t('inspection.title')} />} footer={footer}>
       <TwoColumns
+        isCentered
         first={
           <>
             <Column gap={spacing.xs} align="center">

@@ -16,7 +16,7 @@ interface StepRowProps {
 
 export function StepRow({ step: { type, state, report }, isCurrent, onStart }: StepRowProps) {
   const { t } = useTranslation();
-  if (report) return <ReportRow report={report} />;
+  if (report) return <ReportRow report={report} subtitle={t(`checks.${type}`)} />;
   return (
     <ListRow
       leading={<IconTile name={CHECK_ICONS[type]} color={isCurrent ? colors.accent : undefined} />}

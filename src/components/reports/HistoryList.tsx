@@ -7,6 +7,7 @@ import type { Report } from '@/domain/report';
 import type { Vehicle } from '@/domain/vehicle';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
 import { spacing } from '@/theme/tokens';
 
 import { ReportRow } from './ReportRow';
@@ -43,7 +44,7 @@ export function HistoryList({
   emptyState,
   onEndReached,
 }: HistoryListProps) {
-  const { formatDate } = useLocalizer();
+  const { formatDate, formatRelativeDate } = useLocalizer();
   const columnCount = useWindowClass().isWide ? 2 : 1;
   const paddingBottom = useBottomPadding();
 
@@ -58,7 +59,10 @@ export function HistoryList({
     const vehicle = vehicles.find(({ id }) => id === report.vehicleId);
     return (
       <Card style={styles.report}>
-        <ReportRow report={report} nickname={vehicle?.nickname} />
+        <ReportRow
+          report={report}
+          subtitle={joinDetails(vehicle?.nickname, formatRelativeDate(report.createdAt))}
+        />
       </Card>
     );
   }
@@ -76,7 +80,7 @@ export function HistoryList({
         }}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
         onEndReached={onEndReached}
         // The default would keep the old first row in position and hide a new report above it.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -90,6 +94,7 @@ export function HistoryList({
 const styles = StyleSheet.create({
   list: { flex: 1, marginHorizontal: -spacing.xs },
   header: { padding: spacing.xs },
+  emptyState: { paddingHorizontal: spacing.xs },
   month: { paddingHorizontal: spacing.xs, paddingTop: spacing.cardGap },
   report: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs, paddingVertical: 2 },
 });

@@ -38,11 +38,11 @@ export function GaugeSheet({ position, initialDepths, onSave, onClose }: GaugeSh
   return (
     <FormSheet
       title={t('gauge.title', { position: t(`tire.positions.${position}`) })}
+      instructions={<MeasuringGuide />}
       isDirty={formState.isDirty}
       onSave={submitForm}
       onClose={onClose}
     >
-      <MeasuringGuide />
       <DepthUnitPicker value={unit} onChange={setUnit} />
       {TREAD_ZONES.map((zone) => (
         <TextField

@@ -2,6 +2,7 @@ import { Path } from 'react-native-svg';
 
 import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire';
 import { ROTATION_DESTINATIONS, type TireChange } from '@/domain/tireMounts';
+import { useWindowClass } from '@/hooks/useLayout';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';
 
@@ -29,6 +30,8 @@ function isFront(position: TirePosition): boolean {
 }
 
 export function TireChangeDiagram({ change }: { change: TireChange }) {
+  const { isWide } = useWindowClass();
+
   function getWheelColor(position: TirePosition): string {
     if (change.kind === 'rotation') return isFront(position) ? colors.accent : colors.lavender;
     const isChanged = change.kind === 'swap' || change.positions.includes(position);
@@ -36,7 +39,7 @@ export function TireChangeDiagram({ change }: { change: TireChange }) {
   }
 
   return (
-    <CarTopView height={170} getWheelColor={getWheelColor}>
+    <CarTopView height={isWide ? 340 : 170} getWheelColor={getWheelColor}>
       {change.kind === 'rotation' &&
         ROAD_POSITIONS.map((position) => {
           const points = ARROW_POINTS[isFront(position) ? 'rearward' : 'forward'];

@@ -19,7 +19,7 @@ export const settingsStrings = {
     remindersHint: "Worn tire alerts, and when it's time to check again",
     remindersBlocked: "Notifications are off for Tappet, so reminders can't reach you.",
     permissions: { camera: 'Camera', microphone: 'Microphone', notifications: 'Notifications' },
-    permissionStatuses: { granted: 'Allowed', denied: 'Off', undetermined: 'Not asked yet' },
+    permissionStatuses: { granted: 'Allowed', denied: 'Off', undetermined: 'Not asked' },
     openSystemSettings: 'Open system settings',
     deleteAll: 'Delete all data',
     deleteAllSteps: {

@@ -83,6 +83,12 @@ describe('Paint report', () => {
     expect(await screen.findByRole('heading', { name: 'No damage found' })).toBeOnTheScreen();
   });
 
+  it('identifies a rejected photo by its number', async () => {
+    await openReport(addPaintReport, { photos: [{}, { carProbability: 0 }] });
+
+    expect(await screen.findByText('Front · 2 of 2 · No car body found')).toBeOnTheScreen();
+  });
+
   it('zooms in when a finding is tapped', async () => {
     await openReport(addPaintReport, ONE_DENT);
     await pressButton(/paintless repair/);
@@ -106,7 +112,7 @@ describe('Tire report', () => {
   it('asks for a gauge check when a good reading’s interval reaches below the threshold', async () => {
     await openReport(addTireReport, UNCERTAIN_TIRE);
 
-    expect(screen.getByText(/The photo leaves 1 tire in doubt/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Front left: the photo leaves it in doubt/)).toBeOnTheScreen();
   });
 
   it('replaces a photo reading with gauge values', async () => {
@@ -185,6 +191,13 @@ describe('Settings', () => {
     await pressControl('tab', 'Settings');
     return context;
   }
+
+  it('turns reminders off when their row is pressed', async () => {
+    await openSettings();
+    await pressControl('switch', /Reminders/);
+
+    expect(screen.getByRole('switch', { name: /Reminders/ })).not.toBeChecked();
+  });
 
   it('applies a higher alert threshold to stored readings', async () => {
     await openSettings();

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AnalyseBar } from '@/components/capture/AnalyseBar';
 import { CaptureGate } from '@/components/capture/CaptureGate';
@@ -119,18 +118,17 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
   return (
     <Screen header={header} footer={footer}>
       <RecordingNotices state={state} />
-      <Column justify="center" style={styles.content}>
-        <TwoColumns
-          first={<RingTimer durationS={durationS} size={isShort ? 170 : 244} />}
-          second={
-            <>
-              {/* On a short screen the safety tips take the meter's space until recording starts. */}
-              {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} />}
-              {state.phase !== 'recorded' && <RecordingTips powertrain={vehicle.powertrain} />}
-            </>
-          }
-        />
-      </Column>
+      <TwoColumns
+        isCentered
+        first={<RingTimer durationS={durationS} size={isShort ? 170 : 244} />}
+        second={
+          <>
+            {/* On a short screen the safety tips take the meter's space until recording starts. */}
+            {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} />}
+            {state.phase !== 'recorded' && <RecordingTips powertrain={vehicle.powertrain} />}
+          </>
+        }
+      />
       {leaveGuard.isConfirming && (
         <ConfirmSheet
           isDestructive
@@ -152,7 +150,3 @@ export function EngineCaptureScreen({ route: { params } }: ScreenProps<'EngineCa
     </CaptureGate>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

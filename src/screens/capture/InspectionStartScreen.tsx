@@ -42,6 +42,7 @@ function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
       }
     >
       <TwoColumns
+        isCentered
         first={
           <Column gap={spacing.sm} align="center">
             <CarSideView width="64%" color={colors.accent} />
@@ -55,7 +56,8 @@ function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
           <>
             <OdometerField
               control={form.control}
-              label={t('odometer.optionalLabel')}
+              label={t('odometer.label')}
+              placeholder={t('odometer.optionalHint')}
               lastReading={vehicle}
             />
             <ListCard>

@@ -53,8 +53,9 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
   function flipSides() {
     const flippedSide = innerSide === 'left' ? 'right' : 'left';
     setInnerSides({ ...innerSides, [position]: flippedSide });
-    if (photo)
+    if (photo) {
       dispatch(draftActions.innerSideChanged({ key, photoId: photo.id, innerSide: flippedSide }));
+    }
   }
 
   const frameActions = (

@@ -11,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useShowToast } from '@/components/common/Toast';
 import { OdometerField } from '@/components/garage/OdometerField';
+import { TireChangeDetails } from '@/components/tire/TireChangeDetails';
 import { TireChangeHistory } from '@/components/tire/TireChangeHistory';
 import { DEFAULT_TIRE_CHANGES, TireChangePicker } from '@/components/tire/TireChangePicker';
 import { createRequiredOdometerFormSchema } from '@/domain/formSchemas';
@@ -60,15 +61,14 @@ function TireChangeForm({ overview, mounts }: { overview: VehicleOverview; mount
     >
       <Paragraph align="center">{t('tireChange.intro')}</Paragraph>
       <TwoColumns
-        first={
-          <TireChangePicker
-            change={change}
-            hasStoredSet={getStoredTires(mounts).size > 0}
-            onChange={setChange}
-          />
-        }
+        first={<TireChangePicker change={change} onChange={setChange} />}
         second={
           <>
+            <TireChangeDetails
+              change={change}
+              hasStoredSet={getStoredTires(mounts).size > 0}
+              onChange={setChange}
+            />
             <OdometerField
               control={form.control}
               label={t('tireChange.odometer')}

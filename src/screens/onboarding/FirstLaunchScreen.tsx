@@ -40,39 +40,37 @@ export function FirstLaunchScreen() {
         </>
       }
     >
-      <Column justify="center" style={styles.content}>
-        <TwoColumns
-          first={
-            <Column gap={spacing.sm} align="center" style={styles.brand}>
-              <CarSideView width={isShort ? 190 : 290} color={colors.accent} />
-              <AppText role="heading" variant="display">
-                {t('common.appName')}
-              </AppText>
-              <Paragraph variant="body" align="center">
-                {t('onboarding.tagline')}
-              </Paragraph>
-            </Column>
-          }
-          second={
-            <ListCard>
-              {FEATURES.map((feature) => (
-                <ListRow
-                  key={feature}
-                  leading={<IconTile name={FEATURE_ICONS[feature]} color={colors.accent} />}
-                  title={t(`onboarding.features.${feature}.title`)}
-                  subtitle={t(`onboarding.features.${feature}.text`)}
-                />
-              ))}
-            </ListCard>
-          }
-        />
-      </Column>
+      <TwoColumns
+        isCentered
+        first={
+          <Column gap={spacing.sm} align="center" style={styles.brand}>
+            <CarSideView width={isShort ? 190 : 290} color={colors.accent} />
+            <AppText role="heading" variant="display">
+              {t('common.appName')}
+            </AppText>
+            <Paragraph variant="body" align="center">
+              {t('onboarding.tagline')}
+            </Paragraph>
+          </Column>
+        }
+        second={
+          <ListCard>
+            {FEATURES.map((feature) => (
+              <ListRow
+                key={feature}
+                leading={<IconTile name={FEATURE_ICONS[feature]} color={colors.accent} />}
+                title={t(`onboarding.features.${feature}.title`)}
+                subtitle={t(`onboarding.features.${feature}.text`)}
+              />
+            ))}
+          </ListCard>
+        }
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.cardGap },
-  content: { flexGrow: 1 },
   brand: { paddingBottom: spacing.cardGap },
 });

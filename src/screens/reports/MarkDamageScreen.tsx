@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Paragraph } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { StackHeader } from '@/components/common/Headers';
+import { SectionHeader, StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
 import { OptionList } from '@/components/common/OptionList';
 import { Screen } from '@/components/common/Screen';
@@ -48,16 +48,19 @@ export function MarkDamageScreen({ route, navigation }: ScreenProps<'MarkDamage'
               onChange={setKind}
             />
             {kind === 'scratch' && (
-              <OptionList
-                label={t('markDamage.depth')}
-                options={DEPTH_CLASSES.map((value) => ({
-                  value,
-                  label: t(`paint.depthClasses.${value}.name`),
-                  description: t(`paint.depthClasses.${value}.test`),
-                }))}
-                value={scratchDepth}
-                onChange={setScratchDepth}
-              />
+              <>
+                <SectionHeader title={t('markDamage.depth')} />
+                <OptionList
+                  label={t('markDamage.depth')}
+                  options={DEPTH_CLASSES.map((value) => ({
+                    value,
+                    label: t(`paint.depthClasses.${value}.name`),
+                    description: t(`paint.depthClasses.${value}.test`),
+                  }))}
+                  value={scratchDepth}
+                  onChange={setScratchDepth}
+                />
+              </>
             )}
           </>
         }
