@@ -29,10 +29,11 @@ const devOptionsSchema = z.object({
     ...PHOTO_VARIANTS,
   ]),
   denied: createListSchema(['camera', 'microphone', 'notifications']),
-  storage: z.literal('low').optional(),
+  camera: z.literal('failed').optional(),
+  storage: z.enum(['low', 'slow']).optional(),
   vin: z.enum(['record', 'hang', 'throw', 'empty']).default('record'),
   model: z.enum(['corrupt', 'slow']).optional(),
-  database: z.literal('corrupt').optional(),
+  database: z.enum(['corrupt', 'unreadable']).optional(),
 });
 
 export type DevOptions = z.infer<typeof devOptionsSchema>;

@@ -40,7 +40,7 @@ test('full inspection: resumes at the same step after a restart', async ({ app }
   await app.tapButton('Skip this step');
   await expect(app.getButton('Check paint')).toBeVisible();
 
-  await app.launch();
+  await app.launchApp();
   await app.tapRow('Blue hatch');
   await app.tapButton('Resume inspection');
 
@@ -63,7 +63,7 @@ test('full inspection: a skipped check keeps the summary from reading OK', async
 });
 
 test('compare: a check that was not run reads "Not checked"', async ({ app, page }) => {
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await app.tapButton('Compare');
 
   await expect(page.getByLabel('Red Mazda · Not checked')).toBeVisible();
@@ -71,7 +71,7 @@ test('compare: a check that was not run reads "Not checked"', async ({ app, page
 });
 
 test('compare: questions for the seller follow from the findings', async ({ app }) => {
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await app.tapButton('Compare');
 
   await expect(app.getHeading(/^Ask the seller/)).toHaveText(['Ask the seller of Red Mazda']);

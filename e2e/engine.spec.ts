@@ -49,7 +49,7 @@ test('reports a belt squeal from a 48 kHz microphone', async ({ app }) => {
 });
 
 test('plays a saved recording', async ({ app }) => {
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await app.tapRow('Dealer Golf');
   await app.tapButton(/^No fault heard/);
   await app.tapButton('Play recording');

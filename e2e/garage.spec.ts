@@ -7,7 +7,7 @@ const VIN = '1HGCM82633A004352';
 test('acceptance 1: a fresh install shows the empty Garage after the disclaimer', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchApp();
   await app.tapButton('I understand');
 
   await expect(app.getHeading('Your garage is empty')).toBeVisible();
@@ -38,7 +38,7 @@ test('acceptance 2: year 1900 shows a validation error', async ({ app }) => {
 
 test('keeps vehicles and the accepted disclaimer after a restart', async ({ app }) => {
   await app.launchWithVehicle();
-  await app.launch();
+  await app.launchApp();
 
   await expect(app.getButton(/^Blue hatch/)).toBeVisible();
 });

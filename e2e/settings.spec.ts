@@ -57,7 +57,7 @@ test('acceptance 10: Delete all data returns to First launch and an empty Garage
 });
 
 test('acceptance 11: Simplified Chinese covers labels and finding names', async ({ app, page }) => {
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await app.openTab('settings');
   await app.chooseOption('简体中文');
   await expect(page.getByRole('tab')).toContainText(['车库', '历史记录', '设置']);

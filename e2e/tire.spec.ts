@@ -92,7 +92,7 @@ test('keeps a draft after a restart', async ({ app }) => {
   await app.tapButton('Take photo');
   await expect(app.getButton('Analyse 1 tire')).toBeEnabled();
 
-  await app.launch();
+  await app.launchApp();
   await app.tapRow('Blue hatch');
   await app.startCheck('tire');
   await app.analysePhotos('tire', 1);

@@ -19,7 +19,7 @@ function getSequence(subject: PhotoCheckType, selectedNames: SamplePhotoName[]) 
 }
 
 /** Creates a camera that shows a sample photo and advances to the next one after each shot. */
-export function createCameraPreview(fileStorage: FileStorage, { photo }: DevOptions) {
+export function createCameraPreview(fileStorage: FileStorage, { camera, photo }: DevOptions) {
   // Screens unmount the preview whenever it is hidden, so the counts live outside of it.
   const shotCounts: Record<PhotoCheckType, number> = { paint: 0, tire: 0 };
   const incrementShotCount = (subject: PhotoCheckType) => ++shotCounts[subject];
@@ -43,7 +43,7 @@ export function createCameraPreview(fileStorage: FileStorage, { photo }: DevOpti
         alt=""
         src={url}
         style={{ ...previewStyle, filter }}
-        onLoad={onReady}
+        onLoad={camera === 'failed' ? onError : onReady}
         onError={onError}
       />
     );

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { audioPlayer } from '@/services/device/audioPlayer';
-import { openSqliteConnection } from '@/services/device/sqliteConnection';
 import type { Services } from '@/services/services';
 import { createVpicLookup } from '@/services/vin/vpicLookup';
 
@@ -16,11 +15,8 @@ import { imageDecoder } from './imageDecoder';
 import { createModelRuntime } from './modelRuntime';
 import { createNotificationScheduler } from './notificationScheduler';
 import { createPermissions } from './permissions';
+import { openDevConnection } from './sqliteConnection';
 import { createVpicFetch } from './vpicFetch';
-
-function openCorruptDatabase(): Promise<never> {
-  return Promise.reject(new Error('file is not a database'));
-}
 
 /** Combines the device adapters that work in a browser with stand-ins for the others. */
 export async function createDevServices(options: DevOptions): Promise<Services> {
@@ -40,8 +36,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     keyValueStorage: AsyncStorage,
     modelRuntime,
     notificationScheduler: createNotificationScheduler(options),
-    openSqliteConnection:
-      options.database === 'corrupt' ? openCorruptDatabase : openSqliteConnection,
+    openSqliteConnection: () => openDevConnection(options),
     permissions: createPermissions(options),
     vinLookup: createVpicLookup({ fetch: createVpicFetch(options) }),
   };

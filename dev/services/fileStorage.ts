@@ -2,10 +2,12 @@ import { joinUriPath } from '@/services/joinUriPath';
 import type { FileStorage } from '@/services/services';
 
 import type { DevOptions } from '../options';
+import { waitForTimeout } from './waitForTimeout';
 
 const CACHE_NAME = 'files';
 const DEFAULT_FREE_BYTES = 20e9;
 const LOW_FREE_BYTES = 20e6;
+const SLOW_WRITE_DURATION_MS = 400;
 
 function getFileUri(root: 'documents' | 'cache', relativePath: string): string {
   return joinUriPath(`${location.origin}/files/${root}/`, relativePath);
@@ -73,9 +75,9 @@ export async function createFileStorage({ storage }: DevOptions): Promise<FileSt
       const chunks: BlobPart[] = [];
       await writeBlob(uri, new Blob());
       return {
-        append(bytes) {
+        async append(bytes) {
           chunks.push(bytes.slice());
-          return Promise.resolve();
+          if (storage === 'slow') await waitForTimeout(SLOW_WRITE_DURATION_MS);
         },
         close: () => writeBlob(uri, new Blob(chunks)),
       };

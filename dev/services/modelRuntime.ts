@@ -8,8 +8,9 @@ import type { ModelRuntime } from '@/services/services';
 import { compileModel } from '../inference/liteRtModel';
 import type { DevOptions } from '../options';
 import { fetchBlob } from './fetchBlob';
+import { waitForTimeout } from './waitForTimeout';
 
-const SLOW_LOAD_DURATION_MS = 15_000;
+const SLOW_LOAD_DURATION_MS = 30_000;
 const CORRUPT_MODEL_SIZE_BYTES = 64;
 
 function fetchModel(type: CheckType): Promise<Blob> {
@@ -33,9 +34,7 @@ export async function createModelRuntime({ model }: DevOptions): Promise<ModelRu
 
   return {
     async loadModel(type) {
-      if (model === 'slow') {
-        await new Promise((resolve) => setTimeout(resolve, SLOW_LOAD_DURATION_MS));
-      }
+      if (model === 'slow') await waitForTimeout(SLOW_LOAD_DURATION_MS);
       const file =
         model === 'corrupt' ? files[type].slice(0, CORRUPT_MODEL_SIZE_BYTES) : files[type];
       return compileModel(new Uint8Array(await file.arrayBuffer()));

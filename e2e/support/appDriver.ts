@@ -24,13 +24,13 @@ export class AppDriver {
   }
 
   /** `query` holds the development entry's URL parameters. */
-  async launch(query = '') {
+  async launchApp(query = '') {
     await this.page.goto(`/?${query}`);
     await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   async launchToGarage(query = '') {
-    await this.launch(query);
+    await this.launchApp(query);
     await this.tapButton(this.t('onboarding.accept'));
   }
 

@@ -26,12 +26,44 @@ test('clipped recording and slow analysis', async ({ app, page }) => {
   await app.getButton(t('capture.analyse')).waitFor();
   await captureScreen(page, 'engine-clipped');
   await app.tapButton(t('common.close'));
+  await captureScreen(page, 'engine-leave');
   await app.tapButton(t('common.discard'));
 
   await app.startCheck('tire');
   await app.tapButton(t('capture.takePhoto'));
   await app.analysePhotos('tire', 1);
   await captureScreen(page, 'report-analysing');
+  await app.getHeading(t('report.stillAnalysingTitle')).waitFor();
+  await captureScreen(page, 'report-still-analysing');
+});
+
+test('silent recording and failed camera', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchWithVehicle('sound=silence&camera=failed');
+  await app.startCheck('engine');
+  await app.recordEngine(10.2);
+  await captureScreen(page, 'engine-silent');
+  await app.tapButton(t('common.close'));
+  await app.startCheck('paint');
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen(page, 'paint-camera-failed');
+});
+
+test('dark and rejected paint photos', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchWithVehicle('photo=dark,clean,not-a-car');
+  await app.startCheck('paint');
+  await app.tapButton(t('capture.takePhoto'));
+  await app.getButton(t('capture.useAnyway')).waitFor();
+  await captureScreen(page, 'paint-dark');
+  await app.tapButton(t('capture.retake'));
+  await app.tapButton(t('capture.takePhoto'));
+  await app.tapButton(t('capture.takePhoto'));
+  await app.getText(t('errors.CAR_NOT_FOUND.title')).waitFor();
+  await captureScreen(page, 'paint-not-a-car');
+  await app.analysePhotos('paint', 2);
+  await app.waitForReport();
+  await captureScreen(page, 'report-paint-no-damage');
 });
 
 test('tire capture', async ({ app, page }) => {
@@ -86,7 +118,7 @@ test('denied permissions and low storage', async ({ app, page }) => {
   await app.startCheck('tire');
   await captureScreen(page, 'tire-denied');
 
-  await app.launch('storage=low');
+  await app.launchApp('storage=low');
   await app.tapRow('Blue hatch');
   await app.startCheck('paint');
   await captureScreen(page, 'low-storage');

@@ -2,6 +2,8 @@ import { expect, test, type Download, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { findLayoutProblems } from './findLayoutProblems';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const PHONE_SIZE = { width: 390, height: 844 };
 const SIZES = [{ width: 320, height: 568 }, { width: 1024, height: 768 }, PHONE_SIZE];
@@ -21,20 +23,26 @@ function measureScrollOverflow(page: Page): Promise<number> {
 }
 
 /** Saves the current screen at each size, and at phone width with all of its scrolled content. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureBusyScreen(page: Page, name: string): Promise<void> {
   async function saveScreenshot(directoryName: string, size: typeof PHONE_SIZE) {
     await page.setViewportSize(size);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: getOutputPath(directoryName, `${name}.png`) });
+    expect.soft(await findLayoutProblems(page), `${directoryName}/${name}`).toEqual([]);
   }
 
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
   for (const size of SIZES) await saveScreenshot(`${size.width}x${size.height}`, size);
   const overflow = await measureScrollOverflow(page);
   if (overflow === 0) return;
   await saveScreenshot('full-height', { ...PHONE_SIZE, height: PHONE_SIZE.height + overflow });
   await page.setViewportSize(PHONE_SIZE);
+}
+
+/** Like `captureBusyScreen`, once nothing on the screen is loading. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+  await captureBusyScreen(page, name);
 }
 
 /** Prints the HTML that the development entry downloads instead of a PDF. */

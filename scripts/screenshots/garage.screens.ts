@@ -1,11 +1,11 @@
-import { captureScreen } from './captureScreen';
+import { captureBusyScreen, captureScreen } from './captureScreen';
 import { test } from '../../e2e/support/fixtures';
 
 const LONGEST_NICKNAME = 'Grandmother’s well-kept weekend roadster';
 
 test('first use', async ({ app, page }) => {
   const { t } = app;
-  await app.launch('vin=throw');
+  await app.launchApp('vin=throw');
   await captureScreen(page, 'first-launch');
   await app.tapButton(t('onboarding.accept'));
   await captureScreen(page, 'garage-empty');
@@ -20,6 +20,9 @@ test('first use', async ({ app, page }) => {
   await app.getField(t('vehicle.year')).fill('1900');
   await app.tapButton(t('vehicle.save'));
   await captureScreen(page, 'vehicle-form-errors');
+  await app.goBack();
+  await captureScreen(page, 'vehicle-form-discard');
+  await app.tapButton(t('common.cancel'));
 
   await app.getField(t('vehicle.nickname')).fill(LONGEST_NICKNAME);
   await app.getField(t('vehicle.year')).fill('2016');
@@ -37,7 +40,7 @@ test('first use', async ({ app, page }) => {
 
 test('sample garage', async ({ app, page }) => {
   const { t } = app;
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await captureScreen(page, 'garage');
   await app.tapButton(t('compare.title'));
   await captureScreen(page, 'compare');
@@ -54,6 +57,12 @@ test('sample garage', async ({ app, page }) => {
   await captureScreen(page, 'tire-change-rotation');
   await app.chooseOption(t('tireChange.kinds.replacement'));
   await captureScreen(page, 'tire-change-replacement');
+  await app.chooseOption(t('tireChange.kinds.swap'));
+  await app.getField(t('tireChange.odometer')).fill('84300');
+  await app.tapButton(t('tireChange.save'));
+  await app.tapRow(t('tireChange.subtitle'));
+  await app.chooseOption(t('tireChange.kinds.swap'));
+  await captureScreen(page, 'tire-change-swap');
   await app.goBack(2);
 
   await app.openTab('history');
@@ -82,7 +91,23 @@ test('settings', async ({ app, page }) => {
   await captureScreen(page, 'settings-restore-error');
 });
 
+test('backup progress', async ({ app, page }) => {
+  await app.launchWithVehicle('storage=slow');
+  await app.goBack();
+  await app.openTab('settings');
+  await app.tapRow(app.t('backup.export'));
+  await page.getByRole('progressbar', { name: app.t('backup.exporting') }).waitFor();
+  await captureBusyScreen(page, 'settings-backup-progress');
+});
+
+test('load error', async ({ app, page }) => {
+  await app.launchToGarage('database=unreadable');
+  await app.openTab('history');
+  await app.getButton(app.t('common.retry')).waitFor();
+  await captureScreen(page, 'history-load-error');
+});
+
 test('recovery', async ({ app, page }) => {
-  await app.launch('database=corrupt');
+  await app.launchApp('database=corrupt');
   await captureScreen(page, 'recovery');
 });

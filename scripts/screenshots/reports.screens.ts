@@ -5,7 +5,7 @@ import { test } from '../../e2e/support/fixtures';
 
 test('reports', async ({ app, page }) => {
   const { t } = app;
-  await app.launch('garage=sample');
+  await app.launchApp('garage=sample');
   await app.openTab('history');
   await app.tapRow(t('history.allVehicles'));
   await app.chooseOption('Blue hatch');
@@ -34,6 +34,29 @@ test('reports', async ({ app, page }) => {
     await app.tapButton(t('common.close'));
     await app.goBack();
   }
+});
+
+test('report without a fault', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchWithVehicle();
+  await app.startCheck('engine');
+  await app.recordEngine(10.2);
+  await app.getField(t('odometer.label')).fill('84200');
+  await app.tapButton(t('capture.analyse'));
+  await app.waitForReport();
+  await captureScreen(page, 'report-engine-no-fault');
+  await app.tapRow(t('odometer.label'));
+  await captureScreen(page, 'report-odometer');
+  await app.tapButton(t('common.close'));
+  await app.tapRow(t('report.delete'));
+  await captureScreen(page, 'report-delete');
+  await app.tapButton(t('common.cancel'));
+  await app.goBack();
+
+  await app.tapButton(t('inspection.title'));
+  await app.getField(t('odometer.label')).fill('8420');
+  await app.tapButton(t('inspection.start'));
+  await captureScreen(page, 'odometer-lower');
 });
 
 test('full inspection', async ({ app, page }) => {

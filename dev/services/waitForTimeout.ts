@@ -1,0 +1,3 @@
+export function waitForTimeout(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
