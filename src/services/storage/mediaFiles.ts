@@ -5,6 +5,7 @@ import { yieldAfterTimeSlice } from './timeSlice';
 
 const MEDIA_DIRECTORY = 'media';
 const MEDIA_PATH_PATTERN = new RegExp(`^${MEDIA_DIRECTORY}/[\\w-]+\\.\\w+$`);
+const LISTING_BATCH_SIZE = 1000;
 export const MIN_FREE_BYTES = 50_000_000;
 
 export function getMediaPath(fileName: string): string {
@@ -16,9 +17,20 @@ export function isMediaPath(path: string): boolean {
   return MEDIA_PATH_PATTERN.test(path);
 }
 
-export async function listMediaFiles(fileStorage: FileStorage): Promise<{ localUri: string }[]> {
+/** Lists the files in the media directory, except those at `excludedPaths`. */
+export async function listMediaFiles(
+  fileStorage: FileStorage,
+  excludedPaths: ReadonlySet<string> = new Set(),
+): Promise<{ localUri: string }[]> {
   const fileNames = await fileStorage.listFileNames(fileStorage.getDocumentUri(MEDIA_DIRECTORY));
-  return fileNames.map((fileName) => ({ localUri: getMediaPath(fileName) }));
+  const files = [];
+  for (let offset = 0; offset < fileNames.length; offset += LISTING_BATCH_SIZE) {
+    if (offset > 0) await yieldAfterTimeSlice();
+    for (const localUri of fileNames.slice(offset, offset + LISTING_BATCH_SIZE).map(getMediaPath)) {
+      if (!excludedPaths.has(localUri)) files.push({ localUri });
+    }
+  }
+  return files;
 }
 
 export async function isStorageLow(fileStorage: FileStorage): Promise<boolean> {

@@ -34,8 +34,7 @@ export async function recoverStorage(resources: AppResources): Promise<Draft[]> 
     reportPaths: await selectMediaPaths(session),
   }));
 
-  const files = await listMediaFiles(fileStorage);
-  const unownedFiles = files.filter(({ localUri }) => !reportPaths.has(localUri));
+  const unownedFiles = await listMediaFiles(fileStorage, reportPaths);
   const unownedPaths = collectPaths(unownedFiles);
   const drafts = (await loadDrafts(keyValueStorage))
     .filter((draft) => vehicleRows.some((vehicle) => vehicle.id === draft.vehicleId))

@@ -89,8 +89,9 @@ describe.each(FAULTS)('after a restart that follows the fault "%s" at any call',
     const outcomes = await runWithFaults(garage, fault, (store, device) =>
       addDraftPhoto(store, device, 'FR'),
     );
-    for (const { store } of outcomes)
+    for (const { store } of outcomes) {
       expect(store.getState().drafts[0].photos[0].tirePosition).toBe('RR');
+    }
   });
 
   it('a submitted photo is in either the draft or one report', async () => {
