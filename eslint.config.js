@@ -80,4 +80,5 @@ module.exports = defineConfig([
   ...LAYERS.map(createLayerConfig),
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
 ]);

@@ -1,15 +1,18 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
+import { backgroundGradient } from '@/theme/tokens';
+
 const IMAGE_DIRECTORY = path.join('assets', 'images');
 const ICON_SIZE_PX = 1024;
 
+const [START_COLOR, MIDDLE_COLOR, END_COLOR] = backgroundGradient.colors;
 const GRADIENT_SVG = `
   <svg xmlns="http://www.w3.org/2000/svg" width="${ICON_SIZE_PX}" height="${ICON_SIZE_PX}">
     <linearGradient id="gradient" x1="0.35" y1="0" x2="0.65" y2="1">
-      <stop offset="0.18" stop-color="#2B216C"/>
-      <stop offset="0.6" stop-color="#2C4775"/>
-      <stop offset="1" stop-color="#1A7055"/>
+      <stop offset="0.18" stop-color="${START_COLOR}"/>
+      <stop offset="0.6" stop-color="${MIDDLE_COLOR}"/>
+      <stop offset="1" stop-color="${END_COLOR}"/>
     </linearGradient>
     <rect width="100%" height="100%" fill="url(#gradient)"/>
   </svg>`;

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { findAndroidViolations, readAndroidProject } from './native/androidProject';
 import {
-  findUnlinkedPackages,
+  findAutolinkingViolations,
   listLinkedPackages,
   listNativeDependencies,
 } from './native/autolinking';
@@ -22,7 +22,7 @@ function reportViolations(subject: string, violations: string[]): void {
 async function verifyProjects(projectDirectory: string): Promise<void> {
   const linkedPackages = { android: listLinkedPackages('android'), ios: listLinkedPackages('ios') };
   for (const platform of PLATFORMS) {
-    const violations = findUnlinkedPackages(
+    const violations = findAutolinkingViolations(
       listNativeDependencies(platform),
       linkedPackages[platform],
     );

@@ -13,8 +13,9 @@ const SYNCHRONOUS_METHODS = ['getDocumentUri', 'getCacheUri', 'subscribeToTaps']
 export async function cloneServices(source: TestServices): Promise<TestServices> {
   const clone = createTestServices({ databaseFile: await source.sqlite.exportFile() });
   for (const [uri, bytes] of source.fileStorage.files) clone.fileStorage.files.set(uri, bytes);
-  for (const [key, value] of source.keyValueStorage.items)
+  for (const [key, value] of source.keyValueStorage.items) {
     clone.keyValueStorage.items.set(key, value);
+  }
   for (const notification of source.notificationScheduler.listNotifications()) {
     await clone.notificationScheduler.schedule(notification);
   }
@@ -33,8 +34,9 @@ export function createFaultInjector(device: TestServices) {
     if (plan.fault === 'error' && callIndex === plan.callIndex) throw new Error('disk I/O error');
     if (plan.fault === 'full disk' && WRITE_PATTERN.test(description)) {
       // SQLite answers a full disk by rolling back the open transaction.
-      if (description.startsWith('query'))
+      if (description.startsWith('query')) {
         await Promise.allSettled([device.sqlite.query('ROLLBACK')]);
+      }
       throw new Error('database or disk is full');
     }
   }

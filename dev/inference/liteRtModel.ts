@@ -11,10 +11,8 @@ export async function compileModel(bytes: Uint8Array): Promise<Model> {
     },
   );
   const [{ shape, dtype }] = compiledModel.getInputDetails();
-  const elementByteLength = dtype === 'uint8' ? 1 : 4;
-  const inputByteLength = shape.reduce((product, size) => product * size, elementByteLength);
 
-  return createValidatedModel(inputByteLength, async (input) => {
+  return createValidatedModel({ shape, dataType: dtype }, async (input) => {
     const inputTensor = new Tensor(input as TypedArray, shape);
     try {
       const [outputTensor] = await compiledModel.run(inputTensor);

@@ -61,7 +61,7 @@ export function listNativeDependencies(platform: Platform): string[] {
   );
 }
 
-export function findUnlinkedPackages(
+export function findAutolinkingViolations(
   requiredNames: string[],
   linkedPackages: LinkedPackage[],
 ): string[] {

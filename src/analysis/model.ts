@@ -2,6 +2,12 @@ import { CodedError } from '@/domain/errors';
 
 export type ModelInput = Float32Array | Uint8Array;
 
+interface InputDetails {
+  shape: Iterable<number>;
+  /** `uint8` or `float32`. */
+  dataType: string;
+}
+
 /** A loaded .tflite graph with one input tensor and one float32 output tensor. */
 export interface Model {
   /** Resolves to a copy of the output. Rejects with `MODEL_FAILED`. */
@@ -13,9 +19,11 @@ export interface Model {
  * because NaN passes no threshold and would read as "nothing found".
  */
 export function createValidatedModel(
-  inputByteLength: number,
+  { shape, dataType }: InputDetails,
   invoke: (input: ModelInput) => Promise<Float32Array>,
 ): Model {
+  const { BYTES_PER_ELEMENT } = dataType === 'uint8' ? Uint8Array : Float32Array;
+  const inputByteLength = [...shape].reduce((product, size) => product * size, BYTES_PER_ELEMENT);
   return {
     async run(input) {
       if (input.byteLength !== inputByteLength) {

@@ -74,4 +74,3 @@ export function createGaugeFormSchema({ depthUnit }: { depthUnit: DepthUnit }) {
 
 export type OdometerFormValues = z.input<ReturnType<typeof createOdometerFormSchema>>;
 export type VehicleFormValues = z.input<ReturnType<typeof createVehicleFormSchema>>;
-export type GaugeFormValues = z.input<ReturnType<typeof createGaugeFormSchema>>;

@@ -1,4 +1,4 @@
-import { findUnlinkedPackages, listNativeDependencies } from '../autolinking';
+import { findAutolinkingViolations, listNativeDependencies } from '../autolinking';
 
 it.each(['android', 'ios'])('requires a native dependency on %s', (platform) => {
   expect(listNativeDependencies(platform)).toContain('react-native-fast-tflite');
@@ -10,7 +10,7 @@ it('does not require a JavaScript-only dependency', () => {
 
 it('reports only the required package that is not linked', () => {
   const linkedPackages = [{ name: 'expo-audio', gradleProjectDirectories: [] }];
-  expect(findUnlinkedPackages(['expo-audio', 'expo-camera'], linkedPackages)).toEqual([
+  expect(findAutolinkingViolations(['expo-audio', 'expo-camera'], linkedPackages)).toEqual([
     'expo-camera is not autolinked',
   ]);
 });

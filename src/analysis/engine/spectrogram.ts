@@ -2,17 +2,9 @@ import { fromByteArray } from 'base64-js';
 import { mean, range, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '../scheduling';
-import {
-  getMelFraction,
-  MAX_FREQUENCY_HZ,
-  MEL_BAND_COUNT,
-  MIN_FREQUENCY_HZ,
-} from './melFilterBank';
+import { MEL_BAND_COUNT } from './melFilterBank';
 import { encodePalettePng } from './palettePng';
 import type { Spectra } from './spectrumExtractor';
-
-export const SPECTROGRAM_MIN_HZ = MIN_FREQUENCY_HZ;
-export const SPECTROGRAM_MAX_HZ = MAX_FREQUENCY_HZ;
 
 /** From quiet to loud: indigo, teal, mint, yellow. */
 const PALETTE = [
@@ -25,11 +17,6 @@ const DB_PER_COLOR = 1.8;
 const TREND_COLOR_INDEX = 5;
 const TREND_FRAME_STRIDE = 16;
 const ROWS_PER_YIELD = 48;
-
-/** Returns the height of `frequencyHz` in the image: 0 at the bottom edge, 1 at the top edge. */
-export function getSpectrogramHeightFraction(frequencyHz: number): number {
-  return getMelFraction(frequencyHz);
-}
 
 /**
  * Returns the least-squares line through the mean level of each band. Colors are relative to it, so

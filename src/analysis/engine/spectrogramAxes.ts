@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { getSpectrogramHeightFraction } from './spectrogram';
+import { getMelFraction } from './melFilterBank';
 
 const TICK_FREQUENCIES_HZ = [100, 1000, 3000, 7000];
 const TIME_TICK_INTERVAL_S = 3;
@@ -9,7 +9,7 @@ const TIME_TICK_INTERVAL_S = 3;
 export function getFrequencyTicks(): { frequencyHz: number; fraction: number }[] {
   return TICK_FREQUENCIES_HZ.map((frequencyHz) => ({
     frequencyHz,
-    fraction: getSpectrogramHeightFraction(frequencyHz),
+    fraction: getMelFraction(frequencyHz),
   }));
 }
 

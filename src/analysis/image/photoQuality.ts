@@ -3,11 +3,10 @@ import { descending, median, sum } from 'd3-array';
 import { yieldToEventLoop } from '@/analysis/scheduling';
 import type { Rectangle } from '@/domain/geometry';
 
-import type { RgbaImage } from './types';
+import { BYTES_PER_PIXEL, type RgbaImage } from './types';
 
 export type PhotoQualityIssue = 'blurry' | 'dark';
 
-const BYTES_PER_PIXEL = 4;
 const TILES_PER_SIDE = 6;
 const SAMPLE_STRIDE_PX = 3;
 const FINE_RADIUS_PX = 1;

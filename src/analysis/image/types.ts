@@ -1,5 +1,7 @@
 import type { Box, Size } from '@/domain/geometry';
 
+export const BYTES_PER_PIXEL = 4;
+
 /** Upright pixels in row-major order, four bytes each: red, green, blue, alpha. */
 export interface RgbaImage extends Size {
   data: Uint8Array;

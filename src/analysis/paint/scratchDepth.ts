@@ -1,6 +1,6 @@
 import { quantile } from 'd3-array';
 
-import type { RgbaImage } from '@/analysis/image/types';
+import { BYTES_PER_PIXEL, type RgbaImage } from '@/analysis/image/types';
 import { toPixelRectangle, type Box } from '@/domain/geometry';
 import type { DepthClass } from '@/domain/paint';
 
@@ -70,8 +70,8 @@ function measureCrossings(data: Uint8Array, along: Axis, across: Axis): number[]
  */
 export function classifyScratchDepth(image: RgbaImage, box: Box): DepthClass {
   const { left, top, width, height } = toPixelRectangle(box, image);
-  const horizontal = createAxis(left, width, image.width, 4);
-  const vertical = createAxis(top, height, image.height, 4 * image.width);
+  const horizontal = createAxis(left, width, image.width, BYTES_PER_PIXEL);
+  const vertical = createAxis(top, height, image.height, BYTES_PER_PIXEL * image.width);
   const opacities = [
     ...measureCrossings(image.data, horizontal, vertical),
     ...measureCrossings(image.data, vertical, horizontal),

@@ -23,13 +23,10 @@ async function loadInterpreter(type: CheckType): Promise<TfliteModel> {
 export const modelRuntime: ModelRuntime = {
   async loadModel(type) {
     const interpreter = await loadInterpreter(type);
-    const [{ shape, dataType }] = interpreter.inputs;
-    const elementByteLength = dataType === 'uint8' ? 1 : 4;
-    const inputByteLength = shape.reduce((product, size) => product * size, elementByteLength);
     // The interpreter has one input tensor and one output buffer, which every run overwrites.
     const runExclusively = pLimit(1);
 
-    return createValidatedModel(inputByteLength, (input) => {
+    return createValidatedModel(interpreter.inputs[0], (input) => {
       // `run` reads a whole ArrayBuffer, whereas `input` can be a view of part of one.
       const inputBuffer = input.slice().buffer;
       return runExclusively(async () => {

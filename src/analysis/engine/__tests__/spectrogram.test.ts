@@ -2,12 +2,8 @@ import { maxIndex, range } from 'd3-array';
 import sharp from 'sharp';
 
 import { processAudio } from '../../../../scripts/engine/processAudio';
-import {
-  getSpectrogramHeightFraction,
-  renderSpectrogram,
-  SPECTROGRAM_MAX_HZ,
-  SPECTROGRAM_MIN_HZ,
-} from '../spectrogram';
+import { getMelFraction, MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../melFilterBank';
+import { renderSpectrogram } from '../spectrogram';
 import { createSine } from './createSine';
 
 async function renderOverNoise(signal: Float32Array) {
@@ -26,7 +22,7 @@ describe('renderSpectrogram', () => {
       const { firstColumn } = await renderOverNoise(createSine({ frequencyHz, amplitude: 0.1 }));
 
       const heightFraction = 1 - (maxIndex(firstColumn) + 0.5) / firstColumn.length;
-      expect(heightFraction).toBeCloseTo(getSpectrogramHeightFraction(frequencyHz), 1);
+      expect(heightFraction).toBeCloseTo(getMelFraction(frequencyHz), 1);
     },
   );
 
@@ -46,7 +42,5 @@ describe('renderSpectrogram', () => {
 });
 
 it('maps the frequency limits to the bottom and top edges', () => {
-  expect([SPECTROGRAM_MIN_HZ, SPECTROGRAM_MAX_HZ].map(getSpectrogramHeightFraction)).toEqual([
-    0, 1,
-  ]);
+  expect([MIN_FREQUENCY_HZ, MAX_FREQUENCY_HZ].map(getMelFraction)).toEqual([0, 1]);
 });

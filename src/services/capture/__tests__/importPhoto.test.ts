@@ -113,8 +113,9 @@ describe('findPhotoRejections', () => {
       new CodedError('MODEL_FAILED', 'run failed'),
     );
     const photos = [];
-    for (const tirePosition of ['FL', 'FR', 'RL'])
+    for (const tirePosition of ['FL', 'FR', 'RL']) {
       photos.push(await addPhoto(context, { tirePosition }));
+    }
     expect(await findPhotoRejections(context, { type: 'tire', photos })).toEqual({
       [photos[1].id]: 'TREAD_NOT_FOUND',
     });

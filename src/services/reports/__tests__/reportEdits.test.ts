@@ -96,8 +96,9 @@ describe('setFindingDismissed', () => {
         photos: [{ findings: [{ kind: 'dent' }] }],
       });
       const [{ id: findingId }] = (await getReport(context, reportId)).paintFindings;
-      for (const isDismissed of values)
+      for (const isDismissed of values) {
         await setFindingDismissed(context, { findingId, isDismissed });
+      }
       expect((await getReport(context, reportId)).overall).toBe(expected);
     },
   );
