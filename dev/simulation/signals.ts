@@ -20,8 +20,9 @@ export function convertDbToGain(gainDb: number): number {
 /** Returns `offset + scale * signal`. */
 export function scaleSignal(signal: Float32Array, scale: number, offset = 0): Float32Array {
   const scaled = new Float32Array(signal.length);
-  for (let index = 0; index < signal.length; index++)
+  for (let index = 0; index < signal.length; index++) {
     scaled[index] = offset + scale * signal[index];
+  }
   return scaled;
 }
 

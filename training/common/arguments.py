@@ -28,3 +28,10 @@ def create_argument_parser(description: str | None) -> argparse.ArgumentParser:
     )
     parser.add_argument("--seed", type=int, default=0, help="random seed (default: %(default)s)")
     return parser
+
+
+def add_backbone_argument(parser: argparse.ArgumentParser) -> None:
+    """Add `backbone_directory` to `parser`."""
+    parser.add_argument(
+        "--backbone-directory", type=Path, required=True, help="COCO SSDLite, TensorFlow.js export"
+    )

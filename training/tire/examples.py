@@ -1,6 +1,5 @@
 """Labelled photos from the tire dataset, the paint dataset and the renderer."""
 
-import json
 import math
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -12,6 +11,7 @@ import numpy as np
 import pandas as pd
 from numpy.typing import NDArray
 
+from training.paint.dataset import read_annotations, select_images
 from training.tire.normalization import PHOTO_SIZE_PX
 from training.tire.rendering.ground import render_blank_wall, render_ground
 from training.tire.rendering.tread import render_tread
@@ -100,9 +100,8 @@ def load_tire_examples(dataset_directory: Path, licence_tiers: Sequence[str]) ->
 
 def load_paint_examples(paint_directory: Path, licence_tiers: Sequence[str]) -> Iterator[Example]:
     """Yield the training split of the paint dataset as photos without a tread."""
-    for image in json.loads((paint_directory / "annotations.json").read_text())["images"]:
-        if image["split"] == "train" and image["licence_tier"] in licence_tiers:
-            yield Example(read_photo(paint_directory / image["file_name"]), Category.OTHER_SURFACE)
+    for image in select_images(read_annotations(paint_directory), "train", licence_tiers):
+        yield Example(read_photo(paint_directory / image["file_name"]), Category.OTHER_SURFACE)
 
 
 def draw_zone_depths(rng: np.random.Generator) -> list[float]:

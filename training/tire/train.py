@@ -9,7 +9,7 @@ import keras
 import numpy as np
 from numpy.typing import NDArray
 
-from training.common.arguments import create_argument_parser
+from training.common.arguments import add_backbone_argument, create_argument_parser
 from training.common.backbone import load_coco_weights
 from training.tire.examples import (
     FOLD_COUNT,
@@ -35,9 +35,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--paint-directory", type=Path, required=True, help="paint dataset: photos without a tread"
     )
-    parser.add_argument(
-        "--backbone-directory", type=Path, required=True, help="COCO SSDLite, TensorFlow.js export"
-    )
+    add_backbone_argument(parser)
     return parser.parse_args()
 
 
