@@ -11,8 +11,8 @@ export const MODEL_ACCURACY = {
     { name: 'cleanFalsePositiveRate', value: 0.077, interval: [0.047, 0.123], sampleCount: 195 },
   ],
   tire: [
-    { name: 'depthError', value: 1.1, interval: [0.93, 1.28], sampleCount: 691 },
+    { name: 'depthError', value: 1.11, interval: [0.93, 1.3], sampleCount: 691 },
     { name: 'unsafeRecall', value: 0.941, interval: [0.883, 0.971], sampleCount: 118 },
-    { name: 'wornAsGoodRate', value: 0.062, interval: [0.041, 0.094], sampleCount: 322 },
+    { name: 'wornAsGoodRate', value: 0.028, interval: [0.015, 0.052], sampleCount: 322 },
   ],
 } as const;

@@ -18,7 +18,11 @@ MAX_DEPTH_MM = 9.0
 ROUNDING_MARGIN_MM = 0.05
 
 UNSAFE_RECALL = 0.95
-WORN_AS_GOOD_RATE = 0.05
+# The lowest estimate that is shown as good: 97% of worn tires are below it. It is not fitted per
+# fold, because one fold holds nearly all the photo sessions that are overestimated.
+MIN_GOOD_ESTIMATE_MM = 5.0
+# Estimates outside this range keep their value.
+CORRECTED_RANGE_MM = (2.6, 5.5)
 NON_TREAD_REJECTION_RATE = 0.94
 MAX_BALD_LOGIT_OFFSET = 2.5
 # Wider than 80%, because each photo session has its own bias, which lowers coverage on new ones.
@@ -58,19 +62,15 @@ def fit_depth_curve(estimates_mm: Depths, measurements_mm: Depths) -> Curve:
     error to the very shallow and very deep treads, whose safety level is not in doubt.
     """
     unsafe_estimates_mm = estimates_mm[measurements_mm < LEGAL_LIMIT_MM]
-    worn_estimates_mm = estimates_mm[measurements_mm < ALERT_THRESHOLD_MM]
     alert_mm = max(float(np.quantile(unsafe_estimates_mm, UNSAFE_RECALL)), ALERT_THRESHOLD_MM)
-    good_mm = max(
-        float(np.quantile(worn_estimates_mm, 1 - WORN_AS_GOOD_RATE)),
-        alert_mm + GOOD_DEPTH_MM - ALERT_THRESHOLD_MM,
-    )
-    deep_mm = (good_mm + MAX_DEPTH_MM) / 2
+    start_mm, end_mm = CORRECTED_RANGE_MM
     output_by_input_mm = {
         0.0: 0.0,
         LEGAL_LIMIT_MM: LEGAL_LIMIT_MM - ROUNDING_MARGIN_MM,
+        start_mm: start_mm,
         alert_mm: ALERT_THRESHOLD_MM - ROUNDING_MARGIN_MM,
-        good_mm: GOOD_DEPTH_MM - ROUNDING_MARGIN_MM,
-        deep_mm: deep_mm,
+        MIN_GOOD_ESTIMATE_MM: GOOD_DEPTH_MM - ROUNDING_MARGIN_MM,
+        end_mm: end_mm,
         MAX_DEPTH_MM: MAX_DEPTH_MM,
     }
     return Curve(list(output_by_input_mm), list(output_by_input_mm.values()))

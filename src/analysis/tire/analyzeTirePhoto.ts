@@ -4,7 +4,7 @@ import { CodedError } from '@/domain/errors';
 import type { Box, Size } from '@/domain/geometry';
 import type { TreadEstimate } from '@/domain/tire';
 
-export const TIRE_MODEL_VERSION = 'tire-1.0';
+export const TIRE_MODEL_VERSION = 'tire-1.1';
 
 const INPUT_SIZE: Size = { width: 448, height: 448 };
 const MIN_TREAD_PROBABILITY = 0.5;

@@ -23,7 +23,7 @@ export const aboutStrings = {
         'For your phone, the lower figure is the safer guide; knocking in particular was missed in unfamiliar recordings. No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
       paint:
         'Small scratches and shallow dents are often missed. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
-      tire: 'The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. When it matters, measure by hand.',
+      tire: 'To be on the safe side, many deep treads are shown as only fair. The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. When it matters, measure by hand.',
     },
     creditsTitle: 'Credits',
     credits: {
