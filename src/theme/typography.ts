@@ -20,7 +20,7 @@ const SYSTEM_FONT_WEIGHTS = {
 
 /** `maxScale` limits the system text size: large type needs less enlargement to be legible. */
 export const TEXT_VARIANTS = {
-  timer: { font: 'DMSans-SemiBold', fontSize: 56, lineHeight: 64, maxScale: 1 },
+  timer: { font: 'DMSans-SemiBold', fontSize: 50, lineHeight: 58, maxScale: 1 },
   display: { font: 'Raleway-Bold', fontSize: 32, lineHeight: 40, maxScale: 1.3 },
   title: { font: 'Raleway-Bold', fontSize: 28, lineHeight: 36, maxScale: 1.4 },
   headline: { font: 'Raleway-Bold', fontSize: 24, lineHeight: 30, maxScale: 1.5 },

@@ -26,7 +26,7 @@ interface VehicleCardProps {
 export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
   const localizer = useLocalizer();
   const { t, formatOdometer } = localizer;
-  const { hasLargeText } = useWindowClass();
+  const { hasLargeText, isNarrow } = useWindowClass();
   const { vehicle } = overview;
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
@@ -41,7 +41,9 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
             {model ? <Paragraph>{model}</Paragraph> : null}
             {odometer ? <Caption>{odometer}</Caption> : null}
           </Column>
-          {!hasLargeText && <CarSideView width="38%" color={TONE_COLORS[tone]} />}
+          {!hasLargeText && (
+            <CarSideView width={isNarrow ? '30%' : '38%'} color={TONE_COLORS[tone]} />
+          )}
         </Row>
         <Divider />
         <Row wrap gap={spacing.xs} align="flex-start">
