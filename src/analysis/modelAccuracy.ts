@@ -7,7 +7,7 @@ export const MODEL_ACCURACY = {
   ],
   paint: [
     { name: 'damageRecall', value: 0.544, interval: [0.469, 0.618], sampleCount: 169 },
-    { name: 'boxPrecision', value: 0.655, interval: [0.576, 0.727], sampleCount: 148 },
+    { name: 'boxPrecision', value: 0.6951, interval: [0.621, 0.76], sampleCount: 164 },
     { name: 'cleanFalsePositiveRate', value: 0.077, interval: [0.047, 0.123], sampleCount: 195 },
   ],
   tire: [

@@ -10,7 +10,7 @@ import { selectCandidates } from './candidates';
 import { parseModelOutput, type Candidate } from './modelOutput';
 import { classifyScratchDepth } from './scratchDepth';
 
-export const PAINT_MODEL_VERSION = 'paint-1.0';
+export const PAINT_MODEL_VERSION = 'paint-1.1';
 
 const MODEL_INPUT_SIZE: Size = { width: 384, height: 384 };
 /** Rejects about 1% of the cars in the validation split. */

@@ -15,9 +15,12 @@ const MAX_SAME_KIND_CONTAINMENT = 0.5;
 const MAX_OTHER_KIND_IOU = 0.7;
 
 function isSameDamage(first: Candidate, second: Candidate): boolean {
-  return first.kind === second.kind
-    ? computeContainment(first.box, second.box) > MAX_SAME_KIND_CONTAINMENT
-    : computeIou(first.box, second.box) > MAX_OTHER_KIND_IOU;
+  if (first.kind === second.kind) {
+    return computeContainment(first.box, second.box) > MAX_SAME_KIND_CONTAINMENT;
+  }
+  // A dent deforms the panel, so the paint on it can be damaged as well.
+  if (first.kind === 'dent' || second.kind === 'dent') return false;
+  return computeIou(first.box, second.box) > MAX_OTHER_KIND_IOU;
 }
 
 function removeDuplicates(ranked: readonly Candidate[]): Candidate[] {

@@ -21,13 +21,19 @@ describe('selectCandidates', () => {
     expect(selectCandidates([createCandidate(), better])).toEqual([better]);
   });
 
-  it('keeps the better kind when two kinds share a box', () => {
-    const better = createCandidate({ kind: 'dent', score: 0.9 });
+  it('keeps the better kind when a chip and a scratch share a box', () => {
+    const better = createCandidate({ kind: 'chip', score: 0.9 });
     expect(selectCandidates([createCandidate(), better])).toEqual([better]);
   });
 
-  it('keeps a small scratch inside a dent', () => {
-    const candidates = [createCandidate({ kind: 'dent' }), createCandidate({ box: INNER_BOX })];
+  it('keeps a dent and a scratch that share a box', () => {
+    expect(selectCandidates([createCandidate({ kind: 'dent' }), createCandidate()])).toHaveLength(
+      2,
+    );
+  });
+
+  it('keeps a small scratch inside an aged area', () => {
+    const candidates = [createCandidate({ kind: 'aging' }), createCandidate({ box: INNER_BOX })];
     expect(selectCandidates(candidates)).toHaveLength(2);
   });
 
