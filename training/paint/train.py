@@ -1,12 +1,10 @@
 """Trains the paint model, resuming from the last checkpoint, and exports paint.tflite."""
 
-from pathlib import Path
-
 import cv2
 import keras
 import tensorflow as tf
 
-from training.common.arguments import create_argument_parser
+from training.common.arguments import add_backbone_argument, create_argument_parser
 from training.common.export import export_tflite
 from training.paint.car_classifier import train_car_classifier
 from training.paint.dataset import load_photos
@@ -17,9 +15,7 @@ from training.paint.trainer import SHARD_COUNT, DetectorTrainer
 
 def main() -> None:
     parser = create_argument_parser(__doc__)
-    parser.add_argument(
-        "--backbone-directory", type=Path, required=True, help="COCO SSDLite TensorFlow.js export"
-    )
+    add_backbone_argument(parser)
     arguments = parser.parse_args()
 
     cv2.setNumThreads(1)
@@ -29,7 +25,7 @@ def main() -> None:
     photos = load_photos(arguments.dataset_directory, "train", arguments.licence_tiers)
 
     detector = build_detector(arguments.backbone_directory)
-    DetectorTrainer(detector, photos, arguments.seed).train(
+    DetectorTrainer(detector, photos, arguments.seed).run_training(
         arguments.output_directory / "checkpoints"
     )
     car_classifier = train_car_classifier(arguments.backbone_directory, photos, arguments.seed)

@@ -69,15 +69,19 @@ class DetectorTrainer:
 
     @tf.function
     def compute_gradients(
-        self, images: tf.Tensor, targets: Tensors, size_loss_weight: float
+        self, images: tf.Tensor, targets: Tensors, size_loss_weight: float, shard_index: int
     ) -> tuple[tf.Tensor, list]:
-        with tf.GradientTape() as tape:
-            loss = compute_loss(targets, self.detector(images, training=True), size_loss_weight)
-        return loss, tape.gradient(loss, self.variable_groups)
+        # Graphs that run concurrently must not share the names of their temporary variables.
+        with tf.name_scope(f"shard_{shard_index}"):
+            with tf.GradientTape() as tape:
+                loss = compute_loss(targets, self.detector(images, training=True), size_loss_weight)
+            return loss, tape.gradient(loss, self.variable_groups)
 
     def process_shard(self, step: int, shard_index: int) -> tuple[tf.Tensor, list]:
         images, targets = self.draw_shard(step, shard_index)
-        return self.compute_gradients(images, targets, get_stage(step).size_loss_weight)
+        return self.compute_gradients(
+            images, targets, get_stage(step).size_loss_weight, shard_index
+        )
 
     @tf.function
     def apply_gradients(self, shard_gradients: tuple[list], rate_factor: tf.Tensor) -> None:
@@ -100,7 +104,7 @@ class DetectorTrainer:
         for shard_index in range(STATISTICS_SHARD_COUNT):
             update_statistics(self.draw_shard(STEP_COUNT, shard_index)[0])
 
-    def train(self, checkpoint_directory: Path) -> None:
+    def run_training(self, checkpoint_directory: Path) -> None:
         """Trains from the last checkpoint in `checkpoint_directory` up to `STEP_COUNT`."""
         manager = tf.train.CheckpointManager(
             self.checkpoint, checkpoint_directory, max_to_keep=None
