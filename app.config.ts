@@ -53,7 +53,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Tappet',
   slug: 'tappet',
-  version: '1.0.0',
   platforms: ['ios', 'android'],
   // Applies to phones: an iPad that supports multitasking rotates, and so does an Android tablet.
   orientation: 'portrait',
