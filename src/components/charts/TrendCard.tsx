@@ -2,11 +2,13 @@ import Svg, { Line } from 'react-native-svg';
 
 import type { CheckType } from '@/domain/check';
 import { hasTrend } from '@/domain/trends';
+import { getCheckStatus } from '@/domain/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeCheckResult } from '@/i18n/vehicleText';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
 import { spacing } from '@/theme/tokens';
-import type { StatusText } from '@/theme/tones';
 
 import { EmptyChart } from './EmptyChart';
 import { LineChart, type LineChartProps } from './LineChart';
@@ -20,7 +22,6 @@ import { StatusLabel } from '../common/Status';
 interface TrendCardProps extends Omit<LineChartProps, 'onSelectPoint'> {
   type: CheckType;
   vehicleId: string;
-  latestResult: StatusText | undefined;
 }
 
 function LegendItem({
@@ -49,8 +50,10 @@ function LegendItem({
   );
 }
 
-export function TrendCard({ type, vehicleId, latestResult, ...chart }: TrendCardProps) {
-  const { t } = useLocalizer();
+export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { data: overview } = databaseApi.useGetVehicleOverviewQuery(vehicleId);
   const navigation = useAppNavigation();
   const isChartVisible = hasTrend(chart.series.flatMap((series) => series.points));
 
@@ -60,10 +63,10 @@ export function TrendCard({ type, vehicleId, latestResult, ...chart }: TrendCard
         <AppText role="heading" variant="subheading">
           {t(`trends.charts.${type}`)}
         </AppText>
-        {latestResult && (
+        {overview && getCheckStatus(overview, type) && (
           <Row>
             <Caption>{t('trends.latest')}</Caption>
-            <StatusLabel {...latestResult} />
+            <StatusLabel {...describeCheckResult(localizer, overview, type)} />
           </Row>
         )}
       </SplitRow>

@@ -1,15 +1,14 @@
-import { least, max } from 'd3-array';
+import { max } from 'd3-array';
 
 import { SEVERITIES } from '@/domain/engine';
-import { getPaintOverall } from '@/domain/paint';
-import { getTireSafety, LEGAL_LIMIT_MM, NEW_TIRE_DEPTH_MM, TIRE_POSITIONS } from '@/domain/tire';
+import { LEGAL_LIMIT_MM, NEW_TIRE_DEPTH_MM, TIRE_POSITIONS } from '@/domain/tire';
 import type { Trends } from '@/domain/trends';
 import { convertDepth, MM_PER_DEPTH_UNIT } from '@/domain/units';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
 import { describeSeverity } from '@/i18n/engineText';
 import { colors } from '@/theme/tokens';
-import { POSITION_COLORS, SAFETY_TONES } from '@/theme/tones';
+import { POSITION_COLORS } from '@/theme/tones';
 
 import { createValueTicks } from './chartGeometry';
 import { TrendCard } from './TrendCard';
@@ -29,19 +28,11 @@ export function TireTrend({ vehicleId, trends: { tire: points } }: TrendProps) {
     points: points.filter((point) => point.position === position),
   })).filter((entry) => entry.points.length > 0);
   const maxDepthMm = Math.max(NEW_TIRE_DEPTH_MM, max(points, (point) => point.value) ?? 0);
-  const latestPoints = points.filter((point) => point.reportId === points.at(-1)?.reportId);
-  const lowestPoint = least(latestPoints, (point) => point.value);
 
   return (
     <TrendCard
       type="tire"
       vehicleId={vehicleId}
-      latestResult={
-        lowestPoint && {
-          text: formatDepth(lowestPoint.value),
-          tone: SAFETY_TONES[getTireSafety({ minMm: lowestPoint.value, alertThresholdMm })],
-        }
-      }
       height={210}
       axisWidth={depthUnit === 'mm' ? 54 : 72}
       series={series}
@@ -69,12 +60,10 @@ export function TireTrend({ vehicleId, trends: { tire: points } }: TrendProps) {
 export function EngineTrend({ vehicleId, trends: { engine: points } }: TrendProps) {
   const localizer = useLocalizer();
   const describeValue = (value: number) => describeSeverity(localizer, SEVERITIES[value]);
-  const latestPoint = points.at(-1);
   return (
     <TrendCard
       type="engine"
       vehicleId={vehicleId}
-      latestResult={latestPoint && describeValue(latestPoint.value)}
       height={140}
       axisWidth={58}
       series={[{ name: localizer.t('trends.charts.engine'), color: colors.attention, points }]}
@@ -87,15 +76,11 @@ export function EngineTrend({ vehicleId, trends: { engine: points } }: TrendProp
 export function PaintTrend({ vehicleId, trends: { paint: points } }: TrendProps) {
   const { t } = useLocalizer();
   const formatCount = (count: number) => t('paint.findingCount', { count });
-  const latestPoint = points.at(-1);
   const ticks = createValueTicks(max(points, (point) => point.value) ?? 0);
   return (
     <TrendCard
       type="paint"
       vehicleId={vehicleId}
-      latestResult={
-        latestPoint && { text: String(latestPoint.value), tone: getPaintOverall(latestPoint.value) }
-      }
       height={150}
       axisWidth={30}
       series={[{ name: t('trends.charts.paint'), color: colors.fair, points }]}

@@ -158,6 +158,17 @@ describe('Trends', () => {
     await emitLayouts();
   }
 
+  it('keeps an unsafe tire as the latest result after a good tire is checked', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1.2, FR: 6, RL: 6, RR: 6 } });
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { RR: 5.9 } });
+    await renderAppAt(context, { vehicleId });
+    await pressButton('Trends');
+    await screen.findByText('Latest');
+
+    expect(screen.getByText('1.2 mm')).toBeOnTheScreen();
+  });
+
   it('asks for another check when a chart has fewer than two reports', async () => {
     await openTrends([5]);
 
