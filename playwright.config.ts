@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const PORT = 8091;
+const PORT = Number(process.env.E2E_PORT ?? 8091);
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {

@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 
 import { createRecordingProcessor } from '@/analysis/engine/recordingProcessor';
-import type { PhotoCheckType } from '@/domain/check';
-import { DEFAULT_INNER_SIDES, type PhotoSubject } from '@/domain/photo';
-import { ROAD_POSITIONS } from '@/domain/tire';
+import { DEFAULT_INNER_SIDES, type PhotoSubject } from '@/domain/capture/photo';
+import type { PhotoCheckType } from '@/domain/common/check';
+import { ROAD_POSITIONS } from '@/domain/tire/tire';
 import { getDeviceLanguage } from '@/i18n/deviceLocale';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { importPhoto } from '@/services/capture/importPhoto';

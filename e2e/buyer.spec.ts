@@ -20,7 +20,7 @@ test('full inspection: three checks end in one PDF without a network request', a
   for (const type of ['paint', 'tire'] as const) {
     await app.startCheck(type);
     await app.tapButton('Take photo');
-    await app.analysePhotos(type, 1);
+    await app.analyzePhotos(type, 1);
   }
   await app.tapButton('See the summary');
   const download = await app.downloadFile('Share full report as PDF');
@@ -54,7 +54,7 @@ test('full inspection: a skipped check keeps the summary from reading OK', async
   await app.tapButton('Skip this step');
   await app.startCheck('paint');
   await app.tapButton('Take photo');
-  await app.analysePhotos('paint', 1);
+  await app.analyzePhotos('paint', 1);
   await expect(app.getButton('Check tires')).toBeVisible();
   await app.tapButton('Skip this step');
   await app.tapButton('See the summary');

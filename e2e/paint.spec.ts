@@ -19,7 +19,7 @@ test('imports photos with the camera denied and reaches a report through the mod
   await app.startCheck('paint');
   await expect(app.getText('Camera access is off')).toBeVisible();
   await app.chooseFiles('Import from library', [SCRATCH_PATH, getSamplePath('paint', 'clean')]);
-  await app.analysePhotos('paint', 2);
+  await app.analyzePhotos('paint', 2);
 
   await expect(app.getHeading('1 scratch').first()).toBeVisible();
 });
@@ -40,7 +40,7 @@ test('reports "No car body found" for a landscape', async ({ app }) => {
   await app.launchWithVehicle('photo=not-a-car');
   await app.startCheck('paint');
   await app.tapButton('Take photo');
-  await app.analysePhotos('paint', 1);
+  await app.analyzePhotos('paint', 1);
 
   await expect(app.getHeading('No car body found')).toBeVisible();
 });
@@ -49,7 +49,7 @@ test('adds damage that the user draws on the photo', async ({ app, page }) => {
   await app.launchWithVehicle('photo=clean');
   await app.startCheck('paint');
   await app.tapButton('Take photo');
-  await app.analysePhotos('paint', 1);
+  await app.analyzePhotos('paint', 1);
   await app.tapButton('Mark damage we missed');
   await app.chooseOption('Dent');
   const photo = await page.getByRole('img', { name: 'Drag across the damage' }).boundingBox();
@@ -87,7 +87,7 @@ for (const [name, { encode, center }] of Object.entries(PHOTO_VARIANTS)) {
     await app.launchWithVehicle('denied=camera');
     await app.startCheck('paint');
     await app.chooseFiles('Import from library', createJpegFile(await encode().toBuffer()));
-    await app.analysePhotos('paint', 1);
+    await app.analyzePhotos('paint', 1);
     await app.waitForReport();
 
     async function measureCenterError() {

@@ -8,7 +8,7 @@ import { test } from './support/fixtures';
 async function runPhotoCheck(app: AppDriver, type: 'paint' | 'tire') {
   await app.startCheck(type);
   await app.tapButton('Take photo');
-  await app.analysePhotos(type, 1);
+  await app.analyzePhotos(type, 1);
   await app.waitForReport();
 }
 

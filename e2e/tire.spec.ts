@@ -52,7 +52,7 @@ test('takes a photo of a bald tire through the model to an unsafe report', async
   await app.launchWithVehicle('photo=bald');
   await app.startCheck('tire');
   await app.tapButton('Take photo');
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
 
   await expect(app.getHeading('1 tire is unsafe')).toBeVisible();
   await expect(app.getText('Likely range (80%)')).toBeVisible();
@@ -65,7 +65,7 @@ test('reports wear on the outer side after the sides of an imported photo are sw
   await app.startCheck('tire');
   await app.chooseFiles('Import from library', getSamplePath('tire', 'left-worn'));
   await app.tapButton('Swap inner and outer');
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
 
   await expect(app.getText('Outer wear')).toBeVisible();
 });
@@ -75,13 +75,13 @@ test('adds a retaken tire to the report in which its tread was not found', async
   await app.startCheck('tire');
   await app.tapButton('Take photo');
   await app.tapButton('Take photo');
-  await app.analysePhotos('tire', 2);
+  await app.analyzePhotos('tire', 2);
   await app.waitForReport();
   await expect(app.getText('Front right · Tread not found')).toBeVisible();
 
   await app.tapButton('Retake');
   await app.chooseFiles('Import from library', getSamplePath('tire', 'good'));
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
 
   await expect(app.getHeading('2 tires look good')).toBeVisible();
 });
@@ -95,7 +95,7 @@ test('keeps a draft after a restart', async ({ app }) => {
   await app.launchApp();
   await app.tapRow('Blue hatch');
   await app.startCheck('tire');
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
 
   await expect(app.getHeading('1 tire looks good')).toBeVisible();
 });

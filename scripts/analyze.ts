@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { CHECK_TYPES } from '@/domain/check';
-import { CodedError, getErrorCode } from '@/domain/errors';
+import { MODEL_NAMES } from '@/analysis/modelNames';
+import { CodedError, getErrorCode } from '@/domain/common/errors';
 
 import { COMMANDS_BY_CHECK, exitWithError } from './common/commandLine';
 import { loadModel } from './common/loadModel';
@@ -15,7 +15,7 @@ async function analyzeFiles(): Promise<void> {
     allowPositionals: true,
   });
   const [typeArgument, ...files] = positionals;
-  const type = CHECK_TYPES.find((checkType) => checkType === typeArgument);
+  const type = MODEL_NAMES.find((name) => name === typeArgument);
   if (!type || files.length === 0) throw new Error(USAGE);
 
   const model = await loadModel(type);

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { CHECK_TYPES } from '@/domain/check';
+import { MODEL_NAMES } from '@/analysis/modelNames';
 
 import { COMMANDS_BY_CHECK, exitWithError } from './common/commandLine';
 import { SHIPPED_MODEL_DIRECTORY } from './common/loadModel';
@@ -18,7 +18,7 @@ async function printMetrics(): Promise<void> {
     },
     allowPositionals: true,
   });
-  const type = CHECK_TYPES.find((checkType) => checkType === positionals[0]);
+  const type = MODEL_NAMES.find((name) => name === positionals[0]);
   const datasetDirectory = values['dataset-directory'];
   if (!type || !datasetDirectory) throw new Error(USAGE);
 

@@ -1,20 +1,25 @@
 import type { AudioChunk } from '@/analysis/engine/audioChunk';
 import { SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
-import type { GaugeEntry } from '@/domain/draft';
-import { ENGINE_ISSUES, getSeverity, type EngineFinding, type EngineIssue } from '@/domain/engine';
-import type { Inspection } from '@/domain/inspection';
-import { BODY_ZONES, type BodyZone, type PaintFinding } from '@/domain/paint';
-import { getReportOverall, type Report, type ReportPhoto } from '@/domain/report';
-import { createSettingsSchema, type Settings } from '@/domain/settings';
+import type { GaugeEntry } from '@/domain/capture/draft';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import {
+  ENGINE_ISSUES,
+  getSeverity,
+  type EngineFinding,
+  type EngineIssue,
+} from '@/domain/engine/engine';
+import type { Vehicle, VehicleDetails } from '@/domain/garage/vehicle';
+import type { Inspection } from '@/domain/inspection/inspection';
+import { BODY_ZONES, type BodyZone, type PaintFinding } from '@/domain/paint/paint';
+import { getReportOverall, type Report, type ReportPhoto } from '@/domain/reports/report';
+import { createSettingsSchema, type Settings } from '@/domain/settings/settings';
 import {
   createTreadProfile,
   DEFAULT_ALERT_THRESHOLD_MM,
   getTireSafety,
   type TirePosition,
   type TireReading,
-} from '@/domain/tire';
-import type { Vehicle, VehicleDetails } from '@/domain/vehicle';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+} from '@/domain/tire/tire';
 
 export const TIMESTAMP = Date.UTC(2026, 5, 15, 12);
 
@@ -95,7 +100,7 @@ export function createPhoto(overrides: Partial<ReportPhoto> = {}): ReportPhoto {
   };
 }
 
-/** Returns a paint report without findings, with one analysed photo of each of `zones`. */
+/** Returns a paint report without findings, with one analyzed photo of each of `zones`. */
 export function createCleanPaintReport(zones: readonly BodyZone[] = BODY_ZONES): Report {
   const photos = zones.map((zone) => createPhoto({ id: zone, zone, agingScore: 0 }));
   return createReport({ type: 'paint', photos });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { openAppResources } from '@/services/context';
 
 import { createSettings } from './builders';

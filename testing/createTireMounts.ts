@@ -1,4 +1,4 @@
-import { planTireMoves, type TireChange, type TireMount } from '@/domain/tireMounts';
+import { planTireMoves, type TireChange, type TireMount } from '@/domain/tire/tireMounts';
 
 /** Applies `changes` in order. Each `mountedAt` equals its odometer value, for readable tests. */
 export function createTireMounts(changes: [odometerKm: number, change: TireChange][]): TireMount[] {

@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
-import type { VehicleDetails } from '@/domain/vehicle';
+import type { VehicleDetails } from '@/domain/garage/vehicle';
 import type { NotificationTarget } from '@/services/services';
 import { saveSettings } from '@/services/storage/preferences';
 

@@ -2,11 +2,11 @@ import {
   createRecordingProcessor,
   type ProcessedRecording,
 } from '@/analysis/engine/recordingProcessor';
-import type { BodyZone } from '@/domain/paint';
-import { DEFAULT_INNER_SIDES, type Photo, type PhotoSubject } from '@/domain/photo';
-import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire';
-import type { DistanceUnit } from '@/domain/units';
-import type { VehicleDetails } from '@/domain/vehicle';
+import { DEFAULT_INNER_SIDES, type Photo, type PhotoSubject } from '@/domain/capture/photo';
+import type { DistanceUnit } from '@/domain/common/units';
+import type { VehicleDetails } from '@/domain/garage/vehicle';
+import type { BodyZone } from '@/domain/paint/paint';
+import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { importPhoto } from '@/services/capture/importPhoto';
 import { saveCapture, type Capture, type CaptureContent } from '@/services/capture/saveCapture';
@@ -15,7 +15,9 @@ import { saveVehicle } from '@/services/garage/vehicles';
 import { createAudioChunk, createGaugeEntry, createVehicleDetails } from './builders';
 import type { TestContext } from './createTestServices';
 import { createPhotoFile } from './fakes/imageDecoder';
-import { createEngineOutput, createPaintOutput, createTireOutput } from './modelOutputs';
+import { createEngineOutput } from './modelOutputs/engine';
+import { createPaintOutput } from './modelOutputs/paint';
+import { createTireOutput } from './modelOutputs/tire';
 
 type EngineResult = Parameters<typeof createEngineOutput>[0];
 type PaintResult = Parameters<typeof createPaintOutput>[0];
@@ -73,7 +75,7 @@ export async function addPhoto(
   return photo;
 }
 
-/** Saves and analyses `content` through the real pipeline. Resolves to the report's id. */
+/** Saves and analyzes `content` through the real pipeline. Resolves to the report's id. */
 export async function addReport(
   context: TestContext,
   options: ReportOptions,

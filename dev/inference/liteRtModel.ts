@@ -1,7 +1,7 @@
 import { loadAndCompile, Tensor, type TypedArray } from '@litertjs/core';
 
 import { createValidatedModel, type Model } from '@/analysis/model';
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 /** Compiles the .tflite file in `bytes`. `loadLiteRt` must have resolved. */
 export async function compileModel(bytes: Uint8Array): Promise<Model> {

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState, type CSSProperties } from 'react';
 
-import type { PhotoCheckType } from '@/domain/check';
+import type { PhotoCheckType } from '@/domain/common/check';
 import type { CameraPreviewProps, FileStorage } from '@/services/services';
 
 import {

@@ -1,4 +1,4 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 import type { AudioRecorder, RecordingListener } from '@/services/services';
 
 import type { DevOptions } from '../options';

@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/geometry';
+import type { Size } from '@/domain/common/geometry';
 
 export function createCanvasContext({ width, height }: Size): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });

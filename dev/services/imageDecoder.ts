@@ -1,7 +1,7 @@
 import type { DecodeOptions } from '@/analysis/image/types';
-import { CodedError } from '@/domain/errors';
-import { toPixelRectangle } from '@/domain/geometry';
-import { assertPhotoSize } from '@/domain/photo';
+import { assertPhotoSize } from '@/domain/capture/photo';
+import { CodedError } from '@/domain/common/errors';
+import { toPixelRectangle } from '@/domain/common/geometry';
 import type { ImageDecoder } from '@/services/services';
 
 import { createCanvasContext } from './createCanvasContext';

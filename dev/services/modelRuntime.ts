@@ -1,7 +1,7 @@
 import { loadLiteRt } from '@litertjs/core';
 import { Asset } from 'expo-asset';
 
-import type { CheckType } from '@/domain/check';
+import type { ModelName } from '@/analysis/modelNames';
 import { MODEL_ASSETS } from '@/services/device/modelAssets';
 import type { ModelRuntime } from '@/services/services';
 
@@ -13,8 +13,8 @@ import { waitForTimeout } from './waitForTimeout';
 const SLOW_LOAD_DURATION_MS = 30_000;
 const CORRUPT_MODEL_SIZE_BYTES = 64;
 
-function fetchModel(type: CheckType): Promise<Blob> {
-  return fetchBlob(Asset.fromModule(MODEL_ASSETS[type]).uri);
+function fetchModel(modelName: ModelName): Promise<Blob> {
+  return fetchBlob(Asset.fromModule(MODEL_ASSETS[modelName]).uri);
 }
 
 /**
@@ -30,13 +30,15 @@ export async function createModelRuntime({ model }: DevOptions): Promise<ModelRu
     fetchModel('tire'),
     loadLiteRt('/dist/litert/'),
   ]);
-  const files: Record<CheckType, Blob> = { engine, paint, tire };
+  const files: Record<ModelName, Blob> = { engine, paint, tire };
 
   return {
-    async loadModel(type) {
+    async loadModel(modelName) {
       if (model === 'slow') await waitForTimeout(SLOW_LOAD_DURATION_MS);
       const file =
-        model === 'corrupt' ? files[type].slice(0, CORRUPT_MODEL_SIZE_BYTES) : files[type];
+        model === 'corrupt'
+          ? files[modelName].slice(0, CORRUPT_MODEL_SIZE_BYTES)
+          : files[modelName];
       return compileModel(new Uint8Array(await file.arrayBuffer()));
     },
   };

@@ -2,7 +2,7 @@
 
 import { Asset } from 'expo-asset';
 
-import type { PhotoCheckType } from '@/domain/check';
+import type { PhotoCheckType } from '@/domain/common/check';
 import type { Services } from '@/services/services';
 
 import { SAMPLE_PHOTO_NAMES, type SamplePhotoName } from '../options';

@@ -1,6 +1,6 @@
 import type { FrequencyBand } from '@/analysis/engine/bandPassFilter';
 import { computeLevelDbfs } from '@/analysis/engine/levels';
-import type { EngineIssue } from '@/domain/engine';
+import type { EngineIssue } from '@/domain/engine/engine';
 
 import { createDecayPulse, createHannPulse, createPulseTrain } from './pulses';
 import {

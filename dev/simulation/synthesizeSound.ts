@@ -1,5 +1,5 @@
-import { ENGINE_ISSUES } from '@/domain/engine';
-import { clamp } from '@/domain/numbers';
+import { clamp } from '@/domain/common/numbers';
+import { ENGINE_ISSUES } from '@/domain/engine/engine';
 
 import { addFault } from './addFault';
 import { synthesizeNoise, synthesizeSpeech } from './nonEngineSounds';

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
-import type { CheckType, PhotoCheckType } from '@/domain/check';
-import type { Language } from '@/domain/settings';
-import { TREAD_ZONES, type TirePosition } from '@/domain/tire';
+import type { CheckType, PhotoCheckType } from '@/domain/common/check';
+import type { Language } from '@/domain/settings/settings';
+import { TREAD_ZONES, type TirePosition } from '@/domain/tire/tire';
 import { createLocalizer } from '@/i18n/localizer';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
@@ -128,8 +128,8 @@ export class AppDriver {
     await this.fillGaugeSheet(depths);
   }
 
-  analysePhotos(type: PhotoCheckType, count: number) {
-    return this.tapButton(this.t(`${type}Capture.analyse`, { count }));
+  analyzePhotos(type: PhotoCheckType, count: number) {
+    return this.tapButton(this.t(`${type}Capture.analyze`, { count }));
   }
 
   async waitForReport() {
@@ -142,7 +142,7 @@ export class AppDriver {
     await this.startCheck('tire');
     for (const [position, depths] of entries) await this.enterGaugeValues(position, depths);
     await this.getField(this.t('odometer.label')).fill(odometer);
-    await this.analysePhotos('tire', entries.length);
+    await this.analyzePhotos('tire', entries.length);
     await this.waitForReport();
   }
 

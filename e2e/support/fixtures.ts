@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { getLanguageForLocale } from '@/domain/settings';
+import { getLanguageForLocale } from '@/domain/settings/settings';
 
 import { AppDriver } from './appDriver';
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { WaveFile } from 'wavefile';
 
-import { ENGINE_ISSUES } from '@/domain/engine';
+import { ENGINE_ISSUES } from '@/domain/engine/engine';
 
 import { synthesizeSound } from '../../dev/simulation/synthesizeSound';
 

@@ -1,11 +1,11 @@
-import type { CheckType } from '@/domain/check';
+import type { ModelName } from '@/analysis/modelNames';
 
 import type { CheckCommands } from './checkCommands';
 import { engineCommands } from '../engine/commands';
 import { paintCommands } from '../paint/commands';
 import { tireCommands } from '../tire/commands';
 
-export const COMMANDS_BY_CHECK: Record<CheckType, CheckCommands> = {
+export const COMMANDS_BY_CHECK: Record<ModelName, CheckCommands> = {
   engine: engineCommands,
   paint: paintCommands,
   tire: tireCommands,

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { compileFunction } from 'node:vm';
 
 import type { Model } from '@/analysis/model';
-import type { CheckType } from '@/domain/check';
+import type { ModelName } from '@/analysis/modelNames';
 
 import { compileModel } from '../../dev/inference/liteRtModel';
 
@@ -46,6 +46,9 @@ export async function loadModelFile(modelPath: string): Promise<Model> {
   return compileModel(new Uint8Array(readFileSync(modelPath)));
 }
 
-export function loadModel(type: CheckType, directory = SHIPPED_MODEL_DIRECTORY): Promise<Model> {
-  return loadModelFile(path.join(directory, `${type}.tflite`));
+export function loadModel(
+  modelName: ModelName,
+  directory = SHIPPED_MODEL_DIRECTORY,
+): Promise<Model> {
+  return loadModelFile(path.join(directory, `${modelName}.tflite`));
 }

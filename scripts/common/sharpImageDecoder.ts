@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
 import type { DecodeOptions } from '@/analysis/image/types';
-import { CodedError } from '@/domain/errors';
-import { toPixelRectangle, type Size } from '@/domain/geometry';
-import { assertPhotoSize } from '@/domain/photo';
+import { assertPhotoSize } from '@/domain/capture/photo';
+import { CodedError } from '@/domain/common/errors';
+import { toPixelRectangle, type Size } from '@/domain/common/geometry';
 import type { ImageDecoder } from '@/services/services';
 
 /** A file path, or the bytes of a JPEG, PNG or WebP file. */

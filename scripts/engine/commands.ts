@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
 import type { Model } from '@/analysis/model';
-import { getEngineOverall } from '@/domain/engine';
+import { getEngineOverall } from '@/domain/engine/engine';
 
 import { readClips } from './dataset';
 import { measureAccuracy, type ClipPrediction } from './metrics';

@@ -6,7 +6,7 @@ import {
   SEVERITIES,
   MIN_PROBABILITY_BY_SEVERITY,
   type EngineIssue,
-} from '@/domain/engine';
+} from '@/domain/engine/engine';
 
 import { measureRate, measureStatistic, type Metric } from '../common/metrics';
 

@@ -1,7 +1,7 @@
 import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
 import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
 import type { Model } from '@/analysis/model';
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 
 const REJECTION_CODES: ErrorCode[] = [
   'RECORDING_TOO_SHORT',

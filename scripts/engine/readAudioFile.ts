@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { WaveFile } from 'wavefile';
 
 import type { AudioChunk } from '@/analysis/engine/audioChunk';
-import { MAX_RECORDING_DURATION_S } from '@/domain/engine';
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
+import { MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 
 const MIN_SAMPLE_RATE_HZ = 4000;
 const MAX_SAMPLE_RATE_HZ = 768_000;

@@ -5,7 +5,7 @@ import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
 import { createResampler } from '@/analysis/engine/resampler';
 import { decodePcm, encodePcm } from '@/analysis/engine/wav';
 import type { Model } from '@/analysis/model';
-import { ENGINE_ISSUES, SILENCE_THRESHOLD_DBFS, type EngineIssue } from '@/domain/engine';
+import { ENGINE_ISSUES, SILENCE_THRESHOLD_DBFS, type EngineIssue } from '@/domain/engine/engine';
 
 import { predictProbabilities } from './predictProbabilities';
 import { processAudio } from './processAudio';

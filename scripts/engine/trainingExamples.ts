@@ -4,7 +4,7 @@ import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat'
 import { createEngineSpeedEstimator } from '@/analysis/engine/engineSpeed';
 import { WINDOW_SAMPLE_COUNT } from '@/analysis/engine/modelInput';
 import { createResampler } from '@/analysis/engine/resampler';
-import { ENGINE_ISSUES } from '@/domain/engine';
+import { ENGINE_ISSUES } from '@/domain/engine/engine';
 
 import { augmentSignal, mixBackground } from './augmentation';
 import type { Clip } from './dataset';

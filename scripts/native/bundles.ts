@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { CHECK_TYPES, type CheckType } from '@/domain/check';
+import { MODEL_NAMES, type ModelName } from '@/analysis/modelNames';
 
 import { PLATFORMS, runExpoExecutable, type Platform } from './expoCli';
 
@@ -25,7 +25,7 @@ export interface Bundle {
   /** Module paths from the repository root, with forward slashes. */
   sourcePaths: string[];
   /** The checks whose model file is among the bundle's assets. */
-  modelTypes: CheckType[];
+  modelNames: ModelName[];
 }
 
 export function exportBundles(outputDirectory: string): void {
@@ -50,18 +50,18 @@ export function readBundle(outputDirectory: string, platform: Platform): Bundle 
   const assetHashes = assets.map((asset) => hashFile(path.join(outputDirectory, asset.path)));
   return {
     sourcePaths: sources.map((source) => source.replaceAll('\\', '/')),
-    modelTypes: CHECK_TYPES.filter((type) =>
-      assetHashes.includes(hashFile(`assets/models/${type}.tflite`)),
+    modelNames: MODEL_NAMES.filter((modelName) =>
+      assetHashes.includes(hashFile(`assets/models/${modelName}.tflite`)),
     ),
   };
 }
 
-export function findBundleViolations({ sourcePaths, modelTypes }: Bundle): string[] {
+export function findBundleViolations({ sourcePaths, modelNames }: Bundle): string[] {
   const developmentPaths = sourcePaths.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
-  const missingTypes = CHECK_TYPES.filter((type) => !modelTypes.includes(type));
+  const missingNames = MODEL_NAMES.filter((modelName) => !modelNames.includes(modelName));
   const violations = [
     ...developmentPaths.map((source) => `development code ${source} is bundled`),
-    ...missingTypes.map((type) => `${type}.tflite is not bundled`),
+    ...missingNames.map((modelName) => `${modelName}.tflite is not bundled`),
   ];
   // Also fails when the source map's path format changes and the pattern could no longer match.
   if (!sourcePaths.includes(DEVICE_SERVICES_PATH)) {

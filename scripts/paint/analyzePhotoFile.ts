@@ -4,7 +4,7 @@ import {
   getPaintDecodeOptions,
   type PaintAnalysis,
 } from '@/analysis/paint/analyzePaintPhoto';
-import type { Box } from '@/domain/geometry';
+import type { Box } from '@/domain/common/geometry';
 
 import { sharpImageDecoder } from '../common/sharpImageDecoder';
 

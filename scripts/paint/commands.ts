@@ -1,7 +1,7 @@
 import type { Model } from '@/analysis/model';
-import { getErrorCode } from '@/domain/errors';
-import type { Box } from '@/domain/geometry';
-import { getPaintOverall } from '@/domain/paint';
+import { getErrorCode } from '@/domain/common/errors';
+import type { Box } from '@/domain/common/geometry';
+import { getPaintOverall } from '@/domain/paint/paint';
 
 import { analyzePhotoFile } from './analyzePhotoFile';
 import { readLabelledPhotos, type LabelledPhoto } from './dataset';

@@ -2,8 +2,8 @@ import { group } from 'd3-array';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Box } from '@/domain/geometry';
-import type { DamageKind, DepthClass } from '@/domain/paint';
+import type { Box } from '@/domain/common/geometry';
+import type { DamageKind, DepthClass } from '@/domain/paint/paint';
 
 const MIN_VISIBLE_SIDE_PX = 24;
 const NON_CAR_SOURCE = 'non_car';

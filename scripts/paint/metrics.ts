@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 
 import { computeIou } from '@/analysis/paint/boxOverlap';
-import { DAMAGE_KINDS, type PaintDetection } from '@/domain/paint';
+import { DAMAGE_KINDS, type PaintDetection } from '@/domain/paint/paint';
 
 import type { Label, LabelledPhoto } from './dataset';
 import { measureRate, type Metric } from '../common/metrics';

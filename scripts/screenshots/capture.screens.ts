@@ -11,9 +11,9 @@ test('engine capture', async ({ app, page }) => {
   await app.tapButton(t('engineCapture.start'));
   await app.waitUntilRecorded(7);
   await captureScreen(page, 'engine-recording');
-  await app.getButton(t('capture.analyse')).waitFor();
+  await app.getButton(t('capture.analyze')).waitFor();
   await captureScreen(page, 'engine-recorded');
-  await app.tapButton(t('capture.analyse'));
+  await app.tapButton(t('capture.analyze'));
   await app.getButton(t('report.delete')).waitFor();
   await captureScreen(page, 'report-not-an-engine');
 });
@@ -23,7 +23,7 @@ test('clipped recording and slow analysis', async ({ app, page }) => {
   await app.launchWithVehicle('sound=clipping&interruptAfter=10.5&model=slow');
   await app.startCheck('engine');
   await app.tapButton(t('engineCapture.start'));
-  await app.getButton(t('capture.analyse')).waitFor();
+  await app.getButton(t('capture.analyze')).waitFor();
   await captureScreen(page, 'engine-clipped');
   await app.tapButton(t('common.close'));
   await captureScreen(page, 'engine-leave');
@@ -31,9 +31,9 @@ test('clipped recording and slow analysis', async ({ app, page }) => {
 
   await app.startCheck('tire');
   await app.tapButton(t('capture.takePhoto'));
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
   await captureScreen(page, 'report-analysing');
-  await app.getHeading(t('report.stillAnalysingTitle')).waitFor();
+  await app.getHeading(t('report.stillAnalyzingTitle')).waitFor();
   await captureScreen(page, 'report-still-analysing');
 });
 
@@ -61,7 +61,7 @@ test('dark and rejected paint photos', async ({ app, page }) => {
   await app.tapButton(t('capture.takePhoto'));
   await app.getText(t('errors.CAR_NOT_FOUND.title')).waitFor();
   await captureScreen(page, 'paint-not-a-car');
-  await app.analysePhotos('paint', 2);
+  await app.analyzePhotos('paint', 2);
   await app.waitForReport();
   await captureScreen(page, 'report-paint-no-damage');
 });
@@ -88,7 +88,7 @@ test('tire capture', async ({ app, page }) => {
   await app.tapButton(t('common.close'));
   await captureScreen(page, 'tire-leave');
   await app.tapButton(t('common.close'));
-  await app.analysePhotos('tire', 4);
+  await app.analyzePhotos('tire', 4);
   await app.waitForReport();
   await captureScreen(page, 'report-tire-partial');
 });
@@ -100,12 +100,12 @@ test('paint capture', async ({ app, page }) => {
   await app.tapButton(t('capture.takePhoto'));
   await app.chooseOption(t('paint.zones.left'));
   await app.tapButton(t('capture.takePhoto'));
-  await app.getButton(t('paintCapture.analyse', { count: 2 })).waitFor();
+  await app.getButton(t('paintCapture.analyze', { count: 2 })).waitFor();
   await captureScreen(page, 'paint-capture');
   await app.tapRow(t('paintCapture.photo', { zone: t('paint.zones.left'), number: 1 }));
   await captureScreen(page, 'paint-thumbnail');
   await app.tapButton(t('common.close'));
-  await app.analysePhotos('paint', 2);
+  await app.analyzePhotos('paint', 2);
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen(page, 'report-failed');
 });

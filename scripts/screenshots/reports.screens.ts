@@ -1,4 +1,4 @@
-import { CHECK_TYPES } from '@/domain/check';
+import { CHECK_TYPES } from '@/domain/common/check';
 
 import { capturePdf, captureScreen } from './captureScreen';
 import { test } from '../../e2e/support/fixtures';
@@ -42,7 +42,7 @@ test('report without a fault', async ({ app, page }) => {
   await app.startCheck('engine');
   await app.recordEngine(10.2);
   await app.getField(t('odometer.label')).fill('84200');
-  await app.tapButton(t('capture.analyse'));
+  await app.tapButton(t('capture.analyze'));
   await app.waitForReport();
   await captureScreen(page, 'report-engine-no-fault');
   await app.tapRow(t('odometer.label'));
@@ -73,13 +73,13 @@ test('full inspection', async ({ app, page }) => {
   await app.tapButton(t('inspection.skip'));
   await app.startCheck('paint');
   await app.tapButton(t('capture.takePhoto'));
-  await app.analysePhotos('paint', 1);
+  await app.analyzePhotos('paint', 1);
   await app.getButton(t('vehicle.startCheck.tire')).waitFor();
   await captureScreen(page, 'inspection-progress');
 
   await app.startCheck('tire');
   await app.enterGaugeValues('FL', ['2.4', '3.1', '3']);
-  await app.analysePhotos('tire', 1);
+  await app.analyzePhotos('tire', 1);
   await app.tapButton(t('inspection.finish'));
   await app.getHeading(t('inspection.summaryTitle')).waitFor();
   await captureScreen(page, 'inspection-summary');

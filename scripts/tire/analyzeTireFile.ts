@@ -7,7 +7,7 @@ import {
   orientDepths,
   type TireSafety,
   type TreadProfile,
-} from '@/domain/tire';
+} from '@/domain/tire/tire';
 
 import { sharpImageDecoder } from '../common/sharpImageDecoder';
 

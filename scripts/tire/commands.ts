@@ -1,4 +1,4 @@
-import { STATUS_BY_SAFETY } from '@/domain/tire';
+import { STATUS_BY_SAFETY } from '@/domain/tire/tire';
 
 import { analyzeTireFile } from './analyzeTireFile';
 import { predictDataset } from './predictDataset';

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Model } from '@/analysis/model';
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode } from '@/domain/common/errors';
 
 import { analyzeTireFile, type TireFileResult } from './analyzeTireFile';
 import type { EvaluationOptions } from '../common/checkCommands';

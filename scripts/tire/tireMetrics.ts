@@ -1,6 +1,6 @@
 import { groups, mean } from 'd3-array';
 
-import { DEFAULT_ALERT_THRESHOLD_MM, LEGAL_LIMIT_MM, needsReplacement } from '@/domain/tire';
+import { DEFAULT_ALERT_THRESHOLD_MM, LEGAL_LIMIT_MM, needsReplacement } from '@/domain/tire/tire';
 
 import type { Measurement, Prediction } from './predictDataset';
 import { measureRate, measureStatistic, type Metric } from '../common/metrics';

@@ -1,4 +1,4 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 export type ModelInput = Float32Array | Uint8Array;
 

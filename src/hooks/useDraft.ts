@@ -1,4 +1,4 @@
-import { createEmptyDraft, hasDraftKey, type DraftKey } from '@/domain/draft';
+import { createEmptyDraft, hasDraftKey, type DraftKey } from '@/domain/capture/draft';
 import { taskApi } from '@/store/taskApi';
 
 import { useAppSelector } from './useStore';

@@ -6,8 +6,8 @@ import {
   type ProcessedRecording,
   type RecordingProgress,
 } from '@/analysis/engine/recordingProcessor';
-import { findRecordingError, MAX_RECORDING_DURATION_S } from '@/domain/engine';
-import type { ErrorCode } from '@/domain/errors';
+import type { ErrorCode } from '@/domain/common/errors';
+import { findRecordingError, MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useServices } from './useServices';

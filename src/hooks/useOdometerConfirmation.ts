@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isOdometerLower, type OdometerReading } from '@/domain/units';
+import { isOdometerLower, type OdometerReading } from '@/domain/common/units';
 
 import { useLocalizer } from './useLocalizer';
 

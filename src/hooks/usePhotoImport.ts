@@ -1,8 +1,8 @@
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
 import type { PhotoQualityIssue } from '@/analysis/image/photoQuality';
-import type { Draft } from '@/domain/draft';
-import type { Photo, PhotoSubject } from '@/domain/photo';
+import type { Draft } from '@/domain/capture/draft';
+import type { Photo, PhotoSubject } from '@/domain/capture/photo';
 import type { PreviewGuide } from '@/services/capture/importPhoto';
 import type { CameraHandle } from '@/services/services';
 import { deleteMediaFiles } from '@/services/storage/mediaFiles';

@@ -1,5 +1,5 @@
-import type { PhotoSubject } from '@/domain/photo';
-import { canAmendReport, type Report } from '@/domain/report';
+import type { PhotoSubject } from '@/domain/capture/photo';
+import { canAmendReport, type Report } from '@/domain/reports/report';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
 
 import { useAppNavigation } from './useAppNavigation';

@@ -1,4 +1,4 @@
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { changeSettings } from '@/store/settingsSlice';
 
 import { useAppDispatch, useAppSelector } from './useStore';

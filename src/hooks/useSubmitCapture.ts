@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import type { OdometerReading } from '@/domain/units';
+import type { OdometerReading } from '@/domain/common/units';
 import type { CaptureParams } from '@/navigation/routes';
 import type { CaptureContent } from '@/services/capture/saveCapture';
 import { databaseApi } from '@/store/databaseApi';

@@ -1,8 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { getErrorCode } from '@/domain/errors';
-import { requiredVinSchema, type VehicleFormValues } from '@/domain/formSchemas';
-import type { VehicleDetails } from '@/domain/vehicle';
+import { getErrorCode } from '@/domain/common/errors';
+import type { VehicleDetails } from '@/domain/garage/vehicle';
+import { requiredVinSchema, type VehicleFormValues } from '@/domain/input/formSchemas';
 import { taskApi } from '@/store/taskApi';
 
 export type VehicleForm = UseFormReturn<VehicleFormValues, unknown, VehicleDetails>;

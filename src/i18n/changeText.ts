@@ -1,4 +1,4 @@
-import type { ReportChange, Trend } from '@/domain/reportChanges';
+import type { ReportChange, Trend } from '@/domain/reports/reportChanges';
 import type { StatusText, Tone } from '@/theme/tones';
 
 import type { Localizer } from './localizer';

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 
-import { getLanguageForLocale, type Language } from '@/domain/settings';
-import type { DistanceUnit } from '@/domain/units';
+import type { DistanceUnit } from '@/domain/common/units';
+import { getLanguageForLocale, type Language } from '@/domain/settings/settings';
 
 export function getDeviceLanguage(): Language {
   return getLanguageForLocale(getLocales()[0].languageTag);

@@ -4,8 +4,8 @@ import {
   STATUS_BY_SEVERITY,
   type EngineFinding,
   type Severity,
-} from '@/domain/engine';
-import type { ReportDetail } from '@/domain/reportDetail';
+} from '@/domain/engine/engine';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import type { StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';

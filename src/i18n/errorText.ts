@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { ErrorCode } from '@/domain/errors';
-import type { Report, ReportPhoto } from '@/domain/report';
+import type { ErrorCode } from '@/domain/common/errors';
 import {
   getMaxModelYear,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MIN_MODEL_YEAR,
   type InputIssue,
-} from '@/domain/typedInput';
+} from '@/domain/input/typedInput';
+import type { Report, ReportPhoto } from '@/domain/reports/report';
 
 import { joinDetails, type Localizer } from './localizer';
 import { describePhoto } from './paintText';

@@ -1,5 +1,5 @@
-import { getInspectionOverview, type InspectionDetail } from '@/domain/inspection';
-import { getVehicleStatus } from '@/domain/vehicleOverview';
+import { getVehicleStatus } from '@/domain/condition/vehicleOverview';
+import { getInspectionOverview, type InspectionDetail } from '@/domain/inspection/inspection';
 
 import { joinDetails, type Localizer } from './localizer';
 import type { VerdictText } from './reportText';

@@ -3,8 +3,8 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 
-import type { Settings } from '@/domain/settings';
-import { convertDepth, type DistanceUnit, type OdometerReading } from '@/domain/units';
+import { convertDepth, type DistanceUnit, type OdometerReading } from '@/domain/common/units';
+import type { Settings } from '@/domain/settings/settings';
 
 import { i18n } from './i18n';
 

@@ -4,8 +4,8 @@ import {
   getActiveFindings,
   getAgingLevel,
   type PaintFinding,
-} from '@/domain/paint';
-import { getCheckedZones, type Report } from '@/domain/report';
+} from '@/domain/paint/paint';
+import { getCheckedZones, type Report } from '@/domain/reports/report';
 import { getAgingTone, type StatusText } from '@/theme/tones';
 
 import { joinDetails, type Localizer } from './localizer';

@@ -1,6 +1,6 @@
-import type { Report } from '@/domain/report';
-import type { ReportDetail } from '@/domain/reportDetail';
-import { isUncertain } from '@/domain/tire';
+import type { Report } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
+import { isUncertain } from '@/domain/tire/tire';
 import type { StatusText } from '@/theme/tones';
 
 import { describeEngineVerdict } from './engineText';
@@ -29,7 +29,7 @@ export function describeReportStatus({ t }: Localizer, report: Report): StatusTe
   }
   if (report.overall) return { text: t(`status.${report.overall}`), tone: report.overall };
   return {
-    text: t(report.status === 'analysing' ? 'status.analysing' : 'status.failed'),
+    text: t(report.status === 'analysing' ? 'status.analyzing' : 'status.failed'),
     tone: 'neutral',
   };
 }

@@ -1,4 +1,5 @@
-import type { ReportDetail } from '@/domain/reportDetail';
+import { convertDistance, type DistanceUnit } from '@/domain/common/units';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import {
   countRoadTires,
   findLowestReading,
@@ -7,8 +8,7 @@ import {
   ROAD_POSITIONS,
   type TireReading,
   type Uniformity,
-} from '@/domain/tire';
-import { convertDistance, type DistanceUnit } from '@/domain/units';
+} from '@/domain/tire/tire';
 import { SAFETY_TONES, type StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';

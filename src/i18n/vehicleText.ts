@@ -1,15 +1,15 @@
-import type { CheckType } from '@/domain/check';
-import { getHeardFaults } from '@/domain/engine';
-import { getActiveFindings } from '@/domain/paint';
-import { findLowestReading, isUncertain } from '@/domain/tire';
-import type { Vehicle } from '@/domain/vehicle';
+import type { CheckType } from '@/domain/common/check';
 import {
   getCheckCoverage,
   getCheckStatus,
   getVehicleStatus,
   isCheckComplete,
   type VehicleOverview,
-} from '@/domain/vehicleOverview';
+} from '@/domain/condition/vehicleOverview';
+import { getHeardFaults } from '@/domain/engine/engine';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import { getActiveFindings } from '@/domain/paint/paint';
+import { findLowestReading, isUncertain } from '@/domain/tire/tire';
 import type { StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';

@@ -1,10 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { BodyZone } from '@/domain/paint';
-import type { Photo } from '@/domain/photo';
-import type { TirePosition } from '@/domain/tire';
-import type { OdometerReading } from '@/domain/units';
+import type { Photo } from '@/domain/capture/photo';
+import type { OdometerReading } from '@/domain/common/units';
+import type { BodyZone } from '@/domain/paint/paint';
+import type { TirePosition } from '@/domain/tire/tire';
 
 export interface CaptureParams {
   vehicleId: string;

@@ -1,4 +1,4 @@
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 
 import { createAnalyzers, type Analyzers } from './capture/analyzers';
 import { openDatabase, type Database } from './database/openDatabase';

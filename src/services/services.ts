@@ -4,9 +4,9 @@ import type { View } from 'react-native';
 import type { AudioChunk } from '@/analysis/engine/audioChunk';
 import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
-import type { CheckType } from '@/domain/check';
-import type { Size } from '@/domain/geometry';
-import type { Powertrain } from '@/domain/vehicle';
+import type { ModelName } from '@/analysis/modelNames';
+import type { Size } from '@/domain/common/geometry';
+import type { Powertrain } from '@/domain/garage/vehicle';
 
 export interface RecordingListener {
   onChunk: (chunk: AudioChunk) => void;
@@ -113,7 +113,7 @@ export interface SqliteConnection {
 
 export interface ModelRuntime {
   /** Loads a new instance on every call. Rejects with `MODEL_FAILED`. */
-  loadModel(type: CheckType): Promise<Model>;
+  loadModel(modelName: ModelName): Promise<Model>;
 }
 
 export type NotificationTarget = { reportId: string } | { vehicleId: string };

@@ -1,8 +1,8 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import type { Report } from '@/domain/report';
-import type { Vehicle } from '@/domain/vehicle';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import type { Report } from '@/domain/reports/report';
 import { amendReport, reopenReport } from '@/services/capture/amendReport';
 import { saveCapture } from '@/services/capture/saveCapture';
 import { getVehicleOverview, listVehicleOverviews } from '@/services/garage/overviews';
@@ -26,28 +26,17 @@ import {
 import { getTrends } from '@/services/reports/trends';
 import { deleteAllData, deleteReport, deleteVehicle } from '@/services/storage/deletion';
 
-import { createQueryFn, type ServiceError, type ServiceFunction } from './serviceCall';
+import { createDatabaseEndpointBuilders, DATABASE_TAGS } from './databaseEndpoints';
+import { createQueryFn, type ServiceError } from './serviceCall';
 
 const HISTORY_PAGE_SIZE = 20;
-
-/** One tag covers the whole database: any write refetches every query that is on screen. */
-const DATABASE_TAGS = ['Database'] as const;
 
 export const databaseApi = createApi({
   reducerPath: 'database',
   baseQuery: fakeBaseQuery<ServiceError>(),
   tagTypes: DATABASE_TAGS,
   endpoints: (build) => {
-    const defineQuery = <Result, Argument = void>(service: ServiceFunction<Argument, Result>) =>
-      build.query<Result, Argument>({
-        queryFn: createQueryFn(service),
-        providesTags: DATABASE_TAGS,
-      });
-    const defineMutation = <Result, Argument = void>(service: ServiceFunction<Argument, Result>) =>
-      build.mutation<Result, Argument>({
-        queryFn: createQueryFn(service),
-        invalidatesTags: DATABASE_TAGS,
-      });
+    const { defineQuery, defineMutation } = createDatabaseEndpointBuilders(build);
 
     return {
       listVehicles: defineQuery<Vehicle[]>(listVehicles),

@@ -6,9 +6,9 @@ import {
   type Draft,
   type DraftKey,
   type GaugeEntry,
-} from '@/domain/draft';
-import type { Photo, PhotoSubject } from '@/domain/photo';
-import type { PhotoSide, TirePosition } from '@/domain/tire';
+} from '@/domain/capture/draft';
+import type { Photo, PhotoSubject } from '@/domain/capture/photo';
+import type { PhotoSide, TirePosition } from '@/domain/tire/tire';
 
 import { databaseApi } from './databaseApi';
 

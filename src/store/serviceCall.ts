@@ -1,7 +1,7 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
-import type { Settings } from '@/domain/settings';
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
+import type { Settings } from '@/domain/settings/settings';
 import type { AppResources, ServiceContext } from '@/services/context';
 
 export interface ServiceError {

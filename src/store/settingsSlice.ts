@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createSettingsSchema, type Language, type Settings } from '@/domain/settings';
+import { createSettingsSchema, type Language, type Settings } from '@/domain/settings/settings';
 import { saveSettings } from '@/services/storage/preferences';
 
 import type { AppThunk } from './createStore';

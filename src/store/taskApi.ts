@@ -1,6 +1,6 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import type { CheckType } from '@/domain/check';
+import type { ModelName } from '@/analysis/modelNames';
 import { exportBackup } from '@/services/backup/exportBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { analyzeReport } from '@/services/capture/analyzeReport';
@@ -45,8 +45,8 @@ export const taskApi = createApi({
       requestPermission: defineTask(requestPermission),
       lookUpVin: defineTask(({ vinLookup }, vin: string) => vinLookup.lookup(vin)),
 
-      preloadModel: defineTask(async ({ analyzers }, type: CheckType) => {
-        await analyzers.getModel(type);
+      preloadModel: defineTask(async ({ analyzers }, modelName: ModelName) => {
+        await analyzers.getModel(modelName);
       }),
       importPhoto: defineTask(importPhoto),
       findPhotoRejections: build.query({ queryFn: createQueryFn(findPhotoRejections) }),

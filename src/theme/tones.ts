@@ -1,6 +1,6 @@
-import { getAgingLevel, type DamageKind } from '@/domain/paint';
-import type { OverallStatus } from '@/domain/status';
-import type { TirePosition, TireSafety } from '@/domain/tire';
+import type { OverallStatus } from '@/domain/condition/status';
+import { getAgingLevel, type DamageKind } from '@/domain/paint/paint';
+import type { TirePosition, TireSafety } from '@/domain/tire/tire';
 
 import { colors } from './tokens';
 

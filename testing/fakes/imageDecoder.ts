@@ -1,6 +1,6 @@
 import type { PhotoQualityIssue } from '@/analysis/image/photoQuality';
-import { CodedError } from '@/domain/errors';
-import type { Size } from '@/domain/geometry';
+import { CodedError } from '@/domain/common/errors';
+import type { Size } from '@/domain/common/geometry';
 import type { ImageDecoder } from '@/services/services';
 
 import type { FakeFileStorage } from './fileStorage';

@@ -1,27 +1,29 @@
 import type { Model } from '@/analysis/model';
-import type { CheckType } from '@/domain/check';
+import type { ModelName } from '@/analysis/modelNames';
 
-import { createEngineOutput, createPaintOutput, createTireOutput } from '../modelOutputs';
+import { createEngineOutput } from '../modelOutputs/engine';
+import { createPaintOutput } from '../modelOutputs/paint';
+import { createTireOutput } from '../modelOutputs/tire';
 
 /** An `Error` makes the run reject. */
 type ModelOutput = Float32Array | Error;
 
 /** Creates models that find no fault until a test sets their outputs. */
 export function createFakeModelRuntime() {
-  const outputsByType: Record<CheckType, ModelOutput[]> = {
+  const outputsByName: Record<ModelName, ModelOutput[]> = {
     engine: [createEngineOutput()],
     paint: [createPaintOutput()],
     tire: [createTireOutput()],
   };
   return {
     /** Each run takes the next output, and the last one repeats. */
-    setOutputs(type: CheckType, ...outputs: ModelOutput[]) {
-      outputsByType[type] = outputs;
+    setOutputs(modelName: ModelName, ...outputs: ModelOutput[]) {
+      outputsByName[modelName] = outputs;
     },
-    loadModel: async (type: CheckType): Promise<Model> => ({
+    loadModel: async (modelName: ModelName): Promise<Model> => ({
       async run() {
-        const [output, ...laterOutputs] = outputsByType[type];
-        if (laterOutputs.length > 0) outputsByType[type] = laterOutputs;
+        const [output, ...laterOutputs] = outputsByName[modelName];
+        if (laterOutputs.length > 0) outputsByName[modelName] = laterOutputs;
         if (output instanceof Error) throw output;
         return output;
       },

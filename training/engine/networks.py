@@ -9,7 +9,7 @@ import tensorflow as tf
 
 from training.engine.dataset import Dataset, compute_sampling_probabilities
 
-# The faults are in the order of ENGINE_ISSUES in src/domain/engine.ts.
+# The faults are in the order of ENGINE_ISSUES in src/domain/engine/engine.ts.
 CONDITIONS = ("healthy", "knock", "belt", "bearing", "valve", "misfire")
 
 HIDDEN_UNIT_COUNT = 64

@@ -8,7 +8,7 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-# The order of `DAMAGE_KINDS` in src/domain/paint.ts.
+# The order of `DAMAGE_KINDS` in src/domain/paint/paint.ts.
 DAMAGE_KINDS = ("scratch", "dent", "chip", "aging")
 NON_CAR_SOURCE = "non_car"
 

@@ -14,7 +14,7 @@ from training.paint.textures import blend_layer, draw_curve, generate_blob, gene
 
 DrawDefect = Callable[[np.ndarray, Generator], np.ndarray]
 
-# The order of `DEPTH_CLASSES` in src/domain/paint.ts.
+# The order of `DEPTH_CLASSES` in src/domain/paint/paint.ts.
 DEPTH_CLASSES = ("clear-coat", "base-coat", "primer/metal")
 LIGHT_PAINT_LUMA = 150
 RUST_COLOR = np.array([125, 68, 36], np.float32)

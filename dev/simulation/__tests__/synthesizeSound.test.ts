@@ -1,5 +1,5 @@
 import { countClippedSamples } from '@/analysis/engine/levels';
-import { MAX_CLIPPING_RATIO } from '@/domain/engine';
+import { MAX_CLIPPING_RATIO } from '@/domain/engine/engine';
 
 import { SIMULATED_SOUNDS, synthesizeSound, type SoundOptions } from '../synthesizeSound';
 

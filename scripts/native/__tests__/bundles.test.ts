@@ -4,7 +4,7 @@ const SOURCE_PATHS = [
   '/src/services/device/createDeviceServices.ts',
   '/node_modules/library/dev/index.js',
 ];
-const BUNDLE = { sourcePaths: SOURCE_PATHS, modelTypes: ['engine', 'paint', 'tire'] };
+const BUNDLE = { sourcePaths: SOURCE_PATHS, modelNames: ['engine', 'paint', 'tire'] };
 
 it('accepts a production bundle with every model', () => {
   expect(findBundleViolations(BUNDLE)).toEqual([]);
@@ -19,7 +19,7 @@ it.each(['/dev/options.ts', '/node_modules/@litertjs/core/dist/index.js'])(
 );
 
 it('reports a missing model', () => {
-  const bundle = { ...BUNDLE, modelTypes: ['engine', 'paint'] };
+  const bundle = { ...BUNDLE, modelNames: ['engine', 'paint'] };
   expect(findBundleViolations(bundle)).toEqual(['tire.tflite is not bundled']);
 });
 

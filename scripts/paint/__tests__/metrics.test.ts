@@ -1,4 +1,4 @@
-import type { PaintDetection } from '@/domain/paint';
+import type { PaintDetection } from '@/domain/paint/paint';
 
 import type { Label } from '../dataset';
 import { measureRealMetrics, type PhotoResult } from '../metrics';

@@ -1,4 +1,4 @@
-import { createTreadProfile, getTireSafety } from '@/domain/tire';
+import { createTreadProfile, getTireSafety } from '@/domain/tire/tire';
 
 import type { Prediction } from '../predictDataset';
 import { computeTireMetrics } from '../tireMetrics';

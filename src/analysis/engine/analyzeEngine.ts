@@ -1,12 +1,12 @@
 import { sum } from 'd3-array';
 
+import { CodedError } from '@/domain/common/errors';
 import {
   ENGINE_ISSUES,
   getSeverity,
   SILENCE_THRESHOLD_DBFS,
   type EngineFinding,
-} from '@/domain/engine';
-import { CodedError } from '@/domain/errors';
+} from '@/domain/engine/engine';
 
 import type { Model } from '../model';
 import { createModelInput, splitIntoWindows } from './modelInput';

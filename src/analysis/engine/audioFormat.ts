@@ -1,4 +1,4 @@
-import { MAX_RECORDING_DURATION_S } from '@/domain/engine';
+import { MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 
 /** Every recording is converted to mono at this rate before it is analyzed or saved. */
 export const SAMPLE_RATE_HZ = 44_100;

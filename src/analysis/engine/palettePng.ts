@@ -1,7 +1,7 @@
 import { strToU8, zlibSync } from 'fflate';
 
-import { concatenateBytes } from '@/domain/bytes';
-import { computeCrc32 } from '@/domain/crc32';
+import { concatenateBytes } from '../binary/bytes';
+import { computeCrc32 } from '../binary/crc32';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 4;

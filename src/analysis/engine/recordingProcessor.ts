@@ -1,4 +1,4 @@
-import { MAX_RECORDING_DURATION_S } from '@/domain/engine';
+import { MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 
 import { yieldToEventLoop } from '../scheduling';
 import type { AudioChunk } from './audioChunk';

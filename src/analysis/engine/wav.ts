@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from './audioFormat';
 

@@ -1,7 +1,7 @@
 import { descending, median, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '@/analysis/scheduling';
-import type { Rectangle } from '@/domain/geometry';
+import type { Rectangle } from '@/domain/common/geometry';
 
 import { BYTES_PER_PIXEL, type RgbaImage } from './types';
 

@@ -1,4 +1,4 @@
-import type { Box, Size } from '@/domain/geometry';
+import type { Box, Size } from '@/domain/common/geometry';
 
 export const BYTES_PER_PIXEL = 4;
 

@@ -1,8 +1,8 @@
 import { max, sum } from 'd3-array';
 
-import type { Box } from '@/domain/geometry';
-import { clamp } from '@/domain/numbers';
-import { MIN_AGING_FINDING_SCORE } from '@/domain/paint';
+import type { Box } from '@/domain/common/geometry';
+import { clamp } from '@/domain/common/numbers';
+import { MIN_AGING_FINDING_SCORE } from '@/domain/paint/paint';
 
 import { computeArea, hasOverlap } from './boxOverlap';
 import { MIN_SCORE_BY_KIND } from './candidates';

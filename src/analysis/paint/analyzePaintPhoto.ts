@@ -1,9 +1,9 @@
 import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
 import { yieldToEventLoop } from '@/analysis/scheduling';
-import { CodedError } from '@/domain/errors';
-import { FULL_BOX, type Size } from '@/domain/geometry';
-import type { PaintDetection } from '@/domain/paint';
+import { CodedError } from '@/domain/common/errors';
+import { FULL_BOX, type Size } from '@/domain/common/geometry';
+import type { PaintDetection } from '@/domain/paint/paint';
 
 import { scoreAgedArea, scorePhotoAging } from './agingScore';
 import { selectCandidates } from './candidates';

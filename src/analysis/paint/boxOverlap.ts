@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/geometry';
+import type { Box } from '@/domain/common/geometry';
 
 export function computeArea(box: Box): number {
   return box.w * box.h;

@@ -1,4 +1,4 @@
-import type { DamageKind } from '@/domain/paint';
+import type { DamageKind } from '@/domain/paint/paint';
 
 import { computeContainment, computeIou, encloseBoxes, hasOverlap } from './boxOverlap';
 import type { Candidate } from './modelOutput';

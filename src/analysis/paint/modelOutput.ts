@@ -1,5 +1,5 @@
-import type { Box } from '@/domain/geometry';
-import { DAMAGE_KINDS, type DamageKind } from '@/domain/paint';
+import type { Box } from '@/domain/common/geometry';
+import { DAMAGE_KINDS, type DamageKind } from '@/domain/paint/paint';
 
 const VALUES_PER_CANDIDATE = 6;
 

@@ -1,8 +1,8 @@
 import { quantile } from 'd3-array';
 
 import { BYTES_PER_PIXEL, type RgbaImage } from '@/analysis/image/types';
-import { toPixelRectangle, type Box } from '@/domain/geometry';
-import type { DepthClass } from '@/domain/paint';
+import { toPixelRectangle, type Box } from '@/domain/common/geometry';
+import type { DepthClass } from '@/domain/paint/paint';
 
 /** Rows, and as many columns, that are searched for the scratch. */
 const SCAN_LINE_COUNT = 12;

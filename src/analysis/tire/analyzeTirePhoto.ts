@@ -1,8 +1,8 @@
 import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
-import { CodedError } from '@/domain/errors';
-import type { Box, Size } from '@/domain/geometry';
-import type { TreadEstimate } from '@/domain/tire';
+import { CodedError } from '@/domain/common/errors';
+import type { Box, Size } from '@/domain/common/geometry';
+import type { TreadEstimate } from '@/domain/tire/tire';
 
 export const TIRE_MODEL_VERSION = 'tire-1.1';
 

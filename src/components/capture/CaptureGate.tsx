@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CheckType } from '@/domain/check';
-import type { Vehicle } from '@/domain/vehicle';
+import type { CheckType } from '@/domain/common/check';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import { describeError } from '@/i18n/errorText';
 import { databaseApi } from '@/store/databaseApi';
 import { taskApi } from '@/store/taskApi';

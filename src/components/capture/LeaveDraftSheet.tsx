@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DraftKey } from '@/domain/draft';
+import type { DraftKey } from '@/domain/capture/draft';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAppDispatch } from '@/hooks/useStore';
 import { draftActions } from '@/store/draftsSlice';

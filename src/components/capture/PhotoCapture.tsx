@@ -2,10 +2,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countDraftItems, type Draft } from '@/domain/draft';
-import type { Rectangle, Size } from '@/domain/geometry';
-import type { Photo, PhotoSubject } from '@/domain/photo';
-import type { Vehicle } from '@/domain/vehicle';
+import { countDraftItems, type Draft } from '@/domain/capture/draft';
+import type { Photo, PhotoSubject } from '@/domain/capture/photo';
+import type { Rectangle, Size } from '@/domain/common/geometry';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import { useCamera } from '@/hooks/useCamera';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -17,7 +17,7 @@ import type { PreviewGuide } from '@/services/capture/importPhoto';
 import type { CameraHandle } from '@/services/services';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { AnalyseBar } from './AnalyseBar';
+import { AnalyzeBar } from './AnalyzeBar';
 import { CameraAction, type CameraActionProps } from './CameraAction';
 import { CameraLayout } from './CameraLayout';
 import { CameraProblemNotice } from './CameraProblemNotice';
@@ -42,7 +42,7 @@ interface PhotoCaptureProps {
   subjectPicker: ReactNode;
   /** The button to the right of the shutter. */
   secondaryAction?: CameraActionProps;
-  /** Returns the part of the viewfinder that is analysed. By default it is the whole photo. */
+  /** Returns the part of the viewfinder that is analyzed. By default it is the whole photo. */
   getGuideFrame?: (viewfinderSize: Size) => Rectangle;
   /** `size` is null until measured. `cameraNotice` is set when there is no preview, and says why. */
   renderViewfinder: (size: Size | null, cameraNotice: ReactNode) => ReactNode;
@@ -140,16 +140,16 @@ export function PhotoCapture(props: PhotoCaptureProps) {
                 )}
               </Column>
             </Row>
-            <AnalyseBar
+            <AnalyzeBar
               vehicle={vehicle}
               params={params}
               label={
                 itemCount > 0
-                  ? t(`${draft.type}Capture.analyse`, { count: itemCount })
-                  : t('capture.analyse')
+                  ? t(`${draft.type}Capture.analyze`, { count: itemCount })
+                  : t('capture.analyze')
               }
               disabled={itemCount === 0 || photoImport.isImporting}
-              onAnalyse={(reading) => submitCapture(draft, reading)}
+              onAnalyze={(reading) => submitCapture(draft, reading)}
             />
           </>
         }

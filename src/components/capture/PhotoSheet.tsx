@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
 import { useWindowClass } from '@/hooks/useLayout';
 import { radii } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoCheckType } from '@/domain/check';
+import type { PhotoCheckType } from '@/domain/common/check';
 import type { QualityPrompt } from '@/hooks/usePhotoImport';
 
 import { PhotoSheet } from './PhotoSheet';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Path } from 'react-native-svg';
 
-import type { Size } from '@/domain/geometry';
-import type { TrendPoint } from '@/domain/trends';
+import type { Size } from '@/domain/common/geometry';
+import type { TrendPoint } from '@/domain/reports/trends';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { colors } from '@/theme/tokens';

@@ -1,8 +1,8 @@
 import Svg, { Line } from 'react-native-svg';
 
-import type { CheckType } from '@/domain/check';
-import { hasTrend } from '@/domain/trends';
-import { getCheckStatus } from '@/domain/vehicleOverview';
+import type { CheckType } from '@/domain/common/check';
+import { getCheckStatus } from '@/domain/condition/vehicleOverview';
+import { hasTrend } from '@/domain/reports/trends';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckResult } from '@/i18n/vehicleText';

@@ -1,9 +1,9 @@
 import { max } from 'd3-array';
 
-import { SEVERITIES } from '@/domain/engine';
-import { LEGAL_LIMIT_MM, NEW_TIRE_DEPTH_MM, TIRE_POSITIONS } from '@/domain/tire';
-import type { Trends } from '@/domain/trends';
-import { convertDepth, MM_PER_DEPTH_UNIT } from '@/domain/units';
+import { convertDepth, MM_PER_DEPTH_UNIT } from '@/domain/common/units';
+import { SEVERITIES } from '@/domain/engine/engine';
+import type { Trends } from '@/domain/reports/trends';
+import { LEGAL_LIMIT_MM, NEW_TIRE_DEPTH_MM, TIRE_POSITIONS } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
 import { describeSeverity } from '@/i18n/engineText';

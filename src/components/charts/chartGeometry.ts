@@ -1,8 +1,8 @@
 import { extent, least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
-import type { Size } from '@/domain/geometry';
-import type { TrendPoint } from '@/domain/trends';
+import type { Size } from '@/domain/common/geometry';
+import type { TrendPoint } from '@/domain/reports/trends';
 import type { DatePattern } from '@/i18n/localizer';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -11,7 +11,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 import { ErrorHandlerContext } from '@/hooks/useAction';
 import { describeError } from '@/i18n/errorText';
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme/tokens';

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
-import type { CheckType } from '@/domain/check';
+import type { CheckType } from '@/domain/common/check';
 import { colors, radii } from '@/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

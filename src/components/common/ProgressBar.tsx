@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '@/domain/numbers';
+import { clamp } from '@/domain/common/numbers';
 import { colors, radii } from '@/theme/tokens';
 
 const BAR_HEIGHT = 8;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FULL_BOX, type Box } from '@/domain/geometry';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
+import { FULL_BOX, type Box } from '@/domain/common/geometry';
 import { useServices } from '@/hooks/useServices';
 import { colors } from '@/theme/tokens';
 

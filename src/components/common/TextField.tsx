@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import type { InputIssue } from '@/domain/typedInput';
+import type { InputIssue } from '@/domain/input/typedInput';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeInputIssue } from '@/i18n/errorText';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';

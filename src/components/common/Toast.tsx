@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode } from '@/domain/common/errors';
 import { ErrorHandlerContext } from '@/hooks/useAction';
 import { describeError } from '@/i18n/errorText';
 import { radii, sizes, spacing } from '@/theme/tokens';

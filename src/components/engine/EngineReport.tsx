@@ -1,5 +1,5 @@
-import { getHeardFaults, type EngineFinding } from '@/domain/engine';
-import type { ReportDetail } from '@/domain/reportDetail';
+import { getHeardFaults, type EngineFinding } from '@/domain/engine/engine';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeSeverity, explainEngineFault, listEngineCaveats } from '@/i18n/engineText';
 

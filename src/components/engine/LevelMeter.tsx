@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import type { RecordingProgress } from '@/analysis/engine/recordingProcessor';
+import { clamp } from '@/domain/common/numbers';
 import {
   MAX_CLIPPING_RATIO,
   MAX_RECORDING_DURATION_S,
   SILENCE_THRESHOLD_DBFS,
-} from '@/domain/engine';
-import { clamp } from '@/domain/numbers';
+} from '@/domain/engine/engine';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { colors, spacing } from '@/theme/tokens';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { sortByProbability, type EngineFinding } from '@/domain/engine';
+import { sortByProbability, type EngineFinding } from '@/domain/engine/engine';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeSeverity } from '@/i18n/engineText';
 import { spacing } from '@/theme/tokens';

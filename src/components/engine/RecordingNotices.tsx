@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CLIPPING_RATIO } from '@/domain/engine';
+import { MAX_CLIPPING_RATIO } from '@/domain/engine/engine';
 import type { RecordingState } from '@/hooks/useEngineRecording';
 import { describeError } from '@/i18n/errorText';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Recording } from '@/domain/report';
+import type { Recording } from '@/domain/reports/report';
 import { useAction } from '@/hooks/useAction';
 import { useMeasuredLayout, useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Powertrain } from '@/domain/vehicle';
+import type { Powertrain } from '@/domain/garage/vehicle';
 import { useWindowClass } from '@/hooks/useLayout';
 import { spacing } from '@/theme/tokens';
 

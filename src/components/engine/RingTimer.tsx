@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { MAX_RECORDING_DURATION_S, MIN_RECORDING_DURATION_S } from '@/domain/engine';
+import { MAX_RECORDING_DURATION_S, MIN_RECORDING_DURATION_S } from '@/domain/engine/engine';
 import { colors, durationsMs } from '@/theme/tokens';
 
 import { AppText, Paragraph } from '../common/AppText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Image } from 'react-native-svg';
 
 import { getFrequencyTicks, getTimeTicks } from '@/analysis/engine/spectrogramAxes';
-import type { Recording } from '@/domain/report';
+import type { Recording } from '@/domain/reports/report';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeFrequency } from '@/i18n/engineText';

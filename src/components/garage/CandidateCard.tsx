@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeVehicleStatus } from '@/i18n/vehicleText';

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire';
+import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { CAR_TOP_VIEW } from '@/theme/carShapes';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import type { CheckType } from '@/domain/check';
-import { getApplicableChecks } from '@/domain/vehicle';
-import { getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
+import type { CheckType } from '@/domain/common/check';
+import { getCheckedAt, type VehicleOverview } from '@/domain/condition/vehicleOverview';
+import { getApplicableChecks } from '@/domain/garage/vehicle';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';

@@ -1,10 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CHECK_TYPES, type CheckType } from '@/domain/check';
-import { needsReplacement } from '@/domain/tire';
-import { getApplicableChecks } from '@/domain/vehicle';
-import { getCheckCoverage, getCheckedAt, type VehicleOverview } from '@/domain/vehicleOverview';
+import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
+import {
+  getCheckCoverage,
+  getCheckedAt,
+  type VehicleOverview,
+} from '@/domain/condition/vehicleOverview';
+import { getApplicableChecks } from '@/domain/garage/vehicle';
+import { needsReplacement } from '@/domain/tire/tire';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';

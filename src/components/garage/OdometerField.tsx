@@ -1,7 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 
-import type { OdometerFormValues } from '@/domain/formSchemas';
-import { DISTANCE_UNITS, convertOdometer, type OdometerReading } from '@/domain/units';
+import { DISTANCE_UNITS, convertOdometer, type OdometerReading } from '@/domain/common/units';
+import type { OdometerFormValues } from '@/domain/input/formSchemas';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { Column, Row } from '../common/Layout';

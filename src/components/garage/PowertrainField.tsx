@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { POWERTRAINS } from '@/domain/vehicle';
+import { POWERTRAINS } from '@/domain/garage/vehicle';
 import type { VehicleForm } from '@/hooks/useVinLookup';
 
 import { SelectField } from '../common/SelectField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Vehicle } from '@/domain/vehicle';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { databaseApi } from '@/store/databaseApi';
 import { colors } from '@/theme/tokens';

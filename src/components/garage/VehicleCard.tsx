@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { getApplicableChecks } from '@/domain/vehicle';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import { getApplicableChecks } from '@/domain/garage/vehicle';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';

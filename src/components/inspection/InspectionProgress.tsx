@@ -1,5 +1,5 @@
-import type { CheckType } from '@/domain/check';
-import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection';
+import type { CheckType } from '@/domain/common/check';
+import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { summarizeInspection } from '@/i18n/inspectionText';

@@ -2,7 +2,7 @@ import {
   getInspectionOverview,
   getInspectionSteps,
   type InspectionDetail,
-} from '@/domain/inspection';
+} from '@/domain/inspection/inspection';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useShareFile } from '@/hooks/useShareFile';
 import { summarizeInspection } from '@/i18n/inspectionText';

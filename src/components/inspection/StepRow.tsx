@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { InspectionStep } from '@/domain/inspection';
+import type { InspectionStep } from '@/domain/inspection/inspection';
 import { colors } from '@/theme/tokens';
 
 import { CHECK_ICONS, IconTile } from '../common/Icon';

@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { centerBox, createBoxBetween, type Box, type Point, type Size } from '@/domain/geometry';
-import type { DamageKind } from '@/domain/paint';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
+import {
+  centerBox,
+  createBoxBetween,
+  type Box,
+  type Point,
+  type Size,
+} from '@/domain/common/geometry';
+import type { DamageKind } from '@/domain/paint/paint';
 
 import { FindingBoxes } from './FindingBoxes';
 import { PhotoFrame } from './PhotoFrame';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
-import { toPixelRectangle, type Box, type Size } from '@/domain/geometry';
-import { clamp } from '@/domain/numbers';
-import type { DamageKind } from '@/domain/paint';
+import { toPixelRectangle, type Box, type Size } from '@/domain/common/geometry';
+import { clamp } from '@/domain/common/numbers';
+import type { DamageKind } from '@/domain/paint/paint';
 import { colors } from '@/theme/tokens';
 import { DAMAGE_COLORS } from '@/theme/tones';
 

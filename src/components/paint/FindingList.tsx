@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { DAMAGE_KINDS } from '@/domain/paint';
-import type { NumberedFinding } from '@/domain/paintNumbering';
-import type { Report } from '@/domain/report';
+import { DAMAGE_KINDS } from '@/domain/paint/paint';
+import type { NumberedFinding } from '@/domain/paint/paintNumbering';
+import type { Report } from '@/domain/reports/report';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeConfidence, describePhoto, describeRepair } from '@/i18n/paintText';

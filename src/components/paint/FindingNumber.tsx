@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { DamageKind } from '@/domain/paint';
+import type { DamageKind } from '@/domain/paint/paint';
 import { colors, radii } from '@/theme/tokens';
 import { DAMAGE_COLORS } from '@/theme/tones';
 

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { numberFindings, type NumberedFinding } from '@/domain/paintNumbering';
-import { getReportAgingScore } from '@/domain/report';
-import type { ReportDetail } from '@/domain/reportDetail';
-import { NO_ZOOM } from '@/domain/zoom';
+import { numberFindings, type NumberedFinding } from '@/domain/paint/paintNumbering';
+import { getReportAgingScore } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeUncheckedZones } from '@/i18n/paintText';
@@ -11,6 +10,7 @@ import { describeUncheckedZones } from '@/i18n/paintText';
 import { AgingCard } from './AgingCard';
 import { FindingList } from './FindingList';
 import { PhotoPager, type PagerView } from './PhotoPager';
+import { NO_ZOOM } from './zoom';
 import { Button } from '../common/Button';
 import { TwoColumns } from '../common/Layout';
 import { Notice } from '../common/Status';

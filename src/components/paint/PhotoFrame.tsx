@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fitInside, type Size } from '@/domain/geometry';
-import { clamp } from '@/domain/numbers';
+import { fitInside, type Size } from '@/domain/common/geometry';
+import { clamp } from '@/domain/common/numbers';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { colors, radii } from '@/theme/tokens';
 

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import type { Box } from '@/domain/geometry';
-import type { NumberedFinding } from '@/domain/paintNumbering';
-import type { Report } from '@/domain/report';
-import { constrainZoom, getZoomForBox, NO_ZOOM, type Zoom } from '@/domain/zoom';
+import type { Box } from '@/domain/common/geometry';
+import type { NumberedFinding } from '@/domain/paint/paintNumbering';
+import type { Report } from '@/domain/reports/report';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describePhoto } from '@/i18n/paintText';
@@ -11,6 +10,7 @@ import { spacing } from '@/theme/tokens';
 
 import { FindingBoxes } from './FindingBoxes';
 import { PhotoFrame } from './PhotoFrame';
+import { constrainZoom, getZoomForBox, NO_ZOOM, type Zoom } from './zoom';
 import { ZoomableView } from './ZoomableView';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { BodyZone } from '@/domain/paint';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
+import type { BodyZone } from '@/domain/paint/paint';
 import { describeError } from '@/i18n/errorText';
 import { joinDetails } from '@/i18n/localizer';
 import type { PhotoRejections } from '@/services/capture/importPhoto';

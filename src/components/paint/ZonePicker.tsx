@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
-import { BODY_ZONES, MAX_PHOTOS_PER_ZONE, type BodyZone } from '@/domain/paint';
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
+import { BODY_ZONES, MAX_PHOTOS_PER_ZONE, type BodyZone } from '@/domain/paint/paint';
 import type { PhotoRejections } from '@/services/capture/importPhoto';
 import { BODY_ZONE_PATHS } from '@/theme/carShapes';
 import { colors, spacing } from '@/theme/tokens';

@@ -4,9 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '@/domain/geometry';
-import { constrainZoom, NO_ZOOM, scaleZoom, type Zoom } from '@/domain/zoom';
+import type { Size } from '@/domain/common/geometry';
 import { durationsMs } from '@/theme/tokens';
+
+import { constrainZoom, NO_ZOOM, scaleZoom, type Zoom } from './zoom';
 
 const SWIPE_ACTIVATION_DISTANCE = 16;
 const DOUBLE_TAP_SCALE = 2.5;

@@ -1,4 +1,4 @@
-import type { ChangeSummary } from '@/domain/reportChanges';
+import type { ChangeSummary } from '@/domain/reports/reportChanges';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeChange } from '@/i18n/changeText';
 import { TONE_COLORS, TONE_ICONS } from '@/theme/tones';

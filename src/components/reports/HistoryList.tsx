@@ -3,8 +3,8 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Report } from '@/domain/report';
-import type { Vehicle } from '@/domain/vehicle';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import type { Report } from '@/domain/reports/report';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';

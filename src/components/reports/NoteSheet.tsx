@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { noteFormSchema } from '@/domain/formSchemas';
-import type { Report } from '@/domain/report';
+import { noteFormSchema } from '@/domain/input/formSchemas';
+import type { Report } from '@/domain/reports/report';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { databaseApi } from '@/store/databaseApi';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { createOdometerFormSchema } from '@/domain/formSchemas';
-import type { ReportDetail } from '@/domain/reportDetail';
+import { createOdometerFormSchema } from '@/domain/input/formSchemas';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { databaseApi } from '@/store/databaseApi';

@@ -1,5 +1,5 @@
-import { requiresNewCapture } from '@/domain/errors';
-import { getPhotosWithoutResult, type Report } from '@/domain/report';
+import { requiresNewCapture } from '@/domain/common/errors';
+import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
 import { useAnalysis } from '@/hooks/useAnalysis';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecapture } from '@/hooks/useRecapture';

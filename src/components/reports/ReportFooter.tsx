@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ReportDetail } from '@/domain/reportDetail';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { colors } from '@/theme/tokens';

@@ -1,4 +1,4 @@
-import type { Report } from '@/domain/report';
+import type { Report } from '@/domain/reports/report';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeReportStatus, describeVerdict } from '@/i18n/reportText';

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { requiresNewCapture } from '@/domain/errors';
-import type { Report } from '@/domain/report';
+import { requiresNewCapture } from '@/domain/common/errors';
+import type { Report } from '@/domain/reports/report';
 import { useAnalysis } from '@/hooks/useAnalysis';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRecapture } from '@/hooks/useRecapture';
@@ -49,7 +49,7 @@ function RecordAgainButton({ report }: { report: Report }) {
   return <Button label={t('engineCapture.recordAgain')} icon="mic-outline" onPress={recordAgain} />;
 }
 
-export function AnalysingReport({ report }: { report: Report }) {
+export function AnalyzingReport({ report }: { report: Report }) {
   const { t } = useTranslation();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
@@ -60,8 +60,8 @@ export function AnalysingReport({ report }: { report: Report }) {
   return (
     <MessageView
       illustration={<ActivityIndicator size="large" color={colors.accent} />}
-      title={t(isSlow ? 'report.stillAnalysingTitle' : 'report.analysingTitle')}
-      message={t(isSlow ? 'report.stillAnalysingMessage' : 'report.analysingMessage')}
+      title={t(isSlow ? 'report.stillAnalyzingTitle' : 'report.analyzingTitle')}
+      message={t(isSlow ? 'report.stillAnalyzingMessage' : 'report.analyzingMessage')}
     >
       {isSlow && <DeleteReportButton reportId={report.id} />}
     </MessageView>

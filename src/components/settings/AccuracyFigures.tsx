@@ -1,5 +1,5 @@
 import { MODEL_ACCURACY } from '@/analysis/modelAccuracy';
-import type { CheckType } from '@/domain/check';
+import type { CheckType } from '@/domain/common/check';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
 import { AppText, Caption } from '../common/AppText';

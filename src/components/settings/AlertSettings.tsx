@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { MAX_ALERT_THRESHOLD_MM, MIN_ALERT_THRESHOLD_MM } from '@/domain/settings';
-import { roundDepth } from '@/domain/tire';
+import { MAX_ALERT_THRESHOLD_MM, MIN_ALERT_THRESHOLD_MM } from '@/domain/settings/settings';
+import { roundDepth } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { usePermission } from '@/hooks/usePermission';
 import { useChangeSettings, useSettings } from '@/hooks/useSettings';

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReportDetail } from '@/domain/reportDetail';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
 import { useShareFile } from '@/hooks/useShareFile';

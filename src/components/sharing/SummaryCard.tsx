@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { fitInside } from '@/domain/geometry';
-import { numberFindings } from '@/domain/paintNumbering';
-import type { Report } from '@/domain/report';
-import type { ReportDetail } from '@/domain/reportDetail';
+import { fitInside } from '@/domain/common/geometry';
+import { numberFindings } from '@/domain/paint/paintNumbering';
+import type { Report } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describePhoto, describeUncheckedZones } from '@/i18n/paintText';

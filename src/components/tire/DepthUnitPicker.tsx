@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DEPTH_UNITS, type DepthUnit } from '@/domain/units';
+import { DEPTH_UNITS, type DepthUnit } from '@/domain/common/units';
 
 import { SegmentedControl } from '../common/SegmentedControl';
 

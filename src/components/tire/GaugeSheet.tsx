@@ -1,8 +1,13 @@
 import { useController } from 'react-hook-form';
 
-import type { GaugeEntry } from '@/domain/draft';
-import { createGaugeFormSchema } from '@/domain/formSchemas';
-import { TREAD_ZONES, type TirePosition, type TreadDepths, type TreadZone } from '@/domain/tire';
+import type { GaugeEntry } from '@/domain/capture/draft';
+import { createGaugeFormSchema } from '@/domain/input/formSchemas';
+import {
+  TREAD_ZONES,
+  type TirePosition,
+  type TreadDepths,
+  type TreadZone,
+} from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { TREAD_ZONES, type TreadDepths } from '@/domain/tire';
+import { TREAD_ZONES, type TreadDepths } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { colors } from '@/theme/tokens';
 

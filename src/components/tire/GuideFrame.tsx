@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Rectangle, Size } from '@/domain/geometry';
-import { TREAD_ZONES, type PhotoSide } from '@/domain/tire';
+import type { Rectangle, Size } from '@/domain/common/geometry';
+import { TREAD_ZONES, type PhotoSide } from '@/domain/tire/tire';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { Column, Row } from '../common/Layout';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { findTireItems, type Draft } from '@/domain/draft';
-import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire';
+import { findTireItems, type Draft } from '@/domain/capture/draft';
+import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { joinDetails } from '@/i18n/localizer';
 import type { PhotoRejections } from '@/services/capture/importPhoto';
 import { colors, spacing } from '@/theme/tokens';

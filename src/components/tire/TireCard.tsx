@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ReportDetail } from '@/domain/reportDetail';
-import type { TireReading } from '@/domain/tire';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReading } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import {
   describeGaugeRequest,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { TIRE_POSITIONS } from '@/domain/tire';
-import { ROTATION_PATTERNS, type TireChange } from '@/domain/tireMounts';
+import { TIRE_POSITIONS } from '@/domain/tire/tire';
+import { ROTATION_PATTERNS, type TireChange } from '@/domain/tire/tireMounts';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

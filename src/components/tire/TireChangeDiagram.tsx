@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
-import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire';
-import { ROTATION_DESTINATIONS, type TireChange } from '@/domain/tireMounts';
+import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire/tire';
+import { ROTATION_DESTINATIONS, type TireChange } from '@/domain/tire/tireMounts';
 import { useWindowClass } from '@/hooks/useLayout';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';

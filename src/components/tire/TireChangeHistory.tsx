@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listTireChanges, type TireMount } from '@/domain/tireMounts';
+import { listTireChanges, type TireMount } from '@/domain/tire/tireMounts';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { databaseApi } from '@/store/databaseApi';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ROAD_POSITIONS } from '@/domain/tire';
-import { TIRE_CHANGE_KINDS, type TireChange, type TireChangeKind } from '@/domain/tireMounts';
+import { ROAD_POSITIONS } from '@/domain/tire/tire';
+import { TIRE_CHANGE_KINDS, type TireChange, type TireChangeKind } from '@/domain/tire/tireMounts';
 
 import { TireChangeDiagram } from './TireChangeDiagram';
 import { Column } from '../common/Layout';

@@ -1,4 +1,4 @@
-import { TIRE_POSITIONS, type TirePosition, type TireReading } from '@/domain/tire';
+import { TIRE_POSITIONS, type TirePosition, type TireReading } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeSafety } from '@/i18n/tireText';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ReportDetail } from '@/domain/reportDetail';
-import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
+import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';

@@ -1,4 +1,4 @@
-import type { Photo } from '@/domain/photo';
+import type { Photo } from '@/domain/capture/photo';
 import { getDecodeOptions } from '@/services/capture/analyzers';
 
 import { StoredPhoto } from '../common/StoredPhoto';

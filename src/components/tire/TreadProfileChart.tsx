@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { clamp } from '@/domain/numbers';
+import { clamp } from '@/domain/common/numbers';
 import {
   getTireSafety,
   LEGAL_LIMIT_MM,
   NEW_TIRE_DEPTH_MM,
   TREAD_ZONES,
   type TreadDepths,
-} from '@/domain/tire';
+} from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useSettings } from '@/hooks/useSettings';
 import { colors, radii, spacing } from '@/theme/tokens';

@@ -1,6 +1,6 @@
 export const captureStrings = {
   capture: {
-    analyse: 'Analyse',
+    analyze: 'Analyse',
     takePhoto: 'Take photo',
     importPhoto: 'Import from library',
     library: 'Library',
@@ -75,8 +75,8 @@ export const captureStrings = {
     gauge: 'Gauge',
     enterGauge: 'Enter gauge values',
     added: 'added',
-    analyse_one: 'Analyse {{count}} tire',
-    analyse_other: 'Analyse {{count}} tires',
+    analyze_one: 'Analyse {{count}} tire',
+    analyze_other: 'Analyse {{count}} tires',
   },
   paintCapture: {
     title: 'Paint check',
@@ -86,7 +86,7 @@ export const captureStrings = {
     zoneFull: 'This zone is full. Pick another, or delete a photo.',
     retaking: 'The next photo replaces the one you chose',
     photo: '{{zone}}, photo {{number}}',
-    analyse_one: 'Analyse {{count}} photo',
-    analyse_other: 'Analyse {{count}} photos',
+    analyze_one: 'Analyse {{count}} photo',
+    analyze_other: 'Analyse {{count}} photos',
   },
 };

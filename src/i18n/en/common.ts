@@ -30,7 +30,7 @@ export const commonStrings = {
     partlyOk: '{{checkedCount}} of {{totalCount}} OK',
     uncertain: 'Measure',
     unchecked: 'Not checked',
-    analysing: 'Analysing',
+    analyzing: 'Analysing',
     failed: 'No result',
   },
   units: { km: 'km', mi: 'mi', mm: 'mm', '32nds': '/32 in' },

@@ -20,6 +20,18 @@ export const errorsStrings = {
       title: 'No car body found',
       text: "Fill the photo with a painted panel, from about an arm's length.",
     },
+    COIN_NOT_FOUND: {
+      title: "We couldn't find the coin",
+      text: 'Drag the dots onto its rim and the top of the tread, or take the photo again.',
+    },
+    COIN_TOO_SMALL: {
+      title: 'The coin is too small',
+      text: 'Move closer, until the coin fills about half of the frame.',
+    },
+    COIN_VIEW_TOO_STEEP: {
+      title: 'The view is too steep',
+      text: 'Lower the phone until it looks straight at the face of the coin, from just above the tread.',
+    },
     MEDIA_UNREADABLE: {
       title: "We couldn't read this file",
       text: "It is damaged, or in a format that this phone can't open.",

@@ -1,10 +1,10 @@
 export const reportsStrings = {
   report: {
     titles: { engine: 'Engine report', paint: 'Paint report', tire: 'Tire report' },
-    analysingTitle: 'Analysing',
-    analysingMessage: 'This happens on your phone and takes a moment.',
-    stillAnalysingTitle: 'Still analysing',
-    stillAnalysingMessage:
+    analyzingTitle: 'Analysing',
+    analyzingMessage: 'This happens on your phone and takes a moment.',
+    stillAnalyzingTitle: 'Still analysing',
+    stillAnalyzingMessage:
       'This is taking longer than usual. You can leave this screen: the report will be in History.',
     whatToDo: 'What to do',
     note: 'Note',

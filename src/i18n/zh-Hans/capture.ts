@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const captureStrings: Translation<typeof english> = {
   capture: {
-    analyse: '开始分析',
+    analyze: '开始分析',
     takePhoto: '拍照',
     importPhoto: '从相册导入',
     library: '相册',
@@ -68,7 +68,7 @@ export const captureStrings: Translation<typeof english> = {
     gauge: '胎纹尺',
     enterGauge: '输入胎纹尺读数',
     added: '已添加',
-    analyse_other: '分析 {{count}} 条轮胎',
+    analyze_other: '分析 {{count}} 条轮胎',
   },
   paintCapture: {
     title: '车漆检测',
@@ -78,6 +78,6 @@ export const captureStrings: Translation<typeof english> = {
     zoneFull: '该区域已拍满，请换一个区域或删除照片。',
     retaking: '下一张照片将替换所选照片',
     photo: '{{zone}}，第 {{number}} 张',
-    analyse_other: '分析 {{count}} 张照片',
+    analyze_other: '分析 {{count}} 张照片',
   },
 };

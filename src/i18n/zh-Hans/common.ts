@@ -33,7 +33,7 @@ export const commonStrings: Translation<typeof english> = {
     partlyOk: '{{checkedCount}}/{{totalCount}} 正常',
     uncertain: '需实测',
     unchecked: '未检测',
-    analysing: '分析中',
+    analyzing: '分析中',
     failed: '无结果',
   },
   // U+2060 prevents a line break inside a distance unit.

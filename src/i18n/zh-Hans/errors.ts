@@ -14,6 +14,12 @@ export const errorsStrings: Translation<typeof english> = {
     },
     TREAD_NOT_FOUND: { title: '未识别到胎纹', text: '请让轮胎与路面接触的胎面填满取景框。' },
     CAR_NOT_FOUND: { title: '未识别到车身', text: '请在约一臂远的距离拍摄，让漆面占满画面。' },
+    COIN_NOT_FOUND: { title: '未找到硬币', text: '请把圆点拖到硬币边缘和胎面顶部，或重新拍摄。' },
+    COIN_TOO_SMALL: { title: '硬币太小', text: '请靠近一些，让硬币约占取景框的一半。' },
+    COIN_VIEW_TOO_STEEP: {
+      title: '拍摄角度太高',
+      text: '请放低手机，从略高于胎面的位置正对硬币拍摄。',
+    },
     MEDIA_UNREADABLE: { title: '无法读取文件', text: '文件已损坏，或本机不支持该格式。' },
     MEDIA_MISSING: { title: '文件已丢失', text: '本机上找不到这张照片或这段录音，请重新采集。' },
     PHOTO_TOO_LARGE: { title: '照片太大', text: '请选择不超过 2.5 亿像素的照片。' },

@@ -4,10 +4,10 @@ import type { Translation } from '../translation';
 export const reportsStrings: Translation<typeof english> = {
   report: {
     titles: { engine: '发动机报告', paint: '车漆报告', tire: '轮胎报告' },
-    analysingTitle: '正在分析',
-    analysingMessage: '分析在本机进行，请稍候。',
-    stillAnalysingTitle: '仍在分析',
-    stillAnalysingMessage: '这次耗时较长。你可以先离开，稍后在历史记录中查看报告。',
+    analyzingTitle: '正在分析',
+    analyzingMessage: '分析在本机进行，请稍候。',
+    stillAnalyzingTitle: '仍在分析',
+    stillAnalyzingMessage: '这次耗时较长。你可以先离开，稍后在历史记录中查看报告。',
     whatToDo: '处理建议',
     note: '备注',
     addNote: '添加备注',

@@ -6,7 +6,7 @@ import { saveDrafts } from '@/services/storage/preferences';
 
 import { createAudioChunk } from '../../../testing/builders';
 import { createPhotoFile } from '../../../testing/fakes/imageDecoder';
-import { createEngineOutput } from '../../../testing/modelOutputs';
+import { createEngineOutput } from '../../../testing/modelOutputs/engine';
 import {
   createContextWithVehicle,
   emitLayouts,

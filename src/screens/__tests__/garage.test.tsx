@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { App } from '@/App';
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 import { listTireMounts } from '@/services/garage/tireChanges';
 
 import { createTestContext, createTestServices } from '../../../testing/createTestServices';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
-import { createEngineOutput } from '../../../testing/modelOutputs';
+import { createEngineOutput } from '../../../testing/modelOutputs/engine';
 import {
   createContextWithVehicle,
   emitLayouts,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AnalyseBar } from '@/components/capture/AnalyseBar';
+import { AnalyzeBar } from '@/components/capture/AnalyzeBar';
 import { CaptureGate } from '@/components/capture/CaptureGate';
 import { ShutterButton } from '@/components/capture/ShutterButton';
 import { AppText } from '@/components/common/AppText';
@@ -14,8 +14,8 @@ import { LevelMeter } from '@/components/engine/LevelMeter';
 import { RecordingNotices } from '@/components/engine/RecordingNotices';
 import { RecordingTips } from '@/components/engine/RecordingTips';
 import { RingTimer } from '@/components/engine/RingTimer';
-import { MIN_RECORDING_DURATION_S } from '@/domain/engine';
-import type { Vehicle } from '@/domain/vehicle';
+import { MIN_RECORDING_DURATION_S } from '@/domain/engine/engine';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEngineRecording } from '@/hooks/useEngineRecording';
 import { useWindowClass } from '@/hooks/useLayout';
@@ -99,11 +99,11 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
           variant="outline"
           onPress={discardRecording}
         />
-        <AnalyseBar
+        <AnalyzeBar
           vehicle={vehicle}
           params={params}
-          label={t('capture.analyse')}
-          onAnalyse={(reading) =>
+          label={t('capture.analyze')}
+          onAnalyze={(reading) =>
             submitCapture({ type: 'engine', recording: state.recording }, reading)
           }
         />

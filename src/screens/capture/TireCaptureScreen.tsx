@@ -9,11 +9,16 @@ import { GaugeValues } from '@/components/tire/GaugeValues';
 import { getGuideFrame, GuideFrame } from '@/components/tire/GuideFrame';
 import { PositionPicker } from '@/components/tire/PositionPicker';
 import { TreadPhoto } from '@/components/tire/TreadPhoto';
-import { findTireItems, getNextPosition, type DraftKey, type GaugeEntry } from '@/domain/draft';
-import type { Size } from '@/domain/geometry';
-import { DEFAULT_INNER_SIDES, type Photo } from '@/domain/photo';
-import type { TirePosition } from '@/domain/tire';
-import type { Vehicle } from '@/domain/vehicle';
+import {
+  findTireItems,
+  getNextPosition,
+  type DraftKey,
+  type GaugeEntry,
+} from '@/domain/capture/draft';
+import { DEFAULT_INNER_SIDES, type Photo } from '@/domain/capture/photo';
+import type { Size } from '@/domain/common/geometry';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import type { TirePosition } from '@/domain/tire/tire';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { CaptureParams, ScreenProps } from '@/navigation/routes';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { CheckTiles } from '@/components/garage/CheckTiles';
 import { RecentReports } from '@/components/garage/RecentReports';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';

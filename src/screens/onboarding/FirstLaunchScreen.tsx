@@ -10,7 +10,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { LanguagePicker } from '@/components/settings/LanguagePicker';
-import { CHECK_TYPES } from '@/domain/check';
+import { CHECK_TYPES } from '@/domain/common/check';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useChangeSettings } from '@/hooks/useSettings';
 import { colors, spacing } from '@/theme/tokens';

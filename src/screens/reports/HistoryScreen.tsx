@@ -11,7 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SelectField } from '@/components/common/SelectField';
 import { HistoryList } from '@/components/reports/HistoryList';
-import { CHECK_TYPES, type CheckType } from '@/domain/check';
+import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
 import type { TabRoutes } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
 

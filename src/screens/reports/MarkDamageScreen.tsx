@@ -9,8 +9,13 @@ import { OptionList } from '@/components/common/OptionList';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { BoxEditor } from '@/components/paint/BoxEditor';
-import type { Box } from '@/domain/geometry';
-import { DAMAGE_KINDS, DEPTH_CLASSES, type DamageKind, type DepthClass } from '@/domain/paint';
+import type { Box } from '@/domain/common/geometry';
+import {
+  DAMAGE_KINDS,
+  DEPTH_CLASSES,
+  type DamageKind,
+  type DepthClass,
+} from '@/domain/paint/paint';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
 

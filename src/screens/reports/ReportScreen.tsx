@@ -11,11 +11,11 @@ import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { EngineReport } from '@/components/engine/EngineReport';
 import { PaintReport } from '@/components/paint/PaintReport';
-import { AnalysingReport, FailedReport } from '@/components/reports/UnfinishedReport';
+import { AnalyzingReport, FailedReport } from '@/components/reports/UnfinishedReport';
 import { Verdict } from '@/components/reports/Verdict';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { TireReport } from '@/components/tire/TireReport';
-import type { ReportDetail } from '@/domain/reportDetail';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { summarizeReport } from '@/i18n/reportText';
 import type { ScreenProps } from '@/navigation/routes';
@@ -64,7 +64,7 @@ function UnfinishedReport({ detail }: { detail: ReportDetail }) {
       {report.status === 'failed' ? (
         <FailedReport report={report} />
       ) : (
-        <AnalysingReport report={report} />
+        <AnalyzingReport report={report} />
       )}
     </Screen>
   );

@@ -8,9 +8,9 @@ import { TwoColumns } from '@/components/common/Layout';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { CHECK_TYPES } from '@/domain/check';
-import { hasTrend, TREND_PERIODS, type TrendPeriod } from '@/domain/trends';
-import { getApplicableChecks } from '@/domain/vehicle';
+import { CHECK_TYPES } from '@/domain/common/check';
+import { getApplicableChecks } from '@/domain/garage/vehicle';
+import { hasTrend, TREND_PERIODS, type TrendPeriod } from '@/domain/reports/trends';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
 

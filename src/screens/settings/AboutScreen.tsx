@@ -9,7 +9,7 @@ import { Column, Divider, Grid } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { AccuracyFigures } from '@/components/settings/AccuracyFigures';
-import { CHECK_TYPES } from '@/domain/check';
+import { CHECK_TYPES } from '@/domain/common/check';
 import { colors, spacing } from '@/theme/tokens';
 
 import { version } from '../../../package.json';

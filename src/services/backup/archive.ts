@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 
-import { concatenateBytes } from '@/domain/bytes';
-import { CodedError, type ErrorCode } from '@/domain/errors';
+import { concatenateBytes } from '@/analysis/binary/bytes';
+import { CodedError, type ErrorCode } from '@/domain/common/errors';
 
 import type { FileReader } from '../services';
 import {

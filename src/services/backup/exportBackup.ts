@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { ServiceContext } from '../context';
 import {

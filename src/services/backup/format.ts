@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createSettingsSchema } from '@/domain/settings';
+import { createSettingsSchema } from '@/domain/settings/settings';
 
 import type * as schema from '../database/schema';
 

@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 import { and, eq, lt } from 'drizzle-orm';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { Archive } from './archive';
 import type { Row, TableName } from './format';

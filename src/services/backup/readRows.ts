@@ -1,5 +1,5 @@
-import { concatenateBytes } from '@/domain/bytes';
-import { CodedError } from '@/domain/errors';
+import { concatenateBytes } from '@/analysis/binary/bytes';
+import { CodedError } from '@/domain/common/errors';
 
 import { MAX_JSON_SIZE_BYTES, parseJson, type Archive } from './archive';
 import { getTablePath, type Row, type TableName } from './format';

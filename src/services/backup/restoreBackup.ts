@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
-import { CodedError } from '@/domain/errors';
-import type { Settings } from '@/domain/settings';
+import { CodedError } from '@/domain/common/errors';
+import type { Settings } from '@/domain/settings/settings';
 
 import type { ServiceContext } from '../context';
 import { openArchive, type Archive } from './archive';

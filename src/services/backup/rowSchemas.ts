@@ -1,8 +1,8 @@
 import { createSelectSchema } from 'drizzle-zod';
 import { z } from 'zod';
 
-import { CHECK_TYPES } from '@/domain/check';
-import { boxSchema } from '@/domain/storageSchemas';
+import { boxSchema } from '@/domain/capture/storageSchemas';
+import { CHECK_TYPES } from '@/domain/common/check';
 
 import type { Row, TableName } from './format';
 import * as schema from '../database/schema';

@@ -4,7 +4,7 @@
  */
 import { strFromU8 } from 'fflate';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { FileReader } from '../services';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';

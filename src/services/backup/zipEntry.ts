@@ -1,7 +1,7 @@
 import { Inflate } from 'fflate';
 
-import { computeCrc32 } from '@/domain/crc32';
-import { CodedError } from '@/domain/errors';
+import { computeCrc32 } from '@/analysis/binary/crc32';
+import { CodedError } from '@/domain/common/errors';
 
 import type { FileReader } from '../services';
 import type { ZipEntry } from './zipDirectory';

@@ -1,6 +1,6 @@
 import { Zip, type ZipInputFile } from 'fflate';
 
-import { computeCrc32 } from '@/domain/crc32';
+import { computeCrc32 } from '@/analysis/binary/crc32';
 
 import type { FileWriter } from '../services';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { Photo } from '@/domain/photo';
-import { getPhotosWithoutResult, type Report } from '@/domain/report';
+import type { Photo } from '@/domain/capture/photo';
+import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
 
 import type { ServiceContext } from '../context';
 import { insertPhotoContent, type PhotoContent } from './saveCapture';
@@ -10,7 +10,7 @@ import { media, reports, tireReadings } from '../database/schema';
 import { getReport, selectReport } from '../reports/reportQueries';
 import { deleteMediaFiles } from '../storage/mediaFiles';
 
-async function markReportAnalysing(session: Session, reportId: string): Promise<void> {
+async function markReportAnalyzing(session: Session, reportId: string): Promise<void> {
   await session
     .update(reports)
     .set({ status: 'analysing', errorCode: null })
@@ -19,7 +19,7 @@ async function markReportAnalysing(session: Session, reportId: string): Promise<
 
 /** Returns a report to the `analysing` state, ahead of a retry. */
 export function reopenReport({ database }: ServiceContext, reportId: string): Promise<void> {
-  return database.write((session) => markReportAnalysing(session, reportId));
+  return database.write((session) => markReportAnalyzing(session, reportId));
 }
 
 /** A retake replaces the photo of its tire, or its zone's photos that have no result or mark. */
@@ -65,7 +65,7 @@ export async function amendReport(
       .delete(tireReadings)
       .where(and(eq(tireReadings.reportId, reportId), inArray(tireReadings.position, positions)));
     await insertPhotoContent(session, report, content);
-    await markReportAnalysing(session, reportId);
+    await markReportAnalyzing(session, reportId);
     return photos;
   });
   await deleteMediaFiles(fileStorage, replacedPhotos);

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 
 import type { ServiceContext } from '../context';
 import { computeEngineResult } from './engineResult';
@@ -28,7 +28,7 @@ async function finishReport(
     .where(eq(reports.id, reportId));
 }
 
-/** Analyses the media that has no result, then stores results and status in one transaction. */
+/** Analyzes the media that has no result, then stores results and status in one transaction. */
 export async function analyzeReport(
   context: ServiceContext,
   { reportId, recording }: AnalysisRequest,

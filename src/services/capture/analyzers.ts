@@ -2,16 +2,17 @@ import pLimit from 'p-limit';
 
 import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
+import type { ModelName } from '@/analysis/modelNames';
 import {
   analyzePaintPhoto,
   getPaintDecodeOptions,
   type PaintAnalysis,
 } from '@/analysis/paint/analyzePaintPhoto';
 import { analyzeTirePhoto, getTireDecodeOptions } from '@/analysis/tire/analyzeTirePhoto';
-import type { CheckType, PhotoCheckType } from '@/domain/check';
-import { getErrorCode, requiresNewCapture } from '@/domain/errors';
-import type { Photo } from '@/domain/photo';
-import type { TreadEstimate } from '@/domain/tire';
+import type { Photo } from '@/domain/capture/photo';
+import type { PhotoCheckType } from '@/domain/common/check';
+import { getErrorCode, requiresNewCapture } from '@/domain/common/errors';
+import type { TreadEstimate } from '@/domain/tire/tire';
 
 import type { Services } from '../services';
 import { resolveMediaUri } from '../storage/mediaFiles';
@@ -24,7 +25,7 @@ export type PhotoAnalyzer<Result> = (photo: Photo, image?: RgbaImage) => Promise
 
 /** Caches models and per-photo results, so that work done during capture is not repeated. */
 export interface Analyzers {
-  getModel: (type: CheckType) => Promise<Model>;
+  getModel: (modelName: ModelName) => Promise<Model>;
   paint: PhotoAnalyzer<PaintAnalysis>;
   tire: PhotoAnalyzer<TreadEstimate>;
 }
@@ -55,8 +56,8 @@ function createPromiseCache<Value>() {
 
 export function createAnalyzers(services: Services): Analyzers {
   const getCachedModel = createPromiseCache<Model>();
-  const getModel = (type: CheckType) =>
-    getCachedModel(type, () => services.modelRuntime.loadModel(type));
+  const getModel = (modelName: ModelName) =>
+    getCachedModel(modelName, () => services.modelRuntime.loadModel(modelName));
   // One photo at a time keeps memory independent of the photo count.
   const enqueue = pLimit(1);
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
 import { processWavFile, type ProcessedRecording } from '@/analysis/engine/recordingProcessor';
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';

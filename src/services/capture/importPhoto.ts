@@ -1,8 +1,8 @@
 import { findPhotoQualityIssue, type PhotoQualityIssue } from '@/analysis/image/photoQuality';
-import type { PhotoCheckType } from '@/domain/check';
-import { getErrorCode, requiresNewCapture, type ErrorCode } from '@/domain/errors';
-import { mapPreviewFrameToPhoto, type Rectangle, type Size } from '@/domain/geometry';
-import { assertPhotoSize, type Photo, type PhotoSubject } from '@/domain/photo';
+import { assertPhotoSize, type Photo, type PhotoSubject } from '@/domain/capture/photo';
+import type { PhotoCheckType } from '@/domain/common/check';
+import { getErrorCode, requiresNewCapture, type ErrorCode } from '@/domain/common/errors';
+import { mapPreviewFrameToPhoto, type Rectangle, type Size } from '@/domain/common/geometry';
 
 import type { ServiceContext } from '../context';
 import { decodePhoto } from './analyzers';

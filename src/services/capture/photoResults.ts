@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
-import type { Photo } from '@/domain/photo';
-import { getPhotosWithoutResult, type Report, type ReportPhoto } from '@/domain/report';
-import { createTreadProfile, orientDepths, roundDepth } from '@/domain/tire';
+import type { Photo } from '@/domain/capture/photo';
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
+import { getPhotosWithoutResult, type Report, type ReportPhoto } from '@/domain/reports/report';
+import { createTreadProfile, orientDepths, roundDepth } from '@/domain/tire/tire';
 
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';

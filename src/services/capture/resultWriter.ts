@@ -1,5 +1,5 @@
-import type { ErrorCode } from '@/domain/errors';
-import type { Report } from '@/domain/report';
+import type { ErrorCode } from '@/domain/common/errors';
+import type { Report } from '@/domain/reports/report';
 
 import type { Session } from '../database/openDatabase';
 

@@ -1,11 +1,11 @@
 import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
-import type { PhotoCheckType } from '@/domain/check';
-import type { GaugeEntry } from '@/domain/draft';
-import { findRecordingError } from '@/domain/engine';
-import { CodedError } from '@/domain/errors';
-import type { Photo } from '@/domain/photo';
-import type { Report } from '@/domain/report';
-import type { OdometerReading } from '@/domain/units';
+import type { GaugeEntry } from '@/domain/capture/draft';
+import type { Photo } from '@/domain/capture/photo';
+import type { PhotoCheckType } from '@/domain/common/check';
+import { CodedError } from '@/domain/common/errors';
+import type { OdometerReading } from '@/domain/common/units';
+import { findRecordingError } from '@/domain/engine/engine';
+import type { Report } from '@/domain/reports/report';
 
 import type { ServiceContext } from '../context';
 import { MODEL_VERSIONS } from './modelVersions';

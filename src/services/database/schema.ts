@@ -1,15 +1,15 @@
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import { CHECK_TYPES, type CheckType } from '@/domain/check';
-import { ENGINE_ISSUES, SEVERITIES } from '@/domain/engine';
-import { ERROR_CODES } from '@/domain/errors';
-import type { Box } from '@/domain/geometry';
-import { BODY_ZONES, DAMAGE_KINDS, DEPTH_CLASSES, FINDING_ORIGINS } from '@/domain/paint';
-import { REPORT_STATUSES } from '@/domain/report';
-import { MEASUREMENT_METHODS, PHOTO_SIDES, TIRE_POSITIONS, UNIFORMITIES } from '@/domain/tire';
-import { TIRE_CHANGE_KINDS } from '@/domain/tireMounts';
-import { DISTANCE_UNITS } from '@/domain/units';
-import { POWERTRAINS, PURPOSES } from '@/domain/vehicle';
+import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
+import { ERROR_CODES } from '@/domain/common/errors';
+import type { Box } from '@/domain/common/geometry';
+import { DISTANCE_UNITS } from '@/domain/common/units';
+import { ENGINE_ISSUES, SEVERITIES } from '@/domain/engine/engine';
+import { POWERTRAINS, PURPOSES } from '@/domain/garage/vehicle';
+import { BODY_ZONES, DAMAGE_KINDS, DEPTH_CLASSES, FINDING_ORIGINS } from '@/domain/paint/paint';
+import { REPORT_STATUSES } from '@/domain/reports/report';
+import { MEASUREMENT_METHODS, PHOTO_SIDES, TIRE_POSITIONS, UNIFORMITIES } from '@/domain/tire/tire';
+import { TIRE_CHANGE_KINDS } from '@/domain/tire/tireMounts';
 
 export const vehicles = sqliteTable('vehicles', {
   id: text().primaryKey(),

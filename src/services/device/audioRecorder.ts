@@ -2,7 +2,7 @@ import { AudioModule, type AudioStream, type AudioStreamBuffer } from 'expo-audi
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { AudioRecorder, RecordingListener } from '../services';
 

@@ -1,7 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 
 import { yieldToEventLoop } from '@/analysis/scheduling';
-import { clamp } from '@/domain/numbers';
+import { clamp } from '@/domain/common/numbers';
 
 import type { FileReader, FileWriter } from '../services';
 

@@ -9,9 +9,9 @@ import pLimit from 'p-limit';
 import { Image } from 'react-native';
 
 import type { DecodeOptions } from '@/analysis/image/types';
-import { CodedError } from '@/domain/errors';
-import { toPixelRectangle, type Size } from '@/domain/geometry';
-import { assertPhotoSize } from '@/domain/photo';
+import { assertPhotoSize } from '@/domain/capture/photo';
+import { CodedError } from '@/domain/common/errors';
+import { toPixelRectangle, type Size } from '@/domain/common/geometry';
 
 import type { ImageDecoder } from '../services';
 import { fileStorage } from './fileStorage';

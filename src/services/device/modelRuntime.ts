@@ -3,26 +3,26 @@ import pLimit from 'p-limit';
 import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
 
 import { createValidatedModel } from '@/analysis/model';
-import type { CheckType } from '@/domain/check';
-import { CodedError } from '@/domain/errors';
+import type { ModelName } from '@/analysis/modelNames';
+import { CodedError } from '@/domain/common/errors';
 
 import type { ModelRuntime } from '../services';
 import { MODEL_ASSETS } from './modelAssets';
 
-async function loadInterpreter(type: CheckType): Promise<TfliteModel> {
+async function loadInterpreter(modelName: ModelName): Promise<TfliteModel> {
   try {
     // An Android release build resolves an asset to a resource name, which fast-tflite cannot open.
-    const { localUri } = await Asset.fromModule(MODEL_ASSETS[type]).downloadAsync();
+    const { localUri } = await Asset.fromModule(MODEL_ASSETS[modelName]).downloadAsync();
     if (localUri === null) throw new Error('asset has no localUri');
     return await loadTensorflowModel({ url: localUri }, []);
   } catch (cause) {
-    throw new CodedError('MODEL_FAILED', `cannot load the ${type} model`, { cause });
+    throw new CodedError('MODEL_FAILED', `cannot load the ${modelName} model`, { cause });
   }
 }
 
 export const modelRuntime: ModelRuntime = {
-  async loadModel(type) {
-    const interpreter = await loadInterpreter(type);
+  async loadModel(modelName) {
+    const interpreter = await loadInterpreter(modelName);
     // The interpreter has one input tensor and one output buffer, which every run overwrites.
     const runExclusively = pLimit(1);
 

@@ -1,10 +1,10 @@
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 
-import type { Settings } from '@/domain/settings';
-import { TIRE_POSITIONS, type TireReading } from '@/domain/tire';
-import { getMountPeriods, getPeriodAt, type MountPeriod } from '@/domain/tireMounts';
-import { getApplicableChecks, type Vehicle } from '@/domain/vehicle';
-import type { VehicleOverview } from '@/domain/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import { getApplicableChecks, type Vehicle } from '@/domain/garage/vehicle';
+import type { Settings } from '@/domain/settings/settings';
+import { TIRE_POSITIONS, type TireReading } from '@/domain/tire/tire';
+import { getMountPeriods, getPeriodAt, type MountPeriod } from '@/domain/tire/tireMounts';
 
 import type { ServiceContext } from '../context';
 import { selectTireMounts } from './tireChanges';

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
-import { planTireMoves, type TireChange, type TireMount } from '@/domain/tireMounts';
-import type { DistanceUnit } from '@/domain/units';
+import type { DistanceUnit } from '@/domain/common/units';
+import { planTireMoves, type TireChange, type TireMount } from '@/domain/tire/tireMounts';
 
 import type { ServiceContext } from '../context';
 import { raiseVehicleOdometer, retractVehicleOdometer } from './vehicles';

@@ -1,8 +1,8 @@
 import { max } from 'd3-array';
 import { asc, eq } from 'drizzle-orm';
 
-import { convertOdometer, type OdometerReading } from '@/domain/units';
-import type { Vehicle, VehicleDetails } from '@/domain/vehicle';
+import { convertOdometer, type OdometerReading } from '@/domain/common/units';
+import type { Vehicle, VehicleDetails } from '@/domain/garage/vehicle';
 
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';

@@ -1,7 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { Inspection, InspectionDetail } from '@/domain/inspection';
-import type { OdometerReading } from '@/domain/units';
+import type { OdometerReading } from '@/domain/common/units';
+import type { Inspection, InspectionDetail } from '@/domain/inspection/inspection';
 
 import type { ServiceContext } from '../context';
 import { inspections, reports } from '../database/schema';

@@ -1,5 +1,5 @@
-import { needsReplacement } from '@/domain/tire';
-import { getRecheckAt, getWorstCheckStatus } from '@/domain/vehicleOverview';
+import { getRecheckAt, getWorstCheckStatus } from '@/domain/condition/vehicleOverview';
+import { needsReplacement } from '@/domain/tire/tire';
 import { createLocalizer } from '@/i18n/localizer';
 import { describeVerdict } from '@/i18n/reportText';
 

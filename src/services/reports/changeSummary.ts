@@ -1,14 +1,14 @@
 import { and, eq, exists, isNotNull, lt, type SQL } from 'drizzle-orm';
 
-import { getCheckedZones, type Report } from '@/domain/report';
+import { getCheckedZones, type Report } from '@/domain/reports/report';
 import {
   findEngineChanges,
   findPaintChanges,
   findTreadChanges,
   type ChangeSummary,
-} from '@/domain/reportChanges';
-import type { WearByPosition } from '@/domain/reportDetail';
-import type { Settings } from '@/domain/settings';
+} from '@/domain/reports/reportChanges';
+import type { WearByPosition } from '@/domain/reports/reportDetail';
+import type { Settings } from '@/domain/settings/settings';
 
 import { matchCompleteReports, selectLatestReport } from './reportQueries';
 import type { Session } from '../database/openDatabase';

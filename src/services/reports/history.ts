@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { CheckType } from '@/domain/check';
-import type { Report } from '@/domain/report';
+import type { CheckType } from '@/domain/common/check';
+import type { Report } from '@/domain/reports/report';
 
 import type { ServiceContext } from '../context';
 import { selectReports } from './reportQueries';

@@ -1,10 +1,10 @@
 import { and, asc, eq, lte } from 'drizzle-orm';
 
-import type { Recording, Report } from '@/domain/report';
-import type { ReportDetail, WearByPosition } from '@/domain/reportDetail';
-import { getMountPeriods } from '@/domain/tireMounts';
-import { computeTireWear } from '@/domain/tireWear';
-import { convertOdometer } from '@/domain/units';
+import { convertOdometer } from '@/domain/common/units';
+import type { Recording, Report } from '@/domain/reports/report';
+import type { ReportDetail, WearByPosition } from '@/domain/reports/reportDetail';
+import { getMountPeriods } from '@/domain/tire/tireMounts';
+import { computeTireWear } from '@/domain/tire/tireWear';
 
 import type { ServiceContext } from '../context';
 import { selectChangeSummary } from './changeSummary';

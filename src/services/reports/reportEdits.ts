@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { GaugeEntry } from '@/domain/draft';
-import type { PaintFinding } from '@/domain/paint';
-import type { OdometerReading } from '@/domain/units';
+import type { GaugeEntry } from '@/domain/capture/draft';
+import type { OdometerReading } from '@/domain/common/units';
+import type { PaintFinding } from '@/domain/paint/paint';
 
 import type { ServiceContext } from '../context';
 import { selectReport } from './reportQueries';

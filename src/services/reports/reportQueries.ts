@@ -1,10 +1,15 @@
 import { group, sort } from 'd3-array';
 import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
-import type { CheckType } from '@/domain/check';
-import { getReportOverall, type Report, type ReportPhoto } from '@/domain/report';
-import type { Settings } from '@/domain/settings';
-import { getTireSafety, needsGaugeCheck, TIRE_POSITIONS, type TireReading } from '@/domain/tire';
+import type { CheckType } from '@/domain/common/check';
+import { getReportOverall, type Report, type ReportPhoto } from '@/domain/reports/report';
+import type { Settings } from '@/domain/settings/settings';
+import {
+  getTireSafety,
+  needsGaugeCheck,
+  TIRE_POSITIONS,
+  type TireReading,
+} from '@/domain/tire/tire';
 
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';

@@ -1,6 +1,6 @@
-import type { GaugeEntry } from '@/domain/draft';
-import type { Report } from '@/domain/report';
-import { createTreadProfile, type TireReading } from '@/domain/tire';
+import type { GaugeEntry } from '@/domain/capture/draft';
+import type { Report } from '@/domain/reports/report';
+import { createTreadProfile, type TireReading } from '@/domain/tire/tire';
 
 import type { Session } from '../database/openDatabase';
 import { tireReadings } from '../database/schema';

@@ -1,8 +1,8 @@
 import { and, asc, count, eq, gte, isNull, max } from 'drizzle-orm';
 
-import type { CheckType } from '@/domain/check';
-import { getSeverity, SEVERITIES } from '@/domain/engine';
-import { getPeriodStart, type TrendPeriod, type Trends } from '@/domain/trends';
+import type { CheckType } from '@/domain/common/check';
+import { getSeverity, SEVERITIES } from '@/domain/engine/engine';
+import { getPeriodStart, type TrendPeriod, type Trends } from '@/domain/reports/trends';
 
 import type { ServiceContext } from '../context';
 import { matchCompleteReports } from './reportQueries';

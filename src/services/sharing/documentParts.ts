@@ -1,4 +1,4 @@
-import { getPhotosWithoutResult, type Report } from '@/domain/report';
+import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
 import { describePhotoError } from '@/i18n/errorText';
 import type { Localizer } from '@/i18n/localizer';
 import { TONE_FILLS, type StatusText, type Tone } from '@/theme/tones';

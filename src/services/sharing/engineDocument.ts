@@ -1,7 +1,7 @@
 import { getFrequencyTicks, getTimeTicks } from '@/analysis/engine/spectrogramAxes';
-import { getHeardFaults, sortByProbability, type EngineFinding } from '@/domain/engine';
-import type { Recording } from '@/domain/report';
-import type { ReportDetail } from '@/domain/reportDetail';
+import { getHeardFaults, sortByProbability, type EngineFinding } from '@/domain/engine/engine';
+import type { Recording } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import {
   describeEngineSpeed,
   describeFrequency,

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 
 import type { DecodeOptions } from '@/analysis/image/types';
-import { fitInside, FULL_BOX } from '@/domain/geometry';
-import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection';
-import type { Photo } from '@/domain/photo';
-import type { ReportDetail } from '@/domain/reportDetail';
+import type { Photo } from '@/domain/capture/photo';
+import { fitInside, FULL_BOX } from '@/domain/common/geometry';
+import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { createLocalizer } from '@/i18n/localizer';
 
 import { markup, type Markup } from './markup';

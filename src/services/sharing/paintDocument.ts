@@ -1,8 +1,8 @@
-import { fitInside, toPixelRectangle, type Size } from '@/domain/geometry';
-import { clamp } from '@/domain/numbers';
-import { numberFindings, type NumberedFinding } from '@/domain/paintNumbering';
-import { getReportAgingScore, type Report } from '@/domain/report';
-import type { ReportDetail } from '@/domain/reportDetail';
+import { fitInside, toPixelRectangle, type Size } from '@/domain/common/geometry';
+import { clamp } from '@/domain/common/numbers';
+import { numberFindings, type NumberedFinding } from '@/domain/paint/paintNumbering';
+import { getReportAgingScore, type Report } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import type { Localizer } from '@/i18n/localizer';
 import {
   describeAging,

@@ -1,13 +1,13 @@
+import { getSellerQuestions } from '@/domain/condition/sellerQuestions';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import {
   getInspectionOverview,
   getInspectionSteps,
   type InspectionDetail,
   type InspectionStep,
-} from '@/domain/inspection';
-import type { ChangeSummary } from '@/domain/reportChanges';
-import type { ReportDetail } from '@/domain/reportDetail';
-import { getSellerQuestions } from '@/domain/sellerQuestions';
-import type { Vehicle } from '@/domain/vehicle';
+} from '@/domain/inspection/inspection';
+import type { ChangeSummary } from '@/domain/reports/reportChanges';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { describeChange } from '@/i18n/changeText';
 import { summarizeInspection } from '@/i18n/inspectionText';
 import { joinDetails, type Localizer } from '@/i18n/localizer';

@@ -1,4 +1,4 @@
-import type { ReportDetail } from '@/domain/reportDetail';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 import {
   getTireSafety,
   LEGAL_LIMIT_MM,
@@ -8,7 +8,7 @@ import {
   type TirePosition,
   type TireReading,
   type TreadZone,
-} from '@/domain/tire';
+} from '@/domain/tire/tire';
 import type { Localizer } from '@/i18n/localizer';
 import {
   describeGaugeRequest,

@@ -1,4 +1,4 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import type { FileReader, FileStorage, FileWriter } from '../services';
 import { yieldAfterTimeSlice } from './timeSlice';

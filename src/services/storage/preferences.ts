@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Draft } from '@/domain/draft';
-import { createSettingsSchema, type Language, type Settings } from '@/domain/settings';
-import { draftSchema } from '@/domain/storageSchemas';
+import type { Draft } from '@/domain/capture/draft';
+import { draftSchema } from '@/domain/capture/storageSchemas';
+import { createSettingsSchema, type Language, type Settings } from '@/domain/settings/settings';
 
 import type { KeyValueStorage } from '../services';
 

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { Draft } from '@/domain/draft';
+import type { Draft } from '@/domain/capture/draft';
 
 import type { AppResources } from '../context';
 import { deleteMediaFiles, listMediaFiles } from './mediaFiles';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { CodedError } from '@/domain/errors';
-import type { Powertrain } from '@/domain/vehicle';
+import { CodedError } from '@/domain/common/errors';
+import type { Powertrain } from '@/domain/garage/vehicle';
 
 import type { VinRecord } from '../services';
 

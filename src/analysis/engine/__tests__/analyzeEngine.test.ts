@@ -1,4 +1,4 @@
-import { ENGINE_ISSUES, getHeardFaults } from '@/domain/engine';
+import { ENGINE_ISSUES, getHeardFaults } from '@/domain/engine/engine';
 
 import { convertDbToGain, scaleSignal } from '../../../../dev/simulation/signals';
 import { synthesizeSound, type SimulatedSound } from '../../../../dev/simulation/synthesizeSound';

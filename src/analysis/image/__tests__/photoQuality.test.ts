@@ -1,7 +1,7 @@
 import { randomLcg, randomNormal } from 'd3-random';
 import sharp from 'sharp';
 
-import { FULL_BOX } from '@/domain/geometry';
+import { FULL_BOX } from '@/domain/common/geometry';
 
 import { sharpImageDecoder } from '../../../../scripts/common/sharpImageDecoder';
 import { findPhotoQualityIssue } from '../photoQuality';

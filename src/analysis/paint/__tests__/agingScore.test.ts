@@ -1,5 +1,5 @@
-import { FULL_BOX } from '@/domain/geometry';
-import { MIN_AGING_FINDING_SCORE } from '@/domain/paint';
+import { FULL_BOX } from '@/domain/common/geometry';
+import { MIN_AGING_FINDING_SCORE } from '@/domain/paint/paint';
 
 import { scoreAgedArea, scorePhotoAging } from '../agingScore';
 import { MIN_SCORE_BY_KIND } from '../candidates';

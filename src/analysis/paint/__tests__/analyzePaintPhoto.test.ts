@@ -1,6 +1,6 @@
-import type { DamageKind } from '@/domain/paint';
+import type { DamageKind } from '@/domain/paint/paint';
 
-import { createPaintOutput } from '../../../../testing/modelOutputs';
+import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
 import { analyzePaintPhoto, getPaintDecodeOptions } from '../analyzePaintPhoto';
 import { createImage } from './builders';
 

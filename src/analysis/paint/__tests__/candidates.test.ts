@@ -1,4 +1,4 @@
-import { DAMAGE_KINDS } from '@/domain/paint';
+import { DAMAGE_KINDS } from '@/domain/paint/paint';
 
 import { MAX_FINDINGS_PER_PHOTO, MIN_SCORE_BY_KIND, selectCandidates } from '../candidates';
 import { createCandidate } from './builders';

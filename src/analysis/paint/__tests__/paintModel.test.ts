@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import type { Model } from '@/analysis/model';
-import type { Box } from '@/domain/geometry';
-import { MIN_AGING_FINDING_SCORE } from '@/domain/paint';
+import type { Box } from '@/domain/common/geometry';
+import { MIN_AGING_FINDING_SCORE } from '@/domain/paint/paint';
 
 import { loadModel } from '../../../../scripts/common/loadModel';
 import { analyzePhotoFile } from '../../../../scripts/paint/analyzePhotoFile';

@@ -1,4 +1,4 @@
-import { FULL_BOX } from '@/domain/geometry';
+import { FULL_BOX } from '@/domain/common/geometry';
 
 import { classifyScratchDepth } from '../scratchDepth';
 import { createImage, type Color } from './builders';

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import type { Model } from '@/analysis/model';
-import type { Box } from '@/domain/geometry';
-import { createTreadProfile, getTireSafety, orientDepths } from '@/domain/tire';
+import type { Box } from '@/domain/common/geometry';
+import { createTreadProfile, getTireSafety, orientDepths } from '@/domain/tire/tire';
 
 import { loadModel } from '../../../../scripts/common/loadModel';
 import { sharpImageDecoder } from '../../../../scripts/common/sharpImageDecoder';

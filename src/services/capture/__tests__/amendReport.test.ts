@@ -1,7 +1,8 @@
-import { FULL_BOX } from '@/domain/geometry';
+import { FULL_BOX } from '@/domain/common/geometry';
 
 import { createTestContext } from '../../../../testing/createTestServices';
-import { createPaintOutput, createTireOutput } from '../../../../testing/modelOutputs';
+import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
+import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { addPaintReport, addPhoto, addTireReport, addVehicle } from '../../../../testing/seed';
 import { addUserFinding } from '../../reports/reportEdits';
 import { getReport } from '../../reports/reportQueries';

@@ -1,4 +1,4 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addEngineReport, addVehicle } from '../../../../testing/seed';

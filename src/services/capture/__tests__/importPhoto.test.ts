@@ -1,8 +1,8 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import { createTestContext } from '../../../../testing/createTestServices';
 import { createPhotoFile } from '../../../../testing/fakes/imageDecoder';
-import { createTireOutput } from '../../../../testing/modelOutputs';
+import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { addPhoto } from '../../../../testing/seed';
 import { findPhotoRejections, importPhoto } from '../importPhoto';
 

@@ -1,8 +1,9 @@
-import { CodedError } from '@/domain/errors';
+import { CodedError } from '@/domain/common/errors';
 
 import { createGaugeEntry } from '../../../../testing/builders';
 import { createTestContext } from '../../../../testing/createTestServices';
-import { createPaintOutput, createTireOutput } from '../../../../testing/modelOutputs';
+import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
+import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import {
   addPaintReport,
   addPhoto,

@@ -2,7 +2,7 @@ import { Image as ExpoImage } from 'expo-image';
 import { Image } from 'react-native';
 import { Images } from 'react-native-nitro-image';
 
-import { FULL_BOX } from '@/domain/geometry';
+import { FULL_BOX } from '@/domain/common/geometry';
 
 import { fileStorage } from '../fileStorage';
 import { imageDecoder } from '../imageDecoder';

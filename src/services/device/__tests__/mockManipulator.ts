@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import type { Size } from '@/domain/geometry';
+import type { Size } from '@/domain/common/geometry';
 
 export const SAVED_IMAGE_URI = `${Paths.cache.uri}saved-image`;
 

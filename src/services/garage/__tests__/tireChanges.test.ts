@@ -1,4 +1,4 @@
-import { listTireChanges } from '@/domain/tireMounts';
+import { listTireChanges } from '@/domain/tire/tireMounts';
 
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addVehicle } from '../../../../testing/seed';

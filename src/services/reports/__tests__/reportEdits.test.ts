@@ -1,4 +1,4 @@
-import { FULL_BOX } from '@/domain/geometry';
+import { FULL_BOX } from '@/domain/common/geometry';
 
 import { createGaugeEntry } from '../../../../testing/builders';
 import { createTestContext } from '../../../../testing/createTestServices';

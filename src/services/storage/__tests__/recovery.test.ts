@@ -1,4 +1,4 @@
-import { createEmptyDraft } from '@/domain/draft';
+import { createEmptyDraft } from '@/domain/capture/draft';
 
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addPhoto, addVehicle, createCapture } from '../../../../testing/seed';

@@ -1,0 +1,156 @@
+import { findWorst, type OverallStatus } from '../condition/status';
+
+export const TIRE_POSITIONS = ['FL', 'FR', 'RL', 'RR', 'spare'] as const;
+export type TirePosition = (typeof TIRE_POSITIONS)[number];
+export const ROAD_POSITIONS = ['FL', 'FR', 'RL', 'RR'] as const;
+
+export const TREAD_ZONES = ['inner', 'center', 'outer'] as const;
+export type TreadZone = (typeof TREAD_ZONES)[number];
+
+/** Ordered from best to worst. */
+export const TIRE_SAFETY_LEVELS = ['good', 'fair', 'replace soon', 'unsafe'] as const;
+export type TireSafety = (typeof TIRE_SAFETY_LEVELS)[number];
+
+export const UNIFORMITIES = [
+  'even',
+  'inner wear',
+  'outer wear',
+  'center wear',
+  'edge wear',
+] as const;
+export type Uniformity = (typeof UNIFORMITIES)[number];
+
+export const PHOTO_SIDES = ['left', 'right'] as const;
+export type PhotoSide = (typeof PHOTO_SIDES)[number];
+
+export const MEASUREMENT_METHODS = ['photo', 'gauge'] as const;
+export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
+
+export const LEGAL_LIMIT_MM = 1.6;
+const GOOD_DEPTH_MM = 4;
+/** A typical new passenger tire; it sets the scale of the charts. */
+export const NEW_TIRE_DEPTH_MM = 8;
+export const DEFAULT_ALERT_THRESHOLD_MM = 3;
+
+const SPREAD_LIMIT_MM = 1;
+/** Below this minimum depth a smaller spread already counts as uneven wear. */
+const SHALLOW_DEPTH_MM = 3;
+const SHALLOW_SPREAD_LIMIT_MM = 0.7;
+
+export const STATUS_BY_SAFETY: Record<TireSafety, OverallStatus> = {
+  good: 'ok',
+  fair: 'ok',
+  'replace soon': 'attention',
+  unsafe: 'urgent',
+};
+
+export interface TreadDepths {
+  innerMm: number;
+  centerMm: number;
+  outerMm: number;
+}
+
+/** Depths as they lie in a photo, with the 80% interval of the lowest of them. */
+export interface TreadEstimate {
+  leftMm: number;
+  centerMm: number;
+  rightMm: number;
+  lowerBoundMm: number;
+  upperBoundMm: number;
+}
+
+export interface TreadProfile extends TreadDepths {
+  minMm: number;
+  uniformity: Uniformity;
+}
+
+export interface TireReading extends TreadProfile {
+  reportId: string;
+  measuredAt: number;
+  position: TirePosition;
+  safety: TireSafety;
+  isGaugeCheckNeeded: boolean;
+  measurementMethod: MeasurementMethod;
+  mediaId: string | null;
+  lowerBoundMm: number | null;
+  upperBoundMm: number | null;
+}
+
+/** Depths are compared as integer tenths, because `4.1 - 3.1 < 1` in floating point. */
+export function toTenths(depthMm: number): number {
+  return Math.round(depthMm * 10);
+}
+
+export function roundDepth(depthMm: number): number {
+  return toTenths(depthMm) / 10;
+}
+
+export function getTireSafety(tire: { minMm: number; alertThresholdMm: number }): TireSafety {
+  const minTenths = toTenths(tire.minMm);
+  if (minTenths >= toTenths(GOOD_DEPTH_MM)) return 'good';
+  if (minTenths >= toTenths(tire.alertThresholdMm)) return 'fair';
+  if (minTenths >= toTenths(LEGAL_LIMIT_MM)) return 'replace soon';
+  return 'unsafe';
+}
+
+export function getUniformity(depths: TreadDepths): Uniformity {
+  const inner = toTenths(depths.innerMm);
+  const center = toTenths(depths.centerMm);
+  const outer = toTenths(depths.outerMm);
+  const min = Math.min(inner, center, outer);
+  const isShallow = min < toTenths(SHALLOW_DEPTH_MM);
+  const spreadLimit = toTenths(isShallow ? SHALLOW_SPREAD_LIMIT_MM : SPREAD_LIMIT_MM);
+
+  if (Math.max(inner, center, outer) - min < spreadLimit) return 'even';
+  if (center - Math.max(inner, outer) >= toTenths(SPREAD_LIMIT_MM)) return 'edge wear';
+  if (inner === min) return 'inner wear';
+  return outer === min ? 'outer wear' : 'center wear';
+}
+
+/** Rounds `depths` to 0.1 mm and adds their minimum and wear pattern. */
+export function createTreadProfile(depths: TreadDepths): TreadProfile {
+  const innerMm = roundDepth(depths.innerMm);
+  const centerMm = roundDepth(depths.centerMm);
+  const outerMm = roundDepth(depths.outerMm);
+  const minMm = Math.min(innerMm, centerMm, outerMm);
+  return { innerMm, centerMm, outerMm, minMm, uniformity: getUniformity(depths) };
+}
+
+export function orientDepths(estimate: TreadEstimate, innerSide: PhotoSide): TreadDepths {
+  const { leftMm, centerMm, rightMm } = estimate;
+  return innerSide === 'left'
+    ? { innerMm: leftMm, centerMm, outerMm: rightMm }
+    : { innerMm: rightMm, centerMm, outerMm: leftMm };
+}
+
+export function needsReplacement(safety: TireSafety): boolean {
+  return STATUS_BY_SAFETY[safety] !== 'ok';
+}
+
+/** Returns null when `readings` is empty: unchecked tires never count as ok. */
+export function getTireOverall(readings: readonly { safety: TireSafety }[]): OverallStatus | null {
+  const safetyLevels = readings.map((reading) => reading.safety);
+  const worstSafety = findWorst(TIRE_SAFETY_LEVELS, safetyLevels);
+  return worstSafety && STATUS_BY_SAFETY[worstSafety];
+}
+
+/** Returns true when the interval of a photo reading reaches below `alertThresholdMm`. */
+export function needsGaugeCheck(
+  { lowerBoundMm }: Pick<TireReading, 'lowerBoundMm'>,
+  alertThresholdMm: number,
+): boolean {
+  return lowerBoundMm !== null && toTenths(lowerBoundMm) < toTenths(alertThresholdMm);
+}
+
+/** Returns true when a tire reads as ok although its interval reaches below the threshold. */
+export function isUncertain(reading: TireReading): boolean {
+  return reading.isGaugeCheckNeeded && !needsReplacement(reading.safety);
+}
+
+export function findLowestReading(readings: readonly TireReading[]): TireReading | undefined {
+  return [...readings].sort((first, second) => first.minMm - second.minMm).at(0);
+}
+
+export function countRoadTires(readings: readonly TireReading[]): number {
+  return readings.filter((reading) => reading.position !== 'spare').length;
+}
