@@ -88,6 +88,8 @@ const config: ExpoConfig = {
     './plugins/withBackupExclusion.ts',
     './plugins/withTabletRotation.ts',
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // An app without a scene manifest crashes at launch when built with Xcode 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { barcodeScannerEnabled: false }],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#1A7055' }],
     [
