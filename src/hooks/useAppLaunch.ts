@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { logError } from '@/services/diagnostics/errorLog';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/createStore';
 import { launchApp } from '@/store/launchApp';
@@ -16,7 +17,10 @@ export function useAppLaunch(services: Services) {
     () =>
       launchApp(services).then(
         (store) => setLaunch({ phase: 'ready', store }),
-        (error: unknown) => setLaunch({ phase: 'failed', message: String(error) }),
+        (error: unknown) => {
+          logError('launch app', error);
+          setLaunch({ phase: 'failed', message: String(error) });
+        },
       ),
     [services],
   );

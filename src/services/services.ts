@@ -148,7 +148,7 @@ export interface Permissions {
   openSystemSettings(): Promise<void>;
 }
 
-export type SharedFileType = 'pdf' | 'png' | 'zip';
+export type SharedFileType = 'pdf' | 'png' | 'txt' | 'wav' | 'zip';
 
 export interface Exporter {
   /** Prints `html` on A4 pages and resolves to the URI of a temporary PDF. */

@@ -2,6 +2,7 @@ import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 import { i18n } from '@/i18n/i18n';
 import type { AppResources, ServiceContext } from '@/services/context';
+import { logError } from '@/services/diagnostics/errorLog';
 import { updateReminders, updateTireAlert } from '@/services/notifications/notifications';
 import { deleteMediaFiles } from '@/services/storage/mediaFiles';
 import { saveDrafts } from '@/services/storage/preferences';
@@ -33,7 +34,9 @@ const affectsReminders = isAnyOf(
 
 /** Creates the side effects that follow store actions. A failed effect is logged, not thrown. */
 export function createListeners(resources: AppResources) {
-  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>({
+    onError: (error) => logError('run store listener', error),
+  });
   const createContext = ({ settings }: RootState): ServiceContext => ({ ...resources, settings });
 
   startListening({

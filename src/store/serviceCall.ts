@@ -3,6 +3,7 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 import type { Settings } from '@/domain/settings/settings';
 import type { AppResources, ServiceContext } from '@/services/context';
+import { logError } from '@/services/diagnostics/errorLog';
 
 export interface ServiceError {
   code: ErrorCode;
@@ -26,6 +27,7 @@ export function createQueryFn<Argument, Result>(callService: ServiceFunction<Arg
       // RTK Query rejects `data: undefined`, which a void function would produce.
       return { data: (result ?? null) as Result };
     } catch (error) {
+      logError(api.endpoint, error);
       return { error: { code: getErrorCode(error), message: String(error) } };
     }
   };

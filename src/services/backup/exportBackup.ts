@@ -20,6 +20,7 @@ import { CHUNK_SIZE_BYTES } from './zipEntry';
 import { createZipWriter, type ChunkHandler, type ZipWriter } from './zipWriter';
 import type { Session } from '../database/openDatabase';
 import * as schema from '../database/schema';
+import { logRejection } from '../diagnostics/errorLog';
 import type { FileStorage } from '../services';
 import { withReader, withWriter } from '../storage/mediaFiles';
 import { selectMediaPaths } from '../storage/mediaPaths';
@@ -128,7 +129,7 @@ export async function exportBackup(
       writeArchive(context, createZipWriter(writer), onProgress),
     );
   } catch (error) {
-    await Promise.allSettled([fileStorage.deleteFile(uri)]);
+    await logRejection('delete partial backup', fileStorage.deleteFile(uri));
     throw error;
   }
   onProgress(1);

@@ -10,6 +10,7 @@ import { createProgressCounter, type ProgressListener } from './progress';
 import type { ZipEntry } from './zipDirectory';
 import { readZipEntry } from './zipEntry';
 import { vehicles } from '../database/schema';
+import { logRejection } from '../diagnostics/errorLog';
 import type { FileReader, FileStorage } from '../services';
 import {
   deleteMediaFiles,
@@ -113,6 +114,6 @@ export async function restoreBackup(
     return result;
   } finally {
     // The picker's copy of the archive is in the cache.
-    await Promise.allSettled([context.fileStorage.clearCache()]);
+    await logRejection('clear cache', context.fileStorage.clearCache());
   }
 }

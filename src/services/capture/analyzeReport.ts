@@ -9,6 +9,7 @@ import { MODEL_VERSIONS } from './modelVersions';
 import { computePhotoResults } from './photoResults';
 import type { Session } from '../database/openDatabase';
 import { reports } from '../database/schema';
+import { logError } from '../diagnostics/errorLog';
 import { getReport, selectReport } from '../reports/reportQueries';
 
 export interface AnalysisRequest {
@@ -52,6 +53,7 @@ export async function analyzeReport(
       });
     });
   } catch (error) {
+    logError('analyze report', error);
     const columns = { errorCode: getErrorCode(error), durationMs: Date.now() - startedAt };
     await context.database.write((session) => finishReport(session, reportId, columns));
   }

@@ -14,6 +14,7 @@ import type { PhotoCheckType } from '@/domain/common/check';
 import { getErrorCode, requiresNewCapture } from '@/domain/common/errors';
 import type { TreadEstimate } from '@/domain/tire/tire';
 
+import { logError } from '../diagnostics/errorLog';
 import type { Services } from '../services';
 import { resolveMediaUri } from '../storage/mediaFiles';
 
@@ -48,6 +49,7 @@ function createPromiseCache<Value>() {
     const promise = promises.get(key) ?? computeValue();
     promises.set(key, promise);
     promise.catch((error: unknown) => {
+      logError('run analyzer', error);
       if (!requiresNewCapture(getErrorCode(error))) promises.delete(key);
     });
     return promise;

@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 
 import { CodedError } from '@/domain/common/errors';
 
+import { logRejection } from '../diagnostics/errorLog';
 import type { SqliteConnection, SqlValue } from '../services';
 import migrations from './migrations/migrations';
 
@@ -38,7 +39,7 @@ async function runTransaction<Result>(
     return result;
   } catch (cause) {
     // When the disk is full SQLite rolls back by itself, and this failure must not hide `cause`.
-    await Promise.allSettled([connection.query('ROLLBACK', [])]);
+    await logRejection('roll back transaction', connection.query('ROLLBACK', []));
     if (!hasSqliteMessage(cause, 'disk is full')) throw cause;
     throw new CodedError('LOW_STORAGE', 'database or disk is full', { cause });
   }

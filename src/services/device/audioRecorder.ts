@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { CodedError } from '@/domain/common/errors';
 
+import { logRejection } from '../diagnostics/errorLog';
 import type { AudioRecorder, RecordingListener } from '../services';
 
 const STREAM_OPTIONS = { sampleRate: 44_100, channels: 1, encoding: 'float32' };
@@ -22,7 +23,7 @@ function observeStream(stream: AudioStream, listener: RecordingListener) {
     if (state === 'background') handleInterruption();
   });
   // Both keep-awake calls reject when Android has no current activity.
-  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(console.warn);
+  void logRejection('activate keep-awake', activateKeepAwakeAsync(KEEP_AWAKE_TAG));
 
   function handleBuffer({ data, sampleRate, channels }: AudioStreamBuffer): void {
     const samples = new Float32Array(data);
@@ -48,7 +49,7 @@ function observeStream(stream: AudioStream, listener: RecordingListener) {
     // Unsubscribe first: the buffer that Android emits after `stop` is only partly filled.
     bufferSubscription.remove();
     appStateSubscription.remove();
-    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(console.warn);
+    void logRejection('deactivate keep-awake', deactivateKeepAwake(KEEP_AWAKE_TAG));
     stream.stop();
     stream.release();
   }

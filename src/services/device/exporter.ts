@@ -1,5 +1,5 @@
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Exporter, SharedFileType } from '../services';
@@ -10,10 +10,13 @@ const PAGE_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
 /** Android's web view otherwise scales the document's text by the system font size. */
 const TEXT_ZOOM_PERCENT = 100;
 
-const MIME_TYPES: Record<SharedFileType, string> = {
-  pdf: 'application/pdf',
-  png: 'image/png',
-  zip: 'application/zip',
+/** Android reads `mimeType` and iOS reads `UTI`. */
+const SHARING_OPTIONS: Record<SharedFileType, SharingOptions> = {
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
+  txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
+  wav: { mimeType: 'audio/x-wav', UTI: 'com.microsoft.waveform-audio' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 
 export const exporter: Exporter = {
@@ -31,5 +34,5 @@ export const exporter: Exporter = {
     const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
     return location.startsWith('/') ? `file://${location}` : location;
   },
-  shareFile: (uri, type) => shareAsync(uri, { mimeType: MIME_TYPES[type] }),
+  shareFile: (uri, type) => shareAsync(uri, SHARING_OPTIONS[type]),
 };

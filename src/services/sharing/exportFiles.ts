@@ -11,6 +11,7 @@ import { markup, type Markup } from './markup';
 import { renderDocument, renderInspectionArticle, renderReportArticle } from './reportDocument';
 import { getDecodeOptions } from '../capture/analyzers';
 import type { ServiceContext } from '../context';
+import { logRejection } from '../diagnostics/errorLog';
 import { getReportDetail } from '../reports/reportDetail';
 import type { SharedFileType } from '../services';
 
@@ -70,7 +71,10 @@ async function createReportArticle(context: ServiceContext, detail: ReportDetail
   for (const photo of detail.report.photos) {
     const uri = fileStorage.getDocumentUri(photo.localUri);
     // The findings of an unreadable photo are printed without it.
-    const dataUri = await imageDecoder.encodeDataUri(uri, getPrintOptions(photo)).catch(() => null);
+    const dataUri = await logRejection(
+      'encode photo',
+      imageDecoder.encodeDataUri(uri, getPrintOptions(photo)),
+    );
     // Escaping one photo at a time keeps each block of the JavaScript thread short.
     if (dataUri) photoUris.set(photo.id, markup`${dataUri}`);
   }

@@ -6,6 +6,7 @@ import { deletePreferences } from './preferences';
 import { yieldAfterTimeSlice } from './timeSlice';
 import type { Session } from '../database/openDatabase';
 import { media, reports, vehicles } from '../database/schema';
+import { clearErrorLog, logRejection } from '../diagnostics/errorLog';
 import { getReminderId, getTireAlertId } from '../notifications/notificationIds';
 import { enqueueNotificationChange } from '../notifications/notificationQueue';
 
@@ -23,9 +24,11 @@ interface Deletion {
 async function runDeletion(context: ServiceContext, deletion: Deletion): Promise<void> {
   const { database, fileStorage, notificationScheduler } = context;
   const files = await enqueueNotificationChange(async () => {
-    await Promise.allSettled([
-      fileStorage.clearCache(),
-      ...deletion.notificationIds.map((id) => notificationScheduler.cancel(id)),
+    await Promise.all([
+      logRejection('clear cache', fileStorage.clearCache()),
+      ...deletion.notificationIds.map((id) =>
+        logRejection('cancel notification', notificationScheduler.cancel(id)),
+      ),
     ]);
     return database.write(async (session) => {
       const mediaRows = await session
@@ -76,5 +79,6 @@ export async function deleteAllData(context: ServiceContext): Promise<void> {
     await fileStorage.deleteFile(fileStorage.getDocumentUri(localUri));
     await yieldAfterTimeSlice();
   }
+  await clearErrorLog();
   await deletePreferences(keyValueStorage);
 }

@@ -1,5 +1,6 @@
 import { CodedError } from '@/domain/common/errors';
 
+import { logRejection } from '../diagnostics/errorLog';
 import type { FileReader, FileStorage, FileWriter } from '../services';
 import { yieldAfterTimeSlice } from './timeSlice';
 
@@ -90,7 +91,10 @@ export async function deleteMediaFiles(
   files: readonly { localUri: string }[],
 ): Promise<void> {
   for (const { localUri } of files) {
-    await Promise.allSettled([fileStorage.deleteFile(fileStorage.getDocumentUri(localUri))]);
+    await logRejection(
+      'delete media',
+      fileStorage.deleteFile(fileStorage.getDocumentUri(localUri)),
+    );
     await yieldAfterTimeSlice();
   }
 }

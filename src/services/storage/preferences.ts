@@ -4,6 +4,7 @@ import type { Draft } from '@/domain/capture/draft';
 import { draftSchema } from '@/domain/capture/storageSchemas';
 import { createSettingsSchema, type Language, type Settings } from '@/domain/settings/settings';
 
+import { logError } from '../diagnostics/errorLog';
 import type { KeyValueStorage } from '../services';
 
 const SETTINGS_KEY = 'settings';
@@ -14,7 +15,8 @@ async function readJson(storage: KeyValueStorage, key: string): Promise<unknown>
   const json = await storage.getItem(key);
   try {
     return JSON.parse(json ?? 'null') as unknown;
-  } catch {
+  } catch (error) {
+    logError('parse preferences', error);
     return null;
   }
 }

@@ -8,6 +8,7 @@ import { selectMediaPaths } from './mediaPaths';
 import { loadDrafts, saveDrafts } from './preferences';
 import type { Session } from '../database/openDatabase';
 import { reports, vehicles } from '../database/schema';
+import { logRejection } from '../diagnostics/errorLog';
 
 function collectPaths(files: readonly { localUri: string }[]): Set<string> {
   return new Set(files.map((file) => file.localUri));
@@ -28,7 +29,10 @@ export async function failInterruptedReports(session: Session, reportIds?: strin
 export async function recoverStorage(resources: AppResources): Promise<Draft[]> {
   const { database, fileStorage, keyValueStorage } = resources;
   // A full disk must not prevent the launch, because deleting reports is the way to free it.
-  await Promise.allSettled([database.write((session) => failInterruptedReports(session))]);
+  await logRejection(
+    'fail interrupted reports',
+    database.write((session) => failInterruptedReports(session)),
+  );
   const { vehicleRows, reportPaths } = await database.read(async (session) => ({
     vehicleRows: await session.select({ id: vehicles.id }).from(vehicles),
     reportPaths: await selectMediaPaths(session),
@@ -43,7 +47,7 @@ export async function recoverStorage(resources: AppResources): Promise<Draft[]> 
       ...draft,
       photos: draft.photos.filter((photo) => unownedPaths.has(photo.localUri)),
     }));
-  await Promise.allSettled([saveDrafts(keyValueStorage, drafts)]);
+  await logRejection('save drafts', saveDrafts(keyValueStorage, drafts));
 
   const draftPaths = collectPaths(drafts.flatMap((draft) => draft.photos));
   await deleteMediaFiles(

@@ -30,7 +30,10 @@ it.each(['/tmp/card.png', 'file:///tmp/card.png'])(
   },
 );
 
-it('shares a file with its MIME type', async () => {
+it('shares a file with its MIME type and UTI', async () => {
   await exporter.shareFile('file:///backup.zip', 'zip');
-  expect(shareAsync).toHaveBeenCalledWith('file:///backup.zip', { mimeType: 'application/zip' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///backup.zip', {
+    mimeType: 'application/zip',
+    UTI: 'public.zip-archive',
+  });
 });
