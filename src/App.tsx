@@ -7,21 +7,27 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { TapLockProvider } from '@/components/common/TapLock';
 import { ToastHost } from '@/components/common/Toast';
 import { useAppLaunch } from '@/hooks/useAppLaunch';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { RecoveryScreen } from '@/screens/onboarding/RecoveryScreen';
+import { logError, logRejection, openErrorLog } from '@/services/diagnostics/errorLog';
 import type { Services } from '@/services/services';
 import { FONT_ASSETS } from '@/theme/typography';
 
-void SplashScreen.preventAutoHideAsync();
+void logRejection('keep splash screen', SplashScreen.preventAutoHideAsync());
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const { launch, retryLaunch } = useAppLaunch(services);
   const isReady = (areFontsLoaded || fontError !== null) && launch.phase !== 'launching';
 
+  useEffect(() => openErrorLog(services.keyValueStorage), [services]);
+  useEffect(() => {
+    if (fontError) logError('load fonts', fontError);
+  }, [fontError]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
@@ -32,15 +38,17 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
         <ServicesContext value={services}>
-          <ToastHost>
-            {launch.phase === 'ready' ? (
-              <StoreProvider store={launch.store}>
-                <RootNavigator />
-              </StoreProvider>
-            ) : (
-              <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
-            )}
-          </ToastHost>
+          <TapLockProvider>
+            <ToastHost>
+              {launch.phase === 'ready' ? (
+                <StoreProvider store={launch.store}>
+                  <RootNavigator />
+                </StoreProvider>
+              ) : (
+                <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
+              )}
+            </ToastHost>
+          </TapLockProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

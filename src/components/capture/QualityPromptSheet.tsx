@@ -24,10 +24,11 @@ export function QualityPromptSheet({ type, prompt, onAnswer }: QualityPromptShee
       onClose={rejectPhoto}
     >
       <Paragraph>{t(`capture.quality.${qualityIssue}.${type}`)}</Paragraph>
-      <Button label={t('capture.retake')} icon="camera-outline" onPress={rejectPhoto} />
+      <Button label={t('capture.retake')} icon="camera-outline" locksTaps onPress={rejectPhoto} />
       <Button
         label={t('capture.useAnyway')}
         variant="outline"
+        locksTaps
         onPress={() => onAnswer(prompt, true)}
       />
     </PhotoSheet>

@@ -20,6 +20,7 @@ import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Notice } from './Status';
+import { useTapLock } from './TapLock';
 
 const SLIDE_DISTANCE = 80;
 
@@ -32,6 +33,7 @@ export interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isLocked } = useTapLock();
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   // KeyboardAvoidingView notices only a keyboard that opens after it has mounted.
   useEffect(() => Keyboard.dismiss(), []);
@@ -48,7 +50,13 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.sm }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          disabled={isLocked}
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
           <Row justify="space-between" style={styles.header}>
             <AppText role="heading" variant="heading">

@@ -14,8 +14,10 @@ const CONTENT_COLORS = {
   danger: colors.onLight,
 };
 
-interface BaseButtonProps extends Omit<TouchableProps, 'children'> {
+interface BaseButtonProps extends Omit<TouchableProps, 'children' | 'aria-label'> {
   label: string;
+  /** Replaces `label` for screen readers. */
+  'aria-label'?: string;
   variant?: keyof typeof CONTENT_COLORS;
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useWindowClass } from '@/hooks/useLayout';
+import { joinDetails } from '@/i18n/localizer';
 import { colors, spacing } from '@/theme/tokens';
 
 import { AppText, Caption } from './AppText';
@@ -16,10 +17,13 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a row that has `onPress`. */
   trailing?: ReactNode;
+  /** What `trailing` says, for screen readers. */
+  trailingLabel?: string;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, titleColor, subtitle, leading, trailing, onPress }: ListRowProps) {
+export function ListRow(props: ListRowProps) {
+  const { title, titleColor, subtitle, leading, trailing, trailingLabel, onPress } = props;
   const { hasLargeText } = useWindowClass();
   const content = (
     <>
@@ -37,7 +41,11 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, onPres
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={joinDetails(title, subtitle, trailingLabel)}
+      onPress={onPress}
+      style={styles.row}
+    >
       {(isPending) => (
         <>
           {content}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/localizer';
 import { colors, sizes, spacing } from '@/theme/tokens';
 
 import { AppText, Caption } from './AppText';
@@ -25,6 +26,7 @@ export function OptionList<Value>({ label, options, value, onChange }: OptionLis
             <Touchable
               key={index}
               role="radio"
+              aria-label={joinDetails(option.label, option.description)}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={styles.option}

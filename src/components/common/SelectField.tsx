@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@/i18n/localizer';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText, Caption } from './AppText';
@@ -13,6 +14,7 @@ import { OptionList, type OptionListProps } from './OptionList';
 /** Looks like a `TextField` and opens its options in a sheet. */
 export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & { icon: IconName }) {
   const [isOpen, setIsOpen] = useState(false);
+  const valueLabel = list.options.find((option) => option.value === list.value)?.label;
 
   function selectOption(value: Value) {
     list.onChange(value);
@@ -21,11 +23,15 @@ export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & {
 
   return (
     <>
-      <TouchableCard onPress={() => setIsOpen(true)} style={styles.field}>
+      <TouchableCard
+        aria-label={joinDetails(list.label, valueLabel)}
+        onPress={() => setIsOpen(true)}
+        style={styles.field}
+      >
         <Icon name={icon} color={colors.textMuted} />
         <Column fill gap={2}>
           <Caption>{list.label}</Caption>
-          <AppText>{list.options.find((option) => option.value === list.value)?.label}</AppText>
+          <AppText>{valueLabel}</AppText>
         </Column>
         <Icon name="chevron-down" color={colors.textMuted} />
       </TouchableCard>

@@ -38,6 +38,8 @@ export function StoredPhoto({ photo, crop = FULL_BOX, contentFit = 'cover' }: St
         cachePolicy="memory"
         recyclingKey={photo.id}
         contentFit={contentFit}
+        // Otherwise iOS decodes at full size, which takes 190 MB for 48 megapixels.
+        enforceEarlyResizing={contentFit !== 'fill'}
         onError={() => setFailedUri(uri)}
         style={{
           position: 'absolute',

@@ -1,5 +1,6 @@
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { joinDetails } from '@/i18n/localizer';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';
 
@@ -18,7 +19,12 @@ interface SwitchRowProps {
 /** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({ icon, title, subtitle, value, onChange }: SwitchRowProps) {
   return (
-    <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+    <Touchable
+      role="switch"
+      aria-label={joinDetails(title, subtitle)}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+    >
       <ListRow
         leading={<IconTile name={icon} />}
         title={title}

@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '@/domain/common/errors';
 import { ErrorHandlerContext } from '@/hooks/useAction';
 import { describeError } from '@/i18n/errorText';
+import { joinDetails } from '@/i18n/localizer';
+import { logError } from '@/services/diagnostics/errorLog';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import type { StatusText } from '@/theme/tones';
 
@@ -36,7 +38,12 @@ function ToastCard({ message, onPress }: { message: ToastMessage; onPress: () =>
   // gluestack wraps toasts in React Native's SafeAreaView, which applies insets only on iOS.
   const marginTop = spacing.sm + (Platform.OS === 'ios' ? 0 : insets.top);
   return (
-    <Touchable role="alert" onPress={onPress} style={[styles.toast, { width, marginTop }]}>
+    <Touchable
+      role="alert"
+      aria-label={joinDetails(message.title, message.text)}
+      onPress={onPress}
+      style={[styles.toast, { width, marginTop }]}
+    >
       <GlassBackground />
       <Notice {...message} />
     </Touchable>
@@ -59,8 +66,10 @@ export function useShowToast(): (message: ToastMessage) => void {
 function ErrorToastProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const showError = (error: unknown) =>
+  const showError = (error: unknown) => {
+    logError('show error toast', error);
     showToast({ tone: 'urgent', ...describeError(t, getErrorCode(error)) });
+  };
   return <ErrorHandlerContext value={showError}>{children}</ErrorHandlerContext>;
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
 import { describeVehicleStatus } from '@/i18n/vehicleText';
 import { spacing } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
@@ -21,6 +22,12 @@ export function CandidateCard({ overview }: { overview: VehicleOverview }) {
   const status = describeVehicleStatus(localizer, overview);
   return (
     <TouchableCard
+      aria-label={joinDetails(
+        vehicle.nickname,
+        vehicle.year?.toString(),
+        localizer.formatOdometer(vehicle),
+        status.text,
+      )}
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
       style={styles.card}
     >

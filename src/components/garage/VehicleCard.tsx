@@ -4,6 +4,7 @@ import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 import { getApplicableChecks } from '@/domain/garage/vehicle';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { joinDetails } from '@/i18n/localizer';
 import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
 import { colors, spacing } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
@@ -31,10 +32,17 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
   const { tone } = describeVehicleStatus(localizer, overview);
+  const checkLabels = getApplicableChecks(vehicle).map(
+    (type) => `${t(`checks.${type}`)} ${describeCheckStatus(localizer, overview, type).text}`,
+  );
 
   return (
     <FadeInView>
-      <TouchableCard onPress={onPress} style={styles.card}>
+      <TouchableCard
+        aria-label={joinDetails(vehicle.nickname, model, odometer, ...checkLabels)}
+        onPress={onPress}
+        style={styles.card}
+      >
         <Row style={styles.summary}>
           <Column fill gap={2}>
             <AppText variant="subheading">{vehicle.nickname}</AppText>

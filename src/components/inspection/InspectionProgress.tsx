@@ -48,6 +48,7 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
       <Button
         label={t('inspection.skip')}
         variant="outline"
+        locksTaps
         onPress={() => skipCheck(currentStep.type)}
       />
     </>

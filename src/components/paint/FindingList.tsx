@@ -34,7 +34,16 @@ export function FindingList({ report, findings, onSelect }: FindingListProps) {
 
   const renderFinding = (finding: NumberedFinding) => (
     <Row key={finding.id}>
-      <Touchable onPress={() => onSelect(finding)} style={styles.finding}>
+      <Touchable
+        aria-label={joinDetails(
+          String(finding.number),
+          describeRepair(localizer, finding),
+          describePhoto(localizer, report, finding.photoIndex),
+          describeConfidence(localizer, finding),
+        )}
+        onPress={() => onSelect(finding)}
+        style={styles.finding}
+      >
         <FindingNumber number={finding.number} kind={finding.kind} />
         <Column fill gap={2}>
           <AppText variant="small">{describeRepair(localizer, finding)}</AppText>

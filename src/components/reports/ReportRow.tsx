@@ -16,6 +16,7 @@ export function ReportRow({ report, subtitle }: { report: Report; subtitle: stri
       title={describeVerdict(localizer, report)}
       subtitle={subtitle}
       trailing={<StatusBadge {...describeReportStatus(localizer, report)} />}
+      trailingLabel={describeReportStatus(localizer, report).text}
       onPress={() => navigation.navigate('Report', { reportId: report.id })}
     />
   );
