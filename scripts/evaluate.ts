@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { MODEL_NAMES } from '@/analysis/modelNames';
 
+import { writeAccuracyFile } from './common/accuracyFile';
 import { COMMANDS_BY_CHECK, exitWithError } from './common/commandLine';
 import { SHIPPED_MODEL_DIRECTORY } from './common/loadModel';
 
@@ -9,7 +10,7 @@ const USAGE =
   'Usage: npm run evaluate -- <engine|paint|tire> --dataset-directory <path> ' +
   '[--model-directory <path>] [--fold <name>]';
 
-async function printMetrics(): Promise<void> {
+async function evaluateModel(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: {
       'dataset-directory': { type: 'string' },
@@ -27,6 +28,11 @@ async function printMetrics(): Promise<void> {
     modelDirectory: values['model-directory'],
     fold: values.fold,
   });
+  // One fold is not the whole evaluation, so its figures do not describe the model.
+  if (values.fold === undefined) {
+    writeAccuracyFile(type, values['model-directory'], metricsByName);
+  }
+
   const metrics = Object.entries(metricsByName);
   for (const [name, { value, sampleCount, interval }] of metrics) {
     const bounds = interval.map((bound) => bound.toFixed(3)).join('–');
@@ -37,4 +43,4 @@ async function printMetrics(): Promise<void> {
   );
 }
 
-printMetrics().catch(exitWithError);
+evaluateModel().catch(exitWithError);

@@ -1,7 +1,7 @@
 import type { Model } from '@/analysis/model';
 import { getErrorCode } from '@/domain/common/errors';
 import type { Box } from '@/domain/common/geometry';
-import { getPaintOverall } from '@/domain/paint/paint';
+import { getPaintOverall, type PaintDetection } from '@/domain/paint/paint';
 
 import { analyzePhotoFile } from './analyzePhotoFile';
 import { readLabelledPhotos, type LabelledPhoto } from './dataset';
@@ -37,17 +37,18 @@ async function analyzePhotos(
   return results;
 }
 
+/** JSON omits undefined, so each detection prints only the fields of its kind. */
+function omitNullFields({ depthClass, agingScore, ...detection }: PaintDetection) {
+  return { ...detection, depthClass: depthClass ?? undefined, agingScore: agingScore ?? undefined };
+}
+
 export const paintCommands: CheckCommands = {
   async analyzeFile(filePath, model) {
-    const { findings, agingScore } = await analyzePhotoFile(filePath, model);
+    const { findings, suggestions, agingScore } = await analyzePhotoFile(filePath, model);
     return {
       overall: getPaintOverall(findings.length),
-      // JSON omits undefined, so each finding prints only the fields of its kind.
-      findings: findings.map((finding) => ({
-        ...finding,
-        depthClass: finding.depthClass ?? undefined,
-        agingScore: finding.agingScore ?? undefined,
-      })),
+      findings: findings.map(omitNullFields),
+      suggestions: suggestions.map(omitNullFields),
       agingScore,
     };
   },

@@ -1,14 +1,37 @@
+import { MIN_SUGGESTION_SCORE } from '@/analysis/paint/candidates';
 import type { Box } from '@/domain/common/geometry';
 import { DAMAGE_KINDS, type DamageKind } from '@/domain/paint/paint';
 
-/** The default boxes of up to five findings do not overlap. */
+const FINDING_SCORE = 0.95;
+const SUGGESTION_SCORE = MIN_SUGGESTION_SCORE + 0.01;
+
+interface Detection {
+  kind: DamageKind;
+  box?: Box;
+}
+
+interface PaintOutputOptions {
+  carProbability?: number;
+  findings?: Detection[];
+  suggestions?: Detection[];
+}
+
+function encodeCandidates(detections: Detection[], score: number, defaultY: number): number[] {
+  return detections.flatMap(({ kind, box }, index) => {
+    const { x, y, w, h } = box ?? { x: 0.05 + index * 0.18, y: defaultY, w: 0.15, h: 0.2 };
+    return [DAMAGE_KINDS.indexOf(kind), score, x, y, x + w, y + h];
+  });
+}
+
+/** The default boxes of up to five findings and two suggestions do not overlap. */
 export function createPaintOutput({
   carProbability = 1,
   findings = [],
-}: { carProbability?: number; findings?: { kind: DamageKind; box?: Box }[] } = {}): Float32Array {
-  const candidates = findings.flatMap(({ kind, box }, index) => {
-    const { x, y, w, h } = box ?? { x: 0.05 + index * 0.18, y: 0.4, w: 0.15, h: 0.2 };
-    return [DAMAGE_KINDS.indexOf(kind), 0.95, x, y, x + w, y + h];
-  });
-  return Float32Array.of(carProbability, ...candidates);
+  suggestions = [],
+}: PaintOutputOptions = {}): Float32Array {
+  return Float32Array.of(
+    carProbability,
+    ...encodeCandidates(findings, FINDING_SCORE, 0.4),
+    ...encodeCandidates(suggestions, SUGGESTION_SCORE, 0.7),
+  );
 }

@@ -6,7 +6,7 @@ import { FULL_BOX, type Size } from '@/domain/common/geometry';
 import type { PaintDetection } from '@/domain/paint/paint';
 
 import { scoreAgedArea, scorePhotoAging } from './agingScore';
-import { selectCandidates } from './candidates';
+import { selectCandidates, selectSuggestions } from './candidates';
 import { parseModelOutput, type Candidate } from './modelOutput';
 import { classifyScratchDepth } from './scratchDepth';
 
@@ -19,6 +19,8 @@ const MIN_CAR_PROBABILITY = 0.4;
 export interface PaintAnalysis {
   /** Ordered by descending confidence. */
   findings: PaintDetection[];
+  /** Weaker detections for the user to judge, best first. None overlaps a finding or another. */
+  suggestions: PaintDetection[];
   /** 0–100; at least `MIN_AGING_FINDING_SCORE` exactly when `findings` contains aging. */
   agingScore: number;
 }
@@ -38,6 +40,15 @@ function createDetection({ kind, box, score }: Candidate, image: RgbaImage): Pai
   };
 }
 
+async function createDetections(candidates: readonly Candidate[], image: RgbaImage) {
+  const detections: PaintDetection[] = [];
+  for (const candidate of candidates) {
+    await yieldToEventLoop();
+    detections.push(createDetection(candidate, image));
+  }
+  return detections;
+}
+
 /** Finds the damage in `image`, decoded with `getPaintDecodeOptions`. Rejects with `CAR_NOT_FOUND`. */
 export async function analyzePaintPhoto(image: RgbaImage, model: Model): Promise<PaintAnalysis> {
   const { carProbability, candidates } = parseModelOutput(await model.run(image.data));
@@ -49,10 +60,9 @@ export async function analyzePaintPhoto(image: RgbaImage, model: Model): Promise
   }
 
   const selected = selectCandidates(candidates);
-  const findings: PaintDetection[] = [];
-  for (const candidate of selected) {
-    await yieldToEventLoop();
-    findings.push(createDetection(candidate, image));
-  }
-  return { findings, agingScore: scorePhotoAging(candidates, selected) };
+  return {
+    findings: await createDetections(selected, image),
+    suggestions: await createDetections(selectSuggestions(candidates, selected), image),
+    agingScore: scorePhotoAging(candidates, selected),
+  };
 }

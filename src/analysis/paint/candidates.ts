@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { DamageKind } from '@/domain/paint/paint';
 
 import { computeContainment, computeIou, encloseBoxes, hasOverlap } from './boxOverlap';
@@ -10,7 +12,10 @@ export const MIN_SCORE_BY_KIND: Record<DamageKind, number> = {
   chip: 0.51,
   aging: 0.52,
 };
+/** A weaker candidate is not worth the user's attention. Chosen on the validation split. */
+export const MIN_SUGGESTION_SCORE = 0.42;
 export const MAX_FINDINGS_PER_PHOTO = 10;
+export const MAX_SUGGESTIONS_PER_PHOTO = 2;
 const MAX_SAME_KIND_CONTAINMENT = 0.5;
 const MAX_OTHER_KIND_IOU = 0.7;
 
@@ -44,10 +49,29 @@ function mergeFragments(ranked: readonly Candidate[]): Candidate[] {
   return merged;
 }
 
+function sortByScore(candidates: readonly Candidate[]): Candidate[] {
+  return sort(candidates, ({ score }) => -score);
+}
+
 /** Returns one candidate for each damage that reaches its kind's threshold, best first. */
 export function selectCandidates(candidates: readonly Candidate[]): Candidate[] {
-  const ranked = candidates
-    .filter(({ kind, score }) => score >= MIN_SCORE_BY_KIND[kind])
-    .sort((first, second) => second.score - first.score);
+  const ranked = sortByScore(
+    candidates.filter(({ kind, score }) => score >= MIN_SCORE_BY_KIND[kind]),
+  );
   return mergeFragments(removeDuplicates(ranked)).slice(0, MAX_FINDINGS_PER_PHOTO);
+}
+
+/** Returns the best weaker candidates that overlap neither `selected` nor each other, best first. */
+export function selectSuggestions(
+  candidates: readonly Candidate[],
+  selected: readonly Candidate[],
+): Candidate[] {
+  const suggestions: Candidate[] = [];
+  for (const candidate of sortByScore(candidates)) {
+    const isOnMarkedArea = [...selected, ...suggestions].some(({ box }) =>
+      hasOverlap(box, candidate.box),
+    );
+    if (candidate.score >= MIN_SUGGESTION_SCORE && !isOnMarkedArea) suggestions.push(candidate);
+  }
+  return suggestions.slice(0, MAX_SUGGESTIONS_PER_PHOTO);
 }

@@ -8,7 +8,8 @@ import { Column, Row } from '../common/Layout';
 export function AccuracyFigures({ type }: { type: CheckType }) {
   const { t } = useLocalizer();
 
-  return MODEL_ACCURACY[type].map(({ name, value, interval, sampleCount }) => {
+  return MODEL_ACCURACY[type].map(({ name, metric }) => {
+    const { value, interval, sampleCount } = metric;
     const formatValues = (...values: number[]) =>
       name === 'depthError'
         ? t('formats.depth.mm', { value: values.map((errorMm) => errorMm.toFixed(1)).join('–') })

@@ -31,6 +31,15 @@ describe('analyzePaintPhoto', () => {
     expect(findings[0].box).toEqual(box);
   });
 
+  it('returns a weaker detection as a suggestion, apart from the findings', async () => {
+    expect(
+      await analyzeOutput({ findings: [{ kind: 'dent' }], suggestions: [{ kind: 'scratch' }] }),
+    ).toMatchObject({
+      findings: [{ kind: 'dent' }],
+      suggestions: [{ kind: 'scratch', depthClass: expect.any(String) }],
+    });
+  });
+
   it.each<[DamageKind, object]>([
     ['scratch', { depthClass: expect.any(String), agingScore: null }],
     ['dent', { depthClass: null, agingScore: null }],

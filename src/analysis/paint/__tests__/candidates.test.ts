@@ -1,6 +1,12 @@
 import { DAMAGE_KINDS } from '@/domain/paint/paint';
 
-import { MAX_FINDINGS_PER_PHOTO, MIN_SCORE_BY_KIND, selectCandidates } from '../candidates';
+import {
+  MAX_FINDINGS_PER_PHOTO,
+  MIN_SCORE_BY_KIND,
+  MIN_SUGGESTION_SCORE,
+  selectCandidates,
+  selectSuggestions,
+} from '../candidates';
 import { createCandidate } from './builders';
 
 const INNER_BOX = { x: 0.15, y: 0.15, w: 0.1, h: 0.1 };
@@ -47,5 +53,38 @@ describe('selectCandidates', () => {
       createCandidate({ box: { x: index / 20, y: 0, w: 0.04, h: 0.04 } }),
     );
     expect(selectCandidates(candidates)).toHaveLength(MAX_FINDINGS_PER_PHOTO);
+  });
+});
+
+describe('selectSuggestions', () => {
+  const weakCandidate = createCandidate({ score: MIN_SUGGESTION_SCORE });
+
+  it('keeps a candidate at MIN_SUGGESTION_SCORE', () => {
+    expect(selectSuggestions([weakCandidate], [])).toEqual([weakCandidate]);
+  });
+
+  it('drops a candidate below MIN_SUGGESTION_SCORE', () => {
+    const candidate = createCandidate({ score: MIN_SUGGESTION_SCORE - 0.01 });
+    expect(selectSuggestions([candidate], [])).toEqual([]);
+  });
+
+  it('drops a candidate that overlaps a finding of another kind', () => {
+    const finding = createCandidate({ kind: 'dent', box: INNER_BOX });
+    expect(selectSuggestions([finding, weakCandidate], [finding])).toEqual([]);
+  });
+
+  it('keeps the better of two overlapping candidates', () => {
+    const better = createCandidate({ kind: 'dent', score: MIN_SUGGESTION_SCORE + 0.01 });
+    expect(selectSuggestions([weakCandidate, better], [])).toEqual([better]);
+  });
+
+  it('returns the best two of three separate candidates', () => {
+    const [worst, middle, best] = [0, 1, 2].map((index) =>
+      createCandidate({
+        box: { ...INNER_BOX, x: index / 4 },
+        score: MIN_SUGGESTION_SCORE + index / 100,
+      }),
+    );
+    expect(selectSuggestions([worst, middle, best], [])).toEqual([best, middle]);
   });
 });
