@@ -50,6 +50,15 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+/** Each upload to a store needs a higher number than the last. */
+function readBuildNumber(variableName: string): number {
+  const value = process.env[variableName] ?? '1';
+  if (!/^[1-9]\d*$/.test(value)) {
+    throw new RangeError(`${variableName} must be a positive integer, received "${value}"`);
+  }
+  return Number(value);
+}
+
 const config: ExpoConfig = {
   name: 'Tappet',
   slug: 'tappet',
@@ -68,12 +77,14 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(readBuildNumber('IOS_BUILD_NUMBER')),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...ENGLISH_USAGE_DESCRIPTIONS, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: readBuildNumber('ANDROID_VERSION_CODE'),
     allowBackup: false,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     softwareKeyboardLayoutMode: 'resize',
@@ -86,6 +97,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPushEntitlement.ts',
     './plugins/withBackupExclusion.ts',
+    './plugins/withReleaseSigning.ts',
     './plugins/withTabletRotation.ts',
     ['expo-audio', { enableBackgroundPlayback: false }],
     // An app without a scene manifest crashes at launch when built with Xcode 27.

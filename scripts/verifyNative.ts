@@ -12,6 +12,7 @@ import { exportBundles, findBundleViolations, readBundle } from './native/bundle
 import { PLATFORMS } from './native/expoCli';
 import { generateProjects } from './native/generateProjects';
 import { findIosViolations, readIosProject } from './native/iosProject';
+import { findPatchViolations } from './native/patches';
 
 function reportViolations(subject: string, violations: string[]): void {
   console.log(`${violations.length === 0 ? 'PASS' : 'FAIL'} ${subject}`);
@@ -46,6 +47,7 @@ function verifyBundles(outputDirectory: string): void {
 async function verifyNative(): Promise<void> {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tappet-native-'));
   try {
+    reportViolations('patches', findPatchViolations('node_modules'));
     await verifyProjects(path.join(temporaryDirectory, 'project'));
     verifyBundles(path.join(temporaryDirectory, 'export'));
   } finally {

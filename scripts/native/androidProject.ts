@@ -25,6 +25,7 @@ export interface AndroidProject {
   /** Empty when the manifest references no rules. */
   dataExtractionRulesXml: string;
   gradleProperties: string;
+  appBuildGradle: string;
 }
 
 export async function readAndroidProject(
@@ -52,6 +53,7 @@ export async function readAndroidProject(
       ? readText(`app/src/main/res/${rulesResource.replace('@', '')}.xml`)
       : '',
     gradleProperties: readText('gradle.properties'),
+    appBuildGradle: readText('app/build.gradle'),
   };
 }
 
@@ -96,6 +98,9 @@ function findBackupViolations({ appManifest, dataExtractionRulesXml }: AndroidPr
 
 export function findAndroidViolations(project: AndroidProject): string[] {
   const violations = [...findBackupViolations(project), ...findPermissionViolations(project)];
+  if (!project.appBuildGradle.includes('signingConfig signingConfigs.release')) {
+    violations.push('the release build type must use signingConfigs.release');
+  }
   if (!project.gradleProperties.includes('expo.camera.barcode-scanner-enabled=false')) {
     violations.push('expo-camera must not bundle the ML Kit barcode scanner');
   }

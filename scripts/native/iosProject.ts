@@ -68,6 +68,10 @@ function findTranslationViolations({ localizedStrings }: IosProject): string[] {
 
 export function findIosViolations(project: IosProject): string[] {
   const violations = [...findPermissionViolations(project), ...findTranslationViolations(project)];
+  // Built with Xcode 27, an app without it crashes at launch.
+  if (!project.infoPlist.UIApplicationSceneManifest) {
+    violations.push('UIApplicationSceneManifest is missing');
+  }
   if (!project.appDelegateSource.includes('isExcludedFromBackup = true')) {
     violations.push('AppDelegate must exclude Documents from backup');
   }

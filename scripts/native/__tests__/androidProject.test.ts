@@ -14,6 +14,7 @@ function findViolations({
   libraryPermissions = [],
   excludedSections = ['cloud-backup', 'device-transfer'],
   gradleProperties = 'expo.camera.barcode-scanner-enabled=false',
+  appBuildGradle = 'signingConfig signingConfigs.release',
 } = {}) {
   const manifest = {
     application: [
@@ -33,6 +34,7 @@ function findViolations({
       .map((section) => `<${section}>${EXCLUSIONS_XML}</${section}>`)
       .join(''),
     gradleProperties,
+    appBuildGradle,
   });
 }
 
@@ -70,4 +72,10 @@ it('reports a blocked microphone permission', () => {
 
 it('reports an enabled barcode scanner', () => {
   expect(findViolations({ gradleProperties: '' })).toEqual([expect.stringContaining('ML Kit')]);
+});
+
+it('reports a release that is signed with the debug key', () => {
+  expect(findViolations({ appBuildGradle: 'signingConfig signingConfigs.debug' })).toEqual([
+    'the release build type must use signingConfigs.release',
+  ]);
 });

@@ -10,7 +10,7 @@ function findViolations({ infoPlist = {}, localizedStrings = {}, ...overrides } 
   return findIosViolations({
     appDelegateSource: 'values.isExcludedFromBackup = true',
     entitlements: {},
-    infoPlist: { ...descriptions, ...infoPlist },
+    infoPlist: { UIApplicationSceneManifest: {}, ...descriptions, ...infoPlist },
     localizedStrings: {
       en: createStrings('Reason'),
       'zh-Hans': createStrings('用途'),
@@ -53,5 +53,11 @@ it.each([
 ])('reports a usage description that is %s in %s', (_defect, language, strings) => {
   expect(findViolations({ localizedStrings: { [language]: strings } })).toEqual([
     `NSCameraUsageDescription has no ${language} text`,
+  ]);
+});
+
+it('reports a missing scene manifest', () => {
+  expect(findViolations({ infoPlist: { UIApplicationSceneManifest: undefined } })).toEqual([
+    'UIApplicationSceneManifest is missing',
   ]);
 });
