@@ -31,7 +31,7 @@ const devOptionsSchema = z.object({
   denied: createListSchema(['camera', 'microphone', 'notifications']),
   camera: z.literal('failed').optional(),
   storage: z.enum(['low', 'slow']).optional(),
-  vin: z.enum(['record', 'hang', 'throw', 'empty']).default('record'),
+  vin: z.enum(['record', 'makeOnly', 'unavailable', 'hang', 'throw', 'empty']).default('record'),
   model: z.enum(['corrupt', 'slow']).optional(),
   database: z.enum(['corrupt', 'unreadable']).optional(),
 });

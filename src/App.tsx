@@ -3,15 +3,18 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { SheetStackProvider } from '@/components/common/SheetStack';
 import { TapLockProvider } from '@/components/common/TapLock';
 import { ToastHost } from '@/components/common/Toast';
 import { useAppLaunch } from '@/hooks/useAppLaunch';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { CrashScreen } from '@/screens/onboarding/CrashScreen';
 import { RecoveryScreen } from '@/screens/onboarding/RecoveryScreen';
 import { logError, logRejection, openErrorLog } from '@/services/diagnostics/errorLog';
 import type { Services } from '@/services/services';
@@ -39,15 +42,22 @@ export function App({ services }: { services: Services }) {
         <StatusBar style="light" />
         <ServicesContext value={services}>
           <TapLockProvider>
-            <ToastHost>
-              {launch.phase === 'ready' ? (
-                <StoreProvider store={launch.store}>
-                  <RootNavigator />
-                </StoreProvider>
-              ) : (
-                <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
-              )}
-            </ToastHost>
+            <SheetStackProvider>
+              <ToastHost>
+                {launch.phase === 'ready' ? (
+                  <StoreProvider store={launch.store}>
+                    <ErrorBoundary
+                      FallbackComponent={CrashScreen}
+                      onError={(error) => logError('render screen', error)}
+                    >
+                      <RootNavigator />
+                    </ErrorBoundary>
+                  </StoreProvider>
+                ) : (
+                  <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
+                )}
+              </ToastHost>
+            </SheetStackProvider>
           </TapLockProvider>
         </ServicesContext>
       </SafeAreaProvider>

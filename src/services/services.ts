@@ -168,7 +168,7 @@ export interface VinRecord {
 }
 
 export interface VinLookup {
-  /** Rejects with `VIN_LOOKUP_UNREACHABLE` or `VIN_NOT_FOUND`. */
+  /** Rejects with `VIN_LOOKUP_UNREACHABLE`, `VIN_SERVICE_UNAVAILABLE` or `VIN_NOT_FOUND`. */
   lookup(vin: string): Promise<VinRecord>;
 }
 

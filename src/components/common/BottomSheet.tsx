@@ -14,11 +14,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 import { ErrorHandlerContext } from '@/hooks/useAction';
 import { describeError } from '@/i18n/errorText';
+import { logError } from '@/services/diagnostics/errorLog';
 import { colors, durationsMs, radii, sizes, spacing } from '@/theme/tokens';
 
 import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';
+import { SheetStackProvider, useIsSheetPresented } from './SheetStack';
 import { Notice } from './Status';
 import { useTapLock } from './TapLock';
 
@@ -29,8 +31,13 @@ export interface BottomSheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Visible while mounted. It covers toasts, so errors of its own actions appear inside it. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
+/** Visible while mounted, unless a newer sheet is mounted too. */
+export function BottomSheet(props: BottomSheetProps) {
+  return useIsSheetPresented() ? <SheetModal {...props} /> : null;
+}
+
+/** The modal covers toasts, so errors of its own actions appear inside it. */
+function SheetModal({ title, onClose, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLocked } = useTapLock();
@@ -43,6 +50,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
     offset.set(withTiming(0, { duration: durationsMs.fast }));
   }, [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  function showError(error: unknown): void {
+    logError('show error in sheet', error);
+    setErrorCode(getErrorCode(error));
+  }
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
@@ -73,8 +85,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
             ]}
           >
             {errorCode && <Notice tone="urgent" {...describeError(t, errorCode)} />}
-            <ErrorHandlerContext value={(error) => setErrorCode(getErrorCode(error))}>
-              <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+            <ErrorHandlerContext value={showError}>
+              <MaxFontScaleContext value={Infinity}>
+                {/* A nested sheet is presented by this modal's own view controller. */}
+                <SheetStackProvider>{children}</SheetStackProvider>
+              </MaxFontScaleContext>
             </ErrorHandlerContext>
           </ScrollView>
         </Animated.View>

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { backgroundGradient, sizes, spacing } from '@/theme/tokens';
 
 import { FIXED_BAR_FONT_SCALE, MaxFontScaleContext } from './AppText';
+import { RevealingScrollView } from './ScrollIntoView';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -41,7 +42,7 @@ export function Screen(props: ScreenProps) {
       >
         <View style={styles.section}>{header}</View>
         {isScrollable ? (
-          <ScrollView
+          <RevealingScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
@@ -51,7 +52,7 @@ export function Screen(props: ScreenProps) {
             ]}
           >
             {children}
-          </ScrollView>
+          </RevealingScrollView>
         ) : (
           <View style={[styles.section, styles.fill]}>{children}</View>
         )}

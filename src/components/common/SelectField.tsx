@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinDetails } from '@/i18n/localizer';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText, Caption } from './AppText';
@@ -14,7 +13,7 @@ import { OptionList, type OptionListProps } from './OptionList';
 /** Looks like a `TextField` and opens its options in a sheet. */
 export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & { icon: IconName }) {
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = list.options.find((option) => option.value === list.value)?.label;
+  const valueLabel = list.options.find((option) => option.value === list.value)?.label ?? '';
 
   function selectOption(value: Value) {
     list.onChange(value);
@@ -24,7 +23,7 @@ export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & {
   return (
     <>
       <TouchableCard
-        aria-label={joinDetails(list.label, valueLabel)}
+        aria-label={`${list.label} ${valueLabel}`}
         onPress={() => setIsOpen(true)}
         style={styles.field}
       >

@@ -64,6 +64,10 @@ export const errorsStrings = {
       title: 'No connection',
       text: 'Lookup needs internet. Enter details manually',
     },
+    VIN_SERVICE_UNAVAILABLE: {
+      title: 'The lookup service is unavailable',
+      text: 'Try again later, or enter details manually',
+    },
     VIN_NOT_FOUND: { title: 'No match', text: "We couldn't find this VIN. Enter details manually" },
     BACKUP_DAMAGED: {
       title: 'This backup is damaged',
@@ -89,6 +93,24 @@ export const errorsStrings = {
       title: "That didn't work",
       text: 'Please try again. If it keeps happening, check that the phone has free storage.',
     },
+  },
+  vinMakeOnly: {
+    title: 'Only the make was found',
+    text: 'Enter the model and year yourself. The US database lacks many cars sold elsewhere.',
+  },
+  crash: {
+    title: "This screen couldn't be shown",
+    message:
+      'Your vehicles and reports are safe. If it happens again, the error log can help us fix it.',
+    back: 'Back to the garage',
+  },
+  errorLog: {
+    title: 'Something not working?',
+    description:
+      'Tappet keeps a short list of recent errors on this phone. It goes nowhere unless you share it.',
+    privacy: 'The log holds no VIN, name, note, photo or recording.',
+    share: 'Share error log',
+    empty: 'No errors have been recorded.',
   },
   validation: {
     nicknameRequired: 'Give this vehicle a nickname',

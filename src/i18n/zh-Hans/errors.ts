@@ -31,6 +31,7 @@ export const errorsStrings: Translation<typeof english> = {
     },
     INTERRUPTED: { title: '分析被中断', text: '应用在分析完成前被关闭，采集的内容已保存。' },
     VIN_LOOKUP_UNREACHABLE: { title: '网络不可用', text: '查询需要联网，请手动填写' },
+    VIN_SERVICE_UNAVAILABLE: { title: '查询服务暂时不可用', text: '请稍后重试，或手动填写' },
     VIN_NOT_FOUND: { title: '没有查询结果', text: '未查到该车架号，请手动填写' },
     BACKUP_DAMAGED: {
       title: '备份文件已损坏',
@@ -53,6 +54,22 @@ export const errorsStrings: Translation<typeof english> = {
       text: '请清理存储空间后重试。现有数据未改动。',
     },
     UNKNOWN: { title: '操作未成功', text: '请重试。如仍失败，请检查手机的可用存储空间。' },
+  },
+  vinMakeOnly: {
+    title: '只查到了品牌',
+    text: '请手动填写车型和年份。美国数据库未收录许多在其他地区销售的车辆。',
+  },
+  crash: {
+    title: '此页面无法显示',
+    message: '车辆和报告都没有丢失。如果再次出现，错误日志可以帮助我们修复问题。',
+    back: '返回车库',
+  },
+  errorLog: {
+    title: '遇到问题？',
+    description: '应用会在本机保留最近的错误记录。除非你主动分享，否则不会发送到任何地方。',
+    privacy: '日志不含车架号、名称、备注、照片或录音。',
+    share: '分享错误日志',
+    empty: '没有错误记录。',
   },
   validation: {
     nicknameRequired: '请给这辆车起个名字',

@@ -9,6 +9,7 @@ import { Column, Divider, Grid } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { AccuracyFigures } from '@/components/settings/AccuracyFigures';
+import { ShareErrorLogButton } from '@/components/settings/ShareErrorLogButton';
 import { CHECK_TYPES } from '@/domain/common/check';
 import { colors, spacing } from '@/theme/tokens';
 
@@ -43,6 +44,12 @@ export function AboutScreen() {
               <Caption>{t(`about.credits.${credit}.text`)}</Caption>
             </Column>
           ))}
+        </Card>
+        <Card>
+          <CardTitle icon="bug-outline" title={t('errorLog.title')} />
+          <Paragraph>{t('errorLog.description')}</Paragraph>
+          <ShareErrorLogButton />
+          <Caption>{t('errorLog.privacy')}</Caption>
         </Card>
       </Grid>
     </Screen>

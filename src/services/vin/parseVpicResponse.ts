@@ -76,10 +76,14 @@ export function parseVpicResponse(body: string): VinRecord | null {
   const result = parseResults(body).find(({ Make, Model }) => Make !== '' || Model !== '');
   if (!result) return null;
 
+  const make = formatMake(result.Make) || null;
+  // Without a model, the year is such a guess too: makers outside the US need not encode it.
+  if (!result.Model) return { make, model: null, year: null, engine: null, powertrain: null };
+
   const displacementL = Number(result.DisplacementL);
   return {
-    make: formatMake(result.Make) || null,
-    model: result.Model || null,
+    make,
+    model: result.Model,
     year: /^\d{4}$/.test(result.ModelYear) ? Number(result.ModelYear) : null,
     engine: displacementL > 0 ? `${displacementL.toFixed(1)}L` : null,
     powertrain: getPowertrain(result),

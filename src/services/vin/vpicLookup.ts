@@ -50,10 +50,10 @@ export function createVpicLookup({
   return {
     async lookup(vin) {
       const { status, body } = await sendRequest(vin);
-      const record = status === 200 ? parseVpicResponse(body) : null;
-      if (!record) {
-        throw new CodedError('VIN_NOT_FOUND', `response with status ${status} has no vehicle`);
-      }
+      // vPIC answers 200 even for an invalid VIN, so any other status is about the service.
+      if (status !== 200) throw new CodedError('VIN_SERVICE_UNAVAILABLE', `HTTP status ${status}`);
+      const record = parseVpicResponse(body);
+      if (!record) throw new CodedError('VIN_NOT_FOUND', 'response has no vehicle');
       return record;
     },
   };

@@ -33,6 +33,13 @@ it('maps unknown fields to null', () => {
   ).toEqual({ make: 'Honda', model: null, year: null, engine: null, powertrain: null });
 });
 
+it('ignores the year of a result without a model', () => {
+  expect(parseResult({ Make: 'MERCEDES-BENZ', Model: '', ModelYear: '2001' })).toMatchObject({
+    make: 'Mercedes-Benz',
+    year: null,
+  });
+});
+
 it('returns null when only the year is known', () => {
   expect(parseResult({ Make: '', Model: '' })).toBeNull();
 });

@@ -54,10 +54,13 @@ describe('against a loopback server', () => {
     await expect(client.lookup(VIN)).rejects.toMatchObject(NOT_FOUND);
   });
 
-  it.each([403, 429, 503])('rejects with VIN_NOT_FOUND for status %d', async (status) => {
-    const client = await startServer((_request, response) => response.writeHead(status).end());
-    await expect(client.lookup(VIN)).rejects.toMatchObject(NOT_FOUND);
-  });
+  it.each([403, 429, 500, 503])(
+    'rejects with VIN_SERVICE_UNAVAILABLE for status %d',
+    async (status) => {
+      const client = await startServer((_request, response) => response.writeHead(status).end());
+      await expect(client.lookup(VIN)).rejects.toMatchObject({ code: 'VIN_SERVICE_UNAVAILABLE' });
+    },
+  );
 
   it.each<[string, RequestListener]>([
     ['resets the connection', (request) => request.socket.destroy()],
