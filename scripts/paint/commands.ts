@@ -1,37 +1,44 @@
 import type { Model } from '@/analysis/model';
 import { getErrorCode } from '@/domain/common/errors';
-import type { Box } from '@/domain/common/geometry';
 import { getPaintOverall, type PaintDetection } from '@/domain/paint/paint';
 
 import { analyzePhotoFile } from './analyzePhotoFile';
 import { readLabelledPhotos, type LabelledPhoto } from './dataset';
 import {
+  hasVisibleDamage,
   isUndamagedCar,
   measureRealMetrics,
   measureSimulatedMetrics,
   type PhotoResult,
 } from './metrics';
+import {
+  createCloseUp,
+  createScreenshot,
+  createSidewaysPhoto,
+  keepOriginal,
+  type VariantFactory,
+} from './photoVariants';
 import type { CheckCommands } from '../common/checkCommands';
 import { loadModel } from '../common/loadModel';
 
 /** The split that training/paint/generate_simulated_set.py writes. */
 const SIMULATED_SPLIT = 'simulated';
-/** The part of a whole-car photo that usually shows body panels. */
-const CLOSE_UP_CROP: Box = { x: 0.3, y: 0.35, w: 0.4, h: 0.4 };
 
 async function analyzePhotos(
   photos: readonly LabelledPhoto[],
   model: Model,
-  crop?: Box,
+  createVariant: VariantFactory,
 ): Promise<PhotoResult[]> {
   const results: PhotoResult[] = [];
   for (const photo of photos) {
+    const { source, mapBox } = await createVariant(photo.filePath);
+    const labels = photo.labels.map((label) => ({ ...label, box: mapBox(label.box) }));
     try {
-      const { findings } = await analyzePhotoFile(photo.filePath, model, crop);
-      results.push({ ...photo, isRejected: false, findings });
+      const { findings, suggestions } = await analyzePhotoFile(source, model);
+      results.push({ ...photo, labels, isRejected: false, findings, suggestions });
     } catch (error) {
       if (getErrorCode(error) !== 'CAR_NOT_FOUND') throw error;
-      results.push({ ...photo, isRejected: true, findings: [] });
+      results.push({ ...photo, labels, isRejected: true, findings: [], suggestions: [] });
     }
   }
   return results;
@@ -56,13 +63,18 @@ export const paintCommands: CheckCommands = {
   async evaluateDataset({ datasetDirectory, modelDirectory, fold = 'test' }) {
     const photos = readLabelledPhotos(datasetDirectory, fold);
     const model = await loadModel('paint', modelDirectory);
-    const results = await analyzePhotos(photos, model);
+    const results = await analyzePhotos(photos, model, keepOriginal);
     if (fold === SIMULATED_SPLIT) return measureSimulatedMetrics(results);
 
     const undamaged = results.filter(isUndamagedCar);
     const closeUps = undamaged.filter(({ isCloseUpCrop }) => isCloseUpCrop);
     const wholeCars = undamaged.filter(({ isCloseUpCrop }) => !isCloseUpCrop);
-    const croppedCars = await analyzePhotos(wholeCars, model, CLOSE_UP_CROP);
-    return measureRealMetrics(results, [...closeUps, ...croppedCars]);
+    const croppedCars = await analyzePhotos(wholeCars, model, createCloseUp);
+    const damaged = photos.filter(hasVisibleDamage);
+    return measureRealMetrics(results, {
+      closeUps: [...closeUps, ...croppedCars],
+      sideways: await analyzePhotos(damaged, model, createSidewaysPhoto),
+      screenshots: await analyzePhotos(damaged, model, createScreenshot),
+    });
   },
 };

@@ -1,17 +1,30 @@
 import { groups } from 'd3-array';
 
-import { computeIou } from '@/analysis/paint/boxOverlap';
+import { computeContainment, computeIou } from '@/analysis/paint/boxOverlap';
 import { DAMAGE_KINDS, type PaintDetection } from '@/domain/paint/paint';
 
 import type { Label, LabelledPhoto } from './dataset';
 import { measureRate, type Metric } from '../common/metrics';
 
 const MIN_MATCH_IOU = 0.3;
+/** A box that overlaps damage by this fraction of the smaller of the two points the user at it. */
+const MIN_FLAG_CONTAINMENT = 0.5;
 
 export interface PhotoResult extends LabelledPhoto {
   isRejected: boolean;
   /** Empty when `isRejected`. */
   findings: PaintDetection[];
+  suggestions: PaintDetection[];
+}
+
+/** The results of photos that the evaluation derives from those of the dataset. */
+export interface VariantResults {
+  /** The undamaged cars, framed closely. */
+  closeUps: readonly PhotoResult[];
+  /** The photos with visible damage, turned by 90°. */
+  sideways: readonly PhotoResult[];
+  /** The photos with visible damage, between black bars. */
+  screenshots: readonly PhotoResult[];
 }
 
 function isMatch(finding: PaintDetection, label: Label): boolean {
@@ -22,8 +35,28 @@ function findSameKindMatch({ findings }: PhotoResult, label: Label): PaintDetect
   return findings.find((finding) => finding.kind === label.kind && isMatch(finding, label));
 }
 
-function getVisibleDamage({ labels }: PhotoResult): Label[] {
+function getVisibleDamage({ labels }: LabelledPhoto): Label[] {
   return labels.filter(({ kind, isVisible }) => isVisible && kind !== 'other_damage');
+}
+
+export function hasVisibleDamage(photo: LabelledPhoto): boolean {
+  return getVisibleDamage(photo).length > 0;
+}
+
+function isDamageFound(result: PhotoResult): boolean {
+  return getVisibleDamage(result).some((label) =>
+    result.findings.some((finding) => isMatch(finding, label)),
+  );
+}
+
+function getFlags({ findings, suggestions }: PhotoResult): PaintDetection[] {
+  return [...findings, ...suggestions];
+}
+
+function isDamageFlagged(result: PhotoResult): boolean {
+  return getVisibleDamage(result).some((label) =>
+    getFlags(result).some(({ box }) => computeContainment(box, label.box) >= MIN_FLAG_CONTAINMENT),
+  );
 }
 
 function hasFindings({ findings }: PhotoResult): boolean {
@@ -52,12 +85,12 @@ function measureRates(outcomesByName: Record<string, boolean[]>): Record<string,
   );
 }
 
-/** Scores real photos. `closeUpResults` are the undamaged cars of `results`, framed closely. */
+/** Scores real photos. */
 export function measureRealMetrics(
   results: readonly PhotoResult[],
-  closeUpResults: readonly PhotoResult[],
+  { closeUps, sideways, screenshots }: VariantResults,
 ): Record<string, Metric> {
-  const damaged = results.filter((result) => getVisibleDamage(result).length > 0);
+  const damaged = results.filter(hasVisibleDamage);
   const undamaged = results.filter(isUndamagedCar);
   const recallEntries = DAMAGE_KINDS.map((kind): [string, boolean[]] => [
     `recall_${kind}`,
@@ -68,19 +101,18 @@ export function measureRealMetrics(
     ),
   ]);
   return measureRates({
-    image_level_recall: damaged.map((result) =>
-      getVisibleDamage(result).some((label) =>
-        result.findings.some((finding) => isMatch(finding, label)),
-      ),
-    ),
+    image_level_recall: damaged.map(isDamageFound),
     box_precision: damaged.flatMap(getPrecisionOutcomes),
     ...Object.fromEntries(recallEntries),
     clean_false_positive_rate: undamaged.map(hasFindings),
-    close_up_false_positive_rate: closeUpResults.map(hasFindings),
-    clean_aging_rate: [
-      ...undamaged,
-      ...closeUpResults.filter((result) => !result.isCloseUpCrop),
-    ].map(({ findings }) => findings.some(({ kind }) => kind === 'aging')),
+    flagged_recall: damaged.map(isDamageFlagged),
+    clean_flagged_rate: undamaged.map((result) => getFlags(result).length > 0),
+    sideways_recall: sideways.map(isDamageFound),
+    screenshot_recall: screenshots.map(isDamageFound),
+    close_up_false_positive_rate: closeUps.map(hasFindings),
+    clean_aging_rate: [...undamaged, ...closeUps.filter((result) => !result.isCloseUpCrop)].map(
+      ({ findings }) => findings.some(({ kind }) => kind === 'aging'),
+    ),
     non_car_rejection_rate: results
       .filter(({ isCar }) => !isCar)
       .map(({ isRejected }) => isRejected),

@@ -23,9 +23,10 @@ function measurePhoto(overrides: Partial<PhotoResult>) {
     isRejected: false,
     labels: [LABEL],
     findings: [FINDING],
+    suggestions: [],
     ...overrides,
   };
-  return measureRealMetrics([result], []);
+  return measureRealMetrics([result], { closeUps: [], sideways: [], screenshots: [] });
 }
 
 describe('measureRealMetrics', () => {
@@ -59,6 +60,20 @@ describe('measureRealMetrics', () => {
       findings: [FINDING, { ...FINDING, box: DISTANT_BOX }],
     });
     expect(metrics.box_precision.sampleCount).toBe(1);
+  });
+
+  it('counts a suggestion on a small part of the damage toward flagged_recall', () => {
+    const suggestions = [{ ...FINDING, box: { ...BOX, w: 0.02 } }];
+    expect(measurePhoto({ findings: [], suggestions }).flagged_recall.value).toBe(1);
+  });
+
+  it('does not count a suggestion toward image_level_recall', () => {
+    expect(measurePhoto({ findings: [], suggestions: [FINDING] }).image_level_recall.value).toBe(0);
+  });
+
+  it('counts a suggestion on an undamaged car toward clean_flagged_rate', () => {
+    const metrics = measurePhoto({ labels: [], findings: [], suggestions: [FINDING] });
+    expect(metrics.clean_flagged_rate.value).toBe(1);
   });
 
   it('counts a finding on an undamaged car as a false positive', () => {

@@ -12,3 +12,8 @@ export interface DecodeOptions {
   crop: Box;
   size: Size;
 }
+
+/** A stored photo of the upright size `width` × `height`, of which any region can be decoded. */
+export interface PhotoSource extends Size {
+  decodeRegion: (options: DecodeOptions) => Promise<RgbaImage>;
+}

@@ -1,13 +1,14 @@
 import { quantile } from 'd3-array';
 
-import { BYTES_PER_PIXEL, type RgbaImage } from '@/analysis/image/types';
+import { BYTES_PER_PIXEL } from '@/analysis/image/types';
 import { toPixelRectangle, type Box } from '@/domain/common/geometry';
 import type { DepthClass } from '@/domain/paint/paint';
 
+import { mapBoxToRegion } from './regions';
+import type { ScratchCrop } from './scratchCrop';
+
 /** Rows, and as many columns, that are searched for the scratch. */
 const SCAN_LINE_COUNT = 12;
-/** Distance from a scratch pixel to the paint that it is compared with. */
-const PAINT_DISTANCE_PX = 4;
 /** A scratch is as deep as its deeper parts; the top third of crossings may be trim or glints. */
 const DEPTH_QUANTILE = 0.65;
 /** Chosen on simulated scratches of the validation split. */
@@ -41,18 +42,28 @@ interface Axis {
   byteStride: number;
 }
 
-function createAxis(start: number, length: number, imageLength: number, byteStride: number): Axis {
-  return {
-    start: Math.max(start, PAINT_DISTANCE_PX),
-    end: Math.min(start + length, imageLength - PAINT_DISTANCE_PX),
-    byteStride,
-  };
+/** Returns the horizontal and vertical axis of `box`, without pixels that lack paint on one side. */
+function createAxes({ image, region, paintDistancePx }: ScratchCrop, box: Box): [Axis, Axis] {
+  const { left, top, width, height } = toPixelRectangle(mapBoxToRegion(box, region), image);
+  return [
+    {
+      start: Math.max(left, paintDistancePx),
+      end: Math.min(left + width, image.width - paintDistancePx),
+      byteStride: BYTES_PER_PIXEL,
+    },
+    {
+      start: Math.max(top, paintDistancePx),
+      end: Math.min(top + height, image.height - paintDistancePx),
+      byteStride: BYTES_PER_PIXEL * image.width,
+    },
+  ];
 }
 
 /** Returns the peak opacity on each of `SCAN_LINE_COUNT` lines that run `along` an axis. */
-function measureCrossings(data: Uint8Array, along: Axis, across: Axis): number[] {
+function measureCrossings(crop: ScratchCrop, along: Axis, across: Axis): number[] {
+  const { data } = crop.image;
   const lineSpacing = (across.end - across.start) / SCAN_LINE_COUNT;
-  const paintByteOffset = PAINT_DISTANCE_PX * along.byteStride;
+  const paintByteOffset = crop.paintDistancePx * along.byteStride;
   return Array.from({ length: SCAN_LINE_COUNT }, (_, lineIndex) => {
     const linePosition = Math.floor(across.start + (lineIndex + 0.5) * lineSpacing);
     let peakOpacity = 0;
@@ -68,13 +79,11 @@ function measureCrossings(data: Uint8Array, along: Axis, across: Axis): number[]
  * Estimates the depth of the scratch in `box`. A scuffed clear coat is a haze through which the
  * paint shows, a cut base coat hides part of its color, and primer or metal replaces it.
  */
-export function classifyScratchDepth(image: RgbaImage, box: Box): DepthClass {
-  const { left, top, width, height } = toPixelRectangle(box, image);
-  const horizontal = createAxis(left, width, image.width, BYTES_PER_PIXEL);
-  const vertical = createAxis(top, height, image.height, BYTES_PER_PIXEL * image.width);
+export function classifyScratchDepth(crop: ScratchCrop, box: Box): DepthClass {
+  const [horizontal, vertical] = createAxes(crop, box);
   const opacities = [
-    ...measureCrossings(image.data, horizontal, vertical),
-    ...measureCrossings(image.data, vertical, horizontal),
+    ...measureCrossings(crop, horizontal, vertical),
+    ...measureCrossings(crop, vertical, horizontal),
   ];
   const opacity = quantile(opacities, DEPTH_QUANTILE) ?? 0;
   if (opacity >= MIN_PRIMER_OPACITY) return 'primer/metal';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
+import type { DecodeOptions, PhotoSource, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
 import type { ModelName } from '@/analysis/modelNames';
 import {
@@ -37,9 +37,16 @@ export function getDecodeOptions(photo: Photo): DecodeOptions {
     : getPaintDecodeOptions(photo);
 }
 
-export async function decodePhoto(services: Services, photo: Photo): Promise<RgbaImage> {
-  const uri = await resolveMediaUri(services.fileStorage, photo.localUri);
-  return services.imageDecoder.decodePixels(uri, getDecodeOptions(photo));
+function createPhotoSource(services: Services, { localUri, width, height }: Photo): PhotoSource {
+  const decodeRegion = async (options: DecodeOptions) => {
+    const uri = await resolveMediaUri(services.fileStorage, localUri);
+    return services.imageDecoder.decodePixels(uri, options);
+  };
+  return { width, height, decodeRegion };
+}
+
+export function decodePhoto(services: Services, photo: Photo): Promise<RgbaImage> {
+  return createPhotoSource(services, photo).decodeRegion(getDecodeOptions(photo));
 }
 
 /** Creates a cache of promises that evicts a failure when another attempt can succeed. */
@@ -65,14 +72,18 @@ export function createAnalyzers(services: Services): Analyzers {
 
   function createPhotoAnalyzer<Result>(
     type: PhotoCheckType,
-    analyzeImage: (image: RgbaImage, model: Model) => Promise<Result>,
+    analyzeImage: (image: RgbaImage, model: Model, source: PhotoSource) => Promise<Result>,
   ): PhotoAnalyzer<Result> {
     const getCachedResult = createPromiseCache<Result>();
     return (photo, image) => {
       const queuedImage = enqueue.pendingCount < MAX_QUEUED_IMAGE_COUNT ? image : undefined;
       return getCachedResult(photo.id, () =>
         enqueue(async () =>
-          analyzeImage(queuedImage ?? (await decodePhoto(services, photo)), await getModel(type)),
+          analyzeImage(
+            queuedImage ?? (await decodePhoto(services, photo)),
+            await getModel(type),
+            createPhotoSource(services, photo),
+          ),
         ),
       );
     };
@@ -81,6 +92,6 @@ export function createAnalyzers(services: Services): Analyzers {
   return {
     getModel,
     paint: createPhotoAnalyzer('paint', analyzePaintPhoto),
-    tire: createPhotoAnalyzer('tire', analyzeTirePhoto),
+    tire: createPhotoAnalyzer('tire', (image, model) => analyzeTirePhoto(image, model)),
   };
 }

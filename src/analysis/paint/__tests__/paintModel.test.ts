@@ -6,6 +6,7 @@ import { MIN_AGING_FINDING_SCORE } from '@/domain/paint/paint';
 
 import { loadModel } from '../../../../scripts/common/loadModel';
 import { analyzePhotoFile } from '../../../../scripts/paint/analyzePhotoFile';
+import { createScreenshot, createSidewaysPhoto } from '../../../../scripts/paint/photoVariants';
 import { computeIou } from '../boxOverlap';
 
 /** Where training/paint/generate_samples.py draws the scratch of scratch.jpg. */
@@ -88,6 +89,15 @@ describe('the shipped paint model', () => {
     const scale = 1024 / PORTRAIT_CROP.width;
     const expectedBox = { ...SCRATCH_BOX, x: SCRATCH_BOX.x * scale, w: SCRATCH_BOX.w * scale };
     expect(await measureBestFindingIou(portrait, expectedBox)).toBeGreaterThan(MIN_IOU);
+  });
+
+  it.each([
+    ['sideways photo', createSidewaysPhoto],
+    ['screenshot', createScreenshot],
+  ])('boxes the scratch in a %s', async (_description, createVariant) => {
+    const { source, mapBox } = await createVariant('dev/samples/paint/scratch.jpg');
+    const { findings } = await analyzePhotoFile(source, model);
+    expect(computeIou(findings[0].box, mapBox(SCRATCH_BOX))).toBeGreaterThan(MIN_IOU);
   });
 
   it('reports a scratch that spans the photo once', async () => {
