@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '@/domain/capture/photo';
 import { FULL_BOX, type Box } from '@/domain/common/geometry';
+import { useReportPhotoDisplay } from '@/hooks/usePhotoDisplay';
 import { useServices } from '@/hooks/useServices';
 import { colors } from '@/theme/tokens';
 
@@ -23,6 +24,7 @@ export function StoredPhoto({ photo, crop = FULL_BOX, contentFit = 'cover' }: St
   const { t } = useTranslation();
   const uri = useServices().fileStorage.getDocumentUri(photo.localUri);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const reportDisplay = useReportPhotoDisplay(uri);
 
   if (uri === failedUri) {
     return (
@@ -40,7 +42,11 @@ export function StoredPhoto({ photo, crop = FULL_BOX, contentFit = 'cover' }: St
         contentFit={contentFit}
         // Otherwise iOS decodes at full size, which takes 190 MB for 48 megapixels.
         enforceEarlyResizing={contentFit !== 'fill'}
-        onError={() => setFailedUri(uri)}
+        onDisplay={reportDisplay}
+        onError={() => {
+          setFailedUri(uri);
+          reportDisplay();
+        }}
         style={{
           position: 'absolute',
           left: `${(-100 * crop.x) / crop.w}%`,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useWindowClass } from '@/hooks/useLayout';
+import { PhotoDisplayContext, usePhotoDisplay } from '@/hooks/usePhotoDisplay';
 import { useServices } from '@/hooks/useServices';
 import { useShareFile } from '@/hooks/useShareFile';
 import { taskApi } from '@/store/taskApi';
@@ -22,12 +23,14 @@ function ShareOptions({ detail }: { detail: ReportDetail }) {
   const [createReportPdf] = taskApi.useCreateReportPdfMutation();
   const [nameReportImage] = taskApi.useNameReportImageMutation();
   const cardRef = useRef<View>(null);
+  const { displayPromises, waitForPhotos } = usePhotoDisplay();
 
   async function sharePdf() {
     shareFile(await createReportPdf(detail).unwrap(), 'pdf');
   }
 
   async function shareImage() {
+    await waitForPhotos();
     const imageUri = await exporter.captureView(cardRef);
     shareFile(await nameReportImage({ detail, imageUri }).unwrap(), 'png');
   }
@@ -48,7 +51,9 @@ function ShareOptions({ detail }: { detail: ReportDetail }) {
       {isShort && buttons}
       <Figure label={t('sharing.preview')} style={styles.preview}>
         <View ref={cardRef} collapsable={false} style={styles.opaque}>
-          <SummaryCard detail={detail} />
+          <PhotoDisplayContext value={displayPromises}>
+            <SummaryCard detail={detail} />
+          </PhotoDisplayContext>
         </View>
       </Figure>
       {!isShort && buttons}

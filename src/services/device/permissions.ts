@@ -18,9 +18,13 @@ export function createPermissions(): Permissions {
   const refusedNames = new Set<PermissionName>();
 
   // Android also reports `denied` before the first notification prompt and after an "Only this
-  // time" grant expires. Those can be requested, unless the user has refused since launch.
+  // time" grant expires. Those can be requested, unless the user has refused since launch
+  // and not granted it afterwards.
   function getResponseStatus(name: PermissionName, response: PermissionResponse): PermissionStatus {
-    if (response.granted) return 'granted';
+    if (response.granted) {
+      refusedNames.delete(name);
+      return 'granted';
+    }
     return response.canAskAgain && !refusedNames.has(name) ? 'undetermined' : 'denied';
   }
 
