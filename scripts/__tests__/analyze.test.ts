@@ -85,6 +85,26 @@ describe('npm run analyze -- engine', () => {
   });
 });
 
+describe('npm run analyze -- coin', () => {
+  it('prints a depth or an error code for each file', () => {
+    const files = ['deep', 'steep', 'no-coin'].map((name) => `dev/samples/coin/${name}.jpg`);
+
+    expect(runAnalyze('coin', '--coin-diameter-mm', '24.26', ...files).results).toEqual([
+      { file: files[0], depthMm: expect.closeTo(6, 0) },
+      { file: files[1], errorCode: 'COIN_VIEW_TOO_STEEP' },
+      { file: files[2], errorCode: 'COIN_NOT_FOUND' },
+    ]);
+  });
+
+  it('fails without a diameter', () => {
+    expect(runAnalyze('coin', 'dev/samples/coin/deep.jpg')).toEqual({
+      status: 1,
+      results: [],
+      stderr: expect.stringContaining('--coin-diameter-mm must be a positive number'),
+    });
+  });
+});
+
 describe('npm run analyze', () => {
   it('prints a box for each paint finding', () => {
     const [{ findings }] = runAnalyze('paint', 'dev/samples/paint/scratch.jpg').results;

@@ -1,7 +1,8 @@
+import { getCenterSquare } from '@/analysis/image/centerSquare';
 import type { DecodeOptions, RgbaImage } from '@/analysis/image/types';
 import type { Model } from '@/analysis/model';
 import { CodedError } from '@/domain/common/errors';
-import type { Box, Size } from '@/domain/common/geometry';
+import { FULL_BOX, type Box, type Size } from '@/domain/common/geometry';
 import type { TreadEstimate } from '@/domain/tire/tire';
 
 export const TIRE_MODEL_VERSION = 'tire-1.1';
@@ -9,16 +10,12 @@ export const TIRE_MODEL_VERSION = 'tire-1.1';
 const INPUT_SIZE: Size = { width: 448, height: 448 };
 const MIN_TREAD_PROBABILITY = 0.5;
 
-function getCenterSquare({ width, height }: Size): Box {
-  const side = Math.min(width, height);
-  const w = side / width;
-  const h = side / height;
-  return { x: (1 - w) / 2, y: (1 - h) / 2, w, h };
-}
-
-/** `guideFrame` is the camera's square guide in photo coordinates, or null for an imported photo. */
+/**
+ * `guideFrame` is the camera's guide in photo coordinates, or null for an imported photo. The center
+ * square of a portrait frame keeps its whole width, and so the whole tread, without distortion.
+ */
 export function getTireDecodeOptions(photoSize: Size, guideFrame: Box | null): DecodeOptions {
-  return { crop: guideFrame ?? getCenterSquare(photoSize), size: INPUT_SIZE };
+  return { crop: getCenterSquare(photoSize, guideFrame ?? FULL_BOX), size: INPUT_SIZE };
 }
 
 /** The input is the RGBA pixels, then one byte that bypasses the graph's contrast normalization. */

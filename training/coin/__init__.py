@@ -1,0 +1,1 @@
+"""Ray-cast photos of a coin in a tread groove, for tuning and testing the coin locator."""
