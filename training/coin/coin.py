@@ -78,6 +78,8 @@ def render_face(rng: np.random.Generator, scene: Scene, rays: Rays, light: Field
     sheen = rng.normal(0, 0.25) * FACE_GRID.x_mm - rng.uniform(0, 0.35) * FACE_GRID.y_mm
     grain = 0.04 * create_noise(rng, FACE_GRID, 0.008)
     shading = np.exp(1.6 * highlights - 1.5 * recesses + stains + sheen + grain)
+    glints = np.clip(2 * np.hypot(slope_down, slope_right) + highlights - 0.5, 0, 1)
+    shading *= scene.face_brightness + (1 - scene.face_brightness) * glints
 
     radii = np.hypot(x, y)
     albedo = np.where(radii[..., None] < CORE_RADIUS, scene.core_color, scene.ring_color)

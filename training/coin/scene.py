@@ -32,6 +32,8 @@ class Scene:
     core_color: Color = SILVER
     # The strength of the stains on the coin, in natural-log units of albedo.
     tarnish: float = 0.07
+    # Below 1, a polished face mirrors dark surroundings, and only its relief glints.
+    face_brightness: float = 1.0
     # The distance from the near wall's top edge to the coin's face.
     gap_mm: float = 0.7
     lean_deg: float = 0.0
@@ -64,6 +66,7 @@ def draw_scene(rng: np.random.Generator) -> Scene:
         ring_color=ring_color,
         core_color=other_color if rng.random() < 0.3 else ring_color,
         tarnish=rng.uniform(0.03, 0.35),
+        face_brightness=rng.uniform(0.06, 0.4) if rng.random() < 0.3 else 1.0,
         gap_mm=rng.uniform(0.3, 2.2),
         lean_deg=rng.normal(0, 3),
         rubber_albedo=rng.uniform(0.025, 0.12),

@@ -101,10 +101,11 @@ def render_tread(rng: np.random.Generator, scene: Scene, rays: Rays, light: Fiel
     if scene.has_coin:
         direct *= compute_coin_shadow(scene, points, light)
 
-    mottling = scene.rubber_mottling * create_fractal_noise(rng, GRID, rng.uniform(2, 9))
+    mottling = create_fractal_noise(rng, GRID, rng.uniform(2, 9))
     specks = np.clip(create_noise(rng, GRID, 0.5) - 2.6, 0, 0.5)
     albedo = scene.rubber_albedo * (
-        np.exp(sample_texture(mottling, points)) + 4 * sample_texture(specks, points)
+        np.exp(scene.rubber_mottling * sample_texture(mottling, points))
+        + 4 * sample_texture(specks, points)
     )
     radiance = albedo * sky_visibility * (0.25 + 0.3 * normals[..., 2] + direct)
     warmth = rng.normal(0, 0.08)
