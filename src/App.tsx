@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -40,26 +41,28 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <ServicesContext value={services}>
-          <TapLockProvider>
-            <SheetStackProvider>
-              <ToastHost>
-                {launch.phase === 'ready' ? (
-                  <StoreProvider store={launch.store}>
-                    <ErrorBoundary
-                      FallbackComponent={CrashScreen}
-                      onError={(error) => logError('render screen', error)}
-                    >
-                      <RootNavigator />
-                    </ErrorBoundary>
-                  </StoreProvider>
-                ) : (
-                  <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
-                )}
-              </ToastHost>
-            </SheetStackProvider>
-          </TapLockProvider>
-        </ServicesContext>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <TapLockProvider>
+              <SheetStackProvider>
+                <ToastHost>
+                  {launch.phase === 'ready' ? (
+                    <StoreProvider store={launch.store}>
+                      <ErrorBoundary
+                        FallbackComponent={CrashScreen}
+                        onError={(error) => logError('render screen', error)}
+                      >
+                        <RootNavigator />
+                      </ErrorBoundary>
+                    </StoreProvider>
+                  ) : (
+                    <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
+                  )}
+                </ToastHost>
+              </SheetStackProvider>
+            </TapLockProvider>
+          </ServicesContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,34 +1,31 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 import { ErrorHandlerContext } from '@/hooks/useAction';
+import { useSheetMotion } from '@/hooks/useSheetMotion';
 import { describeError } from '@/i18n/errorText';
 import { logError } from '@/services/diagnostics/errorLog';
-import { colors, durationsMs, radii, sizes, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
-import { AppText, MaxFontScaleContext } from './AppText';
+import { AppText, FIXED_BAR_FONT_SCALE, MaxFontScaleContext } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Layout';
+import { RevealingScrollView, ScrollIntoView } from './ScrollIntoView';
 import { SheetStackProvider, useIsSheetPresented } from './SheetStack';
 import { Notice } from './Status';
 import { useTapLock } from './TapLock';
 
-const SLIDE_DISTANCE = 80;
-
 export interface BottomSheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** The main action. It does not scroll, and stays above the keyboard. */
+  footer?: ReactNode;
 }
 
 /** Visible while mounted, unless a newer sheet is mounted too. */
@@ -37,19 +34,16 @@ export function BottomSheet(props: BottomSheetProps) {
 }
 
 /** The modal covers toasts, so errors of its own actions appear inside it. */
-function SheetModal({ title, onClose, children }: BottomSheetProps) {
+function SheetModal({ title, onClose, footer, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLocked } = useTapLock();
+  const { dismissSheet, isDismissing, dragGesture, handleLayout, sheetStyle, scrimStyle } =
+    useSheetMotion(onClose);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
-  // KeyboardAvoidingView notices only a keyboard that opens after it has mounted.
+  const paddingBottom = insets.bottom + spacing.screen;
+  // An open keyboard belongs to a field that the sheet covers.
   useEffect(() => Keyboard.dismiss(), []);
-
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  useEffect(() => {
-    offset.set(withTiming(0, { duration: durationsMs.fast }));
-  }, [offset]);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   function showError(error: unknown): void {
     logError('show error in sheet', error);
@@ -57,49 +51,69 @@ function SheetModal({ title, onClose, children }: BottomSheetProps) {
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.sm }]}
-      >
-        <Pressable
-          disabled={isLocked}
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-          <Row justify="space-between" style={styles.header}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.screen },
-            ]}
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+        >
+          <Pressable
+            aria-hidden
+            disabled={isLocked}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={dismissSheet}
+          />
+          <Animated.View
+            onAccessibilityEscape={dismissSheet}
+            onLayout={handleLayout}
+            style={[styles.sheet, isDismissing && styles.inert, sheetStyle]}
           >
-            {errorCode && <Notice tone="urgent" {...describeError(t, errorCode)} />}
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Row justify="space-between">
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
+                </Row>
+              </View>
+            </GestureDetector>
             <ErrorHandlerContext value={showError}>
-              <MaxFontScaleContext value={Infinity}>
-                {/* A nested sheet is presented by this modal's own view controller. */}
-                <SheetStackProvider>{children}</SheetStackProvider>
-              </MaxFontScaleContext>
+              <RevealingScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
+              >
+                {errorCode && (
+                  <ScrollIntoView>
+                    <Notice tone="urgent" {...describeError(t, errorCode)} />
+                  </ScrollIntoView>
+                )}
+                <MaxFontScaleContext value={Infinity}>
+                  {/* A nested sheet is presented by this modal's own view controller. */}
+                  <SheetStackProvider>{children}</SheetStackProvider>
+                </MaxFontScaleContext>
+              </RevealingScrollView>
+              {footer ? (
+                <View style={[styles.footer, { paddingBottom }]}>
+                  <MaxFontScaleContext value={FIXED_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+                </View>
+              ) : null}
             </ErrorHandlerContext>
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -109,6 +123,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
-  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  inert: { pointerEvents: 'none' },
+  header: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
   content: { gap: spacing.cardGap, paddingHorizontal: spacing.screen },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.cardGap },
 });

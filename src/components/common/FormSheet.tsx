@@ -5,10 +5,10 @@ import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
 import { ConfirmationContent, useDiscardChangesText, type Confirmation } from './ConfirmSheet';
 
-interface FormSheetProps extends BottomSheetProps {
+interface FormSheetProps extends Omit<BottomSheetProps, 'footer'> {
   isDirty: boolean;
   onSave: () => unknown;
-  /** Follows the Save button, so that the fields fit a short screen. */
+  /** Follows the fields, so that they fit a short screen. */
   instructions?: ReactNode;
   /** Replaces the form while set: iOS cannot reliably stack two modals. */
   confirmation?: Confirmation | null;
@@ -40,9 +40,12 @@ export function FormSheet({
   }
 
   return (
-    <BottomSheet title={title} onClose={isDirty ? () => setIsDiscarding(true) : onClose}>
+    <BottomSheet
+      title={title}
+      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      footer={<Button label={t('common.save')} onPress={onSave} />}
+    >
       {children}
-      <Button label={t('common.save')} onPress={onSave} />
       {instructions}
     </BottomSheet>
   );

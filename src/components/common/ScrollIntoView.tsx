@@ -1,12 +1,15 @@
 import {
   createContext,
   useContext,
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   type PropsWithChildren,
   type Ref,
 } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/tokens';
 
@@ -28,8 +31,8 @@ export function RevealingScrollView({
       view.measureInWindow((_viewX, top, _viewWidth, height) => {
         const overflow = top + height + spacing.sm - (viewportTop + viewportHeight);
         // A view that is taller than the viewport keeps its top edge visible.
-        const distance = Math.min(overflow, top - viewportTop);
-        if (distance > 0) scrollView.scrollTo({ y: offsetY.current + distance });
+        const distance = Math.min(Math.max(overflow, 0), top - viewportTop);
+        if (distance !== 0) scrollView.scrollTo({ y: offsetY.current + distance });
       });
     });
   }
@@ -46,7 +49,21 @@ export function RevealingScrollView({
   );
 }
 
-/** Scrolls the screen down as far as needed to show `children` when they appear. */
+/** While `isFocused`, keeps the view that receives the returned ref clear of the keyboard. */
+export function useKeyboardReveal(isFocused: boolean) {
+  const revealView = useContext(RevealContext);
+  const viewRef = useRef<View>(null);
+  const revealOwnView = useEffectEvent(() => viewRef.current && revealView(viewRef.current));
+  useEffect(() => {
+    if (!isFocused) return;
+    if (KeyboardController.isVisible()) revealOwnView();
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => revealOwnView());
+    return () => subscription.remove();
+  }, [isFocused]);
+  return viewRef;
+}
+
+/** Scrolls as far as needed to show `children` when they appear. */
 export function ScrollIntoView({ children }: PropsWithChildren) {
   const revealView = useContext(RevealContext);
   const viewRef = useRef<View>(null);

@@ -17,6 +17,7 @@ import { getFontStyle, TEXT_VARIANTS } from '@/theme/typography';
 import { Caption, useMaxFontScale } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { useKeyboardReveal } from './ScrollIntoView';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   control: Control<Values, unknown, Output>;
@@ -40,12 +41,17 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useKeyboardReveal(isFocused);
   const maxFontScale = useMaxFontScale('body');
   const errorText = error && describeInputIssue(t, error.message as InputIssue);
   useAnnouncement(errorText);
 
   return (
-    <View style={[styles.field, isFocused && styles.focused, error && styles.invalid]}>
+    <View
+      ref={fieldRef}
+      collapsable={false}
+      style={[styles.field, isFocused && styles.focused, error && styles.invalid]}
+    >
       <Row gap={spacing.cardGap}>
         {icon && <Icon name={icon} color={isFocused ? colors.accent : colors.textMuted} />}
         <Column fill gap={0}>
