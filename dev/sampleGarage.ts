@@ -4,11 +4,13 @@ import { createRecordingProcessor } from '@/analysis/engine/recordingProcessor';
 import { DEFAULT_INNER_SIDES, type PhotoSubject } from '@/domain/capture/photo';
 import type { PhotoCheckType } from '@/domain/common/check';
 import { ROAD_POSITIONS } from '@/domain/tire/tire';
+import { createGaugeMeasurement } from '@/domain/tire/tireReading';
 import { getDeviceLanguage } from '@/i18n/deviceLocale';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { importPhoto } from '@/services/capture/importPhoto';
 import { saveCapture, type CaptureContent } from '@/services/capture/saveCapture';
 import { openAppResources, type ServiceContext } from '@/services/context';
+import { createSequenceClock } from '@/services/database/sequenceClock';
 import { listVehicles, saveVehicle } from '@/services/garage/vehicles';
 import type { Services } from '@/services/services';
 import { loadSettings, saveSettings } from '@/services/storage/preferences';
@@ -34,9 +36,9 @@ async function importSamples(
   const photos = [];
   for (const { name, subject } of samples) {
     const sourceUri = await createSamplePhotoFile(context, type, name);
-    photos.push((await importPhoto(context, { type, sourceUri, subject, guide: null })).photo);
+    photos.push((await importPhoto(context, { sourceUri, subject, guide: null })).photo);
   }
-  return { type, photos, gaugeEntries: [] };
+  return { type, photos, measurements: [] };
 }
 
 async function createContent(
@@ -47,22 +49,27 @@ async function createContent(
   if ('paintPhotos' in capture) {
     const samples = capture.paintPhotos.map(([zone, name]) => ({
       name,
-      subject: { zone, tirePosition: null, innerSide: null },
+      subject: { type: 'paint' as const, zone, panel: null },
     }));
     return importSamples(context, 'paint', samples);
   }
   if ('tirePhotos' in capture) {
     const samples = ROAD_POSITIONS.map((tirePosition, index) => ({
       name: capture.tirePhotos[index],
-      subject: { zone: null, tirePosition, innerSide: DEFAULT_INNER_SIDES[tirePosition] },
+      subject: {
+        type: 'tire' as const,
+        tirePosition,
+        innerSide: DEFAULT_INNER_SIDES[tirePosition],
+      },
     }));
     return importSamples(context, 'tire', samples);
   }
-  const gaugeEntries = ROAD_POSITIONS.map((position, index) => {
+  const measurements = ROAD_POSITIONS.map((position, index) => {
     const depthMm = capture.gaugeDepthsMm[index];
-    return { position, innerMm: depthMm, centerMm: depthMm + 0.4, outerMm: depthMm + 0.3 };
+    const depths = { innerMm: depthMm, centerMm: depthMm + 0.4, outerMm: depthMm + 0.3 };
+    return createGaugeMeasurement(position, depths, context.sequenceClock.getMeasurementTime());
   });
-  return { type: 'tire', photos: [], gaugeEntries };
+  return { type: 'tire', photos: [], measurements };
 }
 
 /** Fills an empty garage by passing sample media through the real pipeline and models. */
@@ -76,11 +83,12 @@ export async function seedSampleGarage(services: Services): Promise<void> {
   for (const { details, checks } of SAMPLE_VEHICLES) {
     const vehicleId = await saveVehicle(context, { details });
     for (const { ageDays, odometer, ...capture } of checks) {
-      const content = await createContent(context, capture);
-      const reportId = await saveCapture(context, {
+      const checkedAt = subDays(Date.now(), ageDays).getTime();
+      const pastContext = { ...context, sequenceClock: createSequenceClock(() => checkedAt) };
+      const content = await createContent(pastContext, capture);
+      const reportId = await saveCapture(pastContext, {
         vehicleId,
         inspectionId: null,
-        createdAt: subDays(Date.now(), ageDays).getTime(),
         reading: { odometer, odoUnit: 'km' },
         content,
       });

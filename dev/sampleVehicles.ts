@@ -1,5 +1,5 @@
 import type { VehicleDetails } from '@/domain/garage/vehicle';
-import type { BodyZone } from '@/domain/paint/paint';
+import type { BodyZone } from '@/domain/paint/bodyAreas';
 
 import type { SamplePhotoName } from './options';
 import type { SimulatedSound } from './simulation/synthesizeSound';

@@ -1,7 +1,5 @@
 import type { AudioChunk } from '@/analysis/engine/audioChunk';
 import { SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
-import type { GaugeEntry } from '@/domain/capture/draft';
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 import {
   ENGINE_ISSUES,
   getSeverity,
@@ -10,16 +8,28 @@ import {
 } from '@/domain/engine/engine';
 import type { Vehicle, VehicleDetails } from '@/domain/garage/vehicle';
 import type { Inspection } from '@/domain/inspection/inspection';
-import { BODY_ZONES, type BodyZone, type PaintFinding } from '@/domain/paint/paint';
-import { getReportOverall, type Report, type ReportPhoto } from '@/domain/reports/report';
+import { BODY_ZONES, type BodyZone } from '@/domain/paint/bodyAreas';
+import { type PaintFinding } from '@/domain/paint/paint';
+import type {
+  EngineReport,
+  PaintPhoto,
+  PaintReport,
+  TirePhoto,
+  TireReport,
+} from '@/domain/reports/report';
 import { createSettingsSchema, type Settings } from '@/domain/settings/settings';
 import {
   createTreadProfile,
   DEFAULT_ALERT_THRESHOLD_MM,
-  getTireSafety,
   type TirePosition,
-  type TireReading,
+  type TreadDepths,
 } from '@/domain/tire/tire';
+import {
+  assessMeasurement,
+  createGaugeMeasurement,
+  type ManualMeasurement,
+  type TireReading,
+} from '@/domain/tire/tireReading';
 
 export const TIMESTAMP = Date.UTC(2026, 5, 15, 12);
 
@@ -46,31 +56,63 @@ export function createVehicleDetails(overrides: Partial<VehicleDetails> = {}): V
 
 export function createVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   const timestamps = { createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
-  return { ...createVehicleDetails(), id: 'vehicle-1', ...timestamps, ...overrides };
+  const listing = { coverPhoto: null, askingPrice: null, currency: null };
+  const archive = { archivedAt: null, archiveReason: null };
+  return {
+    ...createVehicleDetails(),
+    id: 'vehicle-1',
+    odometerAt: null,
+    ...timestamps,
+    ...listing,
+    ...archive,
+    ...overrides,
+  };
 }
 
-/** `overall` follows the findings and readings. */
-export function createReport(overrides: Partial<Omit<Report, 'overall'>> = {}): Report {
-  const report: Omit<Report, 'overall'> = {
-    id: 'report-1',
-    vehicleId: 'vehicle-1',
-    inspectionId: null,
+const REPORT_HEADER = {
+  id: 'report-1',
+  vehicleId: 'vehicle-1',
+  inspectionId: null,
+  createdAt: TIMESTAMP,
+  sequence: TIMESTAMP,
+  odometer: null,
+  odoUnit: 'km',
+  status: 'complete',
+  modelVersion: 'test',
+  durationMs: 100,
+  note: null,
+  errorCode: null,
+} as const;
+
+export function createEngineReport(overrides: Partial<EngineReport> = {}): EngineReport {
+  return {
+    ...REPORT_HEADER,
     type: 'engine',
-    createdAt: TIMESTAMP,
-    odometer: null,
-    odoUnit: 'km',
-    status: 'complete',
-    modelVersion: 'test',
-    durationMs: 100,
-    note: null,
-    errorCode: null,
-    photos: [],
-    engineFindings: [],
+    engineFindings: createEngineFindings(),
+    clippingRatio: 0,
+    ...overrides,
+  };
+}
+
+export function createPaintReport(overrides: Partial<PaintReport> = {}): PaintReport {
+  return {
+    ...REPORT_HEADER,
+    type: 'paint',
+    photos: [createPaintPhoto()],
     paintFindings: [],
+    ...overrides,
+  };
+}
+
+export function createTireReport(overrides: Partial<TireReport> = {}): TireReport {
+  return {
+    ...REPORT_HEADER,
+    type: 'tire',
+    photos: [],
+    coinPhotos: [],
     tireReadings: [],
     ...overrides,
   };
-  return { ...report, overall: getReportOverall(report) };
 }
 
 export function createEngineFindings(
@@ -82,71 +124,116 @@ export function createEngineFindings(
   });
 }
 
-export function createPhoto(overrides: Partial<ReportPhoto> = {}): ReportPhoto {
-  const id = overrides.id ?? 'photo-1';
+function createCapturedImage(id = 'photo-1') {
+  const file = { id, localUri: `media/${id}.jpg`, width: 3000, height: 4000, contentHash: null };
   return {
-    id,
-    localUri: `media/${id}.jpg`,
+    ...file,
     capturedAt: TIMESTAMP,
-    width: 3000,
-    height: 4000,
-    zone: null,
-    tirePosition: null,
-    innerSide: null,
+    sequence: TIMESTAMP,
     guideFrame: null,
+    qualityIssue: null,
     errorCode: null,
-    agingScore: null,
+  };
+}
+
+/** Returns an analyzed photo of the front. */
+export function createPaintPhoto(overrides: Partial<PaintPhoto> = {}): PaintPhoto {
+  return {
+    ...createCapturedImage(overrides.id),
+    type: 'paint',
+    reportId: 'report-1',
+    zone: 'front',
+    panel: null,
+    agingScore: 0,
+    ...overrides,
+  };
+}
+
+export function createTirePhoto(overrides: Partial<TirePhoto> = {}): TirePhoto {
+  return {
+    ...createCapturedImage(overrides.id),
+    type: 'tire',
+    tirePosition: 'FL',
+    innerSide: 'left',
     ...overrides,
   };
 }
 
 /** Returns a paint report without findings, with one analyzed photo of each of `zones`. */
-export function createCleanPaintReport(zones: readonly BodyZone[] = BODY_ZONES): Report {
-  const photos = zones.map((zone) => createPhoto({ id: zone, zone, agingScore: 0 }));
-  return createReport({ type: 'paint', photos });
+export function createCleanPaintReport(zones: readonly BodyZone[] = BODY_ZONES): PaintReport {
+  return createPaintReport({ photos: zones.map((zone) => createPaintPhoto({ id: zone, zone })) });
 }
 
 export function createPaintFinding(overrides: Partial<PaintFinding> = {}): PaintFinding {
   return {
     id: 'finding-1',
+    reportId: 'report-1',
     mediaId: 'photo-1',
+    zone: 'front',
+    panel: null,
+    sequence: TIMESTAMP,
     kind: 'dent',
     box: { x: 0.2, y: 0.3, w: 0.4, h: 0.2 },
     confidence: 0.9,
     depthClass: null,
     agingScore: null,
     origin: 'model',
+    isSuggestion: false,
+    confirmedAt: null,
     dismissedAt: null,
     ...overrides,
   };
 }
 
-export function createGaugeEntry(position: TirePosition, depthMm: number): GaugeEntry {
-  return { position, innerMm: depthMm, centerMm: depthMm, outerMm: depthMm };
+export function createEvenMeasurement(
+  position: TirePosition,
+  depthMm: number,
+  measuredAt = Date.now(),
+): ManualMeasurement {
+  const depths = { innerMm: depthMm, centerMm: depthMm, outerMm: depthMm };
+  return createGaugeMeasurement(position, depths, { measuredAt, sequence: measuredAt });
 }
 
-/** Zones default to `minMm`. `safety` follows the default alert threshold. */
-export function createTireReading(overrides: Partial<TireReading> = {}): TireReading {
-  const { minMm = 6, innerMm = minMm, centerMm = minMm, outerMm = minMm } = overrides;
+interface ReadingOptions extends Partial<TreadDepths> {
+  position?: TirePosition;
+  minMm?: number;
+  /** Makes it a photo reading. */
+  lowerBoundMm?: number;
+  reportId?: string;
+  measuredAt?: number;
+  sequence?: number;
+}
+
+/** Zones default to `minMm`. The assessment follows the default alert threshold. */
+export function createTireReading(options: ReadingOptions = {}): TireReading {
+  const { minMm = 6, innerMm = minMm, centerMm = minMm, outerMm = minMm, lowerBoundMm } = options;
+  const {
+    position = 'FL',
+    reportId = 'report-1',
+    measuredAt = TIMESTAMP,
+    sequence = measuredAt,
+  } = options;
   const profile = createTreadProfile({ innerMm, centerMm, outerMm });
-  return {
-    ...profile,
-    reportId: 'report-1',
-    measuredAt: TIMESTAMP,
-    position: 'FL',
-    safety: getTireSafety({ minMm: profile.minMm, alertThresholdMm: DEFAULT_ALERT_THRESHOLD_MM }),
-    isGaugeCheckNeeded: false,
-    measurementMethod: 'gauge',
-    mediaId: null,
-    lowerBoundMm: null,
-    upperBoundMm: null,
-    ...overrides,
+  const depth = {
+    id: `${reportId}-${position}`,
+    reportId,
+    position,
+    measuredAt,
+    sequence,
+    profile,
+    minMm: profile.minMm,
   };
-}
-
-export function createOverview(overrides: Partial<VehicleOverview> = {}): VehicleOverview {
-  const results = { engineReport: null, paintReport: null, tireReadings: [] };
-  return { vehicle: createVehicle(), ...results, ...overrides };
+  const method =
+    lowerBoundMm === undefined
+      ? { measurementMethod: 'gauge' as const, photoEstimate: null }
+      : {
+          measurementMethod: 'photo' as const,
+          mediaId: 'photo-1',
+          lowerBoundMm,
+          upperBoundMm: 2 * minMm - lowerBoundMm,
+          qualityIssue: null,
+        };
+  return assessMeasurement({ ...depth, ...method }, DEFAULT_ALERT_THRESHOLD_MM);
 }
 
 export function createInspection(overrides: Partial<Inspection> = {}): Inspection {
@@ -154,6 +241,7 @@ export function createInspection(overrides: Partial<Inspection> = {}): Inspectio
     id: 'inspection-1',
     vehicleId: 'vehicle-1',
     createdAt: TIMESTAMP,
+    sequence: TIMESTAMP,
     completedAt: null,
     odometer: null,
     odoUnit: 'km',

@@ -36,6 +36,7 @@ export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array
     keyValueStorage: createFakeKeyValueStorage(),
     modelRuntime: createFakeModelRuntime(),
     notificationScheduler: createFakeNotificationScheduler(),
+    openScratchConnection: () => createSqliteDatabase().openConnection(),
     openSqliteConnection: sqlite.openConnection,
     permissions: createFakePermissions(),
     sqlite,
@@ -50,8 +51,8 @@ export async function createTestContext(
   services = createTestServices(),
   settings: Partial<Settings> = {},
 ) {
-  const { database, analyzers } = await openAppResources(services);
-  return { ...services, database, analyzers, settings: createSettings(settings) };
+  const { database, analyzers, sequenceClock } = await openAppResources(services);
+  return { ...services, database, analyzers, sequenceClock, settings: createSettings(settings) };
 }
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;

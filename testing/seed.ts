@@ -2,17 +2,23 @@ import {
   createRecordingProcessor,
   type ProcessedRecording,
 } from '@/analysis/engine/recordingProcessor';
-import { DEFAULT_INNER_SIDES, type Photo, type PhotoSubject } from '@/domain/capture/photo';
+import {
+  DEFAULT_INNER_SIDES,
+  type Photo,
+  type PhotoSubject,
+  type TireSubject,
+} from '@/domain/capture/photo';
 import type { DistanceUnit } from '@/domain/common/units';
 import type { VehicleDetails } from '@/domain/garage/vehicle';
-import type { BodyZone } from '@/domain/paint/paint';
+import type { BodyArea } from '@/domain/paint/bodyAreas';
 import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { importPhoto } from '@/services/capture/importPhoto';
 import { saveCapture, type Capture, type CaptureContent } from '@/services/capture/saveCapture';
+import { createSequenceClock } from '@/services/database/sequenceClock';
 import { saveVehicle } from '@/services/garage/vehicles';
 
-import { createAudioChunk, createGaugeEntry, createVehicleDetails } from './builders';
+import { createAudioChunk, createEvenMeasurement, createVehicleDetails } from './builders';
 import type { TestContext } from './createTestServices';
 import { createPhotoFile } from './fakes/imageDecoder';
 import { createEngineOutput } from './modelOutputs/engine';
@@ -26,13 +32,12 @@ type TireResult = Parameters<typeof createTireOutput>[0];
 interface ReportOptions {
   vehicleId: string;
   inspectionId?: string | null;
-  /** Defaults to the current time, and increases with every report. */
+  /** The device clock during the check. By default it is the current time. */
   createdAt?: number;
   odometer?: number | null;
   odoUnit?: DistanceUnit;
 }
 
-let latestCreatedAt = 0;
 let defaultRecording: ProcessedRecording | undefined;
 
 export function createRecording(options?: Parameters<typeof createAudioChunk>[0]) {
@@ -47,10 +52,14 @@ export function getDefaultRecording(): ProcessedRecording {
 }
 
 export function createCapture(options: ReportOptions, content: CaptureContent): Capture {
-  latestCreatedAt = Math.max(Date.now(), latestCreatedAt + 1);
-  const { vehicleId, inspectionId = null, createdAt = latestCreatedAt } = options;
-  const { odometer = null, odoUnit = 'km' } = options;
-  return { vehicleId, inspectionId, createdAt, reading: { odometer, odoUnit }, content };
+  const { vehicleId, inspectionId = null, odometer = null, odoUnit = 'km' } = options;
+  return { vehicleId, inspectionId, reading: { odometer, odoUnit }, content };
+}
+
+/** Returns a context whose measurements are dated `createdAt` and ordered by that date. */
+function applyCheckDate(context: TestContext, { createdAt }: ReportOptions): TestContext {
+  if (createdAt === undefined) return context;
+  return { ...context, sequenceClock: createSequenceClock(() => createdAt) };
 }
 
 /** Resolves to the vehicle's id. */
@@ -61,17 +70,15 @@ export function addVehicle(context: TestContext, details: Partial<VehicleDetails
 /** Imports a paint photo, or a tire photo, and waits for its background analysis. */
 export async function addPhoto(
   context: TestContext,
-  { zone = null, tirePosition = null, innerSide }: Partial<PhotoSubject>,
+  options: Partial<BodyArea & Pick<TireSubject, 'tirePosition' | 'innerSide'>>,
 ): Promise<Photo> {
-  const type = tirePosition ? 'tire' : 'paint';
-  const defaultInnerSide = tirePosition && DEFAULT_INNER_SIDES[tirePosition];
-  const { photo } = await importPhoto(context, {
-    type,
-    sourceUri: createPhotoFile(context.fileStorage),
-    subject: { zone, tirePosition, innerSide: innerSide ?? defaultInnerSide },
-    guide: null,
-  });
-  await Promise.allSettled([context.analyzers[type](photo)]);
+  const { zone = 'front', panel = null, tirePosition, innerSide } = options;
+  const subject: PhotoSubject = tirePosition
+    ? { type: 'tire', tirePosition, innerSide: innerSide ?? DEFAULT_INNER_SIDES[tirePosition] }
+    : { type: 'paint', zone, panel };
+  const sourceUri = createPhotoFile(context.fileStorage);
+  const { photo } = await importPhoto(context, { sourceUri, subject, guide: null });
+  await Promise.allSettled([context.analyzers[subject.type](photo)]);
   return photo;
 }
 
@@ -81,7 +88,10 @@ export async function addReport(
   options: ReportOptions,
   content: CaptureContent,
 ): Promise<string> {
-  const reportId = await saveCapture(context, createCapture(options, content));
+  const reportId = await saveCapture(
+    applyCheckDate(context, options),
+    createCapture(options, content),
+  );
   const recording = content.type === 'engine' ? content.recording : undefined;
   await analyzeReport(context, { reportId, recording });
   return reportId;
@@ -89,22 +99,28 @@ export async function addReport(
 
 export function addEngineReport(
   context: TestContext,
-  { probabilities, ...options }: ReportOptions & { probabilities?: EngineResult },
+  {
+    probabilities,
+    isClipped,
+    ...options
+  }: ReportOptions & { probabilities?: EngineResult; isClipped?: boolean },
 ): Promise<string> {
   context.modelRuntime.setOutputs('engine', createEngineOutput(probabilities));
-  return addReport(context, options, { type: 'engine', recording: getDefaultRecording() });
+  const recording = { ...getDefaultRecording(), ...(isClipped && { clippingRatio: 0.2 }) };
+  return addReport(context, options, { type: 'engine', recording });
 }
 
 export async function addPaintReport(
   context: TestContext,
-  options: ReportOptions & { photos?: (PaintResult & { zone?: BodyZone })[] },
+  options: ReportOptions & { photos?: (PaintResult & Partial<BodyArea>)[] },
 ): Promise<string> {
+  const datedContext = applyCheckDate(context, options);
   const photos = [];
-  for (const { zone = 'front', ...result } of options.photos ?? [{}]) {
+  for (const { zone, panel, ...result } of options.photos ?? [{}]) {
     context.modelRuntime.setOutputs('paint', createPaintOutput(result));
-    photos.push(await addPhoto(context, { zone }));
+    photos.push(await addPhoto(datedContext, { zone, panel }));
   }
-  return addReport(context, options, { type: 'paint', photos, gaugeEntries: [] });
+  return addReport(context, options, { type: 'paint', photos, measurements: [] });
 }
 
 export async function addTireReport(
@@ -115,14 +131,20 @@ export async function addTireReport(
   },
 ): Promise<string> {
   const photos = [];
-  const gaugeEntries = [];
+  const measurements = [];
+  const datedContext = applyCheckDate(context, options);
   for (const position of TIRE_POSITIONS) {
     const depthMm = options.gaugeDepthsMm?.[position];
-    if (depthMm !== undefined) gaugeEntries.push(createGaugeEntry(position, depthMm));
+    if (depthMm !== undefined) {
+      measurements.push({
+        ...createEvenMeasurement(position, depthMm),
+        ...datedContext.sequenceClock.getMeasurementTime(),
+      });
+    }
     if (options.photos?.[position]) {
       context.modelRuntime.setOutputs('tire', createTireOutput(options.photos[position]));
-      photos.push(await addPhoto(context, { tirePosition: position }));
+      photos.push(await addPhoto(datedContext, { tirePosition: position }));
     }
   }
-  return addReport(context, options, { type: 'tire', photos, gaugeEntries });
+  return addReport(context, options, { type: 'tire', photos, measurements });
 }

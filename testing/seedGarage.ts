@@ -1,6 +1,6 @@
-import { recordTireChange } from '@/services/garage/tireChanges';
 import { startInspection } from '@/services/inspection/inspections';
 import { saveNote } from '@/services/reports/reportEdits';
+import { recordTireChange } from '@/services/tires/tireChanges';
 
 import type { TestContext } from './createTestServices';
 import { addEngineReport, addPaintReport, addTireReport, addVehicle } from './seed';
@@ -10,8 +10,7 @@ export async function addInspectedVehicle(context: TestContext) {
   const vehicleId = await addVehicle(context, { nickname: '小蓝 "Blue" 🚗' });
   await recordTireChange(context, {
     vehicleId,
-    change: { kind: 'rotation', pattern: 'cross' },
-    mountedAt: Date.now() - 1000,
+    action: { kind: 'rotation', pattern: 'cross' },
     odometer: 80_000,
     odoUnit: 'km',
   });

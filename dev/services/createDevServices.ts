@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { audioPlayer } from '@/services/device/audioPlayer';
+import { openScratchConnection } from '@/services/device/sqliteConnection';
 import type { Services } from '@/services/services';
 import { createVpicLookup } from '@/services/vin/vpicLookup';
 
@@ -36,6 +37,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     keyValueStorage: AsyncStorage,
     modelRuntime,
     notificationScheduler: createNotificationScheduler(options),
+    openScratchConnection,
     openSqliteConnection: () => openDevConnection(options),
     permissions: createPermissions(options),
     vinLookup: createVpicLookup({ fetch: createVpicFetch(options) }),

@@ -1,5 +1,5 @@
+import type { SqliteConnection } from '@/services/database/connection';
 import { openSqliteConnection } from '@/services/device/sqliteConnection';
-import type { SqliteConnection } from '@/services/services';
 
 import type { DevOptions } from '../options';
 

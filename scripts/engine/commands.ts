@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
 import type { Model } from '@/analysis/model';
-import { getEngineOverall } from '@/domain/engine/engine';
+import { getEngineStatus } from '@/domain/engine/engine';
 
 import { readClips } from './dataset';
 import { measureAccuracy, type ClipPrediction } from './metrics';
@@ -18,7 +18,11 @@ import type { Metric } from '../common/metrics';
 async function analyzeFile(filePath: string, model: Model) {
   const recording = processAudio(await readAudioFile(filePath));
   const { findings, rpm } = await analyzeEngine(recording, model);
-  return { overall: getEngineOverall(findings), findings, rpm };
+  return {
+    overall: getEngineStatus({ findings, clippingRatio: recording.clippingRatio }),
+    findings,
+    rpm,
+  };
 }
 
 /** Loads each `engine-<column>-<value>.tflite` that exists: the model trained without that value. */

@@ -9,9 +9,6 @@ export function useDraft(key: DraftKey) {
     state.drafts.find((draft) => hasDraftKey(draft, key)),
   );
   const draft = storedDraft ?? createEmptyDraft(key);
-  const { data: rejections = {} } = taskApi.useFindPhotoRejectionsQuery({
-    type: key.type,
-    photos: draft.photos,
-  });
+  const { data: rejections = {} } = taskApi.useFindPhotoRejectionsQuery(draft.photos);
   return { draft, rejections };
 }

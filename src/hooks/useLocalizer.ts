@@ -5,9 +5,11 @@ import type { RootState } from '@/store/createStore';
 
 import { useAppSelector } from './useStore';
 
-const selectLocalizer = createSelector([(state: RootState) => state.settings], createLocalizer, {
-  devModeChecks: { identityFunctionCheck: 'never' },
-});
+/** Depends on `today` so that relative dates are formatted again on a new day. */
+const selectLocalizer = createSelector(
+  [(state: RootState) => state.settings, (state: RootState) => state.today],
+  (settings) => createLocalizer(settings),
+);
 
 export function useLocalizer(): Localizer {
   return useAppSelector(selectLocalizer);

@@ -1,31 +1,43 @@
 import { useState } from 'react';
 
-import { isOdometerLower, type OdometerReading } from '@/domain/common/units';
+import type { OdometerReading } from '@/domain/common/units';
+import {
+  findOdometerProblem,
+  type DatedOdometer,
+  type OdometerProblem,
+} from '@/domain/garage/odometer';
 
 import { useLocalizer } from './useLocalizer';
 
-/** Wraps `submit` so that a reading below `lastReading` first needs the user's confirmation. */
+/**
+ * Wraps `submit` so that a reading below `previous`, or implausibly far above it, first needs the
+ * user's confirmation. `readAt` is the date of a reading from the past.
+ */
 export function useOdometerConfirmation<Reading extends OdometerReading>(
-  lastReading: OdometerReading,
+  previous: DatedOdometer,
   submit: (reading: Reading) => Promise<void>,
+  readAt?: number,
 ) {
   const { t, formatOdometer } = useLocalizer();
-  const [lowerReading, setLowerReading] = useState<Reading | null>(null);
+  const [question, setQuestion] = useState<{ reading: Reading; problem: OdometerProblem } | null>(
+    null,
+  );
 
   async function submitReading(reading: Reading) {
-    if (isOdometerLower(reading, lastReading)) setLowerReading(reading);
+    const problem = findOdometerProblem(reading, previous, readAt ?? Date.now());
+    if (problem) setQuestion({ reading, problem });
     else await submit(reading);
   }
 
-  const confirmation = lowerReading && {
-    title: t('odometer.lowerTitle'),
-    message: t('odometer.lowerMessage', {
-      entered: formatOdometer(lowerReading),
-      last: formatOdometer(lastReading),
+  const confirmation = question && {
+    title: t(`odometer.problems.${question.problem}`),
+    message: t('odometer.problemMessage', {
+      entered: formatOdometer(question.reading),
+      last: formatOdometer(previous),
     }),
-    confirmLabel: t('odometer.lowerConfirm'),
-    onConfirm: () => submit(lowerReading).then(() => setLowerReading(null)),
-    onCancel: () => setLowerReading(null),
+    confirmLabel: t('odometer.useReading'),
+    onConfirm: () => submit(question.reading).then(() => setQuestion(null)),
+    onCancel: () => setQuestion(null),
   };
   return { submitReading, confirmation };
 }

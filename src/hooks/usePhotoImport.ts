@@ -1,8 +1,7 @@
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
-import type { PhotoQualityIssue } from '@/analysis/image/photoQuality';
 import type { Draft } from '@/domain/capture/draft';
-import type { Photo, PhotoSubject } from '@/domain/capture/photo';
+import type { Photo, PhotoQualityIssue, PhotoSubject } from '@/domain/capture/photo';
 import type { PreviewGuide } from '@/services/capture/importPhoto';
 import type { CameraHandle } from '@/services/services';
 import { deleteMediaFiles } from '@/services/storage/mediaFiles';
@@ -26,7 +25,7 @@ export function usePhotoImport(draft: Draft, onPhotoAdded: (photo: Photo) => voi
   const showError = useContext(ErrorHandlerContext);
   const [importPhoto] = taskApi.useImportPhotoMutation();
   const [prompts, setPrompts] = useState<QualityPrompt[]>([]);
-  const key = { vehicleId: draft.vehicleId, type: draft.type };
+  const key = { vehicleId: draft.vehicleId, type: draft.type, target: draft.target };
 
   function addToDraft(photo: Photo): void {
     dispatch(draftActions.photoAdded({ key, photo }));
@@ -35,7 +34,6 @@ export function usePhotoImport(draft: Draft, onPhotoAdded: (photo: Photo) => voi
 
   async function importFile(sourceUri: string, subject: PhotoSubject, guide: PreviewGuide | null) {
     const { photo, qualityIssue } = await importPhoto({
-      ...key,
       sourceUri,
       subject,
       guide,

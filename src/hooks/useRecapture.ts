@@ -11,7 +11,8 @@ export function useRecapture(report: Report) {
     navigation.push(CAPTURE_ROUTES[report.type], {
       vehicleId: report.vehicleId,
       amendedReportId: canAmendReport(report, Date.now()) ? report.id : undefined,
-      initialZone: subject.zone,
-      initialPosition: subject.tirePosition,
+      ...(subject.type === 'paint'
+        ? { initialArea: { zone: subject.zone, panel: subject.panel } }
+        : { initialPosition: subject.tirePosition }),
     });
 }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
 import type { OdometerReading } from '@/domain/common/units';
-import type { CaptureParams } from '@/navigation/routes';
+import { getDraftKey, type CaptureParams } from '@/navigation/routes/capture';
 import type { CaptureContent } from '@/services/capture/saveCapture';
 import { databaseApi } from '@/store/databaseApi';
 import { draftActions } from '@/store/draftsSlice';
@@ -31,7 +31,6 @@ export function useSubmitCapture(params: CaptureParams, leaveGuard: LeaveGuard) 
     return saveCapture({
       vehicleId,
       inspectionId,
-      createdAt: Date.now(),
       reading,
       content,
     }).unwrap();
@@ -49,7 +48,7 @@ export function useSubmitCapture(params: CaptureParams, leaveGuard: LeaveGuard) 
     if (content.type === 'engine') {
       startAnalysis({ reportId, recording: content.recording });
     } else {
-      dispatch(draftActions.draftSubmitted({ vehicleId, type: content.type }));
+      dispatch(draftActions.draftSubmitted(getDraftKey(params, content.type)));
       startAnalysis({ reportId });
     }
   };

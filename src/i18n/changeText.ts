@@ -1,16 +1,20 @@
-import type { ReportChange, Trend } from '@/domain/reports/reportChanges';
+import type { EngineTrend, PaintTrend, ReportChange } from '@/domain/reports/reportChanges';
 import type { StatusText, Tone } from '@/theme/tones';
 
+import { describeArea } from './areaText';
 import type { Localizer } from './localizer';
 
-const TREND_TONES: Record<Trend, Tone> = {
+const TREND_TONES: Record<EngineTrend | PaintTrend, Tone> = {
+  first: 'attention',
+  dismissedBefore: 'fair',
   new: 'attention',
   worse: 'attention',
   better: 'fair',
   gone: 'ok',
 };
 
-export function describeChange({ t, formatDepth }: Localizer, change: ReportChange): StatusText {
+export function describeChange(localizer: Localizer, change: ReportChange): StatusText {
+  const { t, formatDepth } = localizer;
   switch (change.type) {
     case 'engine': {
       const issue = t(`engine.issues.${change.issue}.name`);
@@ -20,9 +24,12 @@ export function describeChange({ t, formatDepth }: Localizer, change: ReportChan
       };
     }
     case 'paint': {
-      const zone = t(`paint.zones.${change.zone}`);
-      const damage = t(`paint.counts.${change.kind}`, { count: change.count });
-      const text = t(`changes.paint.${change.trend}`, { zone, damage });
+      const label = describeArea(localizer, change.subject);
+      const damage = t('formats.labelAndText', {
+        label,
+        text: t(`paint.kinds.${change.subject.kind}`),
+      });
+      const text = t(`changes.paint.${change.trend}`, { damage });
       return { text, tone: TREND_TONES[change.trend] };
     }
     case 'tire': {

@@ -1,11 +1,11 @@
 import {
-  getHeardFaults,
-  MAX_CLIPPING_RATIO,
+  getDetectedFaults,
+  isClipped,
   STATUS_BY_SEVERITY,
   type EngineFinding,
   type Severity,
 } from '@/domain/engine/engine';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { EngineReportDetail } from '@/domain/reports/reportDetail';
 import type { StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';
@@ -13,7 +13,7 @@ import type { Localizer } from './localizer';
 const RPM_STEP = 50;
 
 export function describeEngineVerdict({ t }: Localizer, findings: readonly EngineFinding[]) {
-  const fault = getHeardFaults(findings).at(0);
+  const fault = getDetectedFaults(findings).at(0);
   if (!fault) return t('engine.verdicts.none');
   return t(`engine.verdicts.${fault.severity}`, { issue: t(`engine.issues.${fault.issue}.name`) });
 }
@@ -45,9 +45,9 @@ export function describeFrequency({ t }: Localizer, frequencyHz: number): string
 }
 
 /** Returns what limits the trust in an engine report. */
-export function listEngineCaveats({ t }: Localizer, { vehicle, recording }: ReportDetail) {
+export function listEngineCaveats({ t }: Localizer, { vehicle, recording }: EngineReportDetail) {
   const caveats: StatusText[] = [];
-  if (recording && recording.clippingRatio > MAX_CLIPPING_RATIO) {
+  if (recording && isClipped(recording)) {
     caveats.push({ text: t('engine.clippingCaveat'), tone: 'attention' });
   }
   if (vehicle.powertrain === 'diesel') {

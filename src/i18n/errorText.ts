@@ -8,7 +8,7 @@ import {
   MIN_MODEL_YEAR,
   type InputIssue,
 } from '@/domain/input/typedInput';
-import type { Report, ReportPhoto } from '@/domain/reports/report';
+import type { PhotoReport, ReportPhoto } from '@/domain/reports/report';
 
 import { joinDetails, type Localizer } from './localizer';
 import { describePhoto } from './paintText';
@@ -27,11 +27,16 @@ export function describeInputIssue(t: TFunction, issue: InputIssue): string {
 }
 
 /** Describes why `photo` has no result, and identifies it in the title. */
-export function describePhotoError(localizer: Localizer, report: Report, photo: ReportPhoto) {
+export function describePhotoError(localizer: Localizer, report: PhotoReport, photo: ReportPhoto) {
   const { t } = localizer;
   const { title, text } = describeError(t, photo.errorCode ?? 'INTERRUPTED');
-  const subject = photo.tirePosition
-    ? t(`tire.positions.${photo.tirePosition}`)
-    : describePhoto(localizer, report, report.photos.indexOf(photo));
+  const subject =
+    photo.type === 'tire'
+      ? t(`tire.positions.${photo.tirePosition}`)
+      : describePhoto(
+          localizer,
+          report,
+          report.photos.findIndex(({ id }) => id === photo.id),
+        );
   return { title: joinDetails(subject, title), text };
 }

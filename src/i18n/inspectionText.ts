@@ -1,17 +1,15 @@
-import { getVehicleStatus } from '@/domain/condition/vehicleOverview';
-import { getInspectionOverview, type InspectionDetail } from '@/domain/inspection/inspection';
+import type { InspectionDetail } from '@/domain/inspection/inspection';
 
+import { describeCondition, describeStatus } from './conditionText';
 import { joinDetails, type Localizer } from './localizer';
 import type { VerdictText } from './reportText';
-import { describeVehicleStatus } from './vehicleText';
 
 export function summarizeInspection(localizer: Localizer, detail: InspectionDetail): VerdictText {
-  const { t, formatDate, formatOdometer } = localizer;
-  const { vehicle, inspection } = detail;
-  const overview = getInspectionOverview(detail);
+  const { formatDate, formatOdometer } = localizer;
+  const { vehicle, inspection, condition } = detail;
   return {
-    headline: t(`inspection.verdicts.${getVehicleStatus(overview)}`),
-    status: describeVehicleStatus(localizer, overview),
+    headline: describeCondition(localizer, condition),
+    status: describeStatus(localizer, condition.status),
     subtitle: joinDetails(
       vehicle.nickname,
       formatDate(inspection.createdAt),

@@ -20,6 +20,8 @@ export function createLocalizer({ language, depthUnit }: Pick<Settings, 'languag
 
   const formatDate = (timestamp: number, pattern: DatePattern = 'date') =>
     format(timestamp, t(`formats.${pattern}`));
+  const formatRecentDate = (timestamp: number) =>
+    formatDate(timestamp, isThisYear(timestamp) ? 'dayAndMonth' : 'date');
   const formatDistance = (distance: number, unit: DistanceUnit) =>
     t('formats.distance', { value: distance.toLocaleString(language), unit: t(`units.${unit}`) });
   const formatDepthValue = (depthMm: number) => {
@@ -32,12 +34,14 @@ export function createLocalizer({ language, depthUnit }: Pick<Settings, 'languag
     language,
     depthUnit,
     formatDate,
+    /** Omits the current year. */
+    formatRecentDate,
     formatDistance,
     formatDepthValue,
     formatRelativeDate: (timestamp: number) => {
       if (isToday(timestamp)) return t('common.today');
       if (isYesterday(timestamp)) return t('common.yesterday');
-      return formatDate(timestamp, isThisYear(timestamp) ? 'dayAndMonth' : 'date');
+      return formatRecentDate(timestamp);
     },
     formatOdometer: ({ odometer, odoUnit }: OdometerReading) =>
       odometer === null ? null : formatDistance(odometer, odoUnit),

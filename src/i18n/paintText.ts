@@ -1,31 +1,32 @@
-import {
-  BODY_ZONES,
-  DAMAGE_KINDS,
-  getActiveFindings,
-  getAgingLevel,
-  type PaintFinding,
-} from '@/domain/paint/paint';
-import { getCheckedZones, type Report } from '@/domain/reports/report';
+import { assessPaintReport } from '@/domain/condition/reportCondition';
+import { DAMAGE_KINDS, getAgingLevel, type PaintFinding } from '@/domain/paint/paint';
+import type { PaintReport, PhotoReport } from '@/domain/reports/report';
 import { getAgingTone, type StatusText } from '@/theme/tones';
 
+import { describeArea, listUncheckedAreas } from './areaText';
 import { joinDetails, type Localizer } from './localizer';
 
-export function describePaintVerdict({ t, joinList }: Localizer, report: Report): string {
-  const findings = getActiveFindings(report.paintFindings);
-  if (findings.length === 0) return t('paint.noDamage');
+/** Counts defects, so that two photos of one scratch are one scratch. */
+export function describePaintVerdict({ t, joinList }: Localizer, report: PaintReport): string {
+  const { defects } = assessPaintReport(report);
+  if (defects.length === 0) return t('paint.noDamage');
   return joinList(
     DAMAGE_KINDS.flatMap((kind) => {
-      const count = findings.filter((finding) => finding.kind === kind).length;
+      const count = defects.filter(({ subject }) => subject.kind === kind).length;
       return count > 0 ? [t(`paint.counts.${kind}`, { count })] : [];
     }),
   );
 }
 
-export function describePhoto({ t }: Localizer, report: Report, photoIndex: number): string {
-  const { zone } = report.photos[photoIndex];
+export function describePhoto(
+  localizer: Localizer,
+  report: PhotoReport,
+  photoIndex: number,
+): string {
+  const photo = report.photos[photoIndex];
   return joinDetails(
-    zone && t(`paint.zones.${zone}`),
-    t('paint.photoNumber', { number: photoIndex + 1, total: report.photos.length }),
+    photo.type === 'paint' && describeArea(localizer, photo),
+    localizer.t('paint.photoNumber', { number: photoIndex + 1, total: report.photos.length }),
   );
 }
 
@@ -51,12 +52,10 @@ export function describeAging({ t }: Localizer, agingScore: number): StatusText 
   return { text: joinDetails(score, level), tone: getAgingTone(agingScore) };
 }
 
-/** Names the zones that the report says nothing about; null when it covers all six. */
-export function describeUncheckedZones({ t, joinList }: Localizer, report: Report): string | null {
-  const checkedZones = getCheckedZones(report);
-  const zones = BODY_ZONES.filter((zone) => !checkedZones.includes(zone));
-  if (zones.length === 0) return null;
-  return t('paint.uncheckedZones', {
-    zones: joinList(zones.map((zone) => t(`paint.zones.${zone}`))),
-  });
+/** Names the areas that the report says nothing about; null when it covers the whole body. */
+export function describeUncheckedZones(localizer: Localizer, report: PaintReport): string | null {
+  const areas = listUncheckedAreas(localizer, assessPaintReport(report).panels);
+  return areas.length > 0
+    ? localizer.t('condition.missing', { parts: localizer.joinList(areas) })
+    : null;
 }

@@ -1,8 +1,9 @@
-import type { Report } from '@/domain/reports/report';
+import { assessReport } from '@/domain/condition/reportCondition';
+import type { AssessedReport, Report } from '@/domain/reports/report';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
-import { isUncertain } from '@/domain/tire/tire';
 import type { StatusText } from '@/theme/tones';
 
+import { describeCheckStatus } from './conditionText';
 import { describeEngineVerdict } from './engineText';
 import { joinDetails, type Localizer } from './localizer';
 import { describePaintVerdict } from './paintText';
@@ -23,11 +24,13 @@ export function describeVerdict(localizer: Localizer, report: Report): string {
   }
 }
 
-export function describeReportStatus({ t }: Localizer, report: Report): StatusText {
-  if (report.overall === 'ok' && report.tireReadings.some(isUncertain)) {
-    return { text: t('status.uncertain'), tone: 'fair' };
+export function describeReportStatus(localizer: Localizer, report: AssessedReport): StatusText {
+  const { t } = localizer;
+  const { type, overall } = report;
+  if (overall === 'outdated') return { text: t('status.outdatedReport'), tone: 'outdated' };
+  if (overall) {
+    return describeCheckStatus(localizer, type, { ...assessReport(report), status: overall });
   }
-  if (report.overall) return { text: t(`status.${report.overall}`), tone: report.overall };
   return {
     text: t(report.status === 'analysing' ? 'status.analyzing' : 'status.failed'),
     tone: 'neutral',

@@ -1,24 +1,30 @@
 import { convertDistance, type DistanceUnit } from '@/domain/common/units';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReportDetail } from '@/domain/reports/reportDetail';
+import {
+  LEGAL_LIMIT_MM,
+  needsReplacement,
+  ROAD_POSITIONS,
+  type Uniformity,
+} from '@/domain/tire/tire';
 import {
   countRoadTires,
   findLowestReading,
-  isUncertain,
-  needsReplacement,
-  ROAD_POSITIONS,
+  getTreadAdvice,
+  TREAD_ADVICE,
   type TireReading,
-  type Uniformity,
-} from '@/domain/tire/tire';
+} from '@/domain/tire/tireReading';
+import { MAX_ESTIMATE_KM } from '@/domain/tire/tireWear';
 import { SAFETY_TONES, type StatusText } from '@/theme/tones';
 
 import type { Localizer } from './localizer';
 
 const ESTIMATE_STEP = 100;
+const LONG_ESTIMATE_STEP = 1000;
 
 export function describeTireVerdict({ t }: Localizer, readings: readonly TireReading[]): string {
   const safety = findLowestReading(readings)?.safety;
   if (!safety) return t('status.unchecked');
-  const uncertainCount = readings.filter(isUncertain).length;
+  const uncertainCount = readings.filter(({ status }) => status === 'uncertain').length;
   if (!needsReplacement(safety) && uncertainCount > 0) {
     return t('tire.verdicts.uncertain', { count: uncertainCount });
   }
@@ -31,11 +37,17 @@ export function describeTireVerdict({ t }: Localizer, readings: readonly TireRea
 
 export function describeSafety({ t }: Localizer, reading: TireReading | undefined): StatusText {
   if (!reading) return { text: t('status.unchecked'), tone: 'neutral' };
-  const tone = isUncertain(reading) ? 'fair' : SAFETY_TONES[reading.safety];
-  return { text: t(`tire.safetyLevels.${reading.safety}`), tone };
+  if (reading.status === 'uncertain') {
+    return { text: t('status.uncertainByCheck.tire'), tone: 'uncertain' };
+  }
+  return { text: t(`tire.safetyLevels.${reading.safety}`), tone: SAFETY_TONES[reading.safety] };
 }
 
-export function describeUniformity({ t }: Localizer, uniformity: Uniformity): StatusText {
+export function describeUniformity(
+  { t }: Localizer,
+  uniformity: Uniformity | undefined,
+): StatusText {
+  if (!uniformity) return { text: t('tire.notMeasured'), tone: 'neutral' };
   // Even wear is not shown as ok: a bald tire is evenly worn too.
   const tone = uniformity === 'even' ? 'fair' : 'attention';
   return { text: t(`tire.uniformities.${uniformity}`), tone };
@@ -47,47 +59,67 @@ export function describeRemainingDistance(
   unit: DistanceUnit,
 ): string {
   if (estReplaceKm === null) return t('tire.notEnoughHistory');
-  const stepCount = Math.round(convertDistance(estReplaceKm, 'km', unit) / ESTIMATE_STEP);
-  if (stepCount === 0) return t('tire.replaceNow');
-  return t('tire.aboutDistance', { distance: formatDistance(stepCount * ESTIMATE_STEP, unit) });
+  if (estReplaceKm === 0) return t('tire.replaceNow');
+  const formatRounded = (distanceKm: number, step: number) =>
+    formatDistance(
+      Math.max(1, Math.round(convertDistance(distanceKm, 'km', unit) / step)) * step,
+      unit,
+    );
+  return estReplaceKm > MAX_ESTIMATE_KM
+    ? t('tire.moreThanDistance', { distance: formatRounded(MAX_ESTIMATE_KM, LONG_ESTIMATE_STEP) })
+    : t('tire.aboutDistance', { distance: formatRounded(estReplaceKm, ESTIMATE_STEP) });
 }
 
 /** Returns the replacement estimate of `reading` and how it was measured. */
-export function listTireFacts(localizer: Localizer, detail: ReportDetail, reading: TireReading) {
+export function listTireFacts(
+  localizer: Localizer,
+  detail: TireReportDetail,
+  reading: TireReading,
+) {
   const { t, formatDepth } = localizer;
-  const { position, lowerBoundMm, upperBoundMm } = reading;
-  const estReplaceKm = detail.tireWear[position]?.estReplaceKm ?? null;
+  const estReplaceKm = detail.tireWear[reading.position]?.estReplaceKm ?? null;
   return [
     {
       label: t('tire.distanceLeft'),
       text: describeRemainingDistance(localizer, estReplaceKm, detail.vehicle.odoUnit),
     },
-    lowerBoundMm === null || upperBoundMm === null
-      ? { label: t('tire.measuredWith'), text: t('tire.gauge') }
-      : { label: t('tire.interval'), text: formatDepth(lowerBoundMm, upperBoundMm) },
+    reading.measurementMethod === 'photo'
+      ? { label: t('tire.interval'), text: formatDepth(reading.lowerBoundMm, reading.upperBoundMm) }
+      : { label: t('tire.measuredWith'), text: t(`tire.methods.${reading.measurementMethod}`) },
   ];
 }
 
-/** Asks for a check by hand when the interval of a photo reading reaches below the threshold. */
+/** Asks for a check by hand when a photo does not show that the tire is ok. */
 export function describeGaugeRequest(
   { t, formatDepth }: Localizer,
   reading: TireReading,
 ): StatusText | null {
-  if (reading.lowerBoundMm === null || !reading.isGaugeCheckNeeded) return null;
-  const text = t('tire.gaugeRequest', { depth: formatDepth(reading.lowerBoundMm) });
-  return { text, tone: 'attention' };
+  if (reading.measurementMethod !== 'photo' || reading.status === 'ok') return null;
+  return {
+    text: t('tire.gaugeRequest', { depth: formatDepth(reading.lowerBoundMm) }),
+    tone: 'attention',
+  };
 }
 
-export function describeUncertainTires(
-  { t, joinList }: Localizer,
+/** Returns one sentence for each thing to do, naming its tires, most pressing first. */
+export function listTireAdvice(
+  { t, formatDepth, joinList }: Localizer,
   readings: readonly TireReading[],
-): string | null {
-  const names = readings.filter(isUncertain).map(({ position }) => t(`tire.positions.${position}`));
-  if (names.length === 0) return null;
-  return t('tire.uncertainTires', { count: names.length, positions: joinList(names) });
-}
-
-export function describeTireAdvice({ t }: Localizer, readings: readonly TireReading[]): string {
-  const safety = findLowestReading(readings)?.safety;
-  return t(safety ? `tire.advice.${safety}` : 'status.unchecked');
+): string[] {
+  const sentences = TREAD_ADVICE.flatMap((advice) => {
+    const names = readings
+      .filter((reading) => getTreadAdvice(reading) === advice)
+      .map(({ position }) => t(`tire.positions.${position}`));
+    if (names.length === 0) return [];
+    return [
+      t(`tire.advice.${advice}`, {
+        positions: joinList(names),
+        limit: formatDepth(LEGAL_LIMIT_MM),
+      }),
+    ];
+  });
+  if (sentences.length > 0) return sentences;
+  return [
+    t(findLowestReading(readings)?.safety === 'fair' ? 'tire.advice.fair' : 'tire.advice.good'),
+  ];
 }

@@ -4,7 +4,6 @@ import {
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -17,7 +16,7 @@ import { InspectionStartScreen } from '@/screens/capture/InspectionStartScreen';
 import { PaintCaptureScreen } from '@/screens/capture/PaintCaptureScreen';
 import { TireCaptureScreen } from '@/screens/capture/TireCaptureScreen';
 import { CompareScreen } from '@/screens/garage/CompareScreen';
-import { TireChangeScreen } from '@/screens/garage/TireChangeScreen';
+import { DefectScreen } from '@/screens/garage/DefectScreen';
 import { VehicleDetailScreen } from '@/screens/garage/VehicleDetailScreen';
 import { VehicleFormScreen } from '@/screens/garage/VehicleFormScreen';
 import { FirstLaunchScreen } from '@/screens/onboarding/FirstLaunchScreen';
@@ -28,9 +27,9 @@ import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { colors } from '@/theme/tokens';
 
 import type { StackRoutes } from './routes';
+import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
-
-const Stack = createStackNavigator<StackRoutes>();
+import { tireScreens } from './tireScreens';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -74,7 +73,8 @@ export function RootNavigator() {
             <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
             <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
             <Stack.Screen name="Trends" component={TrendsScreen} />
-            <Stack.Screen name="TireChange" component={TireChangeScreen} />
+            <Stack.Screen name="Defect" component={DefectScreen} />
+            {tireScreens}
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="InspectionStart" component={InspectionStartScreen} />
             <Stack.Screen name="Inspection" component={InspectionScreen} />

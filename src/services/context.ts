@@ -2,12 +2,18 @@ import type { Settings } from '@/domain/settings/settings';
 
 import { createAnalyzers, type Analyzers } from './capture/analyzers';
 import { openDatabase, type Database } from './database/openDatabase';
+import {
+  createSequenceClock,
+  selectMaxSequence,
+  type SequenceClock,
+} from './database/sequenceClock';
 import type { Services } from './services';
 
 /** The device services with the state that lasts from launch to termination. */
 export interface AppResources extends Services {
   database: Database;
   analyzers: Analyzers;
+  sequenceClock: SequenceClock;
 }
 
 /** The first argument of every service function. `settings` are those at the time of the call. */
@@ -17,5 +23,7 @@ export interface ServiceContext extends AppResources {
 
 export async function openAppResources(services: Services): Promise<AppResources> {
   const database = await openDatabase(await services.openSqliteConnection());
-  return { ...services, database, analyzers: createAnalyzers(services) };
+  const sequenceClock = createSequenceClock();
+  sequenceClock.advanceTo(await database.read(selectMaxSequence));
+  return { ...services, database, sequenceClock, analyzers: createAnalyzers(services) };
 }

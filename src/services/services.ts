@@ -8,6 +8,8 @@ import type { ModelName } from '@/analysis/modelNames';
 import type { Size } from '@/domain/common/geometry';
 import type { Powertrain } from '@/domain/garage/vehicle';
 
+import type { DatabaseServices } from './database/connection';
+
 export interface RecordingListener {
   onChunk: (chunk: AudioChunk) => void;
   /** Called once, after the recorder has stopped itself: a call, backgrounding or a stalled stream. */
@@ -103,14 +105,6 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export type SqlValue = string | number | null;
-
-export interface SqliteConnection {
-  /** Runs one statement and resolves to its rows, each an array of column values. */
-  query(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
-  close(): Promise<void>;
-}
-
 export interface ModelRuntime {
   /** Loads a new instance on every call. Rejects with `MODEL_FAILED`. */
   loadModel(modelName: ModelName): Promise<Model>;
@@ -173,7 +167,7 @@ export interface VinLookup {
 }
 
 /** The device capabilities that an entry passes to `App`. */
-export interface Services {
+export interface Services extends DatabaseServices {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   CameraPreview: ComponentType<CameraPreviewProps>;
@@ -185,7 +179,6 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   modelRuntime: ModelRuntime;
   notificationScheduler: NotificationScheduler;
-  openSqliteConnection: () => Promise<SqliteConnection>;
   permissions: Permissions;
   vinLookup: VinLookup;
 }

@@ -13,8 +13,9 @@ import { draftsSlice } from './draftsSlice';
 import { createListeners } from './listeners';
 import { settingsSlice } from './settingsSlice';
 import { taskApi } from './taskApi';
+import { todaySlice } from './todaySlice';
 
-const rootReducer = combineSlices(settingsSlice, draftsSlice, databaseApi, taskApi);
+const rootReducer = combineSlices(settingsSlice, draftsSlice, todaySlice, databaseApi, taskApi);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppResources, UnknownAction>;

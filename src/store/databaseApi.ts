@@ -1,28 +1,18 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
-import type { Vehicle } from '@/domain/garage/vehicle';
-import type { Report } from '@/domain/reports/report';
+import type { AssessedReport } from '@/domain/reports/report';
 import { amendReport, reopenReport } from '@/services/capture/amendReport';
 import { saveCapture } from '@/services/capture/saveCapture';
-import { getVehicleOverview, listVehicleOverviews } from '@/services/garage/overviews';
-import { listTireMounts, recordTireChange, undoTireChange } from '@/services/garage/tireChanges';
-import { getVehicle, listVehicles, saveVehicle } from '@/services/garage/vehicles';
 import {
-  getInspectionDetail,
-  getLatestInspection,
-  startInspection,
-  updateInspection,
-} from '@/services/inspection/inspections';
+  getVehicle,
+  listVehicles,
+  saveVehicle,
+  type VehicleName,
+} from '@/services/garage/vehicles';
 import { listReports, type ReportCursor, type ReportFilter } from '@/services/reports/history';
+import { removeFromReport } from '@/services/reports/removeFromReport';
 import { getReportDetail } from '@/services/reports/reportDetail';
-import {
-  addUserFinding,
-  correctOdometer,
-  saveGaugeReading,
-  saveNote,
-  setFindingDismissed,
-} from '@/services/reports/reportEdits';
+import { correctOdometer, saveNote } from '@/services/reports/reportEdits';
 import { getTrends } from '@/services/reports/trends';
 import { deleteAllData, deleteReport, deleteVehicle } from '@/services/storage/deletion';
 
@@ -39,28 +29,17 @@ export const databaseApi = createApi({
     const { defineQuery, defineMutation } = createDatabaseEndpointBuilders(build);
 
     return {
-      listVehicles: defineQuery<Vehicle[]>(listVehicles),
+      listVehicles: defineQuery<VehicleName[]>(listVehicles),
       getVehicle: defineQuery(getVehicle),
-      listVehicleOverviews: defineQuery<VehicleOverview[]>(listVehicleOverviews),
-      getVehicleOverview: defineQuery(getVehicleOverview),
       saveVehicle: defineMutation(saveVehicle),
       deleteVehicle: defineMutation(deleteVehicle),
-
-      listTireMounts: defineQuery(listTireMounts),
-      recordTireChange: defineMutation(recordTireChange),
-      undoTireChange: defineMutation(undoTireChange),
-
-      getLatestInspection: defineQuery(getLatestInspection),
-      getInspectionDetail: defineQuery(getInspectionDetail),
-      startInspection: defineMutation(startInspection),
-      updateInspection: defineMutation(updateInspection),
 
       saveCapture: defineMutation(saveCapture),
       amendReport: defineMutation(amendReport),
       reopenReport: defineMutation(reopenReport),
 
       listReports: defineQuery(listReports),
-      listHistory: build.infiniteQuery<Report[], ReportFilter, ReportCursor | null>({
+      listHistory: build.infiniteQuery<AssessedReport[], ReportFilter, ReportCursor | null>({
         queryFn: createQueryFn(
           (context, page: { queryArg: ReportFilter; pageParam: ReportCursor | null }) =>
             listReports(context, {
@@ -79,9 +58,7 @@ export const databaseApi = createApi({
       getTrends: defineQuery(getTrends),
       saveNote: defineMutation(saveNote),
       correctOdometer: defineMutation(correctOdometer),
-      saveGaugeReading: defineMutation(saveGaugeReading),
-      setFindingDismissed: defineMutation(setFindingDismissed),
-      addUserFinding: defineMutation(addUserFinding),
+      removeFromReport: defineMutation(removeFromReport),
       deleteReport: defineMutation(deleteReport),
 
       deleteAllData: defineMutation<void>(deleteAllData),

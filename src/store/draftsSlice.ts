@@ -1,14 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import {
-  createEmptyDraft,
-  hasDraftKey,
-  type Draft,
-  type DraftKey,
-  type GaugeEntry,
-} from '@/domain/capture/draft';
+import { createEmptyDraft, hasDraftKey, type Draft, type DraftKey } from '@/domain/capture/draft';
 import type { Photo, PhotoSubject } from '@/domain/capture/photo';
 import type { PhotoSide, TirePosition } from '@/domain/tire/tire';
+import type { ManualMeasurement } from '@/domain/tire/tireReading';
 
 import { databaseApi } from './databaseApi';
 
@@ -23,8 +18,10 @@ function findOrCreateDraft(drafts: Draft[], key: DraftKey): Draft {
 }
 
 function clearPosition(draft: Draft, position: TirePosition): void {
-  draft.photos = draft.photos.filter((photo) => photo.tirePosition !== position);
-  draft.gaugeEntries = draft.gaugeEntries.filter((entry) => entry.position !== position);
+  draft.photos = draft.photos.filter(
+    (photo) => photo.type === 'paint' || photo.tirePosition !== position,
+  );
+  draft.measurements = draft.measurements.filter((entry) => entry.position !== position);
 }
 
 function removeDraft(drafts: Draft[], { payload: key }: PayloadAction<DraftKey>): Draft[] {
@@ -37,7 +34,7 @@ export const draftsSlice = createSlice({
   reducers: {
     photoAdded(drafts, { payload }: DraftAction<{ photo: Photo }>) {
       const draft = findOrCreateDraft(drafts, payload.key);
-      if (payload.photo.tirePosition) clearPosition(draft, payload.photo.tirePosition);
+      if (payload.photo.type === 'tire') clearPosition(draft, payload.photo.tirePosition);
       draft.photos.push(payload.photo);
     },
     photoRemoved(drafts, { payload }: DraftAction<{ photoId: string }>) {
@@ -47,18 +44,21 @@ export const draftsSlice = createSlice({
     innerSideChanged(drafts, { payload }: DraftAction<{ photoId: string; innerSide: PhotoSide }>) {
       const { photos } = findOrCreateDraft(drafts, payload.key);
       const photo = photos.find(({ id }) => id === payload.photoId);
-      if (photo) photo.innerSide = payload.innerSide;
+      if (photo?.type === 'tire') photo.innerSide = payload.innerSide;
     },
-    gaugeEntryAdded(drafts, { payload }: DraftAction<{ entry: GaugeEntry }>) {
+    measurementAdded(drafts, { payload }: DraftAction<{ measurement: ManualMeasurement }>) {
       const draft = findOrCreateDraft(drafts, payload.key);
-      clearPosition(draft, payload.entry.position);
-      draft.gaugeEntries.push(payload.entry);
+      clearPosition(draft, payload.measurement.position);
+      draft.measurements.push(payload.measurement);
     },
     positionCleared(drafts, { payload }: DraftAction<{ position: TirePosition }>) {
       clearPosition(findOrCreateDraft(drafts, payload.key), payload.position);
     },
     pendingImportChanged(drafts, { payload }: DraftAction<{ subject: PhotoSubject | null }>) {
       findOrCreateDraft(drafts, payload.key).pendingImport = payload.subject;
+    },
+    draftsRestored(drafts, { payload: restoredDrafts }: PayloadAction<Draft[]>) {
+      drafts.push(...restoredDrafts);
     },
     draftDiscarded: removeDraft,
     /** Unlike every other removal, this keeps the files: they now belong to a report. */

@@ -1,9 +1,9 @@
-import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { createListenerMiddleware, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { i18n } from '@/i18n/i18n';
 import type { AppResources, ServiceContext } from '@/services/context';
 import { logError } from '@/services/diagnostics/errorLog';
-import { updateReminders, updateTireAlert } from '@/services/notifications/notifications';
+import { updateNotifications } from '@/services/notifications/notifications';
 import { deleteMediaFiles } from '@/services/storage/mediaFiles';
 import { saveDrafts } from '@/services/storage/preferences';
 
@@ -14,23 +14,24 @@ import { draftActions } from './draftsSlice';
 import { settingsChanged } from './settingsSlice';
 import { invalidateDeviceState, taskApi } from './taskApi';
 
-const writes = databaseApi.endpoints;
 const tasks = taskApi.endpoints;
 
-const affectsReminders = isAnyOf(
+const isDatabaseWrite = (action: UnknownAction) =>
+  action.type === `${databaseApi.reducerPath}/executeMutation/fulfilled`;
+
+/** The condition also follows the time, and the results of tasks that write to the database. */
+const changesCondition = isAnyOf(
   appActivated,
-  settingsChanged,
-  tasks.requestPermission.matchFulfilled,
   tasks.analyzeReport.matchFulfilled,
   tasks.restoreBackup.matchFulfilled,
-  writes.saveVehicle.matchFulfilled,
-  writes.deleteReport.matchFulfilled,
-  writes.saveGaugeReading.matchFulfilled,
-  writes.setFindingDismissed.matchFulfilled,
-  writes.addUserFinding.matchFulfilled,
-  writes.recordTireChange.matchFulfilled,
-  writes.undoTireChange.matchFulfilled,
 );
+
+const changesNotificationRules = isAnyOf(settingsChanged, tasks.requestPermission.matchFulfilled);
+
+function affectsNotifications(action: UnknownAction): boolean {
+  if (databaseApi.endpoints.saveNote.matchFulfilled(action)) return false;
+  return isDatabaseWrite(action) || changesCondition(action) || changesNotificationRules(action);
+}
 
 /** Creates the side effects that follow store actions. A failed effect is logged, not thrown. */
 export function createListeners(resources: AppResources) {
@@ -61,26 +62,12 @@ export function createListeners(resources: AppResources) {
   });
 
   startListening({
-    matcher: tasks.analyzeReport.matchFulfilled,
-    effect: async ({ meta }, api) => {
-      api.dispatch(invalidateDatabaseQueries());
-      await updateTireAlert(createContext(api.getState()), meta.arg.originalArgs.reportId);
-    },
-  });
-
-  startListening({
     predicate: (action, state, previous) =>
-      tasks.restoreBackup.matchFulfilled(action) ||
+      changesCondition(action) ||
       state.settings.alertThresholdMm !== previous.settings.alertThresholdMm,
     effect: (_action, api) => {
       api.dispatch(invalidateDatabaseQueries());
     },
-  });
-
-  startListening({
-    matcher: writes.saveGaugeReading.matchFulfilled,
-    effect: ({ meta }, api) =>
-      updateTireAlert(createContext(api.getState()), meta.arg.originalArgs.reportId),
   });
 
   startListening({
@@ -91,9 +78,9 @@ export function createListeners(resources: AppResources) {
   });
 
   startListening({
-    matcher: affectsReminders,
+    predicate: affectsNotifications,
     effect: async (_action, api) => {
-      await updateReminders(createContext(api.getState()));
+      await updateNotifications(createContext(api.getState()));
       api.dispatch(invalidateDeviceState());
     },
   });

@@ -1,4 +1,4 @@
-import type { BodyZone } from '@/domain/paint/paint';
+import type { BodyZone } from '@/domain/paint/bodyAreas';
 
 /** SVG geometry of a car from above, front at the top. Screens and PDFs draw the same shapes. */
 export const CAR_TOP_VIEW = {

@@ -1,10 +1,10 @@
-import type { OverallStatus } from '@/domain/condition/status';
+import type { CheckedStatus, ConditionStatus } from '@/domain/condition/status';
 import { getAgingLevel, type DamageKind } from '@/domain/paint/paint';
 import type { TirePosition, TireSafety } from '@/domain/tire/tire';
 
 import { colors } from './tokens';
 
-export type Tone = OverallStatus | 'fair' | 'neutral';
+export type Tone = CheckedStatus | 'fair' | 'neutral';
 
 /** A status in words, with the tone that selects its color and icon. */
 export interface StatusText {
@@ -15,6 +15,9 @@ export interface StatusText {
 export const TONE_COLORS: Record<Tone, string> = {
   ok: colors.accent,
   fair: colors.fair,
+  partial: colors.fair,
+  outdated: colors.fair,
+  uncertain: colors.fair,
   attention: colors.attention,
   urgent: colors.urgent,
   neutral: colors.textMuted,
@@ -29,10 +32,23 @@ export const TONE_FILLS: Record<Tone, string> = {
 export const TONE_ICONS = {
   ok: 'checkmark-circle',
   fair: 'information-circle',
+  partial: 'contrast',
+  outdated: 'time',
+  uncertain: 'help-circle',
   attention: 'alert-circle',
   urgent: 'warning',
   neutral: 'ellipse-outline',
 } as const;
+
+export const STATUS_TONES: Record<ConditionStatus, Tone> = {
+  ok: 'ok',
+  partial: 'partial',
+  outdated: 'outdated',
+  uncertain: 'uncertain',
+  attention: 'attention',
+  urgent: 'urgent',
+  unchecked: 'neutral',
+};
 
 export const SAFETY_TONES: Record<TireSafety, Tone> = {
   good: 'ok',

@@ -1,6 +1,6 @@
 import initSqlJs, { type Database } from 'sql.js';
 
-import type { SqliteConnection, SqlValue } from '@/services/services';
+import type { SqliteConnection, SqlValue } from '@/services/database/connection';
 
 /** Creates a real SQLite database in memory, empty or with the file content `initialBytes`. */
 export function createSqliteDatabase(initialBytes?: Uint8Array) {

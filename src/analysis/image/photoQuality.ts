@@ -1,11 +1,10 @@
 import { descending, median, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '@/analysis/scheduling';
+import type { PhotoQualityIssue } from '@/domain/capture/photo';
 import type { Rectangle } from '@/domain/common/geometry';
 
 import { BYTES_PER_PIXEL, type RgbaImage } from './types';
-
-export type PhotoQualityIssue = 'blurry' | 'dark';
 
 const TILES_PER_SIDE = 6;
 const SAMPLE_STRIDE_PX = 3;

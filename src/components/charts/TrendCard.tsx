@@ -1,13 +1,12 @@
 import Svg, { Line } from 'react-native-svg';
 
 import type { CheckType } from '@/domain/common/check';
-import { getCheckStatus } from '@/domain/condition/vehicleOverview';
 import { hasTrend } from '@/domain/reports/trends';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { describeCheckResult } from '@/i18n/vehicleText';
+import { describeCheckResult } from '@/i18n/conditionText';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { conditionApi } from '@/store/conditionApi';
 import { spacing } from '@/theme/tokens';
 
 import { EmptyChart } from './EmptyChart';
@@ -53,7 +52,7 @@ function LegendItem({
 export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { data: overview } = databaseApi.useGetVehicleOverviewQuery(vehicleId);
+  const { data: overview } = conditionApi.useGetVehicleOverviewQuery(vehicleId);
   const navigation = useAppNavigation();
   const isChartVisible = hasTrend(chart.series.flatMap((series) => series.points));
 
@@ -63,10 +62,10 @@ export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
         <AppText role="heading" variant="subheading">
           {t(`trends.charts.${type}`)}
         </AppText>
-        {overview && getCheckStatus(overview, type) && (
+        {overview && overview.condition[type].status !== 'unchecked' && (
           <Row>
             <Caption>{t('trends.latest')}</Caption>
-            <StatusLabel {...describeCheckResult(localizer, overview, type)} />
+            <StatusLabel {...describeCheckResult(localizer, overview.condition, type)} />
           </Row>
         )}
       </SplitRow>

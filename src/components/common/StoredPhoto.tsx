@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Photo } from '@/domain/capture/photo';
+import type { StoredImage } from '@/domain/capture/photo';
 import { FULL_BOX, type Box } from '@/domain/common/geometry';
 import { useReportPhotoDisplay } from '@/hooks/usePhotoDisplay';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +12,7 @@ import { colors } from '@/theme/tokens';
 import { Icon } from './Icon';
 
 interface StoredPhotoProps {
-  photo: Photo;
+  photo: StoredImage;
   /** The part of the photo that fills the parent. */
   crop?: Box;
   /** `fill` makes expo-image decode at full resolution; use it only where the user can zoom. */

@@ -1,5 +1,5 @@
-import { getHeardFaults, type EngineFinding } from '@/domain/engine/engine';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import { getDetectedFaults, type EngineFinding } from '@/domain/engine/engine';
+import type { EngineReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeSeverity, explainEngineFault, listEngineCaveats } from '@/i18n/engineText';
 
@@ -33,10 +33,10 @@ function FaultCard({ fault }: { fault: EngineFinding }) {
   );
 }
 
-export function EngineReport({ detail }: { detail: ReportDetail }) {
+export function EngineReport({ detail }: { detail: EngineReportDetail }) {
   const localizer = useLocalizer();
   const { report, recording } = detail;
-  const faults = getHeardFaults(report.engineFindings);
+  const faults = getDetectedFaults(report.engineFindings);
   return (
     <TwoColumns
       first={

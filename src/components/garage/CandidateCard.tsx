@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeStatus } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { describeVehicleStatus } from '@/i18n/vehicleText';
 import { spacing } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
 
@@ -19,7 +19,7 @@ export function CandidateCard({ overview }: { overview: VehicleOverview }) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const { vehicle } = overview;
-  const status = describeVehicleStatus(localizer, overview);
+  const status = describeStatus(localizer, overview.condition.status);
   return (
     <TouchableCard
       aria-label={joinDetails(

@@ -1,72 +1,117 @@
 import { StyleSheet } from 'react-native';
 
+import { countDraftItems, hasDraftKey } from '@/domain/capture/draft';
 import type { CheckType } from '@/domain/common/check';
-import { getCheckedAt, type VehicleOverview } from '@/domain/condition/vehicleOverview';
-import { getApplicableChecks } from '@/domain/garage/vehicle';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useAppSelector } from '@/hooks/useStore';
+import { describeCheckResult, describeCheckStatus, describeCoverage } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { describeCheckResult, describeCheckStatus } from '@/i18n/vehicleText';
+import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { colors, spacing } from '@/theme/tokens';
 import { TONE_COLORS, TONE_ICONS } from '@/theme/tones';
 
-import { AppText, Caption, Paragraph } from '../common/AppText';
-import { TouchableCard } from '../common/Card';
+import { AppText, Caption } from '../common/AppText';
+import { Card } from '../common/Card';
 import { CHECK_ICONS, Icon } from '../common/Icon';
 import { Column, Divider, Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
 
-interface CheckTilesProps {
+interface CheckTileProps {
   overview: VehicleOverview;
-  onStartCheck: (type: CheckType) => void;
+  type: CheckType;
 }
 
-export function CheckTiles({ overview, onStartCheck }: CheckTilesProps) {
+/** Opens the report that decides the check's status. */
+function TileResult({ overview: { condition }, type }: CheckTileProps) {
   const localizer = useLocalizer();
   const { t, formatRelativeDate } = localizer;
-  const { hasLargeText } = useWindowClass();
+  const navigation = useAppNavigation();
+  const check = condition[type];
+  const { source, coverage, defects } = check;
+  const { text, tone } = describeCheckResult(localizer, condition, type);
+  const date = source && formatRelativeDate(source.measuredAt);
+  const isPartlyCovered = defects.length > 0 && coverage.checkedCount < coverage.totalCount;
+  const coverageText = isPartlyCovered && describeCoverage(localizer, check);
 
+  const content = (
+    <>
+      <Row gap={0} justify="space-between">
+        <AppText variant="smallStrong">{t(`checks.${type}`)}</AppText>
+        <Icon name={TONE_ICONS[tone]} size={16} color={TONE_COLORS[tone]} />
+      </Row>
+      <AppText variant="smallStrong" color={TONE_COLORS[tone]}>
+        {text}
+      </AppText>
+      {coverageText && <Caption>{coverageText}</Caption>}
+      {date && <Caption>{date}</Caption>}
+    </>
+  );
+  if (!source) return <Column style={styles.result}>{content}</Column>;
+
+  const status = describeCheckStatus(localizer, type, check).text;
+  const title = t('condition.openResult', { check: t(`checks.${type}`) });
+  return (
+    <Touchable
+      aria-label={joinDetails(title, status, text !== status && text, coverageText, date)}
+      onPress={() => navigation.navigate('Report', { reportId: source.reportId })}
+      style={styles.result}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function TileAction({ overview: { vehicle }, type }: CheckTileProps) {
+  const { t } = useLocalizer();
+  const navigation = useAppNavigation();
+  const vehicleId = vehicle.id;
+  const hasDraft = useAppSelector(({ drafts }) =>
+    drafts.some(
+      (draft) =>
+        type !== 'engine' &&
+        hasDraftKey(draft, { vehicleId, type, target: { kind: 'newReport' } }) &&
+        countDraftItems(draft) > 0,
+    ),
+  );
+  return (
+    <Touchable
+      aria-label={joinDetails(
+        t(`vehicle.startCheck.${type}`),
+        hasDraft && t('condition.continueDraft'),
+      )}
+      onPress={() => navigation.navigate(CAPTURE_ROUTES[type], { vehicleId })}
+      style={styles.action}
+    >
+      <AppText variant="smallStrong" color={colors.accent}>
+        {t(hasDraft ? 'condition.continueDraft' : 'condition.checkAgain')}
+      </AppText>
+      {!hasDraft && <Icon name={CHECK_ICONS[type]} size={18} color={colors.accent} />}
+    </Touchable>
+  );
+}
+
+export function CheckTiles({ overview }: { overview: VehicleOverview }) {
+  const { hasLargeText } = useWindowClass();
   return (
     <Column gap={spacing.sm} style={!hasLargeText && styles.row}>
-      {getApplicableChecks(overview.vehicle).map((type) => {
-        const { text, tone } = describeCheckResult(localizer, overview, type);
-        const checkedAt = getCheckedAt(overview, type);
-        const date = checkedAt === undefined ? null : formatRelativeDate(checkedAt);
-        const status = date && describeCheckStatus(localizer, overview, type).text;
-        return (
-          <TouchableCard
-            key={type}
-            aria-label={joinDetails(t(`vehicle.startCheck.${type}`), text, status, date)}
-            onPress={() => onStartCheck(type)}
-            style={[styles.tile, !hasLargeText && styles.rowTile]}
-          >
-            <Row justify="space-between">
-              <Icon name={CHECK_ICONS[type]} size={26} />
-              <Icon name={TONE_ICONS[tone]} size={18} color={TONE_COLORS[tone]} />
-            </Row>
-            <Column gap={0} style={styles.result}>
-              <Paragraph>{t(`checks.${type}`)}</Paragraph>
-              <AppText variant="smallStrong" color={TONE_COLORS[tone]}>
-                {text}
-              </AppText>
-              {date !== null && <Caption>{date}</Caption>}
-            </Column>
-            <Divider />
-            <Row gap={0} justify="space-between">
-              <AppText variant="captionStrong">
-                {t(date ? 'vehicle.repeatCheck' : 'vehicle.firstCheck')}
-              </AppText>
-              <Icon name="chevron-forward" size={14} color={colors.textMuted} />
-            </Row>
-          </TouchableCard>
-        );
-      })}
+      {overview.condition.applicableChecks.map((type) => (
+        <Card key={type} style={[styles.tile, !hasLargeText && styles.rowTile]}>
+          <TileResult overview={overview} type={type} />
+          <Divider />
+          <TileAction overview={overview} type={type} />
+        </Card>
+      ))}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tile: { gap: spacing.sm, padding: spacing.cardGap, paddingRight: spacing.sm },
-  result: { flexGrow: 1 },
+  tile: { gap: 0, paddingHorizontal: 10, paddingVertical: 0 },
   rowTile: { flex: 1 },
+  result: { flexGrow: 1, gap: 2, paddingVertical: 10 },
+  action: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

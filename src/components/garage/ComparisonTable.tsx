@@ -2,17 +2,11 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
-import {
-  getCheckCoverage,
-  getCheckedAt,
-  type VehicleOverview,
-} from '@/domain/condition/vehicleOverview';
-import { getApplicableChecks } from '@/domain/garage/vehicle';
-import { needsReplacement } from '@/domain/tire/tire';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeCheckResult, describeCoverage } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { describeCheckResult } from '@/i18n/vehicleText';
 import { spacing } from '@/theme/tokens';
 
 import { AppText, Caption, Paragraph } from '../common/AppText';
@@ -24,17 +18,17 @@ function ResultCell({ overview, type }: { overview: VehicleOverview; type: Check
   const localizer = useLocalizer();
   const { t, formatRelativeDate } = localizer;
   const { isNarrow } = useWindowClass();
-  const { vehicle, paintReport } = overview;
-  if (!getApplicableChecks(vehicle).includes(type)) {
+  const { vehicle, condition } = overview;
+  if (!condition.applicableChecks.includes(type)) {
     return <Paragraph>{t('compare.noEngine')}</Paragraph>;
   }
 
-  const result = describeCheckResult(localizer, overview, type);
-  const checkedAt = getCheckedAt(overview, type);
-  const date = checkedAt !== undefined && formatRelativeDate(checkedAt);
-  // A result without findings already names its zone count.
-  const hasFindings = type === 'paint' && paintReport?.overall === 'attention';
-  const zoneCount = hasFindings && t('compare.zoneCount', getCheckCoverage(overview, type));
+  const check = condition[type];
+  const result = describeCheckResult(localizer, condition, type);
+  const date = check.source && formatRelativeDate(check.source.measuredAt);
+  // A result without defects already names its coverage.
+  const zoneCount =
+    type === 'paint' && check.defects.length > 0 && describeCoverage(localizer, check);
   return (
     <Column
       accessible
@@ -48,13 +42,25 @@ function ResultCell({ overview, type }: { overview: VehicleOverview; type: Check
   );
 }
 
-function WornTiresCell({ overview: { vehicle, tireReadings } }: { overview: VehicleOverview }) {
+function WornTiresCell({ overview: { vehicle, condition } }: { overview: VehicleOverview }) {
   const { t } = useLocalizer();
-  const checkedCount = tireReadings.length;
-  const wornCount = tireReadings.filter((reading) => needsReplacement(reading.safety)).length;
+  const { tires, coverage } = condition.tire;
+  const { checkedCount, totalCount } = coverage;
+  const wornCount = tires.filter(
+    ({ position, defects }) => position !== 'spare' && defects.some(({ type }) => type === 'tread'),
+  ).length;
   const text =
     checkedCount > 0 ? t('compare.wornCount', { wornCount, checkedCount }) : t('status.unchecked');
-  return <Paragraph aria-label={joinDetails(vehicle.nickname, text)}>{text}</Paragraph>;
+  const missing =
+    checkedCount > 0 &&
+    checkedCount < totalCount &&
+    t('compare.uncheckedTires', { count: totalCount - checkedCount });
+  return (
+    <Column accessible aria-label={joinDetails(vehicle.nickname, text, missing)} gap={0}>
+      <Paragraph>{text}</Paragraph>
+      {missing && <Caption>{missing}</Caption>}
+    </Column>
+  );
 }
 
 export function ComparisonTable({ overviews }: { overviews: readonly VehicleOverview[] }) {

@@ -1,6 +1,11 @@
 import { useController, type Control } from 'react-hook-form';
 
-import { DISTANCE_UNITS, convertOdometer, type OdometerReading } from '@/domain/common/units';
+import {
+  DISTANCE_UNITS,
+  convertOdometer,
+  type DistanceUnit,
+  type OdometerReading,
+} from '@/domain/common/units';
 import type { OdometerFormValues } from '@/domain/input/formSchemas';
 import { useLocalizer } from '@/hooks/useLocalizer';
 
@@ -17,6 +22,8 @@ interface OdometerFieldProps<Values extends OdometerFormValues, Output> {
   placeholder?: string;
   /** Shows the unit as text instead of a selector. */
   isUnitFixed?: boolean;
+  /** Receives a selected unit instead of the form. */
+  onUnitRequest?: (unit: DistanceUnit) => void;
 }
 
 export function OdometerField<Values extends OdometerFormValues, Output>(
@@ -46,7 +53,7 @@ export function OdometerField<Values extends OdometerFormValues, Output>(
           label={t('odometer.unit')}
           segments={DISTANCE_UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
           value={unit}
-          onChange={setUnit}
+          onChange={props.onUnitRequest ?? setUnit}
           isDense
           isInline
         />

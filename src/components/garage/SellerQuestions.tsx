@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { getSellerQuestions } from '@/domain/condition/sellerQuestions';
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
 
 import { Paragraph } from '../common/AppText';
 import { Card, CardTitle } from '../common/Card';

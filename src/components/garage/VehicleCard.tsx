@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
-import { getApplicableChecks } from '@/domain/garage/vehicle';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeCheckStatus } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { describeCheckStatus, describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
+import { describeModel } from '@/i18n/vehicleText';
 import { colors, spacing } from '@/theme/tokens';
-import { TONE_COLORS } from '@/theme/tones';
 
-import { CarSideView } from './CarSideView';
+import { VehiclePicture } from './VehiclePicture';
 import { AppText, Caption, Paragraph } from '../common/AppText';
 import { TouchableCard } from '../common/Card';
 import { FadeInView } from '../common/FadeInView';
@@ -28,12 +27,12 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
   const localizer = useLocalizer();
   const { t, formatOdometer } = localizer;
   const { hasLargeText, isNarrow } = useWindowClass();
-  const { vehicle } = overview;
+  const { vehicle, condition } = overview;
   const model = describeModel(vehicle);
   const odometer = formatOdometer(vehicle);
-  const { tone } = describeVehicleStatus(localizer, overview);
-  const checkLabels = getApplicableChecks(vehicle).map(
-    (type) => `${t(`checks.${type}`)} ${describeCheckStatus(localizer, overview, type).text}`,
+  const checkLabels = condition.applicableChecks.map(
+    (type) =>
+      `${t(`checks.${type}`)} ${describeCheckStatus(localizer, type, condition[type]).text}`,
   );
 
   return (
@@ -50,18 +49,18 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
             {odometer ? <Caption>{odometer}</Caption> : null}
           </Column>
           {!hasLargeText && (
-            <CarSideView width={isNarrow ? '30%' : '38%'} color={TONE_COLORS[tone]} />
+            <VehiclePicture overview={overview} style={{ width: isNarrow ? '30%' : '34%' }} />
           )}
         </Row>
         <Divider />
         <Row wrap gap={spacing.xs} align="flex-start">
-          {getApplicableChecks(vehicle).map((type) => (
+          {condition.applicableChecks.map((type) => (
             <Column key={type} gap={2} style={hasLargeText ? styles.wideCheck : styles.check}>
               <Row gap={spacing.xs}>
                 <Icon name={CHECK_ICONS[type]} size={16} color={colors.textMuted} />
                 <Caption>{t(`checks.${type}`)}</Caption>
               </Row>
-              <StatusLabel {...describeCheckStatus(localizer, overview, type)} isCompact />
+              <StatusLabel {...describeCheckStatus(localizer, type, condition[type])} isCompact />
             </Column>
           ))}
         </Row>

@@ -4,7 +4,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { summarizeInspection } from '@/i18n/inspectionText';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { inspectionApi } from '@/store/inspectionApi';
 import { spacing } from '@/theme/tokens';
 import { TONE_COLORS } from '@/theme/tones';
 
@@ -23,7 +23,7 @@ export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
   const { t } = localizer;
   const { status, subtitle } = summarizeInspection(localizer, detail);
   const navigation = useAppNavigation();
-  const [updateInspection] = databaseApi.useUpdateInspectionMutation();
+  const [updateInspection] = inspectionApi.useUpdateInspectionMutation();
   const { id, vehicleId, odometer, odoUnit, skippedChecks } = detail.inspection;
   const steps = getInspectionSteps(detail);
   const currentStep = steps.find((step) => step.state === 'pending');

@@ -1,22 +1,21 @@
-import {
-  getInspectionOverview,
-  getInspectionSteps,
-  type InspectionDetail,
-} from '@/domain/inspection/inspection';
+import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useShareFile } from '@/hooks/useShareFile';
+import { describeMissingParts } from '@/i18n/conditionText';
 import { summarizeInspection } from '@/i18n/inspectionText';
 import { taskApi } from '@/store/taskApi';
-import { TONE_COLORS } from '@/theme/tones';
+import { getMapContent, listMapPins } from '@/theme/conditionMap';
 
 import { StepRow } from './StepRow';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { DisclaimerBar } from '../common/DisclaimerBar';
 import { StackHeader } from '../common/Headers';
-import { Column, TwoColumns } from '../common/Layout';
+import { TwoColumns } from '../common/Layout';
 import { Screen } from '../common/Screen';
-import { CarSideView } from '../garage/CarSideView';
+import { Notice } from '../common/Status';
+import { ConditionMapCard } from '../condition/ConditionMapCard';
+import { DefectList } from '../condition/DefectList';
 import { SellerQuestions } from '../garage/SellerQuestions';
 import { Verdict } from '../reports/Verdict';
 
@@ -25,6 +24,8 @@ export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
   const { t } = localizer;
   const shareFile = useShareFile();
   const [createInspectionPdf] = taskApi.useCreateInspectionPdfMutation();
+  const { vehicle, condition } = detail;
+  const missingParts = describeMissingParts(localizer, condition);
   const verdict = summarizeInspection(localizer, detail);
 
   async function sharePdf() {
@@ -41,13 +42,19 @@ export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
         first={
           <>
             <Verdict {...verdict} />
-            <Column align="center">
-              <CarSideView width="64%" color={TONE_COLORS[verdict.status.tone]} />
-            </Column>
+            <ConditionMapCard vehicleId={vehicle.id} content={getMapContent(condition)} />
+            {missingParts && <Notice tone="partial" text={missingParts} />}
           </>
         }
         second={
           <>
+            {condition.defects.length > 0 && (
+              <DefectList
+                vehicleId={vehicle.id}
+                defects={condition.defects}
+                pins={listMapPins(condition.paint.defects)}
+              />
+            )}
             <ListCard>
               {getInspectionSteps(detail).map((step) => (
                 // A step is pending again when its report is deleted after the inspection.
@@ -57,7 +64,7 @@ export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
                 />
               ))}
             </ListCard>
-            <SellerQuestions overview={getInspectionOverview(detail)} />
+            <SellerQuestions overview={detail} />
           </>
         }
       />

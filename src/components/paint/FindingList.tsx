@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { DAMAGE_KINDS } from '@/domain/paint/paint';
 import type { NumberedFinding } from '@/domain/paint/paintNumbering';
-import type { Report } from '@/domain/reports/report';
+import type { PaintReport } from '@/domain/reports/report';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeConfidence, describePhoto, describeRepair } from '@/i18n/paintText';
-import { databaseApi } from '@/store/databaseApi';
+import { paintApi } from '@/store/paintApi';
 import { spacing } from '@/theme/tokens';
 
 import { FindingNumber } from './FindingNumber';
@@ -18,7 +18,7 @@ import { ListRow } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
 
 interface FindingListProps {
-  report: Report;
+  report: PaintReport;
   findings: readonly NumberedFinding[];
   onSelect: (finding: NumberedFinding) => void;
 }
@@ -27,7 +27,7 @@ interface FindingListProps {
 export function FindingList({ report, findings, onSelect }: FindingListProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const [setFindingDismissed] = databaseApi.useSetFindingDismissedMutation();
+  const [setFindingDismissed] = paintApi.useSetFindingDismissedMutation();
   const setDismissed = (findingId: string, isDismissed: boolean) =>
     setFindingDismissed({ findingId, isDismissed }).unwrap();
   const dismissedFindings = report.paintFindings.filter((finding) => finding.dismissedAt !== null);

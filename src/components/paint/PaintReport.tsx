@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { getSubjectKey } from '@/domain/condition/defect';
 import { numberFindings, type NumberedFinding } from '@/domain/paint/paintNumbering';
 import { getReportAgingScore } from '@/domain/reports/report';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { PaintReportDetail } from '@/domain/reports/reportDetail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeUncheckedZones } from '@/i18n/paintText';
@@ -14,6 +15,7 @@ import { NO_ZOOM } from './zoom';
 import { Button } from '../common/Button';
 import { TwoColumns } from '../common/Layout';
 import { Notice } from '../common/Status';
+import { RepairQuestionCard } from '../condition/RepairQuestionCard';
 import { AdviceCard } from '../reports/AdviceCard';
 import { PhotoErrorNotices } from '../reports/PhotoErrorNotices';
 import { ReportFooter } from '../reports/ReportFooter';
@@ -22,7 +24,7 @@ export function PaintReport({
   detail,
   onRevealPhoto,
 }: {
-  detail: ReportDetail;
+  detail: PaintReportDetail;
   onRevealPhoto: () => void;
 }) {
   const localizer = useLocalizer();
@@ -57,6 +59,13 @@ export function PaintReport({
       second={
         <>
           <PhotoErrorNotices report={report} />
+          {detail.repairQuestions.map((question) => (
+            <RepairQuestionCard
+              key={getSubjectKey(question.defect.subject)}
+              vehicleId={report.vehicleId}
+              question={question}
+            />
+          ))}
           <FindingList report={report} findings={findings} onSelect={focusFinding} />
           {findings.length === 0 && <AdviceCard text={localizer.t('paint.noDamageAdvice')} />}
           {agingScore !== null && <AgingCard agingScore={agingScore} />}
@@ -65,7 +74,7 @@ export function PaintReport({
             label={localizer.t('paint.markMissed')}
             icon="add-circle-outline"
             variant="outline"
-            onPress={() => navigation.navigate('MarkDamage', { reportId: report.id, photo })}
+            onPress={() => navigation.navigate('MarkDamage', { photo })}
           />
           <ReportFooter detail={detail} />
         </>

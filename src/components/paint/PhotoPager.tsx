@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Box } from '@/domain/common/geometry';
 import type { NumberedFinding } from '@/domain/paint/paintNumbering';
-import type { Report } from '@/domain/reports/report';
+import type { PaintReport } from '@/domain/reports/report';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describePhoto } from '@/i18n/paintText';
@@ -26,7 +26,7 @@ export interface PagerView {
 }
 
 interface PhotoPagerProps {
-  report: Report;
+  report: PaintReport;
   findings: readonly NumberedFinding[];
   view: PagerView;
   onViewChange: (view: PagerView) => void;

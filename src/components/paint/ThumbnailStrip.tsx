@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Photo } from '@/domain/capture/photo';
-import type { BodyZone } from '@/domain/paint/paint';
+import type { BodyZone } from '@/domain/paint/bodyAreas';
 import { describeError } from '@/i18n/errorText';
 import { joinDetails } from '@/i18n/localizer';
 import type { PhotoRejections } from '@/services/capture/importPhoto';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
-import type { Photo } from '@/domain/capture/photo';
-import { BODY_ZONES, MAX_PHOTOS_PER_ZONE, type BodyZone } from '@/domain/paint/paint';
+import type { PaintSubject, Photo } from '@/domain/capture/photo';
+import { BODY_ZONES, type BodyZone } from '@/domain/paint/bodyAreas';
+import { MAX_PHOTOS_PER_ZONE } from '@/domain/paint/paint';
 import type { PhotoRejections } from '@/services/capture/importPhoto';
 import { BODY_ZONE_PATHS } from '@/theme/carShapes';
 import { colors, spacing } from '@/theme/tokens';
@@ -12,7 +13,7 @@ import { SegmentedControl, type Segment } from '../common/SegmentedControl';
 import { CarTopView } from '../garage/CarTopView';
 
 interface ZonePickerProps {
-  photos: readonly Photo[];
+  photos: readonly Photo<PaintSubject>[];
   rejections: PhotoRejections;
   zone: BodyZone;
   onChange: (zone: BodyZone) => void;

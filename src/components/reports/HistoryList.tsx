@@ -3,11 +3,11 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Vehicle } from '@/domain/garage/vehicle';
-import type { Report } from '@/domain/reports/report';
+import type { AssessedReport } from '@/domain/reports/report';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
+import type { VehicleName } from '@/services/garage/vehicles';
 import { spacing } from '@/theme/tokens';
 
 import { ReportRow } from './ReportRow';
@@ -18,10 +18,10 @@ import { useBottomPadding } from '../common/Screen';
 /** A month heading carries the first report of its month. */
 interface HistoryItem {
   kind: 'month' | 'report';
-  report: Report;
+  report: AssessedReport;
 }
 
-function insertMonthHeadings(reports: readonly Report[]): HistoryItem[] {
+function insertMonthHeadings(reports: readonly AssessedReport[]): HistoryItem[] {
   return reports.flatMap((report, index): HistoryItem[] => {
     const isNewMonth = index === 0 || !isSameMonth(report.createdAt, reports[index - 1].createdAt);
     const item: HistoryItem = { kind: 'report', report };
@@ -30,8 +30,8 @@ function insertMonthHeadings(reports: readonly Report[]): HistoryItem[] {
 }
 
 interface HistoryListProps {
-  reports: readonly Report[];
-  vehicles: readonly Vehicle[];
+  reports: readonly AssessedReport[];
+  vehicles: readonly VehicleName[];
   header: ReactElement | null;
   emptyState: ReactElement;
   onEndReached: () => void;

@@ -11,16 +11,20 @@ import { OdometerField } from '../garage/OdometerField';
 
 export function OdometerSheet({ detail, onClose }: { detail: ReportDetail; onClose: () => void }) {
   const { t } = useTranslation();
-  const { report, vehicle } = detail;
+  const { report, previousOdometer } = detail;
   const [correctOdometer] = databaseApi.useCorrectOdometerMutation();
   const form = useSchemaForm(createOdometerFormSchema, {
     odometer: report.odometer?.toString() ?? '',
     odoUnit: report.odoUnit,
   });
-  const { submitReading, confirmation } = useOdometerConfirmation(vehicle, async (reading) => {
-    await correctOdometer({ reportId: report.id, reading }).unwrap();
-    onClose();
-  });
+  const { submitReading, confirmation } = useOdometerConfirmation(
+    previousOdometer,
+    async (reading) => {
+      await correctOdometer({ reportId: report.id, reading }).unwrap();
+      onClose();
+    },
+    report.createdAt,
+  );
 
   return (
     <FormSheet
@@ -30,7 +34,11 @@ export function OdometerSheet({ detail, onClose }: { detail: ReportDetail; onClo
       onSave={form.formState.isDirty ? form.handleSubmit(submitReading) : onClose}
       onClose={onClose}
     >
-      <OdometerField control={form.control} label={t('odometer.label')} lastReading={vehicle} />
+      <OdometerField
+        control={form.control}
+        label={t('odometer.label')}
+        lastReading={previousOdometer}
+      />
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { requiresNewCapture } from '@/domain/common/errors';
-import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
+import { getPhotosWithoutResult, type PhotoReport } from '@/domain/reports/report';
 import { useAnalysis } from '@/hooks/useAnalysis';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecapture } from '@/hooks/useRecapture';
@@ -10,7 +10,7 @@ import { Row } from '../common/Layout';
 import { Notice } from '../common/Status';
 
 /** Lists the photos of a complete report that gave no result. */
-export function PhotoErrorNotices({ report }: { report: Report }) {
+export function PhotoErrorNotices({ report }: { report: PhotoReport }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { retryAnalysis } = useAnalysis();

@@ -1,4 +1,4 @@
-import type { Report } from '@/domain/reports/report';
+import type { AssessedReport } from '@/domain/reports/report';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeReportStatus, describeVerdict } from '@/i18n/reportText';
@@ -7,7 +7,7 @@ import { CHECK_ICONS, IconTile } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { StatusBadge } from '../common/Status';
 
-export function ReportRow({ report, subtitle }: { report: Report; subtitle: string }) {
+export function ReportRow({ report, subtitle }: { report: AssessedReport; subtitle: string }) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   return (

@@ -16,7 +16,7 @@ import { Button } from '../common/Button';
 import { CHECK_ICONS } from '../common/Icon';
 import { MessageIcon, MessageView } from '../common/MessageView';
 
-const STILL_ANALYSING_DELAY_MS = 10_000;
+const STILL_ANALYZING_DELAY_MS = 10_000;
 
 function DeleteReportButton({ reportId }: { reportId: string }) {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export function AnalyzingReport({ report }: { report: Report }) {
   const { t } = useTranslation();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsSlow(true), STILL_ANALYSING_DELAY_MS);
+    const timeout = setTimeout(() => setIsSlow(true), STILL_ANALYZING_DELAY_MS);
     return () => clearTimeout(timeout);
   }, []);
 
@@ -75,7 +75,7 @@ export function FailedReport({ report }: { report: Report }) {
   const errorCode = report.errorCode ?? 'UNKNOWN';
   const { title, text } = describeError(t, errorCode);
 
-  function renderRemedy() {
+  function renderRecoveryButton() {
     if (!requiresNewCapture(errorCode)) {
       return (
         <Button label={t('common.retry')} icon="refresh" onPress={() => retryAnalysis(report.id)} />
@@ -97,7 +97,7 @@ export function FailedReport({ report }: { report: Report }) {
       title={title}
       message={text}
     >
-      {renderRemedy()}
+      {renderRecoveryButton()}
       <DeleteReportButton reportId={report.id} />
     </MessageView>
   );

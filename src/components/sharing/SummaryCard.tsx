@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { fitInside } from '@/domain/common/geometry';
 import { numberFindings } from '@/domain/paint/paintNumbering';
-import type { Report } from '@/domain/reports/report';
+import type { PaintReport, TireReport } from '@/domain/reports/report';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describePhoto, describeUncheckedZones } from '@/i18n/paintText';
 import { summarizeReport } from '@/i18n/reportText';
-import { describeTireAdvice, describeUncertainTires } from '@/i18n/tireText';
+import { listTireAdvice } from '@/i18n/tireText';
 import { backgroundGradient, colors, radii, spacing } from '@/theme/tokens';
 
 import { AppText, Caption, MaxFontScaleContext, Paragraph } from '../common/AppText';
@@ -25,7 +25,7 @@ import { TireDiagram } from '../tire/TireDiagram';
 const CARD_SIZE = { width: 312, height: 468 };
 const PHOTO_BOUNDS = { width: 254, height: 176 };
 
-function PaintEvidence({ report }: { report: Report }) {
+function PaintEvidence({ report }: { report: PaintReport }) {
   const localizer = useLocalizer();
   const findings = numberFindings(report);
   const photoIndex =
@@ -51,14 +51,13 @@ function PaintEvidence({ report }: { report: Report }) {
   );
 }
 
-function TireEvidence({ report: { tireReadings } }: { report: Report }) {
+function TireEvidence({ report: { tireReadings } }: { report: TireReport }) {
   const localizer = useLocalizer();
   return (
     <>
       <TireDiagram readings={tireReadings} carHeight={116} />
-      <Caption align="center" numberOfLines={3}>
-        {describeUncertainTires(localizer, tireReadings) ??
-          describeTireAdvice(localizer, tireReadings)}
+      <Caption align="center" numberOfLines={7}>
+        {listTireAdvice(localizer, tireReadings).join(' ')}
       </Caption>
     </>
   );
@@ -68,7 +67,7 @@ function TireEvidence({ report: { tireReadings } }: { report: Report }) {
 export function SummaryCard({ detail }: { detail: ReportDetail }) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { report, recording } = detail;
+  const { report } = detail;
   const { headline, status, subtitle } = summarizeReport(localizer, detail);
 
   return (
@@ -89,7 +88,9 @@ export function SummaryCard({ detail }: { detail: ReportDetail }) {
           </Paragraph>
         </Column>
         <Card style={styles.evidence}>
-          {recording && <Spectrogram recording={recording} imageHeight={88} />}
+          {detail.type === 'engine' && detail.recording && (
+            <Spectrogram recording={detail.recording} imageHeight={88} />
+          )}
           {report.type === 'engine' && (
             <ProbabilityList findings={report.engineFindings} isCompact />
           )}

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
 
-import type { GaugeEntry } from '@/domain/capture/draft';
 import { createGaugeFormSchema } from '@/domain/input/formSchemas';
 import {
   TREAD_ZONES,
@@ -8,7 +7,9 @@ import {
   type TreadDepths,
   type TreadZone,
 } from '@/domain/tire/tire';
+import { createGaugeMeasurement, type ManualMeasurement } from '@/domain/tire/tireReading';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { useMeasurementTime } from '@/hooks/useMeasurementTime';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { DepthUnitPicker } from './DepthUnitPicker';
@@ -18,13 +19,14 @@ import { TextField } from '../common/TextField';
 
 interface GaugeSheetProps {
   position: TirePosition;
-  initialDepths?: TreadDepths;
-  onSave: (entry: GaugeEntry) => unknown;
+  initialDepths?: TreadDepths | null;
+  onSave: (measurement: ManualMeasurement) => unknown;
   onClose: () => void;
 }
 
 export function GaugeSheet({ position, initialDepths, onSave, onClose }: GaugeSheetProps) {
   const { t, depthUnit, formatDepthValue } = useLocalizer();
+  const getMeasurementTime = useMeasurementTime();
   const getInitialText = (zone: TreadZone) =>
     initialDepths ? formatDepthValue(initialDepths[`${zone}Mm`]) : '';
   const { control, formState, handleSubmit } = useSchemaForm(createGaugeFormSchema, {
@@ -36,7 +38,7 @@ export function GaugeSheet({ position, initialDepths, onSave, onClose }: GaugeSh
   const { value: unit, onChange: setUnit } = useController({ control, name: 'depthUnit' }).field;
 
   const submitForm = handleSubmit(async (depths) => {
-    await onSave({ ...depths, position });
+    await onSave(createGaugeMeasurement(position, depths, getMeasurementTime()));
     onClose();
   });
 

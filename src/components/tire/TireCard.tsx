@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ReportDetail } from '@/domain/reports/reportDetail';
-import type { TireReading } from '@/domain/tire/tire';
+import type { TireReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReading } from '@/domain/tire/tireReading';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import {
   describeGaugeRequest,
@@ -23,7 +23,7 @@ import { Notice, StatusBadge, StatusLabel } from '../common/Status';
 import { Touchable } from '../common/Touchable';
 
 interface TireCardProps {
-  detail: ReportDetail;
+  detail: TireReportDetail;
   reading: TireReading;
   onEnterGauge: () => void;
 }
@@ -32,7 +32,8 @@ export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
-  const { position, uniformity } = reading;
+  const { position, profile } = reading;
+  const uniformity = profile?.uniformity;
   const name = t(`tire.positions.${position}`);
   const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
   const gaugeRequest = describeGaugeRequest(localizer, reading);
@@ -59,8 +60,10 @@ export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
         </Row>
         <StatusBadge {...describeUniformity(localizer, uniformity)} />
       </SplitRow>
-      <TreadProfileChart depths={reading} />
-      {uniformity !== 'even' && <Paragraph>{t(`tire.wearCauses.${uniformity}`)}</Paragraph>}
+      {profile && <TreadProfileChart depths={profile} />}
+      {uniformity && uniformity !== 'even' && (
+        <Paragraph>{t(`tire.wearCauses.${uniformity}`)}</Paragraph>
+      )}
       <Divider />
       {listTireFacts(localizer, detail, reading).map(({ label, text }) => (
         <SplitRow key={label}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TIRE_POSITIONS } from '@/domain/tire/tire';
-import { ROTATION_PATTERNS, type TireChange } from '@/domain/tire/tireMounts';
+import { ROTATION_PATTERNS, type TireChangeAction } from '@/domain/tire/tireChanges';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -11,9 +11,9 @@ import { OptionList } from '../common/OptionList';
 import { Notice } from '../common/Status';
 
 interface TireChangeDetailsProps {
-  change: TireChange;
+  change: TireChangeAction;
   hasStoredSet: boolean;
-  onChange: (change: TireChange) => void;
+  onChange: (change: TireChangeAction) => void;
 }
 
 export function TireChangeDetails({ change, hasStoredSet, onChange }: TireChangeDetailsProps) {

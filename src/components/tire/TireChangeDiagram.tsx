@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire/tire';
-import { ROTATION_DESTINATIONS, type TireChange } from '@/domain/tire/tireMounts';
+import { ROTATION_DESTINATIONS, type TireChangeAction } from '@/domain/tire/tireChanges';
 import { useWindowClass } from '@/hooks/useLayout';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';
@@ -29,7 +29,7 @@ function isFront(position: TirePosition): boolean {
   return position === 'FL' || position === 'FR';
 }
 
-export function TireChangeDiagram({ change }: { change: TireChange }) {
+export function TireChangeDiagram({ change }: { change: TireChangeAction }) {
   const { isWide } = useWindowClass();
 
   function getWheelColor(position: TirePosition): string {

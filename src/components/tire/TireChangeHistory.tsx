@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { listTireChanges, type TireMount } from '@/domain/tire/tireMounts';
+import type { TireChange } from '@/domain/tire/tireChanges';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
-import { databaseApi } from '@/store/databaseApi';
+import { tireApi } from '@/store/tireApi';
 
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
@@ -18,21 +18,14 @@ const CHANGE_ICONS = {
   swap: 'snow-outline',
 } as const;
 
-export function TireChangeHistory({
-  vehicleId,
-  mounts,
-}: {
-  vehicleId: string;
-  mounts: readonly TireMount[];
-}) {
+export function TireChangeHistory({ changes }: { changes: readonly TireChange[] }) {
   const { t, formatDate, formatOdometer } = useLocalizer();
-  const [undoTireChange] = databaseApi.useUndoTireChangeMutation();
+  const [deleteTireChange] = tireApi.useDeleteTireChangeMutation();
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
-  const changes = listTireChanges(mounts);
   if (changes.length === 0) return null;
 
   async function undoLatestChange() {
-    await undoTireChange({ vehicleId, mountedAt: changes[0].mountedAt }).unwrap();
+    await deleteTireChange(changes[0].id).unwrap();
     setIsConfirmingUndo(false);
   }
 
@@ -50,10 +43,10 @@ export function TireChangeHistory({
       <ListCard>
         {changes.map((change, index) => (
           <ListRow
-            key={change.mountedAt}
-            leading={<IconTile name={CHANGE_ICONS[change.changeKind]} />}
-            title={t(`tireChange.kinds.${change.changeKind}`)}
-            subtitle={joinDetails(formatDate(change.mountedAt), formatOdometer(change))}
+            key={change.id}
+            leading={<IconTile name={CHANGE_ICONS[change.action.kind]} />}
+            title={t(`tireChange.kinds.${change.action.kind}`)}
+            subtitle={joinDetails(formatDate(change.changedAt), formatOdometer(change))}
             trailing={index === 0 && undoButton}
           />
         ))}

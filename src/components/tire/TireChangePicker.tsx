@@ -1,36 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
-import { ROAD_POSITIONS } from '@/domain/tire/tire';
-import { TIRE_CHANGE_KINDS, type TireChange, type TireChangeKind } from '@/domain/tire/tireMounts';
+import { type TireChangeAction } from '@/domain/tire/tireChanges';
 
 import { TireChangeDiagram } from './TireChangeDiagram';
 import { Column } from '../common/Layout';
 import { SegmentedControl } from '../common/SegmentedControl';
 
-export const DEFAULT_TIRE_CHANGES: Record<TireChangeKind, TireChange> = {
-  rotation: { kind: 'rotation', pattern: 'frontToRear' },
-  replacement: { kind: 'replacement', positions: [...ROAD_POSITIONS] },
-  swap: { kind: 'swap' },
-};
-
 interface TireChangePickerProps {
-  change: TireChange;
-  onChange: (change: TireChange) => void;
+  /** The action that each kind starts with. */
+  choices: readonly TireChangeAction[];
+  change: TireChangeAction;
+  onChange: (change: TireChangeAction) => void;
 }
 
-export function TireChangePicker({ change, onChange }: TireChangePickerProps) {
+export function TireChangePicker({ choices, change, onChange }: TireChangePickerProps) {
   const { t } = useTranslation();
   return (
     <>
       <SegmentedControl
         isDense
         label={t('tireChange.kind')}
-        segments={TIRE_CHANGE_KINDS.map((value) => ({
+        segments={choices.map(({ kind: value }) => ({
           value,
           label: t(`tireChange.kinds.${value}`),
         }))}
         value={change.kind}
-        onChange={(kind) => onChange(DEFAULT_TIRE_CHANGES[kind])}
+        onChange={(kind) => onChange(choices.find((choice) => choice.kind === kind) ?? change)}
       />
       <Column align="center">
         <TireChangeDiagram change={change} />

@@ -1,4 +1,5 @@
-import { TIRE_POSITIONS, type TirePosition, type TireReading } from '@/domain/tire/tire';
+import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
+import type { TireReading } from '@/domain/tire/tireReading';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeSafety } from '@/i18n/tireText';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReportDetail } from '@/domain/reports/reportDetail';
 import { TIRE_POSITIONS, type TirePosition } from '@/domain/tire/tire';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
-import { describeTireAdvice, describeUncertainTires } from '@/i18n/tireText';
-import { databaseApi } from '@/store/databaseApi';
+import { listTireAdvice } from '@/i18n/tireText';
+import { tireApi } from '@/store/tireApi';
 
 import { GaugeSheet } from './GaugeSheet';
 import { TireCard } from './TireCard';
@@ -14,35 +14,32 @@ import { TireDiagram } from './TireDiagram';
 import { Card, ListCard } from '../common/Card';
 import { Column, Grid } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Status';
 import { AdviceCard } from '../reports/AdviceCard';
 import { PhotoErrorNotices } from '../reports/PhotoErrorNotices';
 import { ReportFooter } from '../reports/ReportFooter';
 
-export function TireReport({ detail }: { detail: ReportDetail }) {
+export function TireReport({ detail }: { detail: TireReportDetail }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { isNarrow } = useWindowClass();
-  const [saveGaugeReading] = databaseApi.useSaveGaugeReadingMutation();
+  const [saveMeasurement] = tireApi.useSaveMeasurementMutation();
   const [gaugePosition, setGaugePosition] = useState<TirePosition | null>(null);
 
   const { report } = detail;
   const readings = [...report.tireReadings].sort((first, second) => first.minMm - second.minMm);
-  const uncertainTires = describeUncertainTires(localizer, readings);
   const uncheckedPositions = TIRE_POSITIONS.filter(
     (position) => !readings.some((reading) => reading.position === position),
   );
 
   return (
     <>
-      {uncertainTires !== null && <Notice tone="attention" text={uncertainTires} />}
       <Grid>
         <Column>
           <Card>
             <TireDiagram readings={readings} carHeight={isNarrow ? 108 : 160} />
           </Card>
           <PhotoErrorNotices report={report} />
-          <AdviceCard text={describeTireAdvice(localizer, readings)} />
+          <AdviceCard text={listTireAdvice(localizer, readings).join('\n')} />
         </Column>
         {readings.map((reading) => (
           <TireCard
@@ -71,11 +68,13 @@ export function TireReport({ detail }: { detail: ReportDetail }) {
       {gaugePosition && (
         <GaugeSheet
           position={gaugePosition}
-          initialDepths={readings.find(
-            ({ position, measurementMethod }) =>
-              position === gaugePosition && measurementMethod === 'gauge',
-          )}
-          onSave={(entry) => saveGaugeReading({ reportId: report.id, entry }).unwrap()}
+          initialDepths={
+            readings.find(
+              ({ position, measurementMethod }) =>
+                position === gaugePosition && measurementMethod === 'gauge',
+            )?.profile
+          }
+          onSave={(measurement) => saveMeasurement({ reportId: report.id, measurement }).unwrap()}
           onClose={() => setGaugePosition(null)}
         />
       )}

@@ -1,40 +1,65 @@
 import type { Photo, PhotoSubject } from './photo';
 import type { PhotoCheckType } from '../common/check';
-import { ROAD_POSITIONS, type TirePosition, type TreadDepths } from '../tire/tire';
+import { ROAD_POSITIONS, type TirePosition } from '../tire/tire';
+import type { ManualMeasurement } from '../tire/tireReading';
 
-export interface GaugeEntry extends TreadDepths {
-  position: TirePosition;
-}
+/** Where the content of a capture goes. */
+export type CaptureTarget =
+  | { kind: 'newReport' }
+  | { kind: 'inspectionStep'; inspectionId: string }
+  | { kind: 'retake'; reportId: string };
 
 export interface DraftKey {
   vehicleId: string;
   type: PhotoCheckType;
+  target: CaptureTarget;
 }
 
-/** A photo check that has not been analyzed. A tire position has a photo or a gauge entry. */
+/** A photo check that has not been analyzed. A tire position has a photo or a measurement. */
 export interface Draft extends DraftKey {
   photos: Photo[];
-  gaugeEntries: GaugeEntry[];
+  measurements: ManualMeasurement[];
+  /** The odometer field as typed. */
+  odometerText: string;
   /** Set while photos are on their way in. Android can restart the app during a library pick. */
   pendingImport: PhotoSubject | null;
 }
 
-export function createEmptyDraft({ vehicleId, type }: DraftKey): Draft {
-  return { vehicleId, type, photos: [], gaugeEntries: [], pendingImport: null };
+export function createEmptyDraft({ vehicleId, type, target }: DraftKey): Draft {
+  const content = { photos: [], measurements: [], odometerText: '', pendingImport: null };
+  return { vehicleId, type, target, ...content };
+}
+
+function getTargetId(target: CaptureTarget): string | null {
+  switch (target.kind) {
+    case 'newReport':
+      return null;
+    case 'inspectionStep':
+      return target.inspectionId;
+    case 'retake':
+      return target.reportId;
+  }
 }
 
 export function hasDraftKey(draft: DraftKey, key: DraftKey): boolean {
-  return draft.vehicleId === key.vehicleId && draft.type === key.type;
+  return (
+    draft.vehicleId === key.vehicleId &&
+    draft.type === key.type &&
+    getTargetId(draft.target) === getTargetId(key.target)
+  );
 }
 
+/** A coin photo is part of its measurement, and not an item of its own. */
 export function countDraftItems(draft: Draft): number {
-  return draft.photos.length + draft.gaugeEntries.length;
+  return draft.photos.filter((photo) => photo.type !== 'coin').length + draft.measurements.length;
 }
 
 export function findTireItems(draft: Draft, position: TirePosition) {
-  const photo = draft.photos.find(({ tirePosition }) => tirePosition === position);
-  const gaugeEntry = draft.gaugeEntries.find((entry) => entry.position === position);
-  return { photo, gaugeEntry, isFilled: Boolean(photo ?? gaugeEntry) };
+  const photo = draft.photos
+    .filter((candidate) => candidate.type === 'tire')
+    .find(({ tirePosition }) => tirePosition === position);
+  const measurement = draft.measurements.find((entry) => entry.position === position);
+  return { photo, measurement, isFilled: Boolean(photo ?? measurement) };
 }
 
 /** Returns the first empty road position other than `position`, or `position` when none is left. */

@@ -76,3 +76,19 @@ export function createBoxBetween(first: Point, second: Point): Box {
   const h = Math.max(MIN_BOX_SIDE, Math.abs(y2 - y1));
   return centerBox({ w, h }, { x: (x1 + x2) / 2, y: (y1 + y2) / 2 });
 }
+
+/** A crop shows this multiple of its box, so that the surroundings identify the spot. */
+const CROP_MARGIN_FACTOR = 1.4;
+/** The smallest crop, as a share of the photo's shorter side. */
+const MIN_CROP_SHARE = 0.3;
+
+/** Returns a crop around `box` that is square in the pixels of a photo of `size`. */
+export function getSquareCrop(box: Box, { width, height }: Size): Box {
+  const shorterSide = Math.min(width, height);
+  const boxSide = Math.max(box.w * width, box.h * height);
+  const side = clamp(boxSide * CROP_MARGIN_FACTOR, MIN_CROP_SHARE * shorterSide, shorterSide);
+  return centerBox(
+    { w: side / width, h: side / height },
+    { x: box.x + box.w / 2, y: box.y + box.h / 2 },
+  );
+}

@@ -28,8 +28,3 @@ export function convertOdometer(reading: OdometerReading, unit: DistanceUnit): n
   if (reading.odometer === null) return null;
   return Math.round(convertDistance(reading.odometer, reading.odoUnit, unit));
 }
-
-export function isOdometerLower(reading: OdometerReading, reference: OdometerReading): boolean {
-  const odometer = convertOdometer(reading, reference.odoUnit);
-  return odometer !== null && reference.odometer !== null && odometer < reference.odometer;
-}

@@ -1,10 +1,18 @@
-import type { VehicleOverview } from './vehicleOverview';
-import { getHeardFaults, type EngineIssue } from '../engine/engine';
-import { getActiveFindings, type DamageKind } from '../paint/paint';
-import { needsReplacement, type Uniformity } from '../tire/tire';
+import type { VehicleOverview } from './computeCondition';
+import type { Defect } from './defect';
+import type { EngineIssue } from '../engine/engine';
+import type { DamageKind } from '../paint/paint';
+import type { Uniformity } from '../tire/tire';
 
 export type SellerQuestion =
-  EngineIssue | DamageKind | 'deepScratch' | 'wornTires' | 'alignment' | 'pressure';
+  | EngineIssue
+  | DamageKind
+  | 'deepScratch'
+  | 'wornTires'
+  | 'oldTires'
+  | 'checklistProblem'
+  | 'alignment'
+  | 'pressure';
 
 const QUESTIONS_BY_UNIFORMITY: Record<Uniformity, SellerQuestion[]> = {
   even: [],
@@ -14,19 +22,26 @@ const QUESTIONS_BY_UNIFORMITY: Record<Uniformity, SellerQuestion[]> = {
   'edge wear': ['pressure'],
 };
 
-/** Returns each question once: engine first, then tires, then paint. */
-export function getSellerQuestions(overview: VehicleOverview): SellerQuestion[] {
-  const { vehicle, engineReport, paintReport, tireReadings } = overview;
-  if (vehicle.purpose === 'owned') return [];
-  const questions = new Set<SellerQuestion>();
+export function getDefectQuestion(defect: Defect): SellerQuestion {
+  switch (defect.type) {
+    case 'engine':
+      return defect.subject.issue;
+    case 'paint':
+      return defect.finding.depthClass === 'primer/metal' ? 'deepScratch' : defect.subject.kind;
+    case 'tread':
+      return 'wornTires';
+    case 'tireAge':
+      return 'oldTires';
+    case 'checklist':
+      return 'checklistProblem';
+  }
+}
 
-  for (const { issue } of getHeardFaults(engineReport?.engineFindings ?? [])) questions.add(issue);
-  for (const { safety, uniformity } of tireReadings) {
-    if (needsReplacement(safety)) questions.add('wornTires');
-    for (const question of QUESTIONS_BY_UNIFORMITY[uniformity]) questions.add(question);
-  }
-  for (const { kind, depthClass } of getActiveFindings(paintReport?.paintFindings ?? [])) {
-    questions.add(depthClass === 'primer/metal' ? 'deepScratch' : kind);
-  }
-  return [...questions];
+/** Returns each question once: those about defects, worst first, then those about uneven wear. */
+export function getSellerQuestions({ vehicle, condition }: VehicleOverview): SellerQuestion[] {
+  if (vehicle.purpose === 'owned') return [];
+  const wearQuestions = condition.tire.tires.flatMap(({ reading }) =>
+    reading?.profile ? QUESTIONS_BY_UNIFORMITY[reading.profile.uniformity] : [],
+  );
+  return [...new Set([...condition.defects.map(getDefectQuestion), ...wearQuestions])];
 }

@@ -43,8 +43,17 @@ function getMaxSeverity(findings: readonly EngineFinding[]): Severity {
   return findWorst(SEVERITIES, severities) ?? 'none';
 }
 
-export function getEngineOverall(findings: readonly EngineFinding[]): OverallStatus {
-  return STATUS_BY_SEVERITY[getMaxSeverity(findings)];
+export function isClipped({ clippingRatio }: { clippingRatio: number }): boolean {
+  return clippingRatio > MAX_CLIPPING_RATIO;
+}
+
+/** Distortion can hide a fault, so a clipped recording without one is uncertain. */
+export function getEngineStatus(recording: {
+  findings: readonly EngineFinding[];
+  clippingRatio: number;
+}): OverallStatus | 'uncertain' {
+  const status = STATUS_BY_SEVERITY[getMaxSeverity(recording.findings)];
+  return status === 'ok' && isClipped(recording) ? 'uncertain' : status;
 }
 
 export function sortByProbability(findings: readonly EngineFinding[]): EngineFinding[] {
@@ -52,7 +61,7 @@ export function sortByProbability(findings: readonly EngineFinding[]): EngineFin
 }
 
 /** Returns the findings whose severity is above `none`, most probable first. */
-export function getHeardFaults(findings: readonly EngineFinding[]): EngineFinding[] {
+export function getDetectedFaults(findings: readonly EngineFinding[]): EngineFinding[] {
   return sortByProbability(findings).filter((finding) => finding.severity !== 'none');
 }
 

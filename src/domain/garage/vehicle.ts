@@ -1,3 +1,4 @@
+import type { StoredImage } from '../capture/photo';
 import { CHECK_TYPES, type CheckType } from '../common/check';
 import type { OdometerReading } from '../common/units';
 
@@ -18,13 +19,27 @@ export interface VehicleDetails extends OdometerReading {
   powertrain: Powertrain | null;
 }
 
-/** Every timestamp in the domain is in epoch milliseconds. */
+export const ARCHIVE_REASONS = ['notBuying', 'sold'] as const;
+export type ArchiveReason = (typeof ARCHIVE_REASONS)[number];
+
+/**
+ * `odometer` is that of the latest entry, wherever it was typed, converted to `odoUnit`.
+ * Every timestamp in the domain is in epoch milliseconds.
+ */
 export interface Vehicle extends VehicleDetails {
   id: string;
   createdAt: number;
   updatedAt: number;
+  /** The date of the latest odometer entry. */
+  odometerAt: number | null;
+  coverPhoto: StoredImage | null;
+  askingPrice: number | null;
+  /** The ISO 4217 code of the asking price and the repair quotes. */
+  currency: string | null;
+  archivedAt: number | null;
+  archiveReason: ArchiveReason | null;
 }
 
-export function getApplicableChecks({ powertrain }: VehicleDetails): CheckType[] {
+export function getApplicableChecks({ powertrain }: Pick<Vehicle, 'powertrain'>): CheckType[] {
   return CHECK_TYPES.filter((type) => type !== 'engine' || powertrain !== 'electric');
 }

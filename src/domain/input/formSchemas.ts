@@ -14,7 +14,7 @@ import { DEPTH_UNITS, DISTANCE_UNITS, type DepthUnit, type DistanceUnit } from '
 import { POWERTRAINS, PURPOSES } from '../garage/vehicle';
 
 /** Creates the schema of a text field. Its error messages are `InputIssue` values. */
-function createField<Value>(parse: (text: string) => ParseResult<Value>) {
+export function createField<Value>(parse: (text: string) => ParseResult<Value>) {
   return z.string().transform((text, context) => {
     const result = parse(text);
     if ('value' in result) return result.value;

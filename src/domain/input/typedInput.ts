@@ -33,6 +33,9 @@ export type InputIssue =
   | 'depthRequired'
   | 'depthNotNumber'
   | 'depthOutOfRange'
+  | 'amountNotNumber'
+  | 'amountAmbiguous'
+  | 'amountOutOfRange'
   | 'unitMismatch';
 
 export type ParseResult<Value> = { value: Value } | { issue: InputIssue };
@@ -41,7 +44,7 @@ export type ParseResult<Value> = { value: Value } | { issue: InputIssue };
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060]/g;
 
 /** Maps full-width characters, non-breaking spaces and the ideographic full stop to ASCII. */
-function normalizeWidth(text: string): string {
+export function normalizeWidth(text: string): string {
   return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').replace(/。/g, '.').trim();
 }
 

@@ -1,57 +1,43 @@
-import type { CheckType } from '../common/check';
+import { CHECK_TYPES, type CheckType } from '../common/check';
+import type { Sequenced } from '../common/sequence';
 import type { OdometerReading } from '../common/units';
-import type { VehicleOverview } from '../condition/vehicleOverview';
-import { getApplicableChecks, type Vehicle } from '../garage/vehicle';
-import type { Report } from '../reports/report';
-import { TIRE_POSITIONS } from '../tire/tire';
+import type { VehicleOverview } from '../condition/computeCondition';
+import type { AssessedReport } from '../reports/report';
 
-export interface Inspection extends OdometerReading {
+export const INSPECTION_STEP_TYPES = [...CHECK_TYPES, 'checklist'] as const;
+export type InspectionStepType = (typeof INSPECTION_STEP_TYPES)[number];
+
+export interface Inspection extends OdometerReading, Sequenced {
   id: string;
   vehicleId: string;
   createdAt: number;
   completedAt: number | null;
-  skippedChecks: CheckType[];
+  skippedChecks: InspectionStepType[];
 }
 
-export interface InspectionDetail {
+/** `condition` follows from the inspection's own results and the damage that was known by then. */
+export interface InspectionDetail extends VehicleOverview {
   inspection: Inspection;
-  vehicle: Vehicle;
   /** Newest first. */
-  reports: Report[];
+  reports: AssessedReport[];
 }
 
 export interface InspectionStep {
   type: CheckType;
   state: 'pending' | 'skipped' | 'done';
   /** The latest complete report of the step, or else its latest attempt. */
-  report: Report | null;
-}
-
-function findCompleteReport(reports: readonly Report[], type: CheckType): Report | null {
-  return reports.find((report) => report.type === type && report.status === 'complete') ?? null;
+  report: AssessedReport | null;
 }
 
 export function getInspectionSteps(detail: InspectionDetail): InspectionStep[] {
-  return getApplicableChecks(detail.vehicle).map((type) => {
-    const completeReport = findCompleteReport(detail.reports, type);
+  return detail.condition.applicableChecks.map((type) => {
+    const reports = detail.reports.filter((report) => report.type === type);
+    const completeReport = reports.find((report) => report.status === 'complete');
     if (completeReport) return { type, state: 'done', report: completeReport };
     return {
       type,
       state: detail.inspection.skippedChecks.includes(type) ? 'skipped' : 'pending',
-      report: detail.reports.find((report) => report.type === type) ?? null,
+      report: reports.at(0) ?? null,
     };
   });
-}
-
-/** Returns the vehicle's state according to the inspection's own reports. */
-export function getInspectionOverview({ vehicle, reports }: InspectionDetail): VehicleOverview {
-  const readings = reports.flatMap((report) => report.tireReadings);
-  return {
-    vehicle,
-    engineReport: findCompleteReport(reports, 'engine'),
-    paintReport: findCompleteReport(reports, 'paint'),
-    tireReadings: TIRE_POSITIONS.flatMap(
-      (position) => readings.find((reading) => reading.position === position) ?? [],
-    ),
-  };
 }

@@ -1,8 +1,7 @@
+import type { BodyArea } from './bodyAreas';
 import type { Box } from '../common/geometry';
+import type { Sequenced } from '../common/sequence';
 import type { OverallStatus } from '../condition/status';
-
-export const BODY_ZONES = ['front', 'hood', 'left', 'rear', 'right', 'roof'] as const;
-export type BodyZone = (typeof BODY_ZONES)[number];
 
 export const DAMAGE_KINDS = ['scratch', 'dent', 'chip', 'aging'] as const;
 export type DamageKind = (typeof DAMAGE_KINDS)[number];
@@ -28,15 +27,32 @@ export interface PaintDetection {
   agingScore: number | null;
 }
 
-export interface PaintFinding extends PaintDetection {
+/** The area is that of its photo. `sequence` is the photo's, or that of the user's confirmation. */
+export interface PaintFinding extends PaintDetection, BodyArea, Sequenced {
   id: string;
+  reportId: string;
   mediaId: string;
   origin: (typeof FINDING_ORIGINS)[number];
+  /** A weaker detection. It counts as damage only once `confirmedAt` is set. */
+  isSuggestion: boolean;
+  /** When the user confirmed the finding, or corrected its kind or depth. */
+  confirmedAt: number | null;
   dismissedAt: number | null;
 }
 
+export function isOpenSuggestion(finding: PaintFinding): boolean {
+  return finding.isSuggestion && finding.confirmedAt === null && finding.dismissedAt === null;
+}
+
+/** Returns the findings that count as damage: neither dismissed nor an open suggestion. */
 export function getActiveFindings(findings: readonly PaintFinding[]): PaintFinding[] {
-  return findings.filter((finding) => finding.dismissedAt === null);
+  return findings.filter((finding) => finding.dismissedAt === null && !isOpenSuggestion(finding));
+}
+
+/** Orders findings of one kind: a deeper scratch or severe aging ranks higher. */
+export function getDamageRank({ depthClass, agingScore }: PaintDetection): number {
+  if (depthClass !== null) return DEPTH_CLASSES.indexOf(depthClass);
+  return agingScore !== null && getAgingLevel(agingScore) === 'severe' ? 1 : 0;
 }
 
 export function getPaintOverall(findingCount: number): OverallStatus {

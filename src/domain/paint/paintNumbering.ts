@@ -1,5 +1,5 @@
 import { DAMAGE_KINDS, getActiveFindings, type PaintFinding } from './paint';
-import type { Report } from '../reports/report';
+import type { PaintReport } from '../reports/report';
 
 export interface NumberedFinding extends PaintFinding {
   /** The 1-based number on the finding's box and list row. */
@@ -9,7 +9,7 @@ export interface NumberedFinding extends PaintFinding {
 }
 
 /** Numbers the findings that are not dismissed, ordered by kind and then by photo. */
-export function numberFindings(report: Report): NumberedFinding[] {
+export function numberFindings(report: PaintReport): NumberedFinding[] {
   return getActiveFindings(report.paintFindings)
     .map((finding) => ({
       ...finding,

@@ -1,17 +1,14 @@
-import type { Photo } from '../capture/photo';
-import type { CheckType } from '../common/check';
+import { max } from 'd3-array';
+
+import type { CoinSubject, PaintSubject, Photo, TireSubject } from '../capture/photo';
 import type { ErrorCode } from '../common/errors';
+import type { Sequenced } from '../common/sequence';
 import type { OdometerReading } from '../common/units';
-import type { OverallStatus } from '../condition/status';
-import { getEngineOverall, type EngineFinding } from '../engine/engine';
-import {
-  BODY_ZONES,
-  getActiveFindings,
-  getPaintOverall,
-  type BodyZone,
-  type PaintFinding,
-} from '../paint/paint';
-import { getTireOverall, type TireReading } from '../tire/tire';
+import type { ConditionStatus } from '../condition/status';
+import type { EngineFinding } from '../engine/engine';
+import type { SoundProfile } from '../engine/soundProfile';
+import { getActiveFindings, MIN_AGING_FINDING_SCORE, type PaintFinding } from '../paint/paint';
+import type { TireReading } from '../tire/tireReading';
 
 export const REPORT_STATUSES = ['analysing', 'complete', 'failed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
@@ -19,11 +16,14 @@ export type ReportStatus = (typeof REPORT_STATUSES)[number];
 /** Later photos start a new report, so that a report's date and odometer stay true. */
 const AMENDMENT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
-export interface ReportPhoto extends Photo {
+export type PaintPhoto = Photo<PaintSubject> & {
+  reportId: string;
   errorCode: ErrorCode | null;
-  /** Set once a paint photo is analyzed. */
+  /** Null until the photo has a result. */
   agingScore: number | null;
-}
+};
+export type TirePhoto = Photo<TireSubject> & { errorCode: ErrorCode | null };
+export type ReportPhoto = PaintPhoto | TirePhoto;
 
 export interface Recording {
   /** Relative to the document directory. */
@@ -32,66 +32,73 @@ export interface Recording {
   clippingRatio: number;
   rpm: number | null;
   spectrogramUri: string | null;
+  /** Null for a recording of format 1. */
+  soundProfile: SoundProfile | null;
 }
 
-/** The findings and readings of the other check types are empty. */
-export interface Report extends OdometerReading {
+interface ReportHeader extends OdometerReading, Sequenced {
   id: string;
   vehicleId: string;
   inspectionId: string | null;
-  type: CheckType;
   createdAt: number;
   status: ReportStatus;
-  overall: OverallStatus | null;
   modelVersion: string;
   durationMs: number;
   note: string | null;
   errorCode: ErrorCode | null;
-  photos: ReportPhoto[];
+}
+
+export interface EngineReport extends ReportHeader {
+  type: 'engine';
   engineFindings: EngineFinding[];
+  clippingRatio: number;
+}
+
+export interface PaintReport extends ReportHeader {
+  type: 'paint';
+  photos: PaintPhoto[];
   paintFindings: PaintFinding[];
+}
+
+export interface TireReport extends ReportHeader {
+  type: 'tire';
+  photos: TirePhoto[];
+  coinPhotos: Photo<CoinSubject>[];
   tireReadings: TireReading[];
 }
 
-export function getReportOverall(report: Omit<Report, 'overall'>): OverallStatus | null {
-  if (report.status !== 'complete') return null;
-  switch (report.type) {
-    case 'engine':
-      return getEngineOverall(report.engineFindings);
-    case 'paint':
-      return getPaintOverall(getActiveFindings(report.paintFindings).length);
-    case 'tire':
-      return getTireOverall(report.tireReadings);
-  }
-}
+export type PhotoReport = PaintReport | TireReport;
+export type Report = EngineReport | PhotoReport;
+
+/** `overall` is the status that the report shows, and null unless its `status` is `complete`. */
+export type AssessedReport<Base extends Report = Report> = Base & {
+  overall: ConditionStatus | null;
+};
 
 /** Returns the photos that have neither an aging score nor a tire reading. */
-export function getPhotosWithoutResult(report: Report): ReportPhoto[] {
+export function getPhotosWithoutResult(report: PhotoReport): ReportPhoto[] {
+  if (report.type === 'paint') return report.photos.filter((photo) => photo.agingScore === null);
   return report.photos.filter(
-    (photo) =>
-      photo.agingScore === null &&
-      !report.tireReadings.some((reading) => reading.position === photo.tirePosition),
+    (photo) => !report.tireReadings.some((reading) => reading.position === photo.tirePosition),
   );
 }
 
-export function getCheckedZones(report: Report): BodyZone[] {
-  return BODY_ZONES.filter((zone) =>
-    report.photos.some((photo) => photo.zone === zone && photo.agingScore !== null),
+/** The user's verdict overrides the model's score: a mark raises it, and a dismissal voids it. */
+function getPhotoAgingScore(photo: PaintPhoto, findings: readonly PaintFinding[]): number | null {
+  const agingFindings = findings.filter(
+    ({ mediaId, kind }) => mediaId === photo.id && kind === 'aging',
   );
+  if (getActiveFindings(agingFindings).length > 0) {
+    return Math.max(photo.agingScore ?? 0, MIN_AGING_FINDING_SCORE);
+  }
+  const isVoided = agingFindings.length > 0 && (photo.agingScore ?? 0) >= MIN_AGING_FINDING_SCORE;
+  return isVoided ? null : photo.agingScore;
 }
 
-/** Returns the highest score, leaving out photos whose aging findings were all dismissed. */
-export function getReportAgingScore({ photos, paintFindings }: Report): number | null {
-  const scores = photos.flatMap(({ id, agingScore }) => {
-    const findings = paintFindings.filter(
-      ({ mediaId, kind }) => mediaId === id && kind === 'aging',
-    );
-    const isDismissed = findings.length > 0 && getActiveFindings(findings).length === 0;
-    return agingScore === null || isDismissed ? [] : [agingScore];
-  });
-  return scores.length > 0 ? Math.max(...scores) : null;
+export function getReportAgingScore({ photos, paintFindings }: PaintReport): number | null {
+  return max(photos, (photo) => getPhotoAgingScore(photo, paintFindings)) ?? null;
 }
 
 export function canAmendReport(report: Report, now: number): boolean {
-  return now - report.createdAt < AMENDMENT_WINDOW_MS;
+  return Math.abs(now - report.createdAt) < AMENDMENT_WINDOW_MS;
 }

@@ -1,8 +1,9 @@
-import { findWorst, type OverallStatus } from '../condition/status';
+import type { OverallStatus } from '../condition/status';
 
 export const TIRE_POSITIONS = ['FL', 'FR', 'RL', 'RR', 'spare'] as const;
 export type TirePosition = (typeof TIRE_POSITIONS)[number];
 export const ROAD_POSITIONS = ['FL', 'FR', 'RL', 'RR'] as const;
+export type RoadPosition = (typeof ROAD_POSITIONS)[number];
 
 export const TREAD_ZONES = ['inner', 'center', 'outer'] as const;
 export type TreadZone = (typeof TREAD_ZONES)[number];
@@ -23,7 +24,7 @@ export type Uniformity = (typeof UNIFORMITIES)[number];
 export const PHOTO_SIDES = ['left', 'right'] as const;
 export type PhotoSide = (typeof PHOTO_SIDES)[number];
 
-export const MEASUREMENT_METHODS = ['photo', 'gauge'] as const;
+export const MEASUREMENT_METHODS = ['photo', 'coin', 'gauge'] as const;
 export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
 
 export const LEGAL_LIMIT_MM = 1.6;
@@ -62,18 +63,6 @@ export interface TreadEstimate {
 export interface TreadProfile extends TreadDepths {
   minMm: number;
   uniformity: Uniformity;
-}
-
-export interface TireReading extends TreadProfile {
-  reportId: string;
-  measuredAt: number;
-  position: TirePosition;
-  safety: TireSafety;
-  isGaugeCheckNeeded: boolean;
-  measurementMethod: MeasurementMethod;
-  mediaId: string | null;
-  lowerBoundMm: number | null;
-  upperBoundMm: number | null;
 }
 
 /** Depths are compared as integer tenths, because `4.1 - 3.1 < 1` in floating point. */
@@ -127,30 +116,18 @@ export function needsReplacement(safety: TireSafety): boolean {
   return STATUS_BY_SAFETY[safety] !== 'ok';
 }
 
-/** Returns null when `readings` is empty: unchecked tires never count as ok. */
-export function getTireOverall(readings: readonly { safety: TireSafety }[]): OverallStatus | null {
-  const safetyLevels = readings.map((reading) => reading.safety);
-  const worstSafety = findWorst(TIRE_SAFETY_LEVELS, safetyLevels);
-  return worstSafety && STATUS_BY_SAFETY[worstSafety];
+export interface TreadAssessment {
+  safety: TireSafety;
+  status: OverallStatus | 'uncertain';
 }
 
-/** Returns true when the interval of a photo reading reaches below `alertThresholdMm`. */
-export function needsGaugeCheck(
-  { lowerBoundMm }: Pick<TireReading, 'lowerBoundMm'>,
+/** `lowerBoundMm` is the lower end of a photo's interval, and null for a measured depth. */
+export function assessTread(
+  { minMm, lowerBoundMm }: { minMm: number; lowerBoundMm: number | null },
   alertThresholdMm: number,
-): boolean {
-  return lowerBoundMm !== null && toTenths(lowerBoundMm) < toTenths(alertThresholdMm);
-}
-
-/** Returns true when a tire reads as ok although its interval reaches below the threshold. */
-export function isUncertain(reading: TireReading): boolean {
-  return reading.isGaugeCheckNeeded && !needsReplacement(reading.safety);
-}
-
-export function findLowestReading(readings: readonly TireReading[]): TireReading | undefined {
-  return [...readings].sort((first, second) => first.minMm - second.minMm).at(0);
-}
-
-export function countRoadTires(readings: readonly TireReading[]): number {
-  return readings.filter((reading) => reading.position !== 'spare').length;
+): TreadAssessment {
+  const safety = getTireSafety({ minMm, alertThresholdMm });
+  const status = STATUS_BY_SAFETY[safety];
+  const isInDoubt = lowerBoundMm !== null && toTenths(lowerBoundMm) < toTenths(alertThresholdMm);
+  return { safety, status: status === 'ok' && isInDoubt ? 'uncertain' : status };
 }

@@ -1,10 +1,13 @@
+import { ROAD_POSITIONS } from '@/domain/tire/tire';
+
 import {
   createCleanPaintReport,
   createEngineFindings,
-  createOverview,
-  createReport,
+  createTireReport,
   createTireReading,
 } from '../../../testing/builders';
+import { createOverview } from '../../../testing/histories';
+import { describeCheckResult, describeCheckStatus } from '../conditionText';
 import { describeEngineVerdict } from '../engineText';
 import { createLocalizer } from '../localizer';
 import { describeReportStatus } from '../reportText';
@@ -12,9 +15,8 @@ import {
   describeRemainingDistance,
   describeSafety,
   describeTireVerdict,
-  describeUncertainTires,
+  listTireAdvice,
 } from '../tireText';
-import { describeCheckResult, describeCheckStatus } from '../vehicleText';
 
 const localizer = createLocalizer({ language: 'en', depthUnit: 'mm' });
 
@@ -68,64 +70,57 @@ describe('describeTireVerdict', () => {
   });
 
   it('asks for a measurement instead of calling an uncertain tire good', () => {
-    const readings = [createTireReading({ minMm: 4.2, isGaugeCheckNeeded: true })];
+    const readings = [createTireReading({ minMm: 4.2, lowerBoundMm: 2.9 })];
 
     expect(describeTireVerdict(localizer, readings)).toBe('Measure 1 tire to be sure');
   });
 });
 
 describe('describeSafety', () => {
-  it('does not use the ok tone for a good tire that is uncertain', () => {
-    const reading = createTireReading({ minMm: 4.2, isGaugeCheckNeeded: true });
+  it('calls an uncertain tire neither good nor fair', () => {
+    const reading = createTireReading({ minMm: 4.2, lowerBoundMm: 2.9 });
 
-    expect(describeSafety(localizer, reading)).toEqual({ text: 'Good', tone: 'fair' });
+    expect(describeSafety(localizer, reading)).toEqual({ text: 'Measure', tone: 'uncertain' });
   });
 });
 
-describe('describeUncertainTires', () => {
-  it('names only the uncertain positions', () => {
+describe('listTireAdvice', () => {
+  it('names an unsafe tire first, then the worn and the doubtful ones', () => {
     const readings = [
-      createTireReading({ position: 'FL' }),
-      createTireReading({ position: 'RR', isGaugeCheckNeeded: true }),
+      createTireReading({ position: 'FL', minMm: 4, lowerBoundMm: 2.5 }),
+      createTireReading({ position: 'FR', minMm: 2.4 }),
+      createTireReading({ position: 'RL', minMm: 2.2 }),
+      createTireReading({ position: 'RR', minMm: 1.2 }),
     ];
 
-    expect(describeUncertainTires(localizer, readings)).toMatch(/^Rear right: /);
+    expect(listTireAdvice(localizer, readings)).toEqual([
+      expect.stringMatching(/^Rear right: below the 1.6.mm limit/),
+      expect.stringMatching(/^Front right, Rear left: plan new tires/),
+      expect.stringMatching(/^Front left: .*Measure/),
+    ]);
   });
 });
 
 describe('describeReportStatus', () => {
   it.each([
-    [4.2, 'Measure'],
-    [2.4, 'Attention'],
-  ])('describes an uncertain depth of %d mm as "%s"', (minMm, expected) => {
-    const tireReadings = [createTireReading({ minMm, isGaugeCheckNeeded: true })];
-    const report = createReport({ type: 'tire', tireReadings });
+    ['uncertain', 'Measure'],
+    ['partial', '1 of 4'],
+    ['outdated', 'Outdated'],
+  ])('describes a tire report that is %s as "%s"', (overall, expected) => {
+    const report = { ...createTireReport({ tireReadings: [createTireReading()] }), overall };
 
     expect(describeReportStatus(localizer, report).text).toBe(expected);
   });
 });
 
 describe('describeCheckStatus', () => {
-  it('reads OK when every body zone is without findings', () => {
-    const overview = createOverview({ paintReport: createCleanPaintReport() });
+  it.each([
+    [undefined, 'OK'],
+    [['left', 'hood'], '2 of 6'],
+  ])('describes the clean zones %j as "%s"', (zones, expected) => {
+    const { paint } = createOverview([createCleanPaintReport(zones)]).condition;
 
-    expect(describeCheckStatus(localizer, overview, 'paint').text).toBe('OK');
-  });
-
-  it('counts the zones of a partial paint check', () => {
-    const overview = createOverview({ paintReport: createCleanPaintReport(['left', 'hood']) });
-
-    expect(describeCheckStatus(localizer, overview, 'paint').text).toBe('2 of 6 OK');
-  });
-
-  it('does not read OK while one of four good tires is uncertain', () => {
-    const tireReadings = [true, false, false, false].map((isGaugeCheckNeeded) =>
-      createTireReading({ isGaugeCheckNeeded }),
-    );
-
-    expect(describeCheckStatus(localizer, createOverview({ tireReadings }), 'tire').text).toBe(
-      'Measure',
-    );
+    expect(describeCheckStatus(localizer, 'paint', paint).text).toBe(expected);
   });
 });
 
@@ -133,6 +128,8 @@ describe('describeRemainingDistance', () => {
   it.each([
     [null, 'km', 'Not enough history'],
     [0, 'km', 'Replace now'],
+    [30, 'km', 'About 100\u00a0km'],
+    [80_001, 'km', 'More than 80,000\u00a0km'],
     [12_667, 'km', 'About 12,700\u00a0km'],
     [19_000, 'mi', 'About 11,800\u00a0mi'],
   ])('describes %s km in %s as "%s"', (estReplaceKm, unit, expected) => {
@@ -141,19 +138,32 @@ describe('describeRemainingDistance', () => {
 });
 
 describe('describeCheckResult', () => {
-  it('does not use the ok tone while one of four good tires is uncertain', () => {
-    const tireReadings = [true, false, false, false].map((isGaugeCheckNeeded) =>
-      createTireReading({ isGaugeCheckNeeded }),
+  function describeTires(readingOptions) {
+    const tireReadings = readingOptions.map((options, index) =>
+      createTireReading({ position: ROAD_POSITIONS[index], ...options }),
     );
+    return describeCheckResult(
+      localizer,
+      createOverview([createTireReport({ tireReadings })]).condition,
+      'tire',
+    );
+  }
 
-    expect(describeCheckResult(localizer, createOverview({ tireReadings }), 'tire').tone).toBe(
-      'fair',
-    );
+  it('reads "Measure" while one of four good tires is uncertain', () => {
+    expect(describeTires([{ lowerBoundMm: 2.9 }, {}, {}, {}])).toEqual({
+      text: 'Measure',
+      tone: 'uncertain',
+    });
   });
 
-  it('does not use the ok tone when only one good tire was checked', () => {
-    const overview = createOverview({ tireReadings: [createTireReading({ minMm: 7 })] });
+  it('gives the coverage when only one good tire was checked', () => {
+    expect(describeTires([{}])).toEqual({ text: '1 of 4 tires', tone: 'partial' });
+  });
 
-    expect(describeCheckResult(localizer, overview, 'tire').tone).toBe('fair');
+  it('gives the lowest depth of four good tires', () => {
+    expect(describeTires([{}, { minMm: 4.6 }, {}, {}])).toEqual({
+      text: '4.6\u00a0mm',
+      tone: 'ok',
+    });
   });
 });

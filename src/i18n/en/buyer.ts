@@ -1,38 +1,4 @@
 export const buyerStrings = {
-  inspection: {
-    title: 'Full inspection',
-    resume: 'Resume inspection',
-    latest: 'Last full inspection',
-    introTitle: 'Every check in one visit',
-    intro: 'It takes about ten minutes. You can skip a step, or stop and pick it up later.',
-    start: 'Start inspection',
-    stepHints: {
-      engine: '15 seconds of idle, with the hood open',
-      paint: 'A walk around the car with the camera',
-      tire: 'One close photo of each tread',
-    },
-    progress: '{{doneCount}} of {{total}} checks done',
-    nextStep: 'Next: {{check}}',
-    preparations: {
-      engine:
-        'Let the engine warm up and idle. Open the hood, and ask everyone to keep quiet for a moment.',
-      paint:
-        'Shade or an overcast sky shows damage best. Wipe off dirt and water, which can hide scratches.',
-      tire: 'Turn the steering wheel to one side to expose the front treads. Switch the engine off before you crouch by the wheels.',
-    },
-    skip: 'Skip this step',
-    skipped: 'Skipped',
-    finish: 'See the summary',
-    summaryTitle: 'Inspection summary',
-    verdicts: {
-      ok: 'Nothing found in any check',
-      attention: 'Some things need a closer look',
-      urgent: 'Something needs urgent care',
-      partial: 'Nothing found so far',
-      unchecked: 'No check was run',
-    },
-    sharePdf: 'Share full report as PDF',
-  },
   compare: {
     title: 'Compare',
     choose: 'Choose two or three vehicles',
@@ -41,7 +7,8 @@ export const buyerStrings = {
     lowestTread: 'Lowest tread',
     tiresToReplace: 'Tires to replace',
     wornCount: '{{wornCount}} of {{checkedCount}}',
-    zoneCount: '{{checkedCount}} of {{totalCount}} zones',
+    uncheckedTires_one: '{{count}} tire not checked',
+    uncheckedTires_other: '{{count}} tires not checked',
     noEngine: 'No engine',
     runCheck: {
       engine: 'Check the engine of {{nickname}}',
@@ -60,6 +27,9 @@ export const buyerStrings = {
       misfire: 'Has the engine light been on, and when were the spark plugs and coils changed?',
       wornTires:
         'Some tires need replacing. Will you fit new ones, or take their cost off the price?',
+      oldTires:
+        'The tires are six years old or more. Will you replace them, or take that off the price?',
+      checklistProblem: 'Did you know about this problem, and has a mechanic looked at it?',
       alignment:
         'A tire is worn on one side. When was the wheel alignment last checked, and has the suspension been repaired?',
       pressure: 'The wear suggests the wrong tire pressure. Does any tire lose air?',

@@ -22,17 +22,6 @@ export const commonStrings = {
     shortDisclaimer: 'For reference only. This does not replace a mechanic.',
   },
   checks: { engine: 'Engine', paint: 'Paint', tire: 'Tires' },
-  status: {
-    ok: 'OK',
-    attention: 'Attention',
-    urgent: 'Urgent',
-    partial: 'Partly checked',
-    partlyOk: '{{checkedCount}} of {{totalCount}} OK',
-    uncertain: 'Measure',
-    unchecked: 'Not checked',
-    analyzing: 'Analysing',
-    failed: 'No result',
-  },
   units: { km: 'km', mi: 'mi', mm: 'mm', '32nds': '/32 in' },
   formats: {
     date: 'd MMM yyyy',
@@ -59,10 +48,5 @@ export const commonStrings = {
       tire: { title: 'Check the tread', text: 'Inner, center and outer depth' },
       privacy: { title: 'Private by design', text: 'Everything stays on this phone' },
     },
-  },
-  recovery: {
-    title: "We couldn't open your data",
-    message:
-      'Nothing has been deleted. Free up some storage or restart the phone, then try again. Reinstalling Tappet erases its data, so do that only if you have a backup.',
   },
 };

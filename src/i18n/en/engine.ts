@@ -62,4 +62,31 @@ export const engineStrings = {
     play: 'Play recording',
     pause: 'Pause recording',
   },
+  engineCapture: {
+    title: 'Engine sound',
+    start: 'Start recording',
+    stop: 'Stop recording',
+    recordAgain: 'Record again',
+    ofSeconds: 'of {{total}} seconds',
+    timer: '{{elapsed}} of {{total}} seconds recorded',
+    idleHint: 'Tap to record 10 to 15 seconds',
+    recordingHint: 'Keep going to 10 seconds',
+    longEnoughHint: 'Long enough. Stop whenever you like.',
+    level: 'Sound level',
+    levels: { quiet: 'Too quiet', good: 'Good', loud: 'Too loud' },
+    tips: { warm: 'Engine warm', idle: 'At idle', near: 'Near the bay', quiet: 'Quiet place' },
+    safety:
+      'Park outdoors with the parking brake on. Keep hands and phone clear of belts and fans.',
+    hybridTip:
+      'A hybrid often switches its engine off when parked. Make sure that the engine is running.',
+    clippingTitle: 'The sound is distorted',
+    clippingMessage:
+      'It was too loud for the microphone. Hold the phone farther away and record again for a better result.',
+    interrupted: 'A call or another app interrupted the recording.',
+    deniedTitle: 'Microphone access is off',
+    deniedMessage:
+      'Tappet needs the microphone to listen to your engine. Recordings stay on this phone.',
+    leaveTitle: 'Discard this recording?',
+    leaveMessage: "It hasn't been analysed or saved.",
+  },
 };

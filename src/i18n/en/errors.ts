@@ -44,6 +44,10 @@ export const errorsStrings = {
       title: 'This photo is too large',
       text: 'Choose one of 250 megapixels or less.',
     },
+    PHOTO_DUPLICATE: {
+      title: 'Already added',
+      text: 'This photo has been used before. Choose another one.',
+    },
     MODEL_FAILED: {
       title: "The analysis didn't finish",
       text: 'What you captured is saved. Try again, or restart Tappet if it keeps happening.',
@@ -111,22 +115,5 @@ export const errorsStrings = {
     privacy: 'The log holds no VIN, name, note, photo or recording.',
     share: 'Share error log',
     empty: 'No errors have been recorded.',
-  },
-  validation: {
-    nicknameRequired: 'Give this vehicle a nickname',
-    nameTooLong: 'Use {{maxNameLength}} characters or fewer',
-    noteTooLong: 'Use {{maxNoteLength}} characters or fewer',
-    yearOutOfRange: 'Enter a year from {{minYear}} to {{maxYear}}',
-    vinForbiddenLetter: 'A VIN never has I, O or Q. Look for a 1 or a 0',
-    vinInvalidCharacter: 'A VIN has only letters and digits',
-    vinLength: 'A VIN has 17 characters',
-    odometerRequired: 'Enter the odometer reading',
-    odometerNotNumber: 'Enter a number, such as 84200',
-    odometerAmbiguous: 'That could be a decimal. Enter a whole number, such as 84200',
-    odometerOutOfRange: 'Enter a reading from 0 to 2,000,000',
-    depthRequired: 'Enter a depth',
-    depthNotNumber: 'Enter a number, such as 4.5',
-    depthOutOfRange: 'Too deep for a tire: the most is 20 mm (25/32 in)',
-    unitMismatch: "That unit isn't the one selected. Enter the number in the unit shown",
   },
 };

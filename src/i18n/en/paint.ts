@@ -8,6 +8,22 @@ export const paintStrings = {
       right: 'Right',
       roof: 'Roof',
     },
+    sides: {
+      left: {
+        whole: 'Left side',
+        frontFender: 'Left front fender',
+        frontDoor: 'Left front door',
+        rearDoor: 'Left rear door',
+        rearQuarter: 'Left rear quarter',
+      },
+      right: {
+        whole: 'Right side',
+        frontFender: 'Right front fender',
+        frontDoor: 'Right front door',
+        rearDoor: 'Right rear door',
+        rearQuarter: 'Right rear quarter',
+      },
+    },
     kinds: { scratch: 'Scratch', dent: 'Dent', chip: 'Chip', aging: 'Aging' },
     counts: {
       scratch_one: '{{count}} scratch',
@@ -23,10 +39,8 @@ export const paintStrings = {
     findingCount_other: '{{count}} findings',
     noDamage: 'No damage found',
     noDamageShort: 'None found',
-    noDamageInZones: 'None in {{checkedCount}}\u00a0of\u00a0{{totalCount}} zones',
     noDamageAdvice:
       'This does not prove that the paint is clean: small scratches and shallow dents are often missed. Look along each panel at a low angle, and mark anything you see.',
-    uncheckedZones: 'Not checked: {{zones}}',
     depthClasses: {
       'clear-coat': {
         name: 'Clear coat',

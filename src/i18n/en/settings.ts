@@ -47,11 +47,9 @@ export const settingsStrings = {
     restoredTitle: 'Backup restored',
     restoredMessage: 'Vehicles added: {{vehicleCount}}. Reports added: {{reportCount}}.',
   },
-  notifications: {
-    channelName: 'Tire alerts and reminders',
-    tireAlert: '{{nickname}}: {{tires}}',
-    reminderTitle: 'Time to check {{nickname}} again',
-    reminderAfterOk: 'It has been three months since the last check.',
-    reminderAfterAttention: 'Something needed attention last time. See whether it has changed.',
+  recovery: {
+    title: "We couldn't open your data",
+    message:
+      'Nothing has been deleted. Free up some storage or restart the phone, then try again. Reinstalling Tappet erases its data, so do that only if you have a backup.',
   },
 };

@@ -26,9 +26,13 @@ export const tireStrings = {
     advice: {
       good: 'This covers tread depth only. Also look for cracks and bulges, and check the pressure monthly.',
       fair: 'Grip on wet roads is starting to drop. Check again in a couple of months.',
-      'replace soon': 'Plan new tires in the next few weeks, and leave extra distance in the rain.',
+      'replace soon':
+        '{{positions}}: plan new tires in the next few weeks, and leave extra distance in the rain.',
       unsafe:
-        'The tread is below the 1.6 mm limit. It has little grip in the rain. Replace the tire before you drive on.',
+        '{{positions}}: below the {{limit}} limit, with little grip in the rain. Replace before you drive on.',
+      measureFirst:
+        '{{positions}}: could be below the {{limit}} limit. Measure with a gauge or coin before you drive.',
+      uncertain: '{{positions}}: a photo cannot settle this. Measure with a gauge or coin.',
     },
     uniformities: {
       even: 'Even wear',
@@ -43,20 +47,17 @@ export const tireStrings = {
       'center wear': 'Wear in the middle points to too much pressure.',
       'edge wear': 'Wear on both edges points to too little pressure.',
     },
-    uncertainTires_one:
-      '{{positions}}: the photo leaves it in doubt. Confirm with a gauge or coin.',
-    uncertainTires_other:
-      '{{positions}}: the photos leave them in doubt. Confirm with a gauge or coin.',
-    partialDepth: '{{depth}} ({{checkedCount}}\u00a0of\u00a0{{totalCount}})',
     limit: 'Limit',
     newDepth: 'New',
     distanceLeft: 'Distance left',
     aboutDistance: 'About {{distance}}',
+    moreThanDistance: 'More than {{distance}}',
+    notMeasured: 'Not measured',
     notEnoughHistory: 'Not enough history',
     replaceNow: 'Replace now',
     interval: 'Likely range (80%)',
     measuredWith: 'Measured with',
-    gauge: 'Tread gauge',
+    methods: { gauge: 'Tread gauge', coin: 'Coin' },
     photo: 'Photo of the tread: {{position}}',
     gaugeRequest:
       'A photo is only an estimate, and this tread could be as low as {{depth}}. Please check it by hand.',
@@ -71,5 +72,27 @@ export const tireStrings = {
     coinTitle: 'With a coin',
     coinSteps:
       'Stand any coin in the groove and mark the top of the tread with your thumbnail. Hold it against a ruler. Tread that is level with the wear bars is worn out.',
+  },
+  tireCapture: {
+    titles: {
+      FL: 'Front left tire',
+      FR: 'Front right tire',
+      RL: 'Rear left tire',
+      RR: 'Rear right tire',
+      spare: 'Spare tire',
+    },
+    hint: 'Face the tread straight on, 10–20 cm away',
+    position: 'Tire position',
+    viewpoints: {
+      front: 'Stand in front of the car, looking back',
+      rear: 'Stand behind the car, looking forward',
+      spare: 'Stand it up, wheel face to your right',
+    },
+    flipSides: 'Swap inner and outer',
+    gauge: 'Gauge',
+    enterGauge: 'Enter gauge values',
+    added: 'added',
+    analyze_one: 'Analyse {{count}} tire',
+    analyze_other: 'Analyse {{count}} tires',
   },
 };

@@ -2,38 +2,6 @@ import type { buyerStrings as english } from '../en/buyer';
 import type { Translation } from '../translation';
 
 export const buyerStrings: Translation<typeof english> = {
-  inspection: {
-    title: '全车检测',
-    resume: '继续全车检测',
-    latest: '上次全车检测',
-    introTitle: '一次看完全车',
-    intro: '大约需要十分钟。可以跳过某一项，也可以中途退出、稍后继续。',
-    start: '开始检测',
-    stepHints: {
-      engine: '打开机盖，怠速录音 15 秒',
-      paint: '绕车一周拍摄漆面',
-      tire: '每条轮胎拍一张胎面特写',
-    },
-    progress: '已完成 {{doneCount}}/{{total}} 项',
-    nextStep: '下一项：{{check}}',
-    preparations: {
-      engine: '先热车并保持怠速，打开机盖，请周围的人暂时保持安静。',
-      paint: '阴凉处或阴天最容易看出损伤。请先擦掉泥污和水渍，以免遮住划痕。',
-      tire: '把方向盘打向一侧，露出前轮胎面。蹲到车轮旁之前请先熄火。',
-    },
-    skip: '跳过此项',
-    skipped: '已跳过',
-    finish: '查看检测总结',
-    summaryTitle: '检测总结',
-    verdicts: {
-      ok: '各项检测均未发现问题',
-      attention: '有问题需要进一步检查',
-      urgent: '有问题需要尽快处理',
-      partial: '已检项目未发现问题',
-      unchecked: '没有进行任何检测',
-    },
-    sharePdf: '分享完整 PDF 报告',
-  },
   compare: {
     title: '车辆对比',
     choose: '请选择两到三辆车',
@@ -42,7 +10,7 @@ export const buyerStrings: Translation<typeof english> = {
     lowestTread: '最浅胎纹',
     tiresToReplace: '需更换的轮胎',
     wornCount: '已检 {{checkedCount}} 条，需换 {{wornCount}} 条',
-    zoneCount: '已检 {{checkedCount}}/{{totalCount}} 个区域',
+    uncheckedTires_other: '{{count}} 条未检测',
     noEngine: '无发动机',
     runCheck: {
       engine: '检测“{{nickname}}”的发动机',
@@ -59,6 +27,8 @@ export const buyerStrings: Translation<typeof english> = {
       valve: '疑似有气门异响。能看一下换机油的保养记录吗？',
       misfire: '发动机故障灯亮过吗？火花塞和点火线圈是什么时候换的？',
       wornTires: '有轮胎需要更换。能换上新胎，或从车价里扣掉这笔费用吗？',
+      oldTires: '轮胎已用满六年。能换新胎，或从车价里扣掉这笔费用吗？',
+      checklistProblem: '你知道这个问题吗？请技师看过吗？',
       alignment: '有轮胎偏磨。上次做四轮定位是什么时候？悬挂修过吗？',
       pressure: '从磨损看胎压可能长期不对。有没有轮胎慢撒气？',
       scratch: '报价里考虑划痕了吗？',

@@ -25,17 +25,6 @@ export const commonStrings: Translation<typeof english> = {
     shortDisclaimer: '结果仅供参考，不能替代专业技师的检查。',
   },
   checks: { engine: '发动机', paint: '车漆', tire: '轮胎' },
-  status: {
-    ok: '正常',
-    attention: '需留意',
-    urgent: '紧急',
-    partial: '未检完',
-    partlyOk: '{{checkedCount}}/{{totalCount}} 正常',
-    uncertain: '需实测',
-    unchecked: '未检测',
-    analyzing: '分析中',
-    failed: '无结果',
-  },
   // U+2060 prevents a line break inside a distance unit.
   units: { km: '公\u2060里', mi: '英\u2060里', mm: '毫米', '32nds': '/32 英寸' },
   formats: {
@@ -60,10 +49,5 @@ export const commonStrings: Translation<typeof english> = {
       tire: { title: '测胎纹深度', text: '内侧、中间、外侧分别估算' },
       privacy: { title: '隐私有保障', text: '所有数据只保存在本机' },
     },
-  },
-  recovery: {
-    title: '无法打开数据',
-    message:
-      '数据没有被删除。请清理存储空间或重启手机后重试。重装应用会清空数据，请在已有备份时再重装。',
   },
 };

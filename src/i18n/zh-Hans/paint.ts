@@ -4,6 +4,22 @@ import type { Translation } from '../translation';
 export const paintStrings: Translation<typeof english> = {
   paint: {
     zones: { front: '车头', hood: '机盖', left: '左侧', rear: '车尾', right: '右侧', roof: '车顶' },
+    sides: {
+      left: {
+        whole: '左侧',
+        frontFender: '左前翼子板',
+        frontDoor: '左前门',
+        rearDoor: '左后门',
+        rearQuarter: '左后翼子板',
+      },
+      right: {
+        whole: '右侧',
+        frontFender: '右前翼子板',
+        frontDoor: '右前门',
+        rearDoor: '右后门',
+        rearQuarter: '右后翼子板',
+      },
+    },
     kinds: { scratch: '划痕', dent: '凹陷', chip: '掉漆', aging: '老化' },
     counts: {
       scratch_other: '{{count}} 处划痕',
@@ -14,10 +30,8 @@ export const paintStrings: Translation<typeof english> = {
     findingCount_other: '{{count}} 处损伤',
     noDamage: '未发现损伤',
     noDamageShort: '未见损伤',
-    noDamageInZones: '{{checkedCount}}/{{totalCount}} 区域未见损伤',
     noDamageAdvice:
       '未发现不代表没有损伤，细小划痕和浅凹陷常会漏检。请侧着光贴近漆面再看一遍，发现损伤可手动标记。',
-    uncheckedZones: '未检测：{{zones}}',
     depthClasses: {
       'clear-coat': { name: '清漆层', repair: '抛光一般可去除', test: '指甲划过没有阻滞感' },
       'base-coat': { name: '色漆层', repair: '需要补漆', test: '指甲能卡住，但没有露出其他颜色' },

@@ -43,11 +43,9 @@ export const settingsStrings: Translation<typeof english> = {
     restoredTitle: '备份已恢复',
     restoredMessage: '新增 {{vehicleCount}} 辆车、{{reportCount}} 份报告。',
   },
-  notifications: {
-    channelName: '换胎与复查提醒',
-    tireAlert: '{{nickname}}：{{tires}}',
-    reminderTitle: '该复查“{{nickname}}”了',
-    reminderAfterOk: '距离上次检测已有三个月。',
-    reminderAfterAttention: '上次检测有需要留意的问题，看看有没有变化。',
+  recovery: {
+    title: '无法打开数据',
+    message:
+      '数据没有被删除。请清理存储空间或重启手机后重试。重装应用会清空数据，请在已有备份时再重装。',
   },
 };

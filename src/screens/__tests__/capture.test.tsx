@@ -198,7 +198,7 @@ describe('Paint Capture', () => {
         filePicker.pendingPhotoUris.push(createPhotoFile(fileStorage));
         const pendingImport = { zone: 'roof', tirePosition: null, innerSide: null };
         return saveDrafts(keyValueStorage, [
-          { vehicleId, type: 'paint', photos: [], gaugeEntries: [], pendingImport },
+          { vehicleId, type: 'paint', photos: [], measurements: [], pendingImport },
         ]);
       },
     });

@@ -4,11 +4,11 @@ import { QueryScreen } from '@/components/common/QueryView';
 import { InspectionProgress } from '@/components/inspection/InspectionProgress';
 import { InspectionSummary } from '@/components/inspection/InspectionSummary';
 import type { ScreenProps } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { inspectionApi } from '@/store/inspectionApi';
 
 export function InspectionScreen({ route }: ScreenProps<'Inspection'>) {
   const { t } = useTranslation();
-  const query = databaseApi.useGetInspectionDetailQuery(route.params.inspectionId);
+  const query = inspectionApi.useGetInspectionDetailQuery(route.params.inspectionId);
   return (
     <QueryScreen query={query} title={t('inspection.title')}>
       {(detail) =>

@@ -18,12 +18,13 @@ import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
+import { inspectionApi } from '@/store/inspectionApi';
 import { colors, spacing } from '@/theme/tokens';
 
 function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [startInspection, { isSuccess: isStarted }] = databaseApi.useStartInspectionMutation();
+  const [startInspection, { isSuccess: isStarted }] = inspectionApi.useStartInspectionMutation();
   const form = useSchemaForm(createOdometerFormSchema, { odometer: '', odoUnit: vehicle.odoUnit });
   const { submitReading, confirmation } = useOdometerConfirmation(vehicle, async (reading) => {
     const inspectionId = await startInspection({ vehicleId: vehicle.id, reading }).unwrap();

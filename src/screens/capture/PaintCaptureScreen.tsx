@@ -8,26 +8,28 @@ import { OverlayLabel } from '@/components/common/OverlayLabel';
 import { StoredPhoto } from '@/components/common/StoredPhoto';
 import { ThumbnailStrip } from '@/components/paint/ThumbnailStrip';
 import { ZonePicker } from '@/components/paint/ZonePicker';
-import type { DraftKey } from '@/domain/capture/draft';
 import type { Vehicle } from '@/domain/garage/vehicle';
-import { MAX_PHOTOS_PER_ZONE, type BodyZone } from '@/domain/paint/paint';
+import { type BodyZone } from '@/domain/paint/bodyAreas';
+import { MAX_PHOTOS_PER_ZONE } from '@/domain/paint/paint';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { CaptureParams, ScreenProps } from '@/navigation/routes';
+import { getDraftKey } from '@/navigation/routes/capture';
 import { draftActions } from '@/store/draftsSlice';
 
 function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const key: DraftKey = { vehicleId: vehicle.id, type: 'paint' };
+  const key = getDraftKey(params, 'paint');
   const { draft, rejections } = useDraft(key);
+  const photos = draft.photos.filter((photo) => photo.type === 'paint');
   const [zone, setZone] = useState<BodyZone>(
-    params.initialZone ?? draft.photos.at(-1)?.zone ?? 'front',
+    params.initialArea?.zone ?? photos.at(-1)?.zone ?? 'front',
   );
   // A photo that is being retaken stays in the draft until its replacement is accepted.
   const [retakenPhotoId, setRetakenPhotoId] = useState<string | null>(null);
 
-  const zonePhotos = draft.photos.filter((photo) => photo.zone === zone);
+  const zonePhotos = photos.filter((photo) => photo.zone === zone);
   const remainingCount = retakenPhotoId ? 1 : MAX_PHOTOS_PER_ZONE - zonePhotos.length;
   const latestPhoto = zonePhotos.at(-1);
   const errorCode = zonePhotos.map((photo) => rejections[photo.id]).find(Boolean);
@@ -58,7 +60,7 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
       draft={draft}
       title={t('paintCapture.title')}
       hint={getHint()}
-      subject={{ zone, tirePosition: null, innerSide: null }}
+      subject={{ type: 'paint', zone, panel: null }}
       remainingCount={remainingCount}
       renderViewfinder={(_size, cameraNotice) => (
         <>
@@ -82,12 +84,7 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
         </>
       )}
       subjectPicker={
-        <ZonePicker
-          photos={draft.photos}
-          rejections={rejections}
-          zone={zone}
-          onChange={selectZone}
-        />
+        <ZonePicker photos={photos} rejections={rejections} zone={zone} onChange={selectZone} />
       }
       onPhotoAdded={deleteRetakenPhoto}
     />

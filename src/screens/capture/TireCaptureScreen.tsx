@@ -9,25 +9,22 @@ import { GaugeValues } from '@/components/tire/GaugeValues';
 import { getGuideFrame, GuideFrame } from '@/components/tire/GuideFrame';
 import { PositionPicker } from '@/components/tire/PositionPicker';
 import { TreadPhoto } from '@/components/tire/TreadPhoto';
-import {
-  findTireItems,
-  getNextPosition,
-  type DraftKey,
-  type GaugeEntry,
-} from '@/domain/capture/draft';
+import { findTireItems, getNextPosition } from '@/domain/capture/draft';
 import { DEFAULT_INNER_SIDES, type Photo } from '@/domain/capture/photo';
 import type { Size } from '@/domain/common/geometry';
 import type { Vehicle } from '@/domain/garage/vehicle';
 import type { TirePosition } from '@/domain/tire/tire';
+import type { ManualMeasurement } from '@/domain/tire/tireReading';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { CaptureParams, ScreenProps } from '@/navigation/routes';
+import { getDraftKey } from '@/navigation/routes/capture';
 import { draftActions } from '@/store/draftsSlice';
 
 function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const key: DraftKey = { vehicleId: vehicle.id, type: 'tire' };
+  const key = getDraftKey(params, 'tire');
   const { draft, rejections } = useDraft(key);
   const [position, setPosition] = useState<TirePosition>(params.initialPosition ?? 'FL');
   const [innerSides, setInnerSides] = useState(DEFAULT_INNER_SIDES);
@@ -35,9 +32,9 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
   const [isRetaking, setIsRetaking] = useState(false);
   const [isGaugeOpen, setIsGaugeOpen] = useState(false);
 
-  const { photo: storedPhoto, gaugeEntry } = findTireItems(draft, position);
+  const { photo: storedPhoto, measurement } = findTireItems(draft, position);
   const photo = isRetaking ? undefined : storedPhoto;
-  const isFilled = Boolean(photo ?? gaugeEntry);
+  const isFilled = Boolean(photo ?? measurement);
   const innerSide = photo?.innerSide ?? innerSides[position];
 
   function selectPosition(nextPosition: TirePosition) {
@@ -50,8 +47,8 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
     selectPosition(guideFrame ? getNextPosition(draft, position) : position);
   }
 
-  function addGaugeEntry(entry: GaugeEntry) {
-    dispatch(draftActions.gaugeEntryAdded({ key, entry }));
+  function addMeasurement(entry: ManualMeasurement) {
+    dispatch(draftActions.measurementAdded({ key, measurement: entry }));
     selectPosition(getNextPosition(draft, position));
   }
 
@@ -65,7 +62,7 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
 
   const frameActions = (
     <>
-      {!gaugeEntry && (
+      {!measurement && (
         <IconButton
           icon="swap-horizontal"
           variant="overlay"
@@ -98,11 +95,11 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
       <GuideFrame
         viewfinderSize={size}
         hasScrim={!cameraNotice}
-        innerSide={gaugeEntry ? 'left' : innerSide}
+        innerSide={measurement ? 'left' : innerSide}
         actions={frameActions}
       >
         {photo && <TreadPhoto photo={photo} />}
-        {gaugeEntry && <GaugeValues depths={gaugeEntry} />}
+        {measurement?.profile && <GaugeValues depths={measurement.profile} />}
       </GuideFrame>
     );
   }
@@ -115,7 +112,7 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
         draft={draft}
         title={t(`tireCapture.titles.${position}`)}
         hint={t('tireCapture.hint')}
-        subject={{ zone: null, tirePosition: position, innerSide }}
+        subject={{ type: 'tire', tirePosition: position, innerSide }}
         remainingCount={isFilled ? 0 : 1}
         getGuideFrame={getGuideFrame}
         renderViewfinder={renderViewfinder}
@@ -138,8 +135,8 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
       {isGaugeOpen && (
         <GaugeSheet
           position={position}
-          initialDepths={gaugeEntry}
-          onSave={addGaugeEntry}
+          initialDepths={measurement?.profile}
+          onSave={addMeasurement}
           onClose={() => setIsGaugeOpen(false)}
         />
       )}

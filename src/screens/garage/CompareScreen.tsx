@@ -15,11 +15,11 @@ import { Screen } from '@/components/common/Screen';
 import { CandidateCard } from '@/components/garage/CandidateCard';
 import { ComparisonTable } from '@/components/garage/ComparisonTable';
 import { SellerQuestions } from '@/components/garage/SellerQuestions';
+import { getIncompleteChecks, type VehicleOverview } from '@/domain/condition/computeCondition';
 import { getSellerQuestions } from '@/domain/condition/sellerQuestions';
-import { getIncompleteChecks, type VehicleOverview } from '@/domain/condition/vehicleOverview';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { conditionApi } from '@/store/conditionApi';
 import { spacing } from '@/theme/tokens';
 
 const MIN_VEHICLE_COUNT = 2;
@@ -56,7 +56,7 @@ function ComparisonResults({ overviews }: { overviews: readonly VehicleOverview[
       <Grid>
         {overviews.flatMap((overview) => {
           const { id: vehicleId, nickname } = overview.vehicle;
-          return getIncompleteChecks(overview).map((type) => (
+          return getIncompleteChecks(overview.condition).map((type) => (
             <Button
               key={`${vehicleId}-${type}`}
               label={t(`compare.runCheck.${type}`, { nickname })}
@@ -111,7 +111,7 @@ function Comparison({ overviews }: { overviews: readonly VehicleOverview[] }) {
 
 export function CompareScreen() {
   const { t } = useTranslation();
-  const query = databaseApi.useListVehicleOverviewsQuery();
+  const query = conditionApi.useListVehicleOverviewsQuery();
   return (
     <Screen header={<StackHeader title={t('compare.title')} />} bottomBar={<DisclaimerBar />}>
       <QueryView query={query}>{(overviews) => <Comparison overviews={overviews} />}</QueryView>

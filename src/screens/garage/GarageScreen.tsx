@@ -11,15 +11,15 @@ import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { VehicleActionsSheet } from '@/components/garage/VehicleActionsSheet';
 import { VehicleCard } from '@/components/garage/VehicleCard';
-import { getVehicleStatus, type VehicleOverview } from '@/domain/condition/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { PURPOSES, type Vehicle } from '@/domain/garage/vehicle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { databaseApi } from '@/store/databaseApi';
+import { conditionApi } from '@/store/conditionApi';
 import { colors } from '@/theme/tokens';
 
 function describeGarage(t: TFunction, overviews: readonly VehicleOverview[]): string {
   for (const status of ['urgent', 'attention'] as const) {
-    const count = overviews.filter((overview) => getVehicleStatus(overview) === status).length;
+    const count = overviews.filter((overview) => overview.condition.status === status).length;
     if (count > 0) return t(`garage.${status}Count`, { count });
   }
   return t('garage.subtitle');
@@ -77,7 +77,7 @@ function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] 
 export function GarageScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = databaseApi.useListVehicleOverviewsQuery();
+  const query = conditionApi.useListVehicleOverviewsQuery();
   const addVehicle = () => navigation.navigate('VehicleForm', {});
 
   const emptyState = (

@@ -13,35 +13,52 @@ import { useShowToast } from '@/components/common/Toast';
 import { OdometerField } from '@/components/garage/OdometerField';
 import { TireChangeDetails } from '@/components/tire/TireChangeDetails';
 import { TireChangeHistory } from '@/components/tire/TireChangeHistory';
-import { DEFAULT_TIRE_CHANGES, TireChangePicker } from '@/components/tire/TireChangePicker';
+import { TireChangePicker } from '@/components/tire/TireChangePicker';
+import { findLatest, sortBySequence } from '@/domain/common/sequence';
 import type { DistanceUnit } from '@/domain/common/units';
-import { getCheckedAt, type VehicleOverview } from '@/domain/condition/vehicleOverview';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { createRequiredOdometerFormSchema } from '@/domain/input/formSchemas';
-import { getStoredTires, getTimeBeforeCheck, type TireMount } from '@/domain/tire/tireMounts';
+import { ROAD_POSITIONS } from '@/domain/tire/tire';
+import { getOtherSetId, type TireChange, type TireChangeAction } from '@/domain/tire/tireChanges';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { conditionApi } from '@/store/conditionApi';
+import { tireApi } from '@/store/tireApi';
 
-function TireChangeForm({ overview, mounts }: { overview: VehicleOverview; mounts: TireMount[] }) {
+function TireChangeForm({
+  overview,
+  changes,
+}: {
+  overview: VehicleOverview;
+  changes: TireChange[];
+}) {
   const { t, formatDate } = useLocalizer();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const [recordTireChange, { isSuccess: isSaved }] = databaseApi.useRecordTireChangeMutation();
-  const [change, setChange] = useState(DEFAULT_TIRE_CHANGES.rotation);
+  const [recordTireChange, { isSuccess: isSaved }] = tireApi.useRecordTireChangeMutation();
+  const { vehicle, condition } = overview;
+  const choices: TireChangeAction[] = [
+    { kind: 'rotation', pattern: 'frontToRear' },
+    { kind: 'replacement', positions: [...ROAD_POSITIONS] },
+    { kind: 'swap', setId: getOtherSetId(vehicle.id, changes) },
+  ];
+  const [change, setChange] = useState(choices[0]);
   const [isBackdated, setIsBackdated] = useState(false);
-  const { vehicle } = overview;
-  const backdatedAt = getTimeBeforeCheck(mounts, getCheckedAt(overview, 'tire'));
+  const readings = condition.tire.tires.flatMap(({ reading }) => reading ?? []);
+  const lastReportId = findLatest(readings)?.reportId;
+  const lastCheck = sortBySequence(readings).find(({ reportId }) => reportId === lastReportId);
   const form = useSchemaForm(createRequiredOdometerFormSchema, {
     odometer: '',
     odoUnit: vehicle.odoUnit,
   });
 
   async function saveChange(reading: { odometer: number; odoUnit: DistanceUnit }) {
-    const mountedAt = isBackdated && backdatedAt !== null ? backdatedAt : Date.now();
-    await recordTireChange({ ...reading, vehicleId: vehicle.id, change, mountedAt }).unwrap();
+    const time =
+      isBackdated && lastCheck ? { ...lastCheck, sequence: lastCheck.sequence - 1 } : undefined;
+    await recordTireChange({ ...reading, vehicleId: vehicle.id, action: change, time }).unwrap();
     showToast({ tone: 'ok', text: t('tireChange.saved') });
     navigation.goBack();
   }
@@ -61,12 +78,12 @@ function TireChangeForm({ overview, mounts }: { overview: VehicleOverview; mount
     >
       <Paragraph align="center">{t('tireChange.intro')}</Paragraph>
       <TwoColumns
-        first={<TireChangePicker change={change} onChange={setChange} />}
+        first={<TireChangePicker choices={choices} change={change} onChange={setChange} />}
         second={
           <>
             <TireChangeDetails
               change={change}
-              hasStoredSet={getStoredTires(mounts).size > 0}
+              hasStoredSet={changes.some(({ action }) => action.kind === 'swap')}
               onChange={setChange}
             />
             <OdometerField
@@ -75,18 +92,18 @@ function TireChangeForm({ overview, mounts }: { overview: VehicleOverview; mount
               lastReading={vehicle}
               isUnitFixed
             />
-            {backdatedAt !== null && (
+            {lastCheck && (
               <ListCard>
                 <SwitchRow
                   icon="calendar-outline"
                   title={t('tireChange.beforeLastCheck')}
-                  subtitle={t('tireChange.lastCheck', { date: formatDate(backdatedAt) })}
+                  subtitle={t('tireChange.lastCheck', { date: formatDate(lastCheck.measuredAt) })}
                   value={isBackdated}
                   onChange={setIsBackdated}
                 />
               </ListCard>
             )}
-            <TireChangeHistory vehicleId={vehicle.id} mounts={mounts} />
+            <TireChangeHistory changes={changes} />
           </>
         }
       />
@@ -97,13 +114,13 @@ function TireChangeForm({ overview, mounts }: { overview: VehicleOverview; mount
 
 export function TireChangeScreen({ route }: ScreenProps<'TireChange'>) {
   const { t } = useLocalizer();
-  const overviewQuery = databaseApi.useGetVehicleOverviewQuery(route.params.vehicleId);
-  const mountsQuery = databaseApi.useListTireMountsQuery(route.params.vehicleId);
+  const overviewQuery = conditionApi.useGetVehicleOverviewQuery(route.params.vehicleId);
+  const changesQuery = tireApi.useListTireChangesQuery(route.params.vehicleId);
   return (
     <QueryScreen query={overviewQuery} title={t('tireChange.title')}>
       {(overview) => (
-        <QueryScreen query={mountsQuery} title={t('tireChange.title')}>
-          {(mounts) => <TireChangeForm overview={overview} mounts={mounts} />}
+        <QueryScreen query={changesQuery} title={t('tireChange.title')}>
+          {(changes) => <TireChangeForm overview={overview} changes={changes} />}
         </QueryScreen>
       )}
     </QueryScreen>

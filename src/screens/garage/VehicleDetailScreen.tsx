@@ -1,51 +1,61 @@
-import { Paragraph } from '@/components/common/AppText';
-import { Button, IconButton } from '@/components/common/Button';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Paragraph } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/Button';
 import { ListCard } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Headers';
-import { IconTile } from '@/components/common/Icon';
-import { Column, TwoColumns } from '@/components/common/Layout';
-import { ListRow } from '@/components/common/ListRow';
+import { Column, Row, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { CarSideView } from '@/components/garage/CarSideView';
+import { StatusBadge } from '@/components/common/Status';
+import { ConditionMapCard } from '@/components/condition/ConditionMapCard';
+import { DefectList } from '@/components/condition/DefectList';
+import { ResolvedDefects } from '@/components/condition/ResolvedDefects';
 import { CheckTiles } from '@/components/garage/CheckTiles';
 import { RecentReports } from '@/components/garage/RecentReports';
-import type { VehicleOverview } from '@/domain/condition/vehicleOverview';
+import { VehiclePicture } from '@/components/garage/VehiclePicture';
+import { InspectionButton, LatestInspectionRow } from '@/components/inspection/InspectionEntry';
+import { TiresRow } from '@/components/tire/TiresRow';
+import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeCondition, describeStatus } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { describeModel, describeVehicleStatus } from '@/i18n/vehicleText';
-import { CAPTURE_ROUTES, type ScreenProps } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { describeModel } from '@/i18n/vehicleText';
+import type { ScreenProps } from '@/navigation/routes';
+import { conditionApi } from '@/store/conditionApi';
+import { getMapContent, listMapPins } from '@/theme/conditionMap';
 import { spacing } from '@/theme/tokens';
-import { TONE_COLORS } from '@/theme/tones';
 
 function VehicleSummary({ overview }: { overview: VehicleOverview }) {
   const localizer = useLocalizer();
-  const { isShort } = useWindowClass();
-  const { vehicle } = overview;
-  const { tone } = describeVehicleStatus(localizer, overview);
+  const { t, formatOdometer } = localizer;
+  const { hasLargeText, isNarrow } = useWindowClass();
+  const { vehicle, condition } = overview;
+  const count = condition.defects.length;
   return (
-    <Column gap={spacing.xs} align="center">
-      <CarSideView width={isShort ? '60%' : '74%'} color={TONE_COLORS[tone]} />
-      <Paragraph align="center">
-        {joinDetails(describeModel(vehicle), localizer.formatOdometer(vehicle))}
-      </Paragraph>
-    </Column>
+    <Row gap={spacing.cardGap}>
+      <Column fill gap={spacing.xs} align="flex-start">
+        <AppText role="heading" variant={isNarrow ? 'heading' : 'headline'}>
+          {describeCondition(localizer, condition)}
+        </AppText>
+        <Row wrap>
+          <StatusBadge {...describeStatus(localizer, condition.status)} />
+          {count > 0 && <Paragraph>{t('condition.defectCount', { count })}</Paragraph>}
+        </Row>
+        <Paragraph>{joinDetails(describeModel(vehicle), formatOdometer(vehicle))}</Paragraph>
+      </Column>
+      {!hasLargeText && <VehiclePicture overview={overview} style={styles.picture} />}
+    </Row>
   );
 }
 
 function VehicleDetail({ overview }: { overview: VehicleOverview }) {
-  const { t, formatDate } = useLocalizer();
+  const { t } = useLocalizer();
   const navigation = useAppNavigation();
-  const { id: vehicleId, nickname } = overview.vehicle;
-  const { data: inspection } = databaseApi.useGetLatestInspectionQuery(vehicleId);
-  const isInspectionOpen = inspection?.completedAt === null;
-
-  function openLatestInspection() {
-    if (inspection) navigation.navigate('Inspection', { inspectionId: inspection.id });
-  }
+  const { vehicle, condition } = overview;
+  const vehicleId = vehicle.id;
 
   const editButton = (
     <IconButton
@@ -55,44 +65,32 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
     />
   );
   return (
-    <Screen header={<StackHeader title={nickname} action={editButton} />}>
+    <Screen
+      header={<StackHeader title={vehicle.nickname} action={editButton} />}
+      footer={<InspectionButton vehicleId={vehicleId} />}
+    >
       <TwoColumns
         first={
           <>
             <VehicleSummary overview={overview} />
-            <CheckTiles
-              overview={overview}
-              onStartCheck={(type) => navigation.navigate(CAPTURE_ROUTES[type], { vehicleId })}
-            />
-            {isInspectionOpen ? (
-              <Button label={t('inspection.resume')} icon="play" onPress={openLatestInspection} />
-            ) : (
-              <Button
-                label={t('inspection.title')}
-                icon="scan-outline"
-                onPress={() => navigation.navigate('InspectionStart', { vehicleId })}
-              />
-            )}
+            <ConditionMapCard vehicleId={vehicleId} content={getMapContent(condition)} />
+            <CheckTiles overview={overview} />
           </>
         }
         second={
           <>
-            <RecentReports vehicleId={vehicleId} />
-            <ListCard>
-              {inspection && !isInspectionOpen && (
-                <ListRow
-                  leading={<IconTile name="scan-outline" />}
-                  title={t('inspection.latest')}
-                  subtitle={formatDate(inspection.createdAt)}
-                  onPress={openLatestInspection}
-                />
-              )}
-              <ListRow
-                leading={<IconTile name="sync-outline" />}
-                title={t('tireChange.title')}
-                subtitle={t('tireChange.subtitle')}
-                onPress={() => navigation.navigate('TireChange', { vehicleId })}
+            {condition.defects.length > 0 && (
+              <DefectList
+                vehicleId={vehicleId}
+                defects={condition.defects}
+                pins={listMapPins(condition.paint.defects)}
               />
+            )}
+            <ResolvedDefects overview={overview} />
+            <RecentReports vehicleId={vehicleId} />
+            <LatestInspectionRow vehicleId={vehicleId} />
+            <ListCard>
+              <TiresRow vehicleId={vehicleId} />
             </ListCard>
           </>
         }
@@ -102,10 +100,14 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
 }
 
 export function VehicleDetailScreen({ route }: ScreenProps<'VehicleDetail'>) {
-  const query = databaseApi.useGetVehicleOverviewQuery(route.params.vehicleId);
+  const query = conditionApi.useGetVehicleOverviewQuery(route.params.vehicleId);
   return (
     <QueryScreen query={query} title="">
       {(overview) => <VehicleDetail overview={overview} />}
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { width: '26%' },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,17 +10,20 @@ import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
-import { OdometerField } from '@/components/garage/OdometerField';
 import { PowertrainField } from '@/components/garage/PowertrainField';
+import { VehicleOdometerField } from '@/components/garage/VehicleOdometerField';
 import { VinLookupField } from '@/components/garage/VinLookupField';
-import { PURPOSES, type Vehicle } from '@/domain/garage/vehicle';
+import { PURPOSES, type Vehicle, type VehicleDetails } from '@/domain/garage/vehicle';
 import { createVehicleFormSchema, type VehicleFormValues } from '@/domain/input/formSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getDeviceDistanceUnit } from '@/i18n/deviceLocale';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
+
+const NO_ODOMETER = { odometer: null, odoUnit: 'km', odometerAt: null } as const;
 
 function createFormValues(vehicle?: Vehicle): VehicleFormValues {
   return {
@@ -49,11 +53,20 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
   const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const discardText = useDiscardChangesText();
 
-  const submitForm = form.handleSubmit(async (details) => {
-    const vehicleId = await saveVehicle({ vehicleId: vehicle?.id, details }).unwrap();
+  const [isUnitCorrected, setIsUnitCorrected] = useState(false);
+
+  async function saveDetails(details: VehicleDetails) {
+    const vehicleId = await saveVehicle({
+      vehicleId: vehicle?.id,
+      details,
+      isUnitCorrected,
+    }).unwrap();
     leaveGuard.disableGuard();
     navigation.popTo('VehicleDetail', { vehicleId });
-  });
+  }
+  const previousOdometer = vehicle && !isUnitCorrected ? vehicle : NO_ODOMETER;
+  const { submitReading, confirmation } = useOdometerConfirmation(previousOdometer, saveDetails);
+  const submitForm = form.handleSubmit(submitReading);
 
   return (
     <Screen
@@ -110,7 +123,11 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
               icon="calendar-outline"
               inputMode="numeric"
             />
-            <OdometerField control={control} label={t('odometer.label')} />
+            <VehicleOdometerField
+              form={form}
+              hasStoredReading={typeof vehicle?.odometer === 'number'}
+              onUnitChanged={setIsUnitCorrected}
+            />
             <PowertrainField control={control} />
             <TextField
               control={control}
@@ -123,6 +140,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
           </>
         }
       />
+      {confirmation && <ConfirmSheet {...confirmation} />}
       {leaveGuard.isConfirming && (
         <ConfirmSheet
           {...discardText}

@@ -17,21 +17,23 @@ import {
   type DepthClass,
 } from '@/domain/paint/paint';
 import type { ScreenProps } from '@/navigation/routes';
-import { databaseApi } from '@/store/databaseApi';
+import { paintApi } from '@/store/paintApi';
 
 const INITIAL_BOX: Box = { x: 0.35, y: 0.35, w: 0.3, h: 0.3 };
 
 export function MarkDamageScreen({ route, navigation }: ScreenProps<'MarkDamage'>) {
   const { t } = useTranslation();
-  const { reportId, photo } = route.params;
-  const [addUserFinding, { isSuccess: isSaved }] = databaseApi.useAddUserFindingMutation();
-  const [box, setBox] = useState(INITIAL_BOX);
-  const [kind, setKind] = useState<DamageKind>('scratch');
-  const [scratchDepth, setScratchDepth] = useState<DepthClass>('base-coat');
+  const { photo, initialMark } = route.params;
+  const [addUserFinding, { isSuccess: isSaved }] = paintApi.useAddUserFindingMutation();
+  const [box, setBox] = useState(initialMark?.box ?? INITIAL_BOX);
+  const [kind, setKind] = useState<DamageKind>(initialMark?.kind ?? 'scratch');
+  const [scratchDepth, setScratchDepth] = useState<DepthClass>(
+    initialMark?.depthClass ?? 'base-coat',
+  );
 
   async function saveFinding() {
     const depthClass = kind === 'scratch' ? scratchDepth : null;
-    await addUserFinding({ reportId, mediaId: photo.id, kind, box, depthClass }).unwrap();
+    await addUserFinding({ mediaId: photo.id, kind, box, depthClass }).unwrap();
     navigation.goBack();
   }
 

@@ -44,9 +44,9 @@ function CompleteReport({ detail }: { detail: ReportDetail }) {
       scrollRef={scrollRef}
     >
       <Verdict {...summarizeReport(localizer, detail)} />
-      {report.type === 'engine' && <EngineReport detail={detail} />}
-      {report.type === 'paint' && <PaintReport detail={detail} onRevealPhoto={scrollToTop} />}
-      {report.type === 'tire' && <TireReport detail={detail} />}
+      {detail.type === 'engine' && <EngineReport detail={detail} />}
+      {detail.type === 'paint' && <PaintReport detail={detail} onRevealPhoto={scrollToTop} />}
+      {detail.type === 'tire' && <TireReport detail={detail} />}
       {isSharing && <ShareSheet detail={detail} onClose={() => setIsSharing(false)} />}
     </Screen>
   );

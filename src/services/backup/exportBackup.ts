@@ -1,6 +1,5 @@
 import { sum } from 'd3-array';
 import { lightFormat } from 'date-fns/lightFormat';
-import { getTableColumns, sql } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 
 import { CodedError } from '@/domain/common/errors';
@@ -16,10 +15,10 @@ import {
   type TableName,
 } from './format';
 import { createProgressCounter, type ProgressListener } from './progress';
+import { selectPages } from './selectPages';
 import { CHUNK_SIZE_BYTES } from './zipEntry';
 import { createZipWriter, type ChunkHandler, type ZipWriter } from './zipWriter';
 import type { Session } from '../database/openDatabase';
-import * as schema from '../database/schema';
 import { logRejection } from '../diagnostics/errorLog';
 import type { FileStorage } from '../services';
 import { withReader, withWriter } from '../storage/mediaFiles';
@@ -27,23 +26,11 @@ import { selectMediaPaths } from '../storage/mediaPaths';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
 const BACKUP_DIRECTORY = 'backups';
-const PAGE_SIZE = 50;
 
-async function writeRows(session: Session, tableName: TableName, appendChunk: ChunkHandler) {
-  const table = schema[tableName];
-  let cursor: number | undefined = 0;
-  while (cursor !== undefined) {
-    const rows: { rowid: number }[] = await session
-      .select({ ...getTableColumns(table), rowid: sql<number>`rowid` })
-      .from(table)
-      .where(sql`rowid > ${cursor}`)
-      .orderBy(sql`rowid`)
-      .limit(PAGE_SIZE);
-    for (const row of rows) {
-      await appendChunk(strToU8(`${JSON.stringify({ ...row, rowid: undefined })}\n`));
-    }
-    cursor = rows.at(PAGE_SIZE - 1)?.rowid;
-  }
+function writeRows(session: Session, tableName: TableName, appendChunk: ChunkHandler) {
+  return selectPages(session, tableName, async (rows) => {
+    for (const row of rows) await appendChunk(strToU8(`${JSON.stringify(row)}\n`));
+  });
 }
 
 /** Leaves out a file that does not exist: its report is still worth keeping. */

@@ -5,15 +5,20 @@ import { createSettingsSchema } from '@/domain/settings/settings';
 import type * as schema from '../database/schema';
 
 export const FORMAT_NAME = 'tappet-backup';
-/** Increases whenever a migration changes a table. */
-export const FORMAT_VERSION = 1;
+/** The count of database migrations. */
+export const FORMAT_VERSION = 2;
 export const MANIFEST_PATH = 'manifest.json';
 
 /** In insertion order: a table follows the tables that it references. */
 export const TABLE_NAMES = [
   'vehicles',
   'inspections',
-  'tireMounts',
+  'checklistAnswers',
+  'tireSets',
+  'tires',
+  'tireChanges',
+  'defectResolutions',
+  'defectNotes',
   'reports',
   'media',
   'engineFindings',
@@ -25,7 +30,7 @@ export type TableName = (typeof TABLE_NAMES)[number];
 export type Row<Name extends TableName> = (typeof schema)[Name]['$inferSelect'];
 
 /** The entry holds one JSON object per row and line. */
-export function getTablePath(tableName: TableName): string {
+export function getTablePath(tableName: string): string {
   return `tables/${tableName}.jsonl`;
 }
 

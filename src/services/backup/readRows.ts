@@ -1,39 +1,92 @@
-import { concatenateBytes } from '@/analysis/binary/bytes';
+import { z } from 'zod';
+
 import { CodedError } from '@/domain/common/errors';
 
-import { MAX_JSON_SIZE_BYTES, parseJson, type Archive } from './archive';
-import { getTablePath, type Row, type TableName } from './format';
+import type { Archive } from './archive';
+import { FORMAT_VERSION, getTablePath, type Row, type TableName } from './format';
+import { readJsonLines } from './readJsonLines';
 import { ROW_SCHEMAS } from './rowSchemas';
-import { readZipEntry } from './zipEntry';
+import { selectPages } from './selectPages';
+import type { SqliteConnection, SqlValue } from '../database/connection';
+import { createSession, hasSqliteMessage, migrateDatabase } from '../database/openDatabase';
+import type { Services } from '../services';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
-const LINE_FEED = 0x0a;
-const BATCH_SIZE = 20;
-
-/** Streams the validated rows of a table in batches. Rejects with `BACKUP_DAMAGED`. */
-export async function readRows<Name extends TableName>(
-  { reader, entriesByPath }: Archive,
+/** Streams the validated rows of a table, in the current format. Rejects with `BACKUP_DAMAGED`. */
+export type RowReader = <Name extends TableName>(
   tableName: Name,
   handleBatch: (rows: Row<Name>[]) => unknown,
-): Promise<void> {
-  const path = getTablePath(tableName);
-  const entry = entriesByPath.get(path);
-  if (!entry) throw new CodedError('BACKUP_DAMAGED', `archive has no ${path}`);
+) => Promise<void>;
 
-  const rows: Row<Name>[] = [];
-  let bytes: Uint8Array = new Uint8Array();
-  await readZipEntry(reader, entry, async (chunk) => {
-    bytes = concatenateBytes([bytes, chunk]);
-    for (let index = bytes.indexOf(LINE_FEED); index >= 0; index = bytes.indexOf(LINE_FEED)) {
-      await yieldAfterTimeSlice();
-      rows.push(parseJson(bytes.subarray(0, index), ROW_SCHEMAS[tableName]));
-      bytes = bytes.subarray(index + 1);
-      if (rows.length === BATCH_SIZE) await handleBatch(rows.splice(0));
-    }
-    if (bytes.length > MAX_JSON_SIZE_BYTES) {
-      throw new CodedError('BACKUP_DAMAGED', `${path} has a line of ${bytes.length} bytes or more`);
-    }
-  });
-  if (bytes.length > 0) throw new CodedError('BACKUP_DAMAGED', `${path} ends inside a line`);
-  if (rows.length > 0) await handleBatch(rows);
+const rawRowSchema = z.record(z.string(), z.unknown());
+
+function toSqlValue(value: unknown): SqlValue {
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  if (typeof value === 'boolean') return Number(value);
+  return value === null || value === undefined ? null : JSON.stringify(value);
+}
+
+/** Table and column names come from the schema of `connection`, never from `archive`. */
+async function copyTables(archive: Archive, connection: SqliteConnection): Promise<void> {
+  const tables = await connection.query(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name != '__drizzle_migrations'",
+    [],
+  );
+  for (const tableName of tables.flat().map(String)) {
+    const columns = await connection.query('SELECT name FROM pragma_table_info(?)', [tableName]);
+    const columnNames = columns.flat().map(String);
+    const statement = `INSERT INTO "${tableName}" VALUES (${columnNames.map(() => '?').join()})`;
+    await readJsonLines(archive, getTablePath(tableName), rawRowSchema, async (rows) => {
+      for (const row of rows) {
+        await connection.query(
+          statement,
+          columnNames.map((name) => toSqlValue(row[name])),
+        );
+      }
+    });
+  }
+}
+
+async function loadAndMigrate(archive: Archive, connection: SqliteConnection): Promise<void> {
+  try {
+    await migrateDatabase(connection, archive.manifest.version);
+    await copyTables(archive, connection);
+    await migrateDatabase(connection);
+  } catch (cause) {
+    if (!hasSqliteMessage(cause, 'constraint failed')) throw cause;
+    throw new CodedError('BACKUP_DAMAGED', 'a row violates a constraint', { cause });
+  }
+}
+
+function parseRow<Name extends TableName>(tableName: Name, row: object): Row<Name> {
+  const { data, error } = ROW_SCHEMAS[tableName].safeParse(row);
+  if (error) {
+    throw new CodedError('BACKUP_DAMAGED', `${tableName} has an invalid row`, { cause: error });
+  }
+  return data;
+}
+
+/** An older backup passes through a scratch database, so it takes the database's own migrations. */
+export async function withRowReader<Result>(
+  { openScratchConnection }: Services,
+  archive: Archive,
+  operation: (readRows: RowReader) => Promise<Result>,
+): Promise<Result> {
+  if (archive.manifest.version === FORMAT_VERSION) {
+    return operation((tableName, handleBatch) =>
+      readJsonLines(archive, getTablePath(tableName), ROW_SCHEMAS[tableName], handleBatch),
+    );
+  }
+  const connection = await openScratchConnection();
+  try {
+    await loadAndMigrate(archive, connection);
+    return await operation((tableName, handleBatch) =>
+      selectPages(createSession(connection), tableName, async (rows) => {
+        await yieldAfterTimeSlice();
+        await handleBatch(rows.map((row) => parseRow(tableName, row)));
+      }),
+    );
+  } finally {
+    await connection.close();
+  }
 }

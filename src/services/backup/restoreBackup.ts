@@ -7,9 +7,11 @@ import type { ServiceContext } from '../context';
 import { openArchive, type Archive } from './archive';
 import { mergeRows } from './mergeRows';
 import { createProgressCounter, type ProgressListener } from './progress';
+import { withRowReader } from './readRows';
 import type { ZipEntry } from './zipDirectory';
 import { readZipEntry } from './zipEntry';
 import { vehicles } from '../database/schema';
+import { selectMaxSequence } from '../database/sequenceClock';
 import { logRejection } from '../diagnostics/errorLog';
 import type { FileReader, FileStorage } from '../services';
 import {
@@ -63,17 +65,18 @@ async function extractFile(
  * Commits only after the last file is extracted. A termination before then rolls the rows back, and
  * the next launch removes the files because no row refers to them.
  */
-async function restoreArchive(
-  { database, fileStorage }: ServiceContext,
-  archive: Archive,
-): Promise<RestoreResult> {
+async function restoreArchive(context: ServiceContext, archive: Archive): Promise<RestoreResult> {
+  const { database, fileStorage, sequenceClock } = context;
   const extractedFiles = [{ localUri: PARTIAL_FILE_PATH }];
   try {
     return await database.write(async (session) => {
       const newEntries = await findNewEntries(fileStorage, archive);
       await assertEntriesFit(fileStorage, newEntries.values());
       const wasGarageEmpty = (await session.$count(vehicles)) === 0;
-      const counts = await mergeRows(session, archive);
+      const counts = await withRowReader(context, archive, (readRows) =>
+        mergeRows(session, readRows),
+      );
+      sequenceClock.advanceTo(await selectMaxSequence(session));
 
       for (const localUri of await selectMediaPaths(session)) {
         const entry = newEntries.get(localUri);

@@ -1,7 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Photo } from '@/domain/capture/photo';
-import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
+import { isSameArea } from '@/domain/paint/bodyAreas';
+import type { PhotoReport } from '@/domain/reports/report';
 
 import type { ServiceContext } from '../context';
 import { insertPhotoContent, type PhotoContent } from './saveCapture';
@@ -22,14 +23,22 @@ export function reopenReport({ database }: ServiceContext, reportId: string): Pr
   return database.write((session) => markReportAnalyzing(session, reportId));
 }
 
-/** A retake replaces the photo of its tire, or its zone's photos that have no result or mark. */
-function findReplacedPhotos(report: Report, retakes: readonly Photo[]): Photo[] {
-  const unusedPhotos = getPhotosWithoutResult(report).filter(
-    (photo) => !report.paintFindings.some((finding) => finding.mediaId === photo.id),
-  );
-  const candidates = report.type === 'tire' ? report.photos : unusedPhotos;
-  return candidates.filter(({ zone, tirePosition }) =>
-    retakes.some((retake) => retake.zone === zone && retake.tirePosition === tirePosition),
+function listTirePhotos(photos: readonly Photo[]) {
+  return photos.filter((photo) => photo.type === 'tire');
+}
+
+/** A retake replaces the photos of its tire, or its area's photos that have no result or mark. */
+function findReplacedPhotos(report: PhotoReport, retakes: readonly Photo[]): Photo[] {
+  if (report.type === 'tire') {
+    return [...report.photos, ...report.coinPhotos].filter((photo) =>
+      listTirePhotos(retakes).some((retake) => retake.tirePosition === photo.tirePosition),
+    );
+  }
+  return report.photos.filter(
+    (photo) =>
+      photo.agingScore === null &&
+      !report.paintFindings.some((finding) => finding.mediaId === photo.id) &&
+      retakes.some((retake) => retake.type === 'paint' && isSameArea(retake, photo)),
   );
 }
 
@@ -40,8 +49,9 @@ async function assertReplacementsSucceed(
   retakes: readonly Photo[],
 ): Promise<void> {
   const report = await getReport(context, reportId);
-  for (const photo of retakes) {
-    const hasReading = report?.tireReadings.some(({ position }) => position === photo.tirePosition);
+  if (report?.type !== 'tire') return;
+  for (const photo of listTirePhotos(retakes)) {
+    const hasReading = report.tireReadings.some(({ position }) => position === photo.tirePosition);
     if (hasReading) await context.analyzers.tire(photo);
   }
 }
@@ -55,11 +65,13 @@ export async function amendReport(
   await assertReplacementsSucceed(context, reportId, content.photos);
   const replacedPhotos = await database.write(async (session) => {
     const report = await selectReport(session, settings, reportId);
-    if (!report) throw new Error(`report ${reportId} does not exist`);
+    if (report?.type !== content.type) {
+      throw new Error(`${content.type} report ${reportId} does not exist`);
+    }
 
     const photos = findReplacedPhotos(report, content.photos);
     const photoIds = photos.map((photo) => photo.id);
-    const positions = content.photos.flatMap((photo) => photo.tirePosition ?? []);
+    const positions = listTirePhotos(content.photos).map((photo) => photo.tirePosition);
     await session.delete(media).where(inArray(media.id, photoIds));
     await session
       .delete(tireReadings)

@@ -9,7 +9,7 @@ import {
   type PaintAnalysis,
 } from '@/analysis/paint/analyzePaintPhoto';
 import { analyzeTirePhoto, getTireDecodeOptions } from '@/analysis/tire/analyzeTirePhoto';
-import type { Photo } from '@/domain/capture/photo';
+import type { PaintSubject, Photo, TireSubject } from '@/domain/capture/photo';
 import type { PhotoCheckType } from '@/domain/common/check';
 import { getErrorCode, requiresNewCapture } from '@/domain/common/errors';
 import type { TreadEstimate } from '@/domain/tire/tire';
@@ -21,8 +21,11 @@ import { resolveMediaUri } from '../storage/mediaFiles';
 /** When imports outpace the model, further photos wait without their pixels. */
 const MAX_QUEUED_IMAGE_COUNT = 8;
 
+/** A photo that a model analyzes. */
+export type ModelPhoto = Photo<PaintSubject | TireSubject>;
+
 /** `image` saves a second decode when the caller already has the pixels. */
-export type PhotoAnalyzer<Result> = (photo: Photo, image?: RgbaImage) => Promise<Result>;
+export type PhotoAnalyzer<Result> = (photo: ModelPhoto, image?: RgbaImage) => Promise<Result>;
 
 /** Caches models and per-photo results, so that work done during capture is not repeated. */
 export interface Analyzers {
@@ -31,8 +34,8 @@ export interface Analyzers {
   tire: PhotoAnalyzer<TreadEstimate>;
 }
 
-export function getDecodeOptions(photo: Photo): DecodeOptions {
-  return photo.tirePosition
+export function getDecodeOptions(photo: ModelPhoto): DecodeOptions {
+  return photo.type === 'tire'
     ? getTireDecodeOptions(photo, photo.guideFrame)
     : getPaintDecodeOptions(photo);
 }
@@ -45,7 +48,7 @@ function createPhotoSource(services: Services, { localUri, width, height }: Phot
   return { width, height, decodeRegion };
 }
 
-export function decodePhoto(services: Services, photo: Photo): Promise<RgbaImage> {
+export function decodePhoto(services: Services, photo: ModelPhoto): Promise<RgbaImage> {
   return createPhotoSource(services, photo).decodeRegion(getDecodeOptions(photo));
 }
 

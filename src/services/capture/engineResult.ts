@@ -7,7 +7,7 @@ import { CodedError } from '@/domain/common/errors';
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';
 import { engineFindings, media } from '../database/schema';
-import { selectRecording } from '../reports/reportDetail';
+import { selectRecording } from '../reports/recordings';
 import { readFile, resolveMediaUri } from '../storage/mediaFiles';
 
 async function processSavedRecording({ database, fileStorage }: ServiceContext, reportId: string) {

@@ -1,6 +1,10 @@
-import { findPhotoQualityIssue, type PhotoQualityIssue } from '@/analysis/image/photoQuality';
-import { assertPhotoSize, type Photo, type PhotoSubject } from '@/domain/capture/photo';
-import type { PhotoCheckType } from '@/domain/common/check';
+import { findPhotoQualityIssue } from '@/analysis/image/photoQuality';
+import {
+  assertPhotoSize,
+  type Photo,
+  type PhotoQualityIssue,
+  type PhotoSubject,
+} from '@/domain/capture/photo';
 import { getErrorCode, requiresNewCapture, type ErrorCode } from '@/domain/common/errors';
 import { mapPreviewFrameToPhoto, type Rectangle, type Size } from '@/domain/common/geometry';
 
@@ -15,7 +19,6 @@ export interface PreviewGuide {
 }
 
 export interface PhotoImport {
-  type: PhotoCheckType;
   /** A temporary file from the camera or the photo library; it is moved, not copied. */
   sourceUri: string;
   subject: PhotoSubject;
@@ -34,7 +37,7 @@ function getFileExtension(uri: string): string {
 /** Stores the original file and starts its analysis in the background. */
 export async function importPhoto(
   context: ServiceContext,
-  { type, sourceUri, subject, guide }: PhotoImport,
+  { sourceUri, subject, guide }: PhotoImport,
 ): Promise<ImportedPhoto> {
   const { fileStorage } = context;
   await assertFreeStorage(fileStorage);
@@ -42,21 +45,26 @@ export async function importPhoto(
   const size = { width, height };
   assertPhotoSize(size);
 
+  const { measuredAt: capturedAt, sequence } = context.sequenceClock.getMeasurementTime();
   const id = context.generateId();
   const photo: Photo = {
     ...subject,
     ...size,
     id,
     localUri: getMediaPath(`${id}.${getFileExtension(sourceUri)}`),
-    capturedAt: Date.now(),
+    capturedAt,
+    sequence,
+    qualityIssue: null,
+    contentHash: null,
     guideFrame: guide && mapPreviewFrameToPhoto(guide.frame, guide.previewSize, size),
   };
   try {
     await fileStorage.moveFile(sourceUri, fileStorage.getDocumentUri(photo.localUri));
+    if (photo.type === 'coin') return { photo, qualityIssue: null };
     const image = await decodePhoto(context, photo);
     const qualityIssue = await findPhotoQualityIssue(image);
-    void context.analyzers[type](photo, image);
-    return { photo, qualityIssue };
+    void context.analyzers[photo.type](photo, image);
+    return { photo: { ...photo, qualityIssue }, qualityIssue };
   } catch (error) {
     await deleteMediaFiles(fileStorage, [photo]);
     throw error;
@@ -68,11 +76,12 @@ export type PhotoRejections = Partial<Record<string, ErrorCode>>;
 
 export async function findPhotoRejections(
   { analyzers }: ServiceContext,
-  { type, photos }: { type: PhotoCheckType; photos: readonly Photo[] },
+  photos: readonly Photo[],
 ): Promise<PhotoRejections> {
   const rejections: PhotoRejections = {};
   for (const photo of photos) {
-    await analyzers[type](photo).catch((error: unknown) => {
+    if (photo.type === 'coin') continue;
+    await analyzers[photo.type](photo).catch((error: unknown) => {
       const errorCode = getErrorCode(error);
       if (requiresNewCapture(errorCode)) rejections[photo.id] = errorCode;
     });

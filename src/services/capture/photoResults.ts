@@ -1,29 +1,41 @@
 import { eq } from 'drizzle-orm';
 
-import type { Photo } from '@/domain/capture/photo';
+import type { PaintSubject, Photo, TireSubject } from '@/domain/capture/photo';
 import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
-import { getPhotosWithoutResult, type Report, type ReportPhoto } from '@/domain/reports/report';
+import { getPhotosWithoutResult, type PhotoReport } from '@/domain/reports/report';
 import { createTreadProfile, orientDepths, roundDepth } from '@/domain/tire/tire';
 
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';
 import type { Session } from '../database/openDatabase';
 import { media, paintFindings } from '../database/schema';
-import { upsertTireReading } from '../reports/tireReadings';
+import { upsertMeasurement } from '../reports/tireReadings';
 
-async function updatePhoto(session: Session, photo: Photo, columns: Partial<ReportPhoto>) {
+async function updatePhoto(
+  session: Session,
+  photo: Photo,
+  columns: Partial<typeof media.$inferInsert>,
+) {
   await session.update(media).set(columns).where(eq(media.id, photo.id));
 }
 
-async function computePaintResult(context: ServiceContext, photo: Photo): Promise<ResultWriter> {
+async function computePaintResult(
+  context: ServiceContext,
+  photo: Photo<PaintSubject>,
+): Promise<ResultWriter> {
   const { findings, agingScore } = await context.analyzers.paint(photo);
   return async (session, report) => {
     const rows = findings.map((finding, index) => ({
       ...finding,
       id: `${photo.id}-${index}`,
       reportId: report.id,
+      vehicleId: report.vehicleId,
       mediaId: photo.id,
+      zone: photo.zone,
+      panel: photo.panel,
+      sequence: photo.sequence,
       origin: 'model' as const,
+      isSuggestion: false,
     }));
     await updatePhoto(session, photo, { errorCode: null, agingScore });
     if (rows.length > 0) await session.insert(paintFindings).values(rows);
@@ -31,17 +43,21 @@ async function computePaintResult(context: ServiceContext, photo: Photo): Promis
   };
 }
 
-async function computeTireResult(context: ServiceContext, photo: Photo): Promise<ResultWriter> {
-  const { tirePosition, innerSide } = photo;
-  if (!tirePosition || !innerSide) {
-    throw new Error(`photo ${photo.id} lacks tirePosition or innerSide`);
-  }
+async function computeTireResult(
+  context: ServiceContext,
+  photo: Photo<TireSubject>,
+): Promise<ResultWriter> {
   const estimate = await context.analyzers.tire(photo);
+  const profile = createTreadProfile(orientDepths(estimate, photo.innerSide));
   return async (session, report) => {
     await updatePhoto(session, photo, { errorCode: null });
-    await upsertTireReading(session, report, {
-      ...createTreadProfile(orientDepths(estimate, innerSide)),
-      position: tirePosition,
+    await upsertMeasurement(session, report, {
+      profile,
+      minMm: profile.minMm,
+      position: photo.tirePosition,
+      measuredAt: photo.capturedAt,
+      sequence: photo.sequence,
+      qualityIssue: photo.qualityIssue,
       measurementMethod: 'photo',
       mediaId: photo.id,
       lowerBoundMm: roundDepth(estimate.lowerBoundMm),
@@ -62,18 +78,20 @@ function createErrorWriter(photo: Photo, error: unknown): ResultWriter {
 /** An error belongs to its photo. The report fails only when nothing in it has a result. */
 export async function computePhotoResults(
   context: ServiceContext,
-  initialReport: Report,
+  initialReport: PhotoReport,
 ): Promise<ResultWriter> {
-  const computeResult = initialReport.type === 'tire' ? computeTireResult : computePaintResult;
   const writersByPhotoId = new Map<string, ResultWriter>();
   for (const photo of getPhotosWithoutResult(initialReport)) {
-    const writeResult = await computeResult(context, photo).catch((error: unknown) =>
-      createErrorWriter(photo, error),
-    );
+    const result =
+      photo.type === 'tire'
+        ? computeTireResult(context, photo)
+        : computePaintResult(context, photo);
+    const writeResult = await result.catch((error: unknown) => createErrorWriter(photo, error));
     writersByPhotoId.set(photo.id, writeResult);
   }
 
   return async (session, report) => {
+    if (report.type === 'engine') throw new TypeError(`report ${report.id} has no photos`);
     // A gauge value or a retake that arrived during the analysis takes precedence over its photo.
     const photos = getPhotosWithoutResult(report);
     const errorCodes: (ErrorCode | null)[] = [];
@@ -81,7 +99,10 @@ export async function computePhotoResults(
       const writeResult = writersByPhotoId.get(photo.id);
       if (writeResult) errorCodes.push(await writeResult(session, report));
     }
-    const hadResult = photos.length < report.photos.length || report.tireReadings.length > 0;
+    const hadResult =
+      report.type === 'tire'
+        ? report.tireReadings.length > 0
+        : photos.length < report.photos.length;
     if (hadResult || errorCodes.includes(null)) return null;
     return errorCodes.at(0) ?? 'MEDIA_MISSING';
   };

@@ -6,8 +6,8 @@ import pLimit from 'p-limit';
 
 import { CodedError } from '@/domain/common/errors';
 
+import type { SqliteConnection, SqlValue } from './connection';
 import { logRejection } from '../diagnostics/errorLog';
-import type { SqliteConnection, SqlValue } from '../services';
 import migrations from './migrations/migrations';
 
 export type Session = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
@@ -45,25 +45,41 @@ async function runTransaction<Result>(
   }
 }
 
-/** Migrates the database behind `connection`. On failure it closes `connection` and deletes nothing. */
-export async function openDatabase(connection: SqliteConnection): Promise<Database> {
-  const session = drizzle(async (sql, parameters: SqlValue[], method) => {
+export function createSession(connection: SqliteConnection): Session {
+  return drizzle(async (sql, parameters: SqlValue[], method) => {
     const rows = await connection.query(sql, parameters);
     return { rows: method === 'get' ? rows[0] : rows };
   });
+}
 
+/** Format `n` is the schema after the first `n` migrations. By default this applies them all. */
+export async function migrateDatabase(
+  connection: SqliteConnection,
+  formatVersion = migrations.journal.entries.length,
+): Promise<void> {
+  const journal = { entries: migrations.journal.entries.slice(0, formatVersion) };
+  // Foreign keys stay off during migration: rebuilding a table would cascade to its children.
+  await connection.query('PRAGMA foreign_keys = OFF', []);
+  // The proxy driver's migrator needs node:fs. Expo's uses only the dialect and the session.
+  await migrate(createSession(connection) as unknown as ExpoSQLiteDatabase, {
+    ...migrations,
+    journal,
+  });
+}
+
+/** Migrates the database behind `connection`. On failure it closes `connection` and deletes nothing. */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   try {
-    // Foreign keys stay off during migration: rebuilding a table would cascade to its children.
-    await connection.query('PRAGMA foreign_keys = OFF', []);
-    // The proxy driver's migrator needs node:fs. Expo's uses only the dialect and the session.
-    await migrate(session as unknown as ExpoSQLiteDatabase, migrations);
-    await connection.query('PRAGMA foreign_keys = ON', []);
+    // This precedes the migration, which frees the pages of the tables that it rebuilds.
     await connection.query('PRAGMA secure_delete = ON', []);
+    await migrateDatabase(connection);
+    await connection.query('PRAGMA foreign_keys = ON', []);
   } catch (error) {
     await connection.close();
     throw error;
   }
 
+  const session = createSession(connection);
   const enqueue = pLimit(1);
   return {
     read: (operation) => enqueue(() => operation(session)),

@@ -12,7 +12,7 @@ import { imageDecoder } from './imageDecoder';
 import { modelRuntime } from './modelRuntime';
 import { createNotificationScheduler } from './notificationScheduler';
 import { createPermissions } from './permissions';
-import { openSqliteConnection } from './sqliteConnection';
+import { openScratchConnection, openSqliteConnection } from './sqliteConnection';
 import { createVpicLookup } from '../vin/vpicLookup';
 
 export function createDeviceServices(): Services {
@@ -28,6 +28,7 @@ export function createDeviceServices(): Services {
     keyValueStorage: AsyncStorage,
     modelRuntime,
     notificationScheduler: createNotificationScheduler(),
+    openScratchConnection,
     openSqliteConnection,
     permissions: createPermissions(),
     vinLookup: createVpicLookup({ fetch }),

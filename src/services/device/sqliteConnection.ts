@@ -1,11 +1,10 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqliteConnection, SqlValue } from '../services';
+import type { SqliteConnection, SqlValue } from '../database/connection';
 
 const DATABASE_NAME = 'tappet.db';
 
-export async function openSqliteConnection(): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+function createConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     async query(sql, parameters) {
       const statement = await database.prepareAsync(sql);
@@ -19,4 +18,12 @@ export async function openSqliteConnection(): Promise<SqliteConnection> {
     },
     close: () => database.closeAsync(),
   };
+}
+
+export async function openSqliteConnection(): Promise<SqliteConnection> {
+  return createConnection(await openDatabaseAsync(DATABASE_NAME));
+}
+
+export async function openScratchConnection(): Promise<SqliteConnection> {
+  return createConnection(await openDatabaseAsync(':memory:', { useNewConnection: true }));
 }

@@ -1,24 +1,39 @@
-import { max } from 'd3-array';
 import { asc, eq } from 'drizzle-orm';
 
 import { convertOdometer, type OdometerReading } from '@/domain/common/units';
+import { getLatestOdometer } from '@/domain/garage/odometer';
 import type { Vehicle, VehicleDetails } from '@/domain/garage/vehicle';
 
+import { relabelEntries, selectRecentEntries } from './odometerEntries';
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
-import { reports, tireMounts, vehicles } from '../database/schema';
+import { vehicles } from '../database/schema';
+
+export type VehicleName = Pick<Vehicle, 'id' | 'nickname'>;
+
+function selectVehicleRow(session: Session, vehicleId: string) {
+  return session.select().from(vehicles).where(eq(vehicles.id, vehicleId)).get();
+}
 
 export async function selectVehicle(session: Session, vehicleId: string): Promise<Vehicle | null> {
-  return (await session.select().from(vehicles).where(eq(vehicles.id, vehicleId)).get()) ?? null;
+  const row = await selectVehicleRow(session, vehicleId);
+  if (!row) return null;
+  return {
+    ...row,
+    ...getLatestOdometer(await selectRecentEntries(session, vehicleId), row.odoUnit),
+  };
 }
 
 export function getVehicle({ database }: ServiceContext, vehicleId: string) {
   return database.read((session) => selectVehicle(session, vehicleId));
 }
 
-export function listVehicles({ database }: ServiceContext): Promise<Vehicle[]> {
+export function listVehicles({ database }: ServiceContext): Promise<VehicleName[]> {
   return database.read((session) =>
-    session.select().from(vehicles).orderBy(asc(vehicles.createdAt)),
+    session
+      .select({ id: vehicles.id, nickname: vehicles.nickname })
+      .from(vehicles)
+      .orderBy(asc(vehicles.createdAt)),
   );
 }
 
@@ -26,57 +41,38 @@ export interface VehicleUpdate {
   /** Omitted for a new vehicle. */
   vehicleId?: string;
   details: VehicleDetails;
+  /** Says that the vehicle's earlier entries were in the new unit all along. */
+  isUnitCorrected?: boolean;
+}
+
+/** The form shows the latest entry of any source. Only a changed value becomes an entry itself. */
+async function getOdometerColumns(
+  { sequenceClock }: ServiceContext,
+  session: Session,
+  vehicleId: string,
+  { odometer, odoUnit }: OdometerReading,
+) {
+  const row = await selectVehicleRow(session, vehicleId);
+  const shown = getLatestOdometer(await selectRecentEntries(session, vehicleId), odoUnit);
+  if (row && shown.odometer === odometer) return { odometer: convertOdometer(row, odoUnit) };
+  if (odometer === null) return { odometer, odometerAt: null, odometerSequence: null };
+  return { odometer, odometerAt: Date.now(), odometerSequence: sequenceClock.getNext() };
 }
 
 /** Resolves to the vehicle's id. */
 export async function saveVehicle(context: ServiceContext, update: VehicleUpdate): Promise<string> {
+  const { details, isUnitCorrected } = update;
   const id = update.vehicleId ?? context.generateId();
-  const columns = { ...update.details, updatedAt: Date.now() };
-  await context.database.write((session) =>
-    session
+  await context.database.write(async (session) => {
+    const row = await selectVehicleRow(session, id);
+    if (row && isUnitCorrected) {
+      await relabelEntries(session, id, { from: row.odoUnit, to: details.odoUnit });
+    }
+    const columns = { ...details, ...(await getOdometerColumns(context, session, id, details)) };
+    await session
       .insert(vehicles)
-      .values({ ...columns, id, createdAt: columns.updatedAt })
-      .onConflictDoUpdate({ target: vehicles.id, set: columns }),
-  );
+      .values({ ...columns, id, createdAt: Date.now() })
+      .onConflictDoUpdate({ target: vehicles.id, set: columns });
+  });
   return id;
-}
-
-async function setVehicleOdometer(session: Session, vehicleId: string, odometer: number) {
-  await session
-    .update(vehicles)
-    .set({ odometer, updatedAt: Date.now() })
-    .where(eq(vehicles.id, vehicleId));
-}
-
-/** Sets the vehicle's odometer to `reading` when that is higher. */
-export async function raiseVehicleOdometer(
-  session: Session,
-  vehicleId: string,
-  reading: OdometerReading,
-): Promise<void> {
-  const vehicle = await selectVehicle(session, vehicleId);
-  if (!vehicle) return;
-  const odometer = convertOdometer(reading, vehicle.odoUnit);
-  if (odometer !== null && (vehicle.odometer === null || odometer > vehicle.odometer)) {
-    await setVehicleOdometer(session, vehicleId, odometer);
-  }
-}
-
-/** Lowers the vehicle's odometer to the highest stored reading when it came from `removedReading`. */
-export async function retractVehicleOdometer(
-  session: Session,
-  vehicleId: string,
-  removedReading: OdometerReading,
-): Promise<void> {
-  const vehicle = await selectVehicle(session, vehicleId);
-  if (!vehicle || convertOdometer(removedReading, vehicle.odoUnit) !== vehicle.odometer) return;
-
-  const selectReadings = (table: typeof reports | typeof tireMounts) =>
-    session
-      .select({ odometer: table.odometer, odoUnit: table.odoUnit })
-      .from(table)
-      .where(eq(table.vehicleId, vehicleId));
-  const readings = [...(await selectReadings(reports)), ...(await selectReadings(tireMounts))];
-  const odometer = max(readings, (reading) => convertOdometer(reading, vehicle.odoUnit));
-  if (odometer !== undefined) await setVehicleOdometer(session, vehicleId, odometer);
 }

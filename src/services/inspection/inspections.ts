@@ -4,25 +4,26 @@ import type { OdometerReading } from '@/domain/common/units';
 import type { Inspection, InspectionDetail } from '@/domain/inspection/inspection';
 
 import type { ServiceContext } from '../context';
+import { selectInspectionCondition } from './inspectionCondition';
+import { selectAssessedReports } from '../condition/assessedReports';
 import { inspections, reports } from '../database/schema';
-import { raiseVehicleOdometer, selectVehicle } from '../garage/vehicles';
-import { selectReports } from '../reports/reportQueries';
+import { selectVehicle } from '../garage/vehicles';
 
 /** Three checks and their failed attempts stay far below this. */
 const MAX_REPORT_COUNT = 100;
 
 /** Resolves to the inspection's id. */
 export async function startInspection(
-  { database, generateId }: ServiceContext,
+  { database, generateId, sequenceClock }: ServiceContext,
   { vehicleId, reading }: { vehicleId: string; reading: OdometerReading },
 ): Promise<string> {
   const id = generateId();
-  await database.write(async (session) => {
-    await session
+  const { measuredAt: createdAt, sequence } = sequenceClock.getMeasurementTime();
+  await database.write((session) =>
+    session
       .insert(inspections)
-      .values({ ...reading, id, vehicleId, createdAt: Date.now(), skippedChecks: [] });
-    await raiseVehicleOdometer(session, vehicleId, reading);
-  });
+      .values({ ...reading, id, vehicleId, createdAt, sequence, skippedChecks: [] }),
+  );
   return id;
 }
 
@@ -45,7 +46,7 @@ export async function getLatestInspection(
       .select()
       .from(inspections)
       .where(eq(inspections.vehicleId, vehicleId))
-      .orderBy(desc(inspections.createdAt))
+      .orderBy(desc(inspections.sequence))
       .limit(1)
       .get(),
   );
@@ -65,11 +66,13 @@ export function getInspectionDetail(
     const vehicle = inspection && (await selectVehicle(session, inspection.vehicleId));
     if (!inspection || !vehicle) return null;
 
-    const condition = eq(reports.inspectionId, inspectionId);
-    return {
-      inspection,
-      vehicle,
-      reports: await selectReports(session, settings, condition, MAX_REPORT_COUNT),
-    };
+    const ownReports = await selectAssessedReports(
+      session,
+      settings,
+      eq(reports.inspectionId, inspectionId),
+      MAX_REPORT_COUNT,
+    );
+    const detail = { inspection, vehicle, reports: ownReports };
+    return { ...detail, condition: await selectInspectionCondition(session, settings, detail) };
   });
 }

@@ -3,8 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { CheckType } from '@/domain/common/check';
 import type { Report } from '@/domain/reports/report';
 
+import { selectAssessedReports } from '../condition/assessedReports';
 import type { ServiceContext } from '../context';
-import { selectReports } from './reportQueries';
 import { reports } from '../database/schema';
 
 export interface ReportFilter {
@@ -12,7 +12,7 @@ export interface ReportFilter {
   type?: CheckType;
 }
 
-export type ReportCursor = Pick<Report, 'createdAt' | 'id'>;
+export type ReportCursor = Pick<Report, 'sequence' | 'id'>;
 
 export interface ReportPageRequest extends ReportFilter {
   pageSize: number;
@@ -27,10 +27,10 @@ export function listReports(context: ServiceContext, request: ReportPageRequest)
     vehicleId ? eq(reports.vehicleId, vehicleId) : undefined,
     type ? eq(reports.type, type) : undefined,
     cursor
-      ? sql`(${reports.createdAt}, ${reports.id}) < (${cursor.createdAt}, ${cursor.id})`
+      ? sql`(${reports.sequence}, ${reports.id}) < (${cursor.sequence}, ${cursor.id})`
       : undefined,
   );
   return context.database.read((session) =>
-    selectReports(session, context.settings, condition, pageSize),
+    selectAssessedReports(session, context.settings, condition, pageSize),
   );
 }

@@ -1,74 +1,86 @@
-import { and, asc, eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { convertOdometer } from '@/domain/common/units';
-import type { Recording, Report } from '@/domain/reports/report';
-import type { ReportDetail, WearByPosition } from '@/domain/reports/reportDetail';
-import { getMountPeriods } from '@/domain/tire/tireMounts';
-import { computeTireWear } from '@/domain/tire/tireWear';
+import { computePaintCondition } from '@/domain/condition/paintCondition';
+import { listRepairQuestions } from '@/domain/condition/repairQuestions';
+import { UNAGED_CONTEXT } from '@/domain/condition/reportCondition';
+import { getLatestOdometer } from '@/domain/garage/odometer';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import type { PaintReport, Report } from '@/domain/reports/report';
+import type { ReportDetail } from '@/domain/reports/reportDetail';
 
+import { getTireSummary, selectEngineSummary, selectPaintSummary } from './changeSummary';
+import { selectRecording } from './recordings';
+import { selectAssessedReports } from '../condition/assessedReports';
+import type { EvidenceScope } from '../condition/evidenceScope';
+import { selectPaintEvidence } from '../condition/paintEvidence';
+import { createEvidenceScope } from '../condition/vehicleHistory';
 import type { ServiceContext } from '../context';
-import { selectChangeSummary } from './changeSummary';
-import { matchCompleteReports, selectReport } from './reportQueries';
 import type { Session } from '../database/openDatabase';
-import { media, reports, tireReadings } from '../database/schema';
-import { selectTireMounts } from '../garage/tireChanges';
+import { inspections, reports } from '../database/schema';
+import { selectRecentEntries } from '../garage/odometerEntries';
 import { selectVehicle } from '../garage/vehicles';
+import { selectTireWear } from '../tires/tireWear';
 
-export async function selectRecording(
-  session: Session,
-  reportId: string,
-): Promise<Recording | null> {
-  const row = await session
-    .select()
-    .from(media)
-    .where(and(eq(media.reportId, reportId), eq(media.kind, 'audio')))
-    .get();
-  if (!row) return null;
-  return { ...row, durationS: row.durationS ?? 0, clippingRatio: row.clippingRatio ?? 0 };
+/** The reports of an inspection share its entry, so theirs is the one before the inspection. */
+async function selectPreviousOdometer(session: Session, vehicle: Vehicle, report: Report) {
+  const inspection =
+    report.inspectionId === null
+      ? undefined
+      : await session
+          .select()
+          .from(inspections)
+          .where(eq(inspections.id, report.inspectionId))
+          .get();
+  const { sequence } = inspection ?? report;
+  return getLatestOdometer(
+    await selectRecentEntries(session, vehicle.id, sequence),
+    vehicle.odoUnit,
+  );
 }
 
-async function selectTireWear(session: Session, report: Report): Promise<WearByPosition> {
-  const periods = getMountPeriods(await selectTireMounts(session, report.vehicleId));
-  const rows = await session
-    .select({
-      reportId: reports.id,
-      odometer: reports.odometer,
-      odoUnit: reports.odoUnit,
-      position: tireReadings.position,
-      measuredAt: tireReadings.measuredAt,
-      minMm: tireReadings.minMm,
-    })
-    .from(reports)
-    .innerJoin(tireReadings, eq(tireReadings.reportId, reports.id))
-    .where(
-      and(matchCompleteReports(report.vehicleId, 'tire'), lte(reports.createdAt, report.createdAt)),
-    )
-    .orderBy(asc(reports.createdAt));
-
-  const history = rows.map((row) => ({ ...row, odometerKm: convertOdometer(row, 'km') }));
-  return Object.fromEntries(
-    history
-      .filter((sample) => sample.reportId === report.id)
-      .map((sample) => [sample.position, computeTireWear(sample, history, periods)]),
-  );
+async function selectRepairQuestions(scope: EvidenceScope, report: PaintReport) {
+  const history = { ...(await selectPaintEvidence(scope)), resolutions: scope.resolutions };
+  return listRepairQuestions(report, computePaintCondition(history, UNAGED_CONTEXT));
 }
 
 export function getReportDetail(
   { database, settings }: ServiceContext,
   reportId: string,
 ): Promise<ReportDetail | null> {
-  return database.read(async (session) => {
-    const report = await selectReport(session, settings, reportId);
+  return database.read(async (session): Promise<ReportDetail | null> => {
+    const report = (await selectAssessedReports(session, settings, eq(reports.id, reportId), 1)).at(
+      0,
+    );
     const vehicle = report && (await selectVehicle(session, report.vehicleId));
     if (!report || !vehicle) return null;
 
-    const tireWear = report.type === 'tire' ? await selectTireWear(session, report) : {};
-    return {
-      report,
+    const common = {
       vehicle,
-      tireWear,
-      recording: await selectRecording(session, reportId),
-      changeSummary: await selectChangeSummary(session, settings, report, tireWear),
+      previousOdometer: await selectPreviousOdometer(session, vehicle, report),
     };
+    const scope = await createEvidenceScope(session, settings, vehicle.id);
+    switch (report.type) {
+      case 'engine':
+        return {
+          ...common,
+          type: report.type,
+          report,
+          recording: await selectRecording(session, reportId),
+          changeSummary: await selectEngineSummary(scope, report),
+        };
+      case 'paint':
+        return {
+          ...common,
+          type: report.type,
+          report,
+          repairQuestions: await selectRepairQuestions(scope, report),
+          changeSummary: await selectPaintSummary(scope, report),
+        };
+      case 'tire': {
+        const tireWear = await selectTireWear(session, report);
+        const changeSummary = getTireSummary(report, tireWear);
+        return { ...common, type: report.type, report, tireWear, changeSummary };
+      }
+    }
   });
 }

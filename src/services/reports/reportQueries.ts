@@ -1,35 +1,24 @@
 import { group, sort } from 'd3-array';
-import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { CheckType } from '@/domain/common/check';
-import { getReportOverall, type Report, type ReportPhoto } from '@/domain/reports/report';
+import type { Report } from '@/domain/reports/report';
 import type { Settings } from '@/domain/settings/settings';
-import {
-  getTireSafety,
-  needsGaugeCheck,
-  TIRE_POSITIONS,
-  type TireReading,
-} from '@/domain/tire/tire';
+import { TIRE_POSITIONS } from '@/domain/tire/tire';
+import { createTireReading } from '@/domain/tire/tireSets';
 
+import { selectPhotos } from './photoRows';
+import { toMeasurement } from './tireReadings';
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
 import { engineFindings, media, paintFindings, reports, tireReadings } from '../database/schema';
+import { selectTireHistories } from '../tires/tireHistory';
 
-export function applyAlertThreshold(
-  row: typeof tireReadings.$inferSelect,
-  { alertThresholdMm }: Settings,
-): TireReading {
-  return {
-    ...row,
-    safety: getTireSafety({ minMm: row.minMm, alertThresholdMm }),
-    isGaugeCheckNeeded: needsGaugeCheck(row, alertThresholdMm),
-  };
-}
-
-function toPhoto({ width, height, ...columns }: typeof media.$inferSelect): ReportPhoto {
-  if (width === null || height === null) throw new Error(`photo ${columns.id} has no size`);
-  return { ...columns, width, height };
-}
+/** The SQL form of `getActiveFindings`. */
+export const IS_ACTIVE_FINDING = and(
+  isNull(paintFindings.dismissedAt),
+  or(eq(paintFindings.isSuggestion, false), isNotNull(paintFindings.confirmedAt)),
+);
 
 export function matchCompleteReports(vehicleId: string, type: CheckType): SQL | undefined {
   return and(
@@ -37,6 +26,19 @@ export function matchCompleteReports(vehicleId: string, type: CheckType): SQL | 
     eq(reports.type, type),
     eq(reports.status, 'complete'),
   );
+}
+
+type ReportRow = typeof reports.$inferSelect;
+
+/** Resolves to a lookup by report id, and skips the query when no report is of one of `types`. */
+async function selectChildRows<Row extends { reportId: string }>(
+  rows: readonly ReportRow[],
+  types: CheckType[],
+  selectRows: (reportIds: string[]) => Promise<Row[]>,
+): Promise<(reportId: string) => Row[]> {
+  const ids = rows.filter((row) => types.includes(row.type)).map((row) => row.id);
+  const rowsByReportId = group(ids.length > 0 ? await selectRows(ids) : [], (row) => row.reportId);
+  return (reportId) => rowsByReportId.get(reportId) ?? [];
 }
 
 /** Returns at most `limit` reports that match `condition`, newest first, with their results. */
@@ -50,60 +52,75 @@ export async function selectReports(
     .select()
     .from(reports)
     .where(condition)
-    .orderBy(desc(reports.createdAt), desc(reports.id))
+    .orderBy(desc(reports.sequence), desc(reports.id))
     .limit(limit);
 
-  /** Groups rows by report, and skips the query when no report is of one of `types`. */
-  async function selectChildRows<Row extends { reportId: string }>(
-    types: CheckType[],
-    selectRows: (reportIds: string[]) => Promise<Row[]>,
-  ): Promise<Map<string, Row[]>> {
-    const ids = rows.filter((row) => types.includes(row.type)).map((row) => row.id);
-    return group(ids.length > 0 ? await selectRows(ids) : [], (row) => row.reportId);
-  }
-
-  const photoRows = await selectChildRows(['paint', 'tire'], (ids) =>
-    session
-      .select()
-      .from(media)
-      .where(and(inArray(media.reportId, ids), eq(media.kind, 'photo')))
-      .orderBy(asc(media.capturedAt)),
+  const getPhotos = await selectChildRows(rows, ['paint', 'tire'], (ids) =>
+    selectPhotos(session, inArray(media.reportId, ids)),
   );
-  const engineRows = await selectChildRows(['engine'], (ids) =>
+  const getRecordings = await selectChildRows(rows, ['engine'], (ids) =>
+    session
+      .select({ reportId: media.reportId, clippingRatio: media.clippingRatio })
+      .from(media)
+      .where(inArray(media.reportId, ids)),
+  );
+  const getEngineFindings = await selectChildRows(rows, ['engine'], (ids) =>
     session.select().from(engineFindings).where(inArray(engineFindings.reportId, ids)),
   );
-  const paintRows = await selectChildRows(['paint'], (ids) =>
+  const getPaintFindings = await selectChildRows(rows, ['paint'], (ids) =>
     session.select().from(paintFindings).where(inArray(paintFindings.reportId, ids)),
   );
-  const tireRows = await selectChildRows(['tire'], (ids) =>
+  const getReadingRows = await selectChildRows(rows, ['tire'], (ids) =>
     session.select().from(tireReadings).where(inArray(tireReadings.reportId, ids)),
   );
+  const getTireHistory = await selectTireHistories(
+    session,
+    rows.filter((row) => row.type === 'tire').map((row) => row.vehicleId),
+  );
 
-  return rows.map((row) => {
-    const readings = (tireRows.get(row.id) ?? []).map((reading) =>
-      applyAlertThreshold(reading, settings),
-    );
-    const report = {
-      ...row,
-      photos: (photoRows.get(row.id) ?? []).map(toPhoto),
-      engineFindings: engineRows.get(row.id) ?? [],
-      paintFindings: paintRows.get(row.id) ?? [],
-      tireReadings: sort(readings, (reading) => TIRE_POSITIONS.indexOf(reading.position)),
-    };
-    return { ...report, overall: getReportOverall(report) };
+  return rows.map(({ type, ...row }): Report => {
+    const photos = getPhotos(row.id);
+    switch (type) {
+      case 'engine':
+        return {
+          ...row,
+          type,
+          engineFindings: getEngineFindings(row.id),
+          clippingRatio: getRecordings(row.id).at(0)?.clippingRatio ?? 0,
+        };
+      case 'paint':
+        return {
+          ...row,
+          type,
+          photos: photos.filter((photo) => photo.type === 'paint'),
+          paintFindings: getPaintFindings(row.id),
+        };
+      case 'tire':
+        return {
+          ...row,
+          type,
+          photos: photos.filter((photo) => photo.type === 'tire'),
+          coinPhotos: photos.filter((photo) => photo.type === 'coin'),
+          tireReadings: sort(getReadingRows(row.id), ({ position }) =>
+            TIRE_POSITIONS.indexOf(position),
+          ).map((readingRow) =>
+            createTireReading(
+              toMeasurement(readingRow),
+              getTireHistory(row.vehicleId),
+              settings.alertThresholdMm,
+            ),
+          ),
+        };
+    }
   });
 }
 
-export async function selectLatestReport(
+export async function selectReport(
   session: Session,
   settings: Settings,
-  condition: SQL | undefined,
+  reportId: string,
 ): Promise<Report | null> {
-  return (await selectReports(session, settings, condition, 1)).at(0) ?? null;
-}
-
-export function selectReport(session: Session, settings: Settings, reportId: string) {
-  return selectLatestReport(session, settings, eq(reports.id, reportId));
+  return (await selectReports(session, settings, eq(reports.id, reportId), 1)).at(0) ?? null;
 }
 
 export function getReport({ database, settings }: ServiceContext, reportId: string) {

@@ -1,11 +1,11 @@
-import { and, asc, count, eq, gte, isNull, max } from 'drizzle-orm';
+import { and, asc, count, eq, gte, max } from 'drizzle-orm';
 
 import type { CheckType } from '@/domain/common/check';
 import { getSeverity, SEVERITIES } from '@/domain/engine/engine';
 import { getPeriodStart, type TrendPeriod, type Trends } from '@/domain/reports/trends';
 
 import type { ServiceContext } from '../context';
-import { matchCompleteReports } from './reportQueries';
+import { IS_ACTIVE_FINDING, matchCompleteReports } from './reportQueries';
 import { engineFindings, paintFindings, reports, tireReadings } from '../database/schema';
 
 export interface TrendsRequest {
@@ -27,26 +27,23 @@ export function getTrends({ database }: ServiceContext, request: TrendsRequest):
       .from(reports)
       .innerJoin(tireReadings, eq(tireReadings.reportId, reports.id))
       .where(matchPeriod('tire'))
-      .orderBy(asc(reports.createdAt));
+      .orderBy(asc(reports.sequence));
 
     const paint = await session
       .select({ ...pointColumns, value: count(paintFindings.id) })
       .from(reports)
-      .leftJoin(
-        paintFindings,
-        and(eq(paintFindings.reportId, reports.id), isNull(paintFindings.dismissedAt)),
-      )
+      .leftJoin(paintFindings, and(eq(paintFindings.reportId, reports.id), IS_ACTIVE_FINDING))
       .where(matchPeriod('paint'))
-      .groupBy(reports.createdAt, reports.id)
-      .orderBy(asc(reports.createdAt));
+      .groupBy(reports.sequence, reports.id)
+      .orderBy(asc(reports.sequence));
 
     const engineRows = await session
       .select({ ...pointColumns, probability: max(engineFindings.probability).mapWith(Number) })
       .from(reports)
       .innerJoin(engineFindings, eq(engineFindings.reportId, reports.id))
       .where(matchPeriod('engine'))
-      .groupBy(reports.createdAt, reports.id)
-      .orderBy(asc(reports.createdAt));
+      .groupBy(reports.sequence, reports.id)
+      .orderBy(asc(reports.sequence));
     const engine = engineRows.map(({ probability, ...point }) => ({
       ...point,
       value: SEVERITIES.indexOf(getSeverity(probability)),

@@ -1,4 +1,4 @@
-import { getPhotosWithoutResult, type Report } from '@/domain/reports/report';
+import { getPhotosWithoutResult, type PhotoReport } from '@/domain/reports/report';
 import { describePhotoError } from '@/i18n/errorText';
 import type { Localizer } from '@/i18n/localizer';
 import { TONE_FILLS, type StatusText, type Tone } from '@/theme/tones';
@@ -8,6 +8,9 @@ import { markup, type Markup } from './markup';
 const TONE_SYMBOLS: Record<Tone, string> = {
   ok: '✓',
   fair: '●',
+  partial: '◐',
+  outdated: '↻',
+  uncertain: '?',
   attention: '!',
   urgent: '▲',
   neutral: '○',
@@ -41,7 +44,7 @@ export function renderBar(fraction: number, tone: Tone): Markup {
   return markup`<div class="track"><div style="${style}"></div></div>`;
 }
 
-export function renderPhotoErrors(localizer: Localizer, report: Report): Markup[] {
+export function renderPhotoErrors(localizer: Localizer, report: PhotoReport): Markup[] {
   return getPhotosWithoutResult(report).map((photo) =>
     renderNotice(describePhotoError(localizer, report, photo).title),
   );

@@ -42,7 +42,7 @@ export const DOCUMENT_STYLES = markup`<style>
   .note { white-space: pre-wrap; }
   .status { font-weight: 600; white-space: nowrap; }
   .ok { color: #0B7A53; }
-  .fair { color: #1668A3; }
+  .fair, .partial, .outdated, .uncertain { color: #1668A3; }
   .attention { color: #8A6100; }
   .urgent { color: #B92323; }
   .neutral { color: #5B5F80; }

@@ -1,7 +1,7 @@
 import { getFrequencyTicks, getTimeTicks } from '@/analysis/engine/spectrogramAxes';
-import { getHeardFaults, sortByProbability, type EngineFinding } from '@/domain/engine/engine';
+import { getDetectedFaults, sortByProbability, type EngineFinding } from '@/domain/engine/engine';
 import type { Recording } from '@/domain/reports/report';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { EngineReportDetail } from '@/domain/reports/reportDetail';
 import {
   describeEngineSpeed,
   describeFrequency,
@@ -74,10 +74,13 @@ function renderFault(localizer: Localizer, fault: EngineFinding): Markup {
   );
 }
 
-export function renderEngineBody({ localizer }: DocumentContext, detail: ReportDetail): Markup {
+export function renderEngineBody(
+  { localizer }: DocumentContext,
+  detail: EngineReportDetail,
+): Markup {
   const { t } = localizer;
   const findings = sortByProbability(detail.report.engineFindings);
-  const faults = getHeardFaults(findings);
+  const faults = getDetectedFaults(findings);
   const advice =
     faults.length > 0
       ? faults.map((fault) => renderFault(localizer, fault))

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
 import type { DecodeOptions } from '@/analysis/image/types';
-import type { Photo } from '@/domain/capture/photo';
 import { fitInside, FULL_BOX } from '@/domain/common/geometry';
 import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
+import type { ReportPhoto } from '@/domain/reports/report';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { createLocalizer } from '@/i18n/localizer';
 
@@ -58,8 +58,8 @@ function renameReportExport(
   });
 }
 
-function getPrintOptions(photo: Photo): DecodeOptions {
-  return photo.tirePosition
+function getPrintOptions(photo: ReportPhoto): DecodeOptions {
+  return photo.type === 'tire'
     ? { crop: getDecodeOptions(photo).crop, size: TIRE_PHOTO_SIZE }
     : { crop: FULL_BOX, size: fitInside(photo, PAINT_PHOTO_BOUNDS) };
 }
@@ -68,7 +68,7 @@ function getPrintOptions(photo: Photo): DecodeOptions {
 async function createReportArticle(context: ServiceContext, detail: ReportDetail): Promise<Markup> {
   const { fileStorage, imageDecoder, settings } = context;
   const photoUris = new Map<string, Markup>();
-  for (const photo of detail.report.photos) {
+  for (const photo of detail.type === 'engine' ? [] : detail.report.photos) {
     const uri = fileStorage.getDocumentUri(photo.localUri);
     // The findings of an unreadable photo are printed without it.
     const dataUri = await logRejection(

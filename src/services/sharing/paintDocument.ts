@@ -1,8 +1,8 @@
 import { fitInside, toPixelRectangle, type Size } from '@/domain/common/geometry';
 import { clamp } from '@/domain/common/numbers';
 import { numberFindings, type NumberedFinding } from '@/domain/paint/paintNumbering';
-import { getReportAgingScore, type Report } from '@/domain/reports/report';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import { getReportAgingScore, type PaintReport } from '@/domain/reports/report';
+import type { PaintReportDetail } from '@/domain/reports/reportDetail';
 import type { Localizer } from '@/i18n/localizer';
 import {
   describeAging,
@@ -54,7 +54,7 @@ function renderFinding(localizer: Localizer, finding: NumberedFinding): Markup {
 
 function renderPhoto(
   { localizer, photoUris }: DocumentContext,
-  report: Report,
+  report: PaintReport,
   photoIndex: number,
   findings: NumberedFinding[],
 ): Markup {
@@ -91,7 +91,7 @@ function renderAging(localizer: Localizer, agingScore: number): Markup {
 
 export async function renderPaintBody(
   context: DocumentContext,
-  { report }: ReportDetail,
+  { report }: PaintReportDetail,
 ): Promise<Markup> {
   const { localizer } = context;
   const { t } = localizer;

@@ -1,33 +1,43 @@
+import type { CheckType } from '@/domain/common/check';
 import { getSellerQuestions } from '@/domain/condition/sellerQuestions';
 import type { Vehicle } from '@/domain/garage/vehicle';
-import {
-  getInspectionOverview,
-  getInspectionSteps,
-  type InspectionDetail,
-  type InspectionStep,
-} from '@/domain/inspection/inspection';
+import { type InspectionDetail } from '@/domain/inspection/inspection';
 import type { ChangeSummary } from '@/domain/reports/reportChanges';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { describeChange } from '@/i18n/changeText';
+import {
+  describeCheckResult,
+  describeCheckStatus,
+  describeMissingParts,
+} from '@/i18n/conditionText';
 import { summarizeInspection } from '@/i18n/inspectionText';
 import { joinDetails, type Localizer } from '@/i18n/localizer';
-import {
-  describeReportStatus,
-  describeVerdict,
-  summarizeReport,
-  type VerdictText,
-} from '@/i18n/reportText';
+import { summarizeReport, type VerdictText } from '@/i18n/reportText';
 import { describeModel } from '@/i18n/vehicleText';
-import type { StatusText } from '@/theme/tones';
 
-import { renderCard, renderParagraph, renderStatus, type DocumentContext } from './documentParts';
+import {
+  renderCard,
+  renderNotice,
+  renderParagraph,
+  renderStatus,
+  type DocumentContext,
+} from './documentParts';
 import { DOCUMENT_STYLES } from './documentStyles';
 import { renderEngineBody } from './engineDocument';
 import { markup, type Markup } from './markup';
 import { renderPaintBody } from './paintDocument';
 import { renderTireBody } from './tireDocument';
 
-const BODY_RENDERERS = { engine: renderEngineBody, paint: renderPaintBody, tire: renderTireBody };
+function renderBody(context: DocumentContext, detail: ReportDetail): Markup | Promise<Markup> {
+  switch (detail.type) {
+    case 'engine':
+      return renderEngineBody(context, detail);
+    case 'paint':
+      return renderPaintBody(context, detail);
+    case 'tire':
+      return renderTireBody(context, detail);
+  }
+}
 
 interface Article {
   title: string;
@@ -73,39 +83,43 @@ export async function renderReportArticle(
     vehicle,
     verdict: summarizeReport(localizer, detail),
     body: markup`
-      ${await BODY_RENDERERS[report.type](context, detail)}
+      ${await renderBody(context, detail)}
       ${changeSummary && renderChanges(localizer, changeSummary)}
       ${report.note && renderCard(t('report.note'), markup`<p class="note">${report.note}</p>`)}`,
   });
 }
 
-function renderStep(localizer: Localizer, { type, state, report }: InspectionStep): Markup {
-  const { t } = localizer;
-  const result = state === 'done' ? report : null;
-  const unchecked: StatusText = { text: t('status.unchecked'), tone: 'neutral' };
+function renderCheck(
+  localizer: Localizer,
+  { condition }: InspectionDetail,
+  type: CheckType,
+): Markup {
+  const check = condition[type];
   return markup`
     <section class="card">
       <div class="row">
-        <h2>${t(`checks.${type}`)}</h2>
-        ${renderStatus(result ? describeReportStatus(localizer, result) : unchecked)}
+        <h2>${localizer.t(`checks.${type}`)}</h2>
+        ${renderStatus(describeCheckStatus(localizer, type, check))}
       </div>
-      ${result && renderParagraph(describeVerdict(localizer, result))}
+      ${check.source && renderParagraph(describeCheckResult(localizer, condition, type).text)}
     </section>`;
 }
 
 export function renderInspectionArticle(localizer: Localizer, detail: InspectionDetail): Markup {
   const { t } = localizer;
   const { vehicle } = detail;
-  const questions = getSellerQuestions(getInspectionOverview(detail)).map((question) =>
+  const questions = getSellerQuestions(detail).map((question) =>
     renderParagraph(t(`seller.questions.${question}`)),
   );
+  const missingParts = describeMissingParts(localizer, detail.condition);
   const questionsTitle = t('seller.title', { nickname: vehicle.nickname });
   return renderArticle(localizer, {
     title: t('inspection.title'),
     vehicle,
     verdict: summarizeInspection(localizer, detail),
     body: markup`
-      ${getInspectionSteps(detail).map((step) => renderStep(localizer, step))}
+      ${detail.condition.applicableChecks.map((type) => renderCheck(localizer, detail, type))}
+      ${missingParts && renderNotice(missingParts)}
       ${questions.length > 0 && renderCard(questionsTitle, questions)}`,
   });
 }

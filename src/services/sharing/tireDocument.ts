@@ -1,4 +1,4 @@
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReportDetail } from '@/domain/reports/reportDetail';
 import {
   getTireSafety,
   LEGAL_LIMIT_MM,
@@ -6,15 +6,14 @@ import {
   ROAD_POSITIONS,
   TREAD_ZONES,
   type TirePosition,
-  type TireReading,
   type TreadZone,
 } from '@/domain/tire/tire';
+import type { TireReading } from '@/domain/tire/tireReading';
 import type { Localizer } from '@/i18n/localizer';
 import {
   describeGaugeRequest,
   describeSafety,
-  describeTireAdvice,
-  describeUncertainTires,
+  listTireAdvice,
   describeUniformity,
   listTireFacts,
 } from '@/i18n/tireText';
@@ -24,7 +23,6 @@ import { SAFETY_TONES, TONE_FILLS } from '@/theme/tones';
 
 import {
   renderCard,
-  renderNotice,
   renderParagraph,
   renderPhotoErrors,
   renderStatus,
@@ -84,10 +82,15 @@ function renderZone(
     </div>`;
 }
 
-function renderTire(context: DocumentContext, detail: ReportDetail, reading: TireReading): Markup {
+function renderTire(
+  context: DocumentContext,
+  detail: TireReportDetail,
+  reading: TireReading,
+): Markup {
   const { localizer, photoUris } = context;
   const { t, formatDepth } = localizer;
-  const { position, uniformity } = reading;
+  const { position, profile } = reading;
+  const uniformity = profile?.uniformity;
   const name = t(`tire.positions.${position}`);
   const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
   const dataUri = photo && photoUris.get(photo.id);
@@ -105,22 +108,20 @@ function renderTire(context: DocumentContext, detail: ReportDetail, reading: Tir
       </div>
       <div class="row">
         ${dataUri && markup`<img src="${dataUri}" width="88" alt="${t('tire.photo', { position: name })}" />`}
-        ${TREAD_ZONES.map((zone) => renderZone(context, zone, reading[`${zone}Mm`]))}
+        ${profile && TREAD_ZONES.map((zone) => renderZone(context, zone, profile[`${zone}Mm`]))}
         <span class="muted urgent">${t('tire.limit')}<br />${formatDepth(LEGAL_LIMIT_MM)}</span>
       </div>
       <div class="row">${facts}</div>
-      ${uniformity !== 'even' && renderParagraph(t(`tire.wearCauses.${uniformity}`))}
+      ${uniformity && uniformity !== 'even' && renderParagraph(t(`tire.wearCauses.${uniformity}`))}
       ${gaugeRequest && markup`<p class="attention">${gaugeRequest.text}</p>`}
     </section>`;
 }
 
-export function renderTireBody(context: DocumentContext, detail: ReportDetail): Markup {
+export function renderTireBody(context: DocumentContext, detail: TireReportDetail): Markup {
   const { localizer } = context;
   const readings = detail.report.tireReadings;
-  const uncertainTires = describeUncertainTires(localizer, readings);
-  const advice = renderParagraph(describeTireAdvice(localizer, readings));
+  const advice = listTireAdvice(localizer, readings).map(renderParagraph);
   return markup`
-    ${uncertainTires && renderNotice(uncertainTires)}
     ${renderPhotoErrors(localizer, detail.report)}
     ${renderDiagram(localizer, readings)}
     ${renderCard(localizer.t('report.whatToDo'), advice)}

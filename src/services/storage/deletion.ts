@@ -2,6 +2,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context';
 import { deleteMediaFiles, listMediaFiles } from './mediaFiles';
+import { selectAttachedImages } from './mediaPaths';
 import { deletePreferences } from './preferences';
 import { yieldAfterTimeSlice } from './timeSlice';
 import type { Session } from '../database/openDatabase';
@@ -14,7 +15,8 @@ interface Deletion {
   /** Matches the reports that `deleteRows` removes. */
   reportCondition: SQL;
   notificationIds: readonly string[];
-  deleteRows: (session: Session) => Promise<unknown>;
+  /** Resolves to the files of the deleted rows that belong to no report. */
+  deleteRows: (session: Session) => Promise<{ localUri: string }[]>;
 }
 
 /**
@@ -36,8 +38,7 @@ async function runDeletion(context: ServiceContext, deletion: Deletion): Promise
         .from(media)
         .innerJoin(reports, eq(reports.id, media.reportId))
         .where(deletion.reportCondition);
-      await deletion.deleteRows(session);
-      return mediaRows;
+      return [...mediaRows, ...(await deletion.deleteRows(session))];
     });
   });
   await deleteMediaFiles(fileStorage, files);
@@ -48,7 +49,10 @@ export function deleteReport(context: ServiceContext, reportId: string): Promise
   return runDeletion(context, {
     reportCondition,
     notificationIds: [getTireAlertId(reportId)],
-    deleteRows: (session) => session.delete(reports).where(reportCondition),
+    async deleteRows(session) {
+      await session.delete(reports).where(reportCondition);
+      return [];
+    },
   });
 }
 
@@ -63,7 +67,11 @@ export async function deleteVehicle(context: ServiceContext, vehicleId: string):
   await runDeletion(context, {
     reportCondition,
     notificationIds: [getReminderId(vehicleId), ...tireReports.map(({ id }) => getTireAlertId(id))],
-    deleteRows: (session) => session.delete(vehicles).where(eq(vehicles.id, vehicleId)),
+    async deleteRows(session) {
+      const images = await selectAttachedImages(session, vehicleId);
+      await session.delete(vehicles).where(eq(vehicles.id, vehicleId));
+      return images;
+    },
   });
 }
 

@@ -1,13 +1,36 @@
-import { asc, gt } from 'drizzle-orm';
+import { and, asc, eq, gt, isNotNull } from 'drizzle-orm';
+
+import type { StoredImage } from '@/domain/capture/photo';
 
 import type { Session } from '../database/openDatabase';
-import { media } from '../database/schema';
+import { checklistAnswers, media, vehicles } from '../database/schema';
 
 const PAGE_SIZE = 1000;
 
-/** Returns the `localUri` of every media row. Reading in pages keeps the thread responsive. */
+/** Returns the cover and checklist photos, of one vehicle or of all. No report owns them. */
+export async function selectAttachedImages(
+  session: Session,
+  vehicleId?: string,
+): Promise<StoredImage[]> {
+  const coverRows = await session
+    .select({ image: vehicles.coverPhoto })
+    .from(vehicles)
+    .where(and(isNotNull(vehicles.coverPhoto), vehicleId ? eq(vehicles.id, vehicleId) : undefined));
+  const checklistRows = await session
+    .select({ image: checklistAnswers.photo })
+    .from(checklistAnswers)
+    .where(
+      and(
+        isNotNull(checklistAnswers.photo),
+        vehicleId ? eq(checklistAnswers.vehicleId, vehicleId) : undefined,
+      ),
+    );
+  return [...coverRows, ...checklistRows].flatMap(({ image }) => image ?? []);
+}
+
+/** Returns the path of every file that a row refers to. Paging keeps the thread responsive. */
 export async function selectMediaPaths(session: Session): Promise<Set<string>> {
-  const paths = new Set<string>();
+  const paths = new Set((await selectAttachedImages(session)).map((image) => image.localUri));
   let cursor: string | undefined = '';
   while (cursor !== undefined) {
     const rows: { localUri: string }[] = await session

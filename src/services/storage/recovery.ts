@@ -49,6 +49,10 @@ export async function recoverStorage(resources: AppResources): Promise<Draft[]> 
     }));
   await logRejection('save drafts', saveDrafts(keyValueStorage, drafts));
 
+  for (const { sequence } of drafts.flatMap((draft) => [...draft.photos, ...draft.measurements])) {
+    resources.sequenceClock.advanceTo(sequence);
+  }
+
   const draftPaths = collectPaths(drafts.flatMap((draft) => draft.photos));
   await deleteMediaFiles(
     fileStorage,

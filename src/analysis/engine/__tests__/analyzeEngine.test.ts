@@ -1,4 +1,4 @@
-import { ENGINE_ISSUES, getHeardFaults } from '@/domain/engine/engine';
+import { ENGINE_ISSUES, getDetectedFaults } from '@/domain/engine/engine';
 
 import { convertDbToGain, scaleSignal } from '../../../../dev/simulation/signals';
 import { synthesizeSound, type SimulatedSound } from '../../../../dev/simulation/synthesizeSound';
@@ -40,7 +40,7 @@ describe('analyzeEngine with the shipped model', () => {
     it.each(ENGINE_ISSUES)('finds only a simulated %s fault', async (issue) => {
       const { findings } = await analyzeEngine(recordSound(issue, durationS), model);
 
-      expect(getHeardFaults(findings)).toMatchObject([{ issue }]);
+      expect(getDetectedFaults(findings)).toMatchObject([{ issue }]);
     });
 
     it.each([
@@ -57,7 +57,7 @@ describe('analyzeEngine with the shipped model', () => {
   it('finds no fault in a clipped recording of a healthy engine', async () => {
     const { findings } = await analyzeEngine(recordSound('clipping'), model);
 
-    expect(getHeardFaults(findings)).toEqual([]);
+    expect(getDetectedFaults(findings)).toEqual([]);
   });
 
   it.each([
@@ -74,7 +74,7 @@ describe('analyzeEngine with the shipped model', () => {
 
     const { findings } = await analyzeEngine(processAudio({ samples }), model);
 
-    expect(getHeardFaults(findings)).toMatchObject([{ issue: 'knock' }]);
+    expect(getDetectedFaults(findings)).toMatchObject([{ issue: 'knock' }]);
   });
 
   it('finds a belt noise that lasts 3 s of 15 s', async () => {
@@ -83,7 +83,7 @@ describe('analyzeEngine with the shipped model', () => {
 
     const { findings } = await analyzeEngine(processAudio({ samples }), model);
 
-    expect(getHeardFaults(findings)).toMatchObject([{ issue: 'belt' }]);
+    expect(getDetectedFaults(findings)).toMatchObject([{ issue: 'belt' }]);
   });
 
   it('accepts 1.5 s', async () => {

@@ -1,11 +1,11 @@
-import { createGaugeEntry, createPhoto } from '../../../../testing/builders';
+import { createEvenMeasurement, createTirePhoto } from '../../../../testing/builders';
 import { countDraftItems, createEmptyDraft, getNextPosition } from '../draft';
 
 function createDraft(photoPositions, gaugePositions) {
   return {
-    ...createEmptyDraft({ vehicleId: 'vehicle-1', type: 'tire' }),
-    photos: photoPositions.map((tirePosition) => createPhoto({ tirePosition })),
-    gaugeEntries: gaugePositions.map((position) => createGaugeEntry(position, 5)),
+    ...createEmptyDraft({ vehicleId: 'vehicle-1', type: 'tire', target: { kind: 'newReport' } }),
+    photos: photoPositions.map((tirePosition) => createTirePhoto({ tirePosition })),
+    measurements: gaugePositions.map((position) => createEvenMeasurement(position, 5)),
   };
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { assertProperty } from '../../../../testing/assertProperty';
-import { convertDepth, convertOdometer, isOdometerLower } from '../units';
+import { convertDepth, convertOdometer } from '../units';
 
 describe('convertDepth', () => {
   it.each([
@@ -32,19 +32,5 @@ describe('convertOdometer', () => {
     [null, 'km', 'mi', null],
   ])('converts %s %s to %s as %s', (odometer, odoUnit, unit, expected) => {
     expect(convertOdometer({ odometer, odoUnit }, unit)).toBe(expected);
-  });
-});
-
-describe('isOdometerLower', () => {
-  it.each([
-    [79_999, 'km', true],
-    [80_000, 'km', false],
-    [50_000, 'mi', false],
-    [49_000, 'mi', true],
-    [null, 'km', false],
-  ])('compares %s %s with 80,000 km as %s', (odometer, odoUnit, expected) => {
-    expect(isOdometerLower({ odometer, odoUnit }, { odometer: 80_000, odoUnit: 'km' })).toBe(
-      expected,
-    );
   });
 });

@@ -1,22 +1,25 @@
 import {
   createEngineFindings,
-  createOverview,
   createPaintFinding,
-  createReport,
+  createEngineReport,
+  createPaintReport,
+  createTireReport,
   createTireReading,
-  createVehicle,
   TIMESTAMP,
 } from '../../../../testing/builders';
+import { createOverview } from '../../../../testing/histories';
 import { getSellerQuestions } from '../sellerQuestions';
 
 function getQuestions({ purpose = 'evaluating', probabilities, tires = [], damage = [] }) {
   return getSellerQuestions(
-    createOverview({
-      vehicle: createVehicle({ purpose }),
-      engineReport: createReport({ engineFindings: createEngineFindings(probabilities) }),
-      paintReport: createReport({ type: 'paint', paintFindings: damage.map(createPaintFinding) }),
-      tireReadings: tires.map(createTireReading),
-    }),
+    createOverview(
+      [
+        createEngineReport({ engineFindings: createEngineFindings(probabilities) }),
+        createPaintReport({ paintFindings: damage.map(createPaintFinding) }),
+        createTireReport({ tireReadings: tires.map(createTireReading) }),
+      ],
+      { purpose },
+    ),
   );
 }
 
@@ -33,7 +36,9 @@ describe('getSellerQuestions', () => {
   });
 
   it('asks each question once', () => {
-    expect(getQuestions({ tires: [{ minMm: 2 }, { minMm: 1 }] })).toEqual(['wornTires']);
+    expect(getQuestions({ tires: [{ minMm: 2 }, { position: 'FR', minMm: 1 }] })).toEqual([
+      'wornTires',
+    ]);
   });
 
   it('ignores dismissed damage', () => {

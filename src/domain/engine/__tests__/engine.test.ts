@@ -1,5 +1,5 @@
 import { createEngineFindings } from '../../../../testing/builders';
-import { findRecordingError, getEngineOverall, getHeardFaults, getSeverity } from '../engine';
+import { findRecordingError, getEngineStatus, getDetectedFaults, getSeverity } from '../engine';
 
 describe('getSeverity', () => {
   it.each([
@@ -20,20 +20,31 @@ describe('getSeverity', () => {
   });
 });
 
-describe('getEngineOverall', () => {
+describe('getEngineStatus', () => {
   it.each([
     [{}, 'ok'],
     [{ belt: 0.3 }, 'attention'],
     [{ belt: 0.6 }, 'attention'],
     [{ belt: 0.4, misfire: 0.8 }, 'urgent'],
   ])('maps %j to %s', (probabilities, expected) => {
-    expect(getEngineOverall(createEngineFindings(probabilities))).toBe(expected);
+    expect(
+      getEngineStatus({ findings: createEngineFindings(probabilities), clippingRatio: 0 }),
+    ).toBe(expected);
+  });
+
+  it.each([
+    [{}, 'uncertain'],
+    [{ knock: 0.9 }, 'urgent'],
+  ])('maps a clipped recording with %j to %s', (probabilities, expected) => {
+    expect(
+      getEngineStatus({ findings: createEngineFindings(probabilities), clippingRatio: 0.06 }),
+    ).toBe(expected);
   });
 });
 
-describe('getHeardFaults', () => {
+describe('getDetectedFaults', () => {
   it('lists the findings above none, most probable first', () => {
-    const faults = getHeardFaults(createEngineFindings({ knock: 0.4, belt: 0.29, valve: 0.7 }));
+    const faults = getDetectedFaults(createEngineFindings({ knock: 0.4, belt: 0.29, valve: 0.7 }));
     expect(faults.map(({ issue }) => issue)).toEqual(['valve', 'knock']);
   });
 });

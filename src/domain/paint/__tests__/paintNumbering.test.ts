@@ -1,12 +1,12 @@
 import {
   createPaintFinding,
-  createPhoto,
-  createReport,
+  createPaintPhoto,
+  createPaintReport,
   TIMESTAMP,
 } from '../../../../testing/builders';
 import { numberFindings } from '../paintNumbering';
 
-const photos = [createPhoto({ id: 'photo-1' }), createPhoto({ id: 'photo-2' })];
+const photos = [createPaintPhoto({ id: 'photo-1' }), createPaintPhoto({ id: 'photo-2' })];
 
 describe('numberFindings', () => {
   it('orders by kind and then by photo', () => {
@@ -15,7 +15,7 @@ describe('numberFindings', () => {
       createPaintFinding({ kind: 'scratch', mediaId: 'photo-2' }),
       createPaintFinding({ kind: 'scratch', mediaId: 'photo-1' }),
     ];
-    expect(numberFindings(createReport({ photos, paintFindings }))).toMatchObject([
+    expect(numberFindings(createPaintReport({ photos, paintFindings }))).toMatchObject([
       { number: 1, kind: 'scratch', photoIndex: 0 },
       { number: 2, kind: 'scratch', photoIndex: 1 },
       { number: 3, kind: 'dent', photoIndex: 0 },
@@ -27,7 +27,7 @@ describe('numberFindings', () => {
       createPaintFinding({ dismissedAt: TIMESTAMP }),
       createPaintFinding({ id: 'active' }),
     ];
-    expect(numberFindings(createReport({ photos, paintFindings }))).toMatchObject([
+    expect(numberFindings(createPaintReport({ photos, paintFindings }))).toMatchObject([
       { id: 'active', number: 1 },
     ]);
   });

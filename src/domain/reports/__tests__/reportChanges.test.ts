@@ -1,86 +1,95 @@
 import {
   createEngineFindings,
+  createEngineReport,
   createPaintFinding,
-  createPhoto,
-  createReport,
+  createPaintPhoto,
+  createPaintReport,
   createTireReading,
   TIMESTAMP,
 } from '../../../../testing/builders';
-import { findEngineChanges, findPaintChanges, findTreadChanges } from '../reportChanges';
+import { createOverview } from '../../../../testing/histories';
+import {
+  summarizeEngineChanges,
+  summarizePaintChanges,
+  summarizeTreadChanges,
+} from '../reportChanges';
 
-function createBeltReport(probability) {
-  return createReport({ engineFindings: createEngineFindings({ belt: probability }) });
+function summarizeBeltChange(previousProbability, probability, clippingRatio = 0) {
+  const createBeltReport = (belt) =>
+    createEngineReport({ engineFindings: createEngineFindings({ belt }) });
+  const { engine } = createOverview([createBeltReport(previousProbability)]).condition;
+  return summarizeEngineChanges(engine, { ...createBeltReport(probability), clippingRatio });
 }
 
-function createHoodReport(findings) {
-  const photos = [createPhoto({ zone: 'hood' }), createPhoto({ id: 'roof-photo', zone: 'roof' })];
-  return createReport({ type: 'paint', photos, paintFindings: findings.map(createPaintFinding) });
+function findFrontChanges(previousFindings, currentFindings) {
+  const photos = [createPaintPhoto(), createPaintPhoto({ id: 'roof-photo', zone: 'roof' })];
+  const createReport = (findings) =>
+    createPaintReport({ photos, paintFindings: findings.map(createPaintFinding) });
+  const { paint } = createOverview([createReport(previousFindings)]).condition;
+  const earlier = { condition: paint, resolutions: [], dismissedSubjects: [] };
+  return summarizePaintChanges(earlier, createReport(currentFindings)).changes;
 }
 
-function findHoodChanges(previousFindings, currentFindings) {
-  return findPaintChanges(
-    createHoodReport(previousFindings),
-    createHoodReport(currentFindings),
-    'hood',
-  );
-}
-
-describe('findEngineChanges', () => {
+describe('summarizeEngineChanges', () => {
   it.each([
     [0.1, 0.4, 'new'],
     [0.4, 0.9, 'worse'],
     [0.9, 0.6, 'better'],
     [0.4, 0.1, 'gone'],
   ])('reports %d to %d as %s', (previous, current, trend) => {
-    expect(findEngineChanges(createBeltReport(previous), createBeltReport(current))).toEqual([
+    expect(summarizeBeltChange(previous, current).changes).toEqual([
       { type: 'engine', issue: 'belt', trend },
     ]);
   });
 
   it('ignores a change within one severity', () => {
-    expect(findEngineChanges(createBeltReport(0.3), createBeltReport(0.54))).toEqual([]);
+    expect(summarizeBeltChange(0.3, 0.54).changes).toEqual([]);
+  });
+
+  it('does not report a fault as gone from a clipped recording', () => {
+    expect(summarizeBeltChange(0.9, 0.1, 0.2)).toBeNull();
   });
 });
 
-describe('findPaintChanges', () => {
-  it('counts the additional findings of a kind as new', () => {
-    const dent = { kind: 'dent' };
-    expect(findHoodChanges([dent], [dent, dent, dent])).toEqual([
-      { type: 'paint', zone: 'hood', kind: 'dent', trend: 'new', count: 2 },
-    ]);
+describe('summarizePaintChanges', () => {
+  it('does not report more views of a known defect as new', () => {
+    expect(findFrontChanges([{}], [{}, {}, {}])).toEqual([]);
   });
 
   it.each([
     ['scratch', { depthClass: 'clear-coat' }, { depthClass: 'base-coat' }],
     ['aging', { agingScore: 50 }, { agingScore: 70 }],
   ])('reports %s of a higher level as worse', (kind, previous, current) => {
-    expect(findHoodChanges([{ kind, ...previous }], [{ kind, ...current }])).toMatchObject([
-      { kind, trend: 'worse', count: 1 },
+    expect(findFrontChanges([{ kind, ...previous }], [{ kind, ...current }])).toMatchObject([
+      { subject: { kind }, trend: 'worse' },
     ]);
   });
 
-  it('ignores a finding in another zone', () => {
-    expect(findHoodChanges([], [{ mediaId: 'roof-photo' }])).toEqual([]);
+  it('reports the same kind in another zone as new', () => {
+    expect(findFrontChanges([{}], [{ mediaId: 'roof-photo', zone: 'roof' }])).toMatchObject([
+      { subject: { zone: 'roof' }, trend: 'new' },
+    ]);
   });
 
   it('ignores a dismissed finding', () => {
-    expect(findHoodChanges([], [{ dismissedAt: TIMESTAMP }])).toEqual([]);
+    expect(findFrontChanges([], [{ dismissedAt: TIMESTAMP }])).toEqual([]);
   });
 
   it('does not report damage that the new photos lack as repaired', () => {
-    expect(findHoodChanges([{ kind: 'dent' }], [])).toEqual([]);
+    expect(findFrontChanges([{}], [])).toEqual([]);
   });
 });
 
-describe('findTreadChanges', () => {
+describe('summarizeTreadChanges', () => {
   it.each([
     [4.9, [0.1]],
     [5, []],
     [5.9, []],
     [6, [-1]],
   ])('reports a change from 5 mm to %d mm as the losses %j', (minMm, expectedLossesMm) => {
-    const changes = findTreadChanges(createTireReading({ minMm: 5 }), createTireReading({ minMm }));
-
+    const { changes } = summarizeTreadChanges([
+      { position: 'FL', minMm, previous: createTireReading({ minMm: 5 }) },
+    ]);
     expect(changes.map(({ lostMm }) => lostMm)).toEqual(expectedLossesMm);
   });
 });

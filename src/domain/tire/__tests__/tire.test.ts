@@ -1,15 +1,11 @@
 import fc from 'fast-check';
 
 import { assertProperty } from '../../../../testing/assertProperty';
-import { createTireReading } from '../../../../testing/builders';
 import {
-  countRoadTires,
+  assessTread,
   createTreadProfile,
-  findLowestReading,
-  getTireOverall,
   getTireSafety,
   getUniformity,
-  needsGaugeCheck,
   orientDepths,
   TIRE_SAFETY_LEVELS,
 } from '../tire';
@@ -123,38 +119,14 @@ describe('orientDepths', () => {
   });
 });
 
-describe('getTireOverall', () => {
+describe('assessTread', () => {
   it.each([
-    [[], null],
-    [['good', 'fair'], 'ok'],
-    [['good', 'replace soon'], 'attention'],
-    [['unsafe', 'replace soon', 'good'], 'urgent'],
-  ])('maps %j to %s', (levels, expected) => {
-    expect(getTireOverall(levels.map((safety) => ({ safety })))).toBe(expected);
-  });
-});
-
-describe('needsGaugeCheck', () => {
-  it.each([
-    [2.9, true],
-    [3, false],
-    [null, false],
-  ])('maps a lower bound of %s at a 3 mm threshold to %s', (lowerBoundMm, expected) => {
-    expect(needsGaugeCheck(createTireReading({ lowerBoundMm }), 3)).toBe(expected);
-  });
-});
-
-describe('findLowestReading', () => {
-  it('compares depths numerically', () => {
-    const readings = [10, 2, 5].map((minMm) => createTireReading({ minMm }));
-    expect(findLowestReading(readings)).toBe(readings[1]);
-  });
-});
-
-describe('countRoadTires', () => {
-  it('excludes the spare', () => {
-    expect(countRoadTires(['FL', 'spare'].map((position) => createTireReading({ position })))).toBe(
-      1,
-    );
+    [3.5, null, 'ok'],
+    [3.5, 3, 'ok'],
+    [4.5, 2.9, 'uncertain'],
+    [2.9, 2, 'attention'],
+    [1.5, 1, 'urgent'],
+  ])('rates %d mm with a lower bound of %s as %s', (minMm, lowerBoundMm, expected) => {
+    expect(assessTread({ minMm, lowerBoundMm }, 3).status).toBe(expected);
   });
 });

@@ -1,15 +1,26 @@
-import { createTireMounts } from '../../../../testing/createTireMounts';
-import { getMountPeriods } from '../tireMounts';
+import { createTireChanges } from '../../../../testing/histories';
+import { getMountPeriods } from '../tireChanges';
 import { computeTireWear } from '../tireWear';
 
-const SWAP = { kind: 'swap' };
+const PHOTO = { measurementMethod: 'photo', modelVersion: 'tire-2' };
 
 function createSample(odometerKm, minMm, overrides = {}) {
-  return { position: 'FL', measuredAt: odometerKm, odometerKm, minMm, ...overrides };
+  return {
+    position: 'FL',
+    sequence: odometerKm,
+    odometerKm,
+    minMm,
+    measurementMethod: 'gauge',
+    ...overrides,
+  };
 }
 
 function computeLatestWear(history, changes = []) {
-  return computeTireWear(history.at(-1), history, getMountPeriods(createTireMounts(changes)));
+  return computeTireWear(
+    history.at(-1),
+    history,
+    getMountPeriods('car', createTireChanges(changes)),
+  );
 }
 
 describe('computeTireWear', () => {
@@ -28,7 +39,7 @@ describe('computeTireWear', () => {
     const history = [
       createSample(0, 4),
       createSample(5000, 3.5),
-      createSample(null, 2, { measuredAt: 9000 }),
+      createSample(null, 2, { sequence: 9000 }),
     ];
     expect(computeLatestWear(history).estReplaceKm).toBe(4000);
   });
@@ -37,15 +48,27 @@ describe('computeTireWear', () => {
     ['one sample', [createSample(0, 4)]],
     ['no wear', [createSample(0, 4), createSample(5000, 4)]],
     ['a depth gain', [createSample(0, 4), createSample(5000, 4.2)]],
-    ['no distance', [createSample(0, 4), createSample(0, 3.5, { measuredAt: 1 })]],
-    ['a lower odometer', [createSample(5000, 4), createSample(100, 3.5, { measuredAt: 6000 })]],
-    ['one odometer', [createSample(null, 4, { measuredAt: 0 }), createSample(5000, 3.5)]],
+    ['a loss of 0.1 mm', [createSample(0, 6.1), createSample(12_000, 6)]],
+    ['a photo 10 km after a gauge', [createSample(0, 8), createSample(10, 6.6, PHOTO)]],
+    ['1,999 km', [createSample(0, 5), createSample(1999, 4)]],
+    [
+      'two model versions',
+      [createSample(0, 5, { ...PHOTO, modelVersion: 'tire-1' }), createSample(5000, 4, PHOTO)],
+    ],
+    ['no distance', [createSample(0, 4), createSample(0, 3.5, { sequence: 1 })]],
+    ['a lower odometer', [createSample(5000, 4), createSample(100, 3.5, { sequence: 6000 })]],
+    ['one odometer', [createSample(null, 4, { sequence: 0 }), createSample(5000, 3.5)]],
   ])('gives no estimate from %s', (_description, history) => {
     expect(computeLatestWear(history).estReplaceKm).toBeNull();
   });
 
-  it('gives 0 km below 1.6 mm without any history', () => {
-    expect(computeLatestWear([createSample(0, 1.5)]).estReplaceKm).toBe(0);
+  it('takes the rate from measured depths when there are two', () => {
+    const history = [createSample(0, 5.5, PHOTO), createSample(1000, 4), createSample(6000, 3.5)];
+    expect(computeLatestWear(history).estReplaceKm).toBe(19_000);
+  });
+
+  it.each([1.5, 1.6])('gives 0 km at %d mm without any history', (minMm) => {
+    expect(computeLatestWear([createSample(0, minMm)]).estReplaceKm).toBe(0);
   });
 
   it.each([
@@ -76,8 +99,8 @@ describe('computeTireWear', () => {
 
   describe('with a seasonal set mounted from 4,000 to 14,000 km', () => {
     const changes = [
-      [4000, SWAP],
-      [14_000, SWAP],
+      [4000, { kind: 'swap', setId: 'winter' }],
+      [14_000, { kind: 'swap', setId: 'car-original' }],
     ];
     const history = [createSample(0, 6.6), createSample(9000, 4), createSample(20_000, 5.6)];
 

@@ -117,13 +117,14 @@ describe('restoreBackup', () => {
     const source = await createPaintGarage();
     const smallArchive = await exportArchive(source);
     const sourceSnapshot = await takeStorageSnapshot(source);
+    let context = await createTestContext();
     for (const index of range(0, smallArchive.length, 7)) {
-      const context = await createTestContext();
       const [{ reason }] = await Promise.allSettled([
         restoreArchive(context, invertByte(smallArchive, index)),
       ]);
       if (reason) expect(reason.code).toMatch(/^BACKUP_/);
       expect(await takeStorageSnapshot(context)).toEqual(reason ? EMPTY_SNAPSHOT : sourceSnapshot);
+      if (!reason) context = await createTestContext();
     }
   });
 });

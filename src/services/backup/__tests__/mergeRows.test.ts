@@ -1,15 +1,16 @@
 import { exportArchive, replaceColumns, restoreArchive } from '../../../../testing/backups';
-import { createGaugeEntry, createVehicleDetails } from '../../../../testing/builders';
+import { createEvenMeasurement, createVehicleDetails } from '../../../../testing/builders';
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addPhoto } from '../../../../testing/seed';
 import { addInspectedVehicle } from '../../../../testing/seedGarage';
 import { takeStorageSnapshot } from '../../../../testing/storageSnapshot';
 import { amendReport } from '../../capture/amendReport';
-import { listTireMounts, recordTireChange, undoTireChange } from '../../garage/tireChanges';
 import { getVehicle, saveVehicle } from '../../garage/vehicles';
 import { updateInspection } from '../../inspection/inspections';
-import { saveGaugeReading, saveNote } from '../../reports/reportEdits';
+import { saveNote } from '../../reports/reportEdits';
 import { deleteReport } from '../../storage/deletion';
+import { saveMeasurement } from '../../tires/measurements';
+import { deleteTireChange, listTireChanges, recordTireChange } from '../../tires/tireChanges';
 
 let context, ids, archive;
 
@@ -22,8 +23,7 @@ beforeEach(async () => {
 function recordSwap(device) {
   return recordTireChange(device, {
     vehicleId: ids.vehicleId,
-    change: { kind: 'swap' },
-    mountedAt: Date.now(),
+    action: { kind: 'swap', setId: 'winter' },
     odometer: 84_200,
     odoUnit: 'km',
   });
@@ -33,13 +33,13 @@ async function retakeTirePhoto() {
   const photos = [await addPhoto(context, { tirePosition: 'RR' })];
   await amendReport(context, {
     reportId: ids.tireReportId,
-    content: { type: 'tire', photos, gaugeEntries: [] },
+    content: { type: 'tire', photos, measurements: [] },
   });
 }
 
 async function replaceTireChange() {
-  const [mount] = await listTireMounts(context, ids.vehicleId);
-  await undoTireChange(context, mount);
+  const [{ id }] = await listTireChanges(context, ids.vehicleId);
+  await deleteTireChange(context, id);
   await recordSwap(context);
 }
 
@@ -71,7 +71,10 @@ describe('restoreBackup into a garage with data', () => {
     [
       'gauge value',
       () =>
-        saveGaugeReading(context, { reportId: ids.tireReportId, entry: createGaugeEntry('RR', 1) }),
+        saveMeasurement(context, {
+          reportId: ids.tireReportId,
+          measurement: createEvenMeasurement('RR', 1),
+        }),
     ],
     [
       'inspection state',

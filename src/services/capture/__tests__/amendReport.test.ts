@@ -1,11 +1,11 @@
 import { FULL_BOX } from '@/domain/common/geometry';
 
 import { createTestContext } from '../../../../testing/createTestServices';
+import { loadReport } from '../../../../testing/loadReport';
 import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
 import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { addPaintReport, addPhoto, addTireReport, addVehicle } from '../../../../testing/seed';
-import { addUserFinding } from '../../reports/reportEdits';
-import { getReport } from '../../reports/reportQueries';
+import { addUserFinding } from '../../paint/findings';
 import { amendReport } from '../amendReport';
 import { analyzeReport } from '../analyzeReport';
 
@@ -24,10 +24,10 @@ async function retakePhoto(reportId, subject, output) {
   context.modelRuntime.setOutputs(type, output);
   await amendReport(context, {
     reportId,
-    content: { type, photos: [await addPhoto(context, subject)], gaugeEntries: [] },
+    content: { type, photos: [await addPhoto(context, subject)], measurements: [] },
   });
   await analyzeReport(context, { reportId });
-  return getReport(context, reportId);
+  return loadReport(context, reportId);
 }
 
 describe('amendReport of tires', () => {
@@ -72,7 +72,7 @@ describe('amendReport of tires', () => {
     await expect(
       retakePhoto(reportId, { tirePosition: 'FR' }, createTireOutput(NO_TREAD)),
     ).rejects.toMatchObject({ code: 'TREAD_NOT_FOUND' });
-    expect((await getReport(context, reportId)).overall).toBe('urgent');
+    expect((await loadReport(context, reportId)).overall).toBe('urgent');
   });
 });
 
@@ -92,9 +92,8 @@ describe('amendReport of paint', () => {
 
   it('keeps a failed photo on which the user marked damage', async () => {
     const reportId = await addPaintReport(context, { vehicleId, photos: [NO_CAR, {}] });
-    const [{ id: mediaId }] = (await getReport(context, reportId)).photos;
+    const [{ id: mediaId }] = (await loadReport(context, reportId)).photos;
     await addUserFinding(context, {
-      reportId,
       mediaId,
       kind: 'chip',
       box: FULL_BOX,

@@ -1,9 +1,9 @@
 import { CodedError } from '@/domain/common/errors';
 
 import { createTestContext } from '../../../../testing/createTestServices';
+import { loadReport } from '../../../../testing/loadReport';
 import { addEngineReport, addVehicle } from '../../../../testing/seed';
 import { getReportDetail } from '../../reports/reportDetail';
-import { getReport } from '../../reports/reportQueries';
 import { reopenReport } from '../amendReport';
 import { analyzeReport } from '../analyzeReport';
 
@@ -24,12 +24,12 @@ function addReportWithCorruptModel() {
 async function retryAnalysis(reportId) {
   await reopenReport(context, reportId);
   await analyzeReport(context, { reportId });
-  return getReport(context, reportId);
+  return loadReport(context, reportId);
 }
 
 describe('analyzeReport of a recording', () => {
   it('stores five findings with their severities', async () => {
-    const report = await getReport(
+    const report = await loadReport(
       context,
       await addEngineReport(context, { vehicleId, probabilities: { belt: 0.6, valve: 0.4 } }),
     );
@@ -58,7 +58,7 @@ describe('analyzeReport of a recording', () => {
       vehicleId,
       probabilities: { engineProbability: 0 },
     });
-    expect(await getReport(context, reportId)).toMatchObject({
+    expect(await loadReport(context, reportId)).toMatchObject({
       status: 'failed',
       errorCode: 'ENGINE_NOT_FOUND',
       overall: null,
@@ -67,7 +67,7 @@ describe('analyzeReport of a recording', () => {
   });
 
   it('fails when the model does not load', async () => {
-    expect(await getReport(context, await addReportWithCorruptModel())).toMatchObject({
+    expect(await loadReport(context, await addReportWithCorruptModel())).toMatchObject({
       status: 'failed',
       errorCode: 'MODEL_FAILED',
       overall: null,

@@ -6,7 +6,7 @@ import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { addPhoto } from '../../../../testing/seed';
 import { findPhotoRejections, importPhoto } from '../importPhoto';
 
-const SUBJECT = { zone: null, tirePosition: 'FL', innerSide: 'left' };
+const SUBJECT = { type: 'tire', tirePosition: 'FL', innerSide: 'left' };
 
 let context;
 
@@ -17,7 +17,6 @@ beforeEach(async () => {
 function importTirePhoto(description = {}, overrides = {}) {
   const sourceUri = createPhotoFile(context.fileStorage, description);
   return importPhoto(context, {
-    type: 'tire',
     sourceUri,
     subject: SUBJECT,
     guide: null,
@@ -90,7 +89,7 @@ describe('importPhoto', () => {
     const decodePixels = jest.spyOn(context.imageDecoder, 'decodePixels');
 
     resolveModel(model);
-    await findPhotoRejections(context, { type: 'tire', photos });
+    await findPhotoRejections(context, photos);
 
     expect(decodePixels).toHaveBeenCalledTimes(1);
   });

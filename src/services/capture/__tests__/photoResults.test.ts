@@ -1,7 +1,8 @@
 import { CodedError } from '@/domain/common/errors';
 
-import { createGaugeEntry } from '../../../../testing/builders';
+import { createEvenMeasurement } from '../../../../testing/builders';
 import { createTestContext } from '../../../../testing/createTestServices';
+import { loadReport } from '../../../../testing/loadReport';
 import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
 import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import {
@@ -12,8 +13,8 @@ import {
   addVehicle,
   createCapture,
 } from '../../../../testing/seed';
-import { saveGaugeReading, setFindingDismissed } from '../../reports/reportEdits';
-import { getReport } from '../../reports/reportQueries';
+import { setFindingDismissed } from '../../paint/findings';
+import { saveMeasurement } from '../../tires/measurements';
 import { analyzeReport } from '../analyzeReport';
 import { saveCapture } from '../saveCapture';
 
@@ -28,16 +29,16 @@ beforeEach(async () => {
 });
 
 async function analyzeTires(options) {
-  return getReport(context, await addTireReport(context, { vehicleId, ...options }));
+  return loadReport(context, await addTireReport(context, { vehicleId, ...options }));
 }
 
 async function analyzePaint(photos) {
-  return getReport(context, await addPaintReport(context, { vehicleId, photos }));
+  return loadReport(context, await addPaintReport(context, { vehicleId, photos }));
 }
 
 async function savePhoto(type, subject) {
   const photos = [await addPhoto(context, subject)];
-  return saveCapture(context, createCapture({ vehicleId }, { type, photos, gaugeEntries: [] }));
+  return saveCapture(context, createCapture({ vehicleId }, { type, photos, measurements: [] }));
 }
 
 describe('analyzeReport of tire photos', () => {
@@ -50,7 +51,7 @@ describe('analyzeReport of tire photos', () => {
         {
           minMm: 2.4,
           safety: 'replace soon',
-          uniformity: 'inner wear',
+          profile: { uniformity: 'inner wear' },
           measurementMethod: 'photo',
         },
       ],
@@ -61,7 +62,7 @@ describe('analyzeReport of tire photos', () => {
     const { tireReadings } = await analyzeTires({
       photos: { FR: { leftMm: 2, centerMm: 4, rightMm: 6 } },
     });
-    expect(tireReadings).toMatchObject([{ innerMm: 6, outerMm: 2 }]);
+    expect(tireReadings).toMatchObject([{ profile: { innerMm: 6, outerMm: 2 } }]);
   });
 
   it('stores the interval of a photo reading', async () => {
@@ -101,9 +102,9 @@ describe('analyzeReport of tire photos', () => {
     const reportId = await savePhoto('tire', { tirePosition: 'FL' });
     await Promise.all([
       analyzeReport(context, { reportId }),
-      saveGaugeReading(context, { reportId, entry: createGaugeEntry('FL', 1) }),
+      saveMeasurement(context, { reportId, measurement: createEvenMeasurement('FL', 1) }),
     ]);
-    expect(await getReport(context, reportId)).toMatchObject({
+    expect(await loadReport(context, reportId)).toMatchObject({
       overall: 'urgent',
       tireReadings: [{ measurementMethod: 'gauge' }],
     });
@@ -120,7 +121,10 @@ describe('analyzeReport of paint photos', () => {
   });
 
   it('stores an aging score for a photo without damage', async () => {
-    expect(await analyzePaint([{}])).toMatchObject({ overall: 'ok', photos: [{ agingScore: 0 }] });
+    expect(await analyzePaint([{}])).toMatchObject({
+      overall: 'partial',
+      photos: [{ agingScore: 0 }],
+    });
   });
 
   it('fails when no photo shows a car', async () => {
@@ -135,7 +139,7 @@ describe('analyzeReport of paint photos', () => {
     const reportId = await savePhoto('paint', { zone: 'hood' });
     context.fileStorage.files.clear();
     await analyzeReport(await createTestContext(context), { reportId });
-    expect(await getReport(context, reportId)).toMatchObject({
+    expect(await loadReport(context, reportId)).toMatchObject({
       status: 'failed',
       errorCode: 'MEDIA_MISSING',
     });
@@ -152,7 +156,7 @@ describe('analyzeReport of paint photos', () => {
     context.modelRuntime.setOutputs('paint', createPaintOutput(DENT));
     const reportId = await savePhoto('paint', { zone: 'hood' });
     await Promise.all([analyzeReport(context, { reportId }), analyzeReport(context, { reportId })]);
-    expect(await getReport(context, reportId)).toMatchObject({
+    expect(await loadReport(context, reportId)).toMatchObject({
       status: 'complete',
       paintFindings: [{ kind: 'dent' }],
     });
@@ -171,15 +175,15 @@ describe('analyzeReport of paint photos', () => {
     const reportId = await addReport(
       context,
       { vehicleId },
-      { type: 'paint', photos, gaugeEntries: [] },
+      { type: 'paint', photos, measurements: [] },
     );
-    const [{ id: findingId }] = (await getReport(context, reportId)).paintFindings;
+    const [{ id: findingId }] = (await loadReport(context, reportId)).paintFindings;
     await setFindingDismissed(context, { findingId, isDismissed: true });
 
     context.modelRuntime.setOutputs('paint', createPaintOutput(DENT));
     await analyzeReport(context, { reportId });
 
-    expect((await getReport(context, reportId)).paintFindings).toMatchObject([
+    expect((await loadReport(context, reportId)).paintFindings).toMatchObject([
       { mediaId: photos[0].id, dismissedAt: expect.any(Number) },
       { mediaId: photos[1].id, dismissedAt: null },
     ]);

@@ -2,7 +2,7 @@ import { createVehicleDetails } from '../../../../testing/builders';
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addTireReport, addVehicle } from '../../../../testing/seed';
 import { getReport } from '../../reports/reportQueries';
-import { getVehicle, listVehicles, saveVehicle } from '../vehicles';
+import { getVehicle, saveVehicle } from '../vehicles';
 
 let context;
 
@@ -22,7 +22,7 @@ describe('saveVehicle', () => {
     const vehicleId = await addVehicle(context);
     const { createdAt } = await getVehicle(context, vehicleId);
     await saveVehicle(context, { vehicleId, details: createVehicleDetails({ make: null }) });
-    expect(await listVehicles(context)).toMatchObject([{ id: vehicleId, createdAt, make: null }]);
+    expect(await getVehicle(context, vehicleId)).toMatchObject({ createdAt, make: null });
   });
 
   it('keeps the reports of an edited vehicle in their own unit', async () => {

@@ -1,6 +1,9 @@
+import { BODY_ZONES } from '@/domain/paint/bodyAreas';
+
 import { createTestContext } from '../../../../testing/createTestServices';
-import { addPaintReport, addVehicle } from '../../../../testing/seed';
+import { addPaintReport, addTireReport, addVehicle } from '../../../../testing/seed';
 import { getVehicle } from '../../garage/vehicles';
+import { recordTireChange } from '../../tires/tireChanges';
 import {
   getInspectionDetail,
   getLatestInspection,
@@ -50,5 +53,48 @@ describe('getInspectionDetail', () => {
 
   it('returns null for an unknown inspection', async () => {
     expect(await getInspectionDetail(context, 'absent')).toBeNull();
+  });
+});
+
+describe('the condition of an inspection', () => {
+  async function getCondition(id = inspectionId) {
+    return (await getInspectionDetail(context, id)).condition;
+  }
+
+  it('is partial with one paint photo and one tire', async () => {
+    await addPaintReport(context, { vehicleId, inspectionId });
+    await addTireReport(context, { vehicleId, inspectionId, gaugeDepthsMm: { FL: 6 } });
+    expect(await getCondition()).toMatchObject({
+      status: 'partial',
+      paint: { status: 'partial' },
+      tire: { status: 'partial' },
+    });
+  });
+
+  it('keeps an unsafe tire that a repeated step did not cover', async () => {
+    await addTireReport(context, { vehicleId, inspectionId, gaugeDepthsMm: { RR: 1 } });
+    await addTireReport(context, { vehicleId, inspectionId, gaugeDepthsMm: { FL: 6 } });
+    expect((await getCondition()).status).toBe('urgent');
+  });
+
+  it('keeps the tires that it measured after they are replaced', async () => {
+    await addTireReport(context, { vehicleId, inspectionId, gaugeDepthsMm: { RR: 1 } });
+    const action = { kind: 'replacement', positions: ['RR'] };
+    await recordTireChange(context, { vehicleId, action, odometer: 84_300, odoUnit: 'km' });
+    expect((await getCondition()).status).toBe('urgent');
+  });
+
+  it('keeps paint damage that was open before it', async () => {
+    await addPaintReport(context, { vehicleId, photos: [{ findings: [{ kind: 'dent' }] }] });
+    const laterId = await startInspection(context, {
+      vehicleId,
+      reading: { odometer: null, odoUnit: 'km' },
+    });
+    await addPaintReport(context, {
+      vehicleId,
+      inspectionId: laterId,
+      photos: BODY_ZONES.map((zone) => ({ zone })),
+    });
+    expect((await getCondition(laterId)).paint.status).toBe('attention');
   });
 });

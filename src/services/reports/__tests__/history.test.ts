@@ -47,7 +47,7 @@ describe('listReports', () => {
   });
 
   it.each([
-    [3, 'fair', 'ok'],
+    [3, 'fair', 'partial'],
     [3.5, 'replace soon', 'attention'],
   ])(
     'rates a stored 3.2 mm at a threshold of %d mm as %s',

@@ -5,7 +5,7 @@ import {
   addTireReport,
   addVehicle,
 } from '../../../../testing/seed';
-import { recordTireChange } from '../../garage/tireChanges';
+import { recordTireChange } from '../../tires/tireChanges';
 import { getReportDetail } from '../reportDetail';
 
 let context, vehicleId;
@@ -52,8 +52,8 @@ describe('the tire wear of a report', () => {
     await addGaugeReport(0, { FL: 5, RL: 5.5 });
     await recordTireChange(context, {
       vehicleId,
-      change: { kind: 'rotation', pattern: 'frontToRear' },
-      mountedAt: 9999,
+      action: { kind: 'rotation', pattern: 'frontToRear' },
+      time: { measuredAt: 9999, sequence: 9999 },
       odometer: 10_000,
       odoUnit: 'km',
     });
@@ -111,7 +111,7 @@ describe('the change summary of a report', () => {
       await getChangeSummary(await addPaintReport(context, { vehicleId, photos: [dentedHood] })),
     ).toMatchObject({
       previousCheckAt: 100,
-      changes: [{ zone: 'hood', kind: 'dent', trend: 'new' }],
+      changes: [{ subject: { zone: 'hood', kind: 'dent' }, trend: 'new' }],
     });
   });
 

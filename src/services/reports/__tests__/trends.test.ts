@@ -7,7 +7,7 @@ import {
   addTireReport,
   addVehicle,
 } from '../../../../testing/seed';
-import { setFindingDismissed } from '../reportEdits';
+import { setFindingDismissed } from '../../paint/findings';
 import { getReport } from '../reportQueries';
 import { getTrends } from '../trends';
 

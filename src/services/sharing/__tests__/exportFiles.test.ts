@@ -1,5 +1,5 @@
 import { getReportDetail } from '@/services/reports/reportDetail';
-import { saveNote, setFindingDismissed } from '@/services/reports/reportEdits';
+import { saveNote } from '@/services/reports/reportEdits';
 
 import { createTestContext } from '../../../../testing/createTestServices';
 import {
@@ -8,6 +8,7 @@ import {
   addTireReport,
   addVehicle,
 } from '../../../../testing/seed';
+import { setFindingDismissed } from '../../paint/findings';
 import { createFileName, createReportPdf } from '../exportFiles';
 
 const HTML_TEXT = '<img src=x onerror="alert(1)"> & </p>';

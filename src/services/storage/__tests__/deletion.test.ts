@@ -11,7 +11,7 @@ import { addInspectedVehicle } from '../../../../testing/seedGarage';
 import { EMPTY_SNAPSHOT, takeStorageSnapshot } from '../../../../testing/storageSnapshot';
 import { analyzeReport } from '../../capture/analyzeReport';
 import { saveCapture } from '../../capture/saveCapture';
-import { updateReminders, updateTireAlert } from '../../notifications/notifications';
+import { updateNotifications } from '../../notifications/notifications';
 import { deleteAllData, deleteReport, deleteVehicle } from '../deletion';
 import { saveSettings } from '../preferences';
 
@@ -29,8 +29,7 @@ beforeEach(async () => {
 
 async function addVehicleWithNotifications() {
   const { vehicleId, tireReportId: reportId } = await addInspectedVehicle(context);
-  await updateTireAlert(context, reportId);
-  await updateReminders(context);
+  await updateNotifications(context);
   return { vehicleId, reportId };
 }
 

@@ -11,7 +11,7 @@ import { runWithFaults } from '../../../../testing/runWithFaults';
 import { createCapture, getDefaultRecording } from '../../../../testing/seed';
 import { addInspectedVehicle } from '../../../../testing/seedGarage';
 import { EMPTY_SNAPSHOT, takeStorageSnapshot } from '../../../../testing/storageSnapshot';
-import { updateReminders, updateTireAlert } from '../../notifications/notifications';
+import { updateNotifications } from '../../notifications/notifications';
 import { listReports } from '../../reports/history';
 import { getReport } from '../../reports/reportQueries';
 
@@ -30,8 +30,7 @@ beforeAll(async () => {
   garage = await createTestContext();
   ids = await addInspectedVehicle(garage);
   truncateFiles(garage);
-  await updateTireAlert(garage, ids.tireReportId);
-  await updateReminders(garage);
+  await updateNotifications(garage);
   await addDraftPhoto(await launchApp(garage), garage, 'RR');
 });
 
@@ -41,11 +40,10 @@ function callEndpoint(store, name, argument) {
 }
 
 async function addDraftPhoto(store, device, tirePosition) {
-  const key = { vehicleId: ids.vehicleId, type: 'tire' };
+  const key = { vehicleId: ids.vehicleId, type: 'tire', target: { kind: 'newReport' } };
   const { photo } = await callEndpoint(store, 'importPhoto', {
-    ...key,
     sourceUri: createPhotoFile(device.fileStorage),
-    subject: { zone: null, tirePosition, innerSide: 'left' },
+    subject: { type: 'tire', tirePosition, innerSide: 'left' },
     guide: null,
   });
   store.dispatch(draftActions.photoAdded({ key, photo }));

@@ -16,7 +16,14 @@ beforeEach(async () => {
     await addPhoto(context, { zone: 'hood' }),
     await addPhoto(context, { zone: 'roof' }),
   ];
-  draft = { ...createEmptyDraft({ vehicleId: await addVehicle(context), type: 'paint' }), photos };
+  draft = {
+    ...createEmptyDraft({
+      vehicleId: await addVehicle(context),
+      type: 'paint',
+      target: { kind: 'newReport' },
+    }),
+    photos,
+  };
   draftPaths = context.fileStorage.listDocumentPaths();
   await saveDrafts(context.keyValueStorage, [draft]);
 });

@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { restoreArchive } from '../../../../testing/backups';
 import { createTestContext, createTestServices } from '../../../../testing/createTestServices';
+import { createSqliteDatabase } from '../../../../testing/fakes/sqlite';
 import { takeStorageSnapshot } from '../../../../testing/storageSnapshot';
-import { listVehicleOverviews } from '../../garage/overviews';
+import { listVehicleOverviews } from '../../condition/overviews';
 import { loadDrafts, loadSettings } from '../preferences';
 
 /** Users' phones hold these formats, so the files are never regenerated. */
@@ -22,14 +23,34 @@ describe('format 1', () => {
     expect(await listVehicleOverviews(await openDatabaseFixture())).toMatchObject([
       {
         vehicle: { nickname: '小蓝 "Blue" 🚗', odometer: 84_200 },
-        engineReport: { overall: 'urgent', note: expect.stringContaining('冷启动') },
-        paintReport: { paintFindings: [{ kind: 'dent' }] },
-        tireReadings: [
-          { position: 'FL', minMm: 5 },
-          { position: 'RR', minMm: 2.4 },
-        ],
+        condition: {
+          status: 'urgent',
+          defects: [
+            { subject: { issue: 'belt' } },
+            { position: 'RR', reading: { minMm: 2.4 } },
+            { subject: { zone: 'front', panel: null, kind: 'dent' } },
+          ],
+        },
       },
     ]);
+  });
+
+  it.each(['inspections', 'reports', 'media', 'engineFindings', 'paintFindings', 'tireReadings'])(
+    'keeps every value of %s',
+    async (tableName) => {
+      const original = createSqliteDatabase(readFixture('tappet.db'));
+      const columnNames = await original.query(
+        `SELECT name FROM pragma_table_info('${tableName}')`,
+      );
+      const statement = `SELECT ${columnNames.join()} FROM ${tableName} ORDER BY id`;
+      const { sqlite } = await openDatabaseFixture();
+      expect(await sqlite.query(statement)).toEqual(await original.query(statement));
+    },
+  );
+
+  it('leaves no row without its parent', async () => {
+    const { sqlite } = await openDatabaseFixture();
+    expect(await sqlite.query('PRAGMA foreign_key_check')).toEqual([]);
   });
 
   // backup-zip64.zip is backup.zip, unzipped into a directory and zipped again by `zip -r -fz`.
@@ -41,9 +62,9 @@ describe('format 1', () => {
       await restoreArchive(context, readFixture(fileName));
     });
 
-    it('restores the 20 rows of the database', async () => {
+    it('restores the 17 rows of the database', async () => {
       const { rows } = await takeStorageSnapshot(context);
-      expect(rows).toHaveLength(20);
+      expect(rows).toHaveLength(17);
       expect(rows).toEqual((await takeStorageSnapshot(await openDatabaseFixture())).rows);
     });
 
@@ -60,6 +81,28 @@ describe('format 1', () => {
   });
 
   it('loads every field of a draft', async () => {
-    expect(await loadDrafts(keyValueStorage)).toMatchObject(JSON.parse(readFixture('drafts.json')));
+    const [
+      {
+        vehicleId,
+        photos: [photo],
+      },
+    ] = JSON.parse(readFixture('drafts.json'));
+    const { zone: _zone, ...tirePhoto } = photo;
+    expect(await loadDrafts(keyValueStorage)).toMatchObject([
+      {
+        vehicleId,
+        type: 'tire',
+        target: { kind: 'newReport' },
+        photos: [{ ...tirePhoto, type: 'tire' }],
+        measurements: [
+          {
+            position: 'FL',
+            measurementMethod: 'gauge',
+            profile: { innerMm: 4.5, centerMm: 4.5, outerMm: 4.5 },
+          },
+        ],
+        pendingImport: { type: 'tire', tirePosition: 'RL', innerSide: 'right' },
+      },
+    ]);
   });
 });

@@ -1,0 +1,67 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
+
+import { getPeriodAt, type MountPeriod } from './tireChanges';
+import { assessMeasurement, type StoredMeasurement, type TireReading } from './tireReading';
+
+export const TIRE_SEASONS = ['summer', 'allSeason', 'winter'] as const;
+export type TireSeason = (typeof TIRE_SEASONS)[number];
+
+const WINTER_ALERT_THRESHOLD_MM = 4;
+const AGE_LIMITS = [
+  { advice: 'inspect', ageYears: 6 },
+  { advice: 'replace', ageYears: 10 },
+] as const;
+
+export interface TireSet {
+  id: string;
+  name: string | null;
+  season: TireSeason | null;
+  size: string | null;
+}
+
+/** The DOT date code of the tire `id`. */
+export interface Tire {
+  id: string;
+  manufactureYear: number;
+  manufactureWeek: number;
+}
+
+/** A set or tire is in `sets` or `tires` only once the user has entered something about it. */
+export interface TireHistory {
+  periods: MountPeriod[];
+  sets: TireSet[];
+  tires: Tire[];
+}
+
+export interface TireAgeLimit {
+  advice: (typeof AGE_LIMITS)[number]['advice'];
+  reachedAt: number;
+}
+
+export function getManufacturedAt({ manufactureYear, manufactureWeek }: Tire): number {
+  return addWeeks(new Date(manufactureYear, 0, 1), manufactureWeek - 1).getTime();
+}
+
+/** Returns the age limits that `tire` has reached by `now`, earliest first. */
+export function listReachedAgeLimits(tire: Tire, now: number): TireAgeLimit[] {
+  return AGE_LIMITS.map(({ advice, ageYears }) => ({
+    advice,
+    reachedAt: addYears(getManufacturedAt(tire), ageYears).getTime(),
+  })).filter((limit) => limit.reachedAt <= now);
+}
+
+export function getAlertThresholdMm(set: TireSet | undefined, defaultThresholdMm: number): number {
+  return set?.season === 'winter' ? WINTER_ALERT_THRESHOLD_MM : defaultThresholdMm;
+}
+
+/** Judges `measurement` by the threshold of the set that was on the vehicle when it was taken. */
+export function createTireReading(
+  measurement: StoredMeasurement,
+  { periods, sets }: TireHistory,
+  defaultThresholdMm: number,
+): TireReading {
+  const { setId } = getPeriodAt(periods, measurement.position, measurement.sequence);
+  const set = sets.find(({ id }) => id === setId);
+  return assessMeasurement(measurement, getAlertThresholdMm(set, defaultThresholdMm));
+}

@@ -1,0 +1,16 @@
+export const historyStrings = {
+  history: {
+    title: 'History',
+    subtitle: 'Every report, newest first',
+    type: 'Type of check',
+    allTypes: 'All',
+    vehicle: 'Vehicle',
+    allVehicles: 'All vehicles',
+    emptyTitle: 'No reports yet',
+    emptyMessage: 'Run a check on one of your vehicles, and its report appears here.',
+    openGarage: 'Go to Garage',
+    noMatchTitle: 'No matching reports',
+    noMatchMessage: 'Try another vehicle or type of check.',
+    clearFilters: 'Clear filters',
+  },
+};

@@ -1,0 +1,22 @@
+export const validationStrings = {
+  validation: {
+    nicknameRequired: 'Give this vehicle a nickname',
+    nameTooLong: 'Use {{maxNameLength}} characters or fewer',
+    noteTooLong: 'Use {{maxNoteLength}} characters or fewer',
+    yearOutOfRange: 'Enter a year from {{minYear}} to {{maxYear}}',
+    vinForbiddenLetter: 'A VIN never has I, O or Q. Look for a 1 or a 0',
+    vinInvalidCharacter: 'A VIN has only letters and digits',
+    vinLength: 'A VIN has 17 characters',
+    odometerRequired: 'Enter the odometer reading',
+    odometerNotNumber: 'Enter a number, such as 84200',
+    odometerAmbiguous: 'That could be a decimal. Enter a whole number, such as 84200',
+    odometerOutOfRange: 'Enter a reading from 0 to 2,000,000',
+    depthRequired: 'Enter a depth',
+    depthNotNumber: 'Enter a number, such as 4.5',
+    depthOutOfRange: 'Too deep for a tire: the most is 20 mm (25/32 in)',
+    amountNotNumber: 'Enter an amount, such as 14900',
+    amountAmbiguous: 'That could be read two ways. Enter it without separators',
+    amountOutOfRange: 'That amount is too large',
+    unitMismatch: "That unit isn't the one selected. Enter the number in the unit shown",
+  },
+};

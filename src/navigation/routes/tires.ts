@@ -1,0 +1,3 @@
+export type TireRoutes = {
+  TireChange: { vehicleId: string };
+};

@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import { listTireChanges } from '@/services/tires/tireChanges';
+
+import { openReport } from '../../../testing/openReport';
+import {
+  createContextWithVehicle,
+  emitLayouts,
+  fillField,
+  pressButton,
+  pressControl,
+  renderAppAt,
+} from '../../../testing/renderApp';
+import { addTireReport } from '../../../testing/seed';
+
+describe('Tire report', () => {
+  const UNCERTAIN_TIRE = { photos: { FL: { leftMm: 4.2, lowerBoundMm: 2.9 } } };
+
+  it('asks for a gauge check when a good reading’s interval reaches below the threshold', async () => {
+    await openReport(addTireReport, UNCERTAIN_TIRE);
+
+    expect(screen.getByText(/^Front left: a photo cannot settle this/)).toBeOnTheScreen();
+  });
+
+  it('replaces a photo reading with gauge values', async () => {
+    await openReport(addTireReport, UNCERTAIN_TIRE);
+    await pressButton('Confirm with a gauge or coin');
+    for (const zone of ['Inner', 'Center', 'Outer']) await fillField(zone, '1,5');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: '1 tire is unsafe' })).toBeOnTheScreen();
+  });
+
+  it('shows "Still analysing" when the model takes more than 10 s', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    jest.spyOn(context.modelRuntime, 'loadModel').mockReturnValue(new Promise(() => {}));
+    await renderAppAt(context, { vehicleId });
+    await pressButton(/Check tires/);
+    await pressButton('Take photo');
+    await pressButton('Analyse 1 tire');
+
+    expect(
+      await screen.findByText('Still analysing', {}, { timeout: 30_000, interval: 1000 }),
+    ).toBeOnTheScreen();
+  });
+
+  it('stays usable while the share sheet’s promise is pending', async () => {
+    const { exporter } = await openReport(addTireReport, UNCERTAIN_TIRE);
+    const shareFile = jest.spyOn(exporter, 'shareFile').mockReturnValue(new Promise(() => {}));
+    await pressButton('Share report');
+    await pressButton('Share as PDF');
+    await pressButton('Share as PDF');
+
+    expect(shareFile).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('Tire changes', () => {
+  it('undoes the latest change', async () => {
+    const { context, vehicleId } = await createContextWithVehicle({ odometer: null });
+    await renderAppAt(context, { vehicleId });
+    await pressButton(/Tire changes/);
+    await pressControl('radio', 'Seasonal');
+    await fillField(/Odometer at the change/, '90000');
+    await pressButton('Save tire change');
+    await pressButton(/Tire changes/);
+    await pressButton('Undo');
+    await screen.findByText('Undo this tire change?');
+    await pressButton('Undo');
+
+    expect(await listTireChanges(context, vehicleId)).toEqual([]);
+  });
+});
+
+describe('Trends', () => {
+  async function openTrends(depthsMm: number[]) {
+    const { context, vehicleId } = await createContextWithVehicle();
+    for (const FL of depthsMm) await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL } });
+    await renderAppAt(context, { vehicleId });
+    await pressButton('Trends');
+    await screen.findByText('Tread depth');
+    await emitLayouts();
+  }
+
+  it('keeps an unsafe tire as the latest result after a good tire is checked', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1.2, FR: 6, RL: 6, RR: 6 } });
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { RR: 5.9 } });
+    await renderAppAt(context, { vehicleId });
+    await pressButton('Trends');
+    await screen.findByText('Latest');
+
+    expect(screen.getByText('1.2 mm')).toBeOnTheScreen();
+  });
+
+  it('asks for another check when a chart has fewer than two reports', async () => {
+    await openTrends([5]);
+
+    expect(screen.getAllByText('Run another check to see a trend')).toHaveLength(3);
+  });
+
+  it('describes a chart to screen readers', async () => {
+    await openTrends([5, 4.2]);
+
+    expect(screen.getByLabelText(/^FL: 5\.0\smm on .+, 4\.2\smm on /)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,14 @@
+import { addUserFinding, setFindingDismissed } from '@/services/paint/findings';
+
+import { databaseApi } from './databaseApi';
+import { createDatabaseEndpointBuilders } from './databaseEndpoints';
+
+export const paintApi = databaseApi.injectEndpoints({
+  endpoints: (build) => {
+    const { defineMutation } = createDatabaseEndpointBuilders(build);
+    return {
+      setFindingDismissed: defineMutation(setFindingDismissed),
+      addUserFinding: defineMutation(addUserFinding),
+    };
+  },
+});
