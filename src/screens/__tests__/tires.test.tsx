@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { listReports } from '@/services/reports/history';
 import { listTireChanges } from '@/services/tires/tireChanges';
 
 import { openReport } from '../../../testing/openReport';
@@ -12,6 +13,51 @@ import {
   renderAppAt,
 } from '../../../testing/renderApp';
 import { addTireReport } from '../../../testing/seed';
+
+async function openTireCapture(details = {}) {
+  const { context, vehicleId } = await createContextWithVehicle(details);
+  await renderAppAt(context, { vehicleId });
+  await pressButton(/Check tires/);
+  return context;
+}
+
+describe('Tire Capture', () => {
+  it('creates one report for a double tap on Analyse', async () => {
+    const context = await openTireCapture();
+    await pressButton('Take photo');
+    const button = await screen.findByRole('button', { name: 'Analyse 1 tire', disabled: false });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByRole('button', { name: 'Share report' });
+
+    expect(await listReports(context, { pageSize: 10 })).toHaveLength(1);
+  });
+
+  it('moves to the next tire after a photo', async () => {
+    await openTireCapture();
+    await screen.findByText('Front left tire');
+    await emitLayouts();
+    await pressButton('Take photo');
+
+    expect(await screen.findByText('Front right tire')).toBeOnTheScreen();
+  });
+
+  it('asks before accepting an odometer reading below the last one', async () => {
+    await openTireCapture({ odometer: 84_200 });
+    await pressButton('Take photo');
+    await fillField(/Odometer/, '8420');
+    await pressButton('Analyse 1 tire');
+
+    expect(await screen.findByText('Lower than last time')).toBeOnTheScreen();
+  });
+
+  it('passes the torch state to the camera', async () => {
+    const { camera } = await openTireCapture();
+    await pressButton('Turn torch on');
+
+    expect(camera.getPreviewProps().isTorchOn).toBe(true);
+  });
+});
 
 describe('Tire report', () => {
   const UNCERTAIN_TIRE = { photos: { FL: { leftMm: 4.2, lowerBoundMm: 2.9 } } };
