@@ -93,7 +93,8 @@ def render_tread(rng: np.random.Generator, scene: Scene, rays: Rays, light: Fiel
     points = rays.compute_points(np.nan_to_num(distances_mm, posinf=0))
 
     height_map = rng.uniform(0.01, 0.035) * create_noise(rng, GRID, 0.45) - depth_map
-    slopes = [sample_texture(slope, points) for slope in np.gradient(height_map * GRID.px_per_mm)]
+    slope_maps = np.array(np.gradient(height_map * GRID.px_per_mm))
+    slopes = [sample_texture(slope_map, points) for slope_map in slope_maps]
     normals = normalize_vectors(np.stack([-slopes[0], -slopes[1], np.ones_like(slopes[0])], -1))
     below_surface_mm = np.maximum(-compute_clearance(np.zeros_like(depth_map), points), 0)
     sky_visibility = np.exp(-below_surface_mm / rng.uniform(1.5, 4))

@@ -92,7 +92,7 @@ export async function findEdgePoints(image: RgbaImage): Promise<EdgePoint[]> {
     mergeGradients(gradients, downsampleChannel(image, channel, side), side);
     await yieldToEventLoop();
   }
-  return suppressNonMaxima(gradients, side)
-    .sort((first, second) => second.weight - first.weight)
-    .slice(0, MAX_POINT_COUNT);
+  const points = suppressNonMaxima(gradients, side);
+  await yieldToEventLoop();
+  return points.sort((first, second) => second.weight - first.weight).slice(0, MAX_POINT_COUNT);
 }

@@ -25,7 +25,7 @@ const CIRCLE_WEIGHT = 8;
 const OBLIQUE_AXIS_RATIO = 0.8;
 const TYPICAL_RADIUS = 0.225;
 const REGROWN_COUNT = 2;
-const MIN_SUPPORT = 0.08;
+const MIN_SUPPORT = 0.27;
 
 /** The sizes of a coin relative to its ring of lettering, or to the core of a bimetallic one. */
 const OUTER_SCALES = [1.18, 1.32, 1.46];
@@ -52,15 +52,22 @@ function selectInliers(points: readonly EdgePoint[], rim: CoinRim, tolerance: nu
     const weight = pointWeight * (1 - error * error) * (1 - normalError * normalError);
     if (weight <= 0) continue;
 
-    const sector = Math.floor((Math.atan2(v, u) / (2 * Math.PI) + 1) * SECTOR_COUNT) % SECTOR_COUNT;
+    const sector =
+      Math.floor(((Math.atan2(v, u) + rotationRad) / (2 * Math.PI) + 1) * SECTOR_COUNT) %
+      SECTOR_COUNT;
     if (weight > inliers[sector].weight) inliers[sector] = { x, y, weight };
   }
   return inliers;
 }
 
+/** Returns how clearly (0–1) `points` outline each sector of `rim`, clockwise from the right. */
+export function measureOutline(points: readonly EdgePoint[], rim: CoinRim): number[] {
+  return selectInliers(points, rim, SUPPORT_TOLERANCE).map(({ weight }) => weight);
+}
+
 /** Counts only unbroken arcs, and favors large, round rims: clutter fits small, flat ones easily. */
 function measureSupport(points: readonly EdgePoint[], rim: CoinRim): number {
-  const weights = selectInliers(points, rim, SUPPORT_TOLERANCE).map(({ weight }) => weight);
+  const weights = measureOutline(points, rim);
   const arcWeight = sum(weights, (weight, sector) =>
     Math.min(weight, weights[(sector + 1) % SECTOR_COUNT]),
   );

@@ -1,33 +1,16 @@
-import { cross, greatest, mean, median, range } from 'd3-array';
+import { cross, greatest, mean, range } from 'd3-array';
 
 import type { RgbaImage } from '@/analysis/image/types';
 import { yieldToEventLoop } from '@/analysis/scheduling';
 import type { Point } from '@/domain/common/geometry';
-import { fromRimSpace, getChordPoint, type Chord, type CoinRim } from '@/domain/tire/coinGeometry';
+import { getChordPoint, type Chord, type CoinRim } from '@/domain/tire/coinGeometry';
 
-import { sampleColor, sampleSegment, type Color } from './colors';
+import { getHalfLength, searchChord } from './chordSearch';
+import { sampleSegment } from './colors';
+import { createMetalScorer, type MetalScorer } from './metalScore';
 import { findPeakIndices, interpolatePeak } from './peaks';
 
-/** Returns how far `color` differs from rubber in the way that metal does: 0 for rubber, about 1. */
-type MetalScorer = (color: Color) => number;
-
-/** Lengths are in rim space, where the coin's radius is 1. */
-const RUBBER_POINTS = cross(range(-0.6, 0.61, 0.1), range(1.05, 1.4, 0.08), (x, y) => ({ x, y }));
-const METAL_POINTS = cross(range(-0.8, 0.81, 0.1), range(-0.2, 0.31, 0.1), (x, y) => ({ x, y }));
-const CHROMA_WEIGHT = 1.5;
-/** The least difference, in color levels, between a coin and the rubber in front of it. */
-const MIN_METAL_CONTRAST = 12;
-
-const MAP_CELLS_PER_RADIUS = 28;
-const MAP_SIDE = 2 * MAP_CELLS_PER_RADIUS + 1;
-const CHORD_ANGLES_RAD = range(-0.8, 0.81, 0.08);
-const OFFSET_STEP = 0.035;
-const CHORD_OFFSETS = range(-0.15, 1, OFFSET_STEP);
-/** Positions along a chord, in fractions of its half length. */
-const CHORD_POSITIONS = range(-0.9, 0.91, 0.12);
-/** The weight of "the segment below the chord is rubber" relative to "the chord is a step". */
-const SEGMENT_WEIGHT = 0.5;
-
+/** Positions are fractions of the chord's half length, and other lengths are in radii. */
 const CROSSING_POSITIONS = range(-0.9, 0.91, 0.06);
 const CROSSING_REACH = 0.1;
 const CROSSING_SAMPLE_COUNT = 21;
@@ -35,66 +18,7 @@ const CROSSING_SAMPLE_COUNT = 21;
 const RUBBER_SAMPLE_COUNT = 3;
 const MIN_STEP = 0.12;
 const LINE_TOLERANCE = 0.014;
-const MIN_INLIER_FRACTION = 0.45;
-
-function getHalfLength(offset: number): number {
-  return Math.sqrt(1 - offset ** 2);
-}
-
-function createMetalScorer(image: RgbaImage, rim: CoinRim): MetalScorer | null {
-  const samplePoints = (points: Point[]) =>
-    points.map((point) => sampleColor(image, fromRimSpace(rim, point)));
-  const rubberColors = samplePoints(RUBBER_POINTS);
-  const [rubberRed, rubberGreen, rubberBlue] = (['red', 'green', 'blue'] as const).map(
-    (channel) => median(rubberColors, (color) => color[channel]) ?? 0,
-  );
-
-  /** Metal is lighter than rubber or has another hue. A darker gray is a groove. */
-  function computeContrast(color: Color): number {
-    const red = color.red - rubberRed;
-    const blue = color.blue - rubberBlue;
-    const lightness = (red + color.green - rubberGreen + blue) / 3;
-    return Math.max(0, lightness) + (CHROMA_WEIGHT * Math.abs(red - blue)) / 2;
-  }
-  const metalContrast = median(samplePoints(METAL_POINTS), computeContrast) ?? 0;
-  if (metalContrast < MIN_METAL_CONTRAST) return null;
-  return (color) => computeContrast(color) / metalContrast;
-}
-
-/** Returns the metal score, at most 1, on a grid that spans -1 to 1 in rim space. */
-function createMetalMap(image: RgbaImage, rim: CoinRim, scoreMetal: MetalScorer): number[][] {
-  return range(MAP_SIDE).map((row) => {
-    const y = row / MAP_CELLS_PER_RADIUS - 1;
-    const ends: [Point, Point] = [fromRimSpace(rim, { x: -1, y }), fromRimSpace(rim, { x: 1, y })];
-    return sampleSegment(image, ends, MAP_SIDE).map((color) => Math.min(1, scoreMetal(color)));
-  });
-}
-
-/** Scores each chord at `angleRad` by the step across it, and by the rubber below it. */
-function scoreChords(metalMap: number[][], angleRad: number) {
-  const cos = Math.cos(angleRad);
-  const sin = Math.sin(angleRad);
-  const metalMeans = CHORD_OFFSETS.map((offset) => {
-    const halfLength = getHalfLength(offset);
-    let sum = 0;
-    for (const position of CHORD_POSITIONS) {
-      const x = position * halfLength * cos - offset * sin;
-      const y = position * halfLength * sin + offset * cos;
-      const row = metalMap[Math.round((y + 1) * MAP_CELLS_PER_RADIUS)];
-      sum += row[Math.round((x + 1) * MAP_CELLS_PER_RADIUS)];
-    }
-    return sum / CHORD_POSITIONS.length;
-  });
-
-  let rubberArea = 0;
-  return range(CHORD_OFFSETS.length - 2, 0, -1).map((index) => {
-    const offset = CHORD_OFFSETS[index];
-    const halfLength = getHalfLength(offset);
-    rubberArea += (1 - 2 * metalMeans[index + 1]) * 2 * halfLength * OFFSET_STEP;
-    const step = metalMeans[index - 1] - metalMeans[index + 1];
-    return { angleRad, offset, score: step * Math.sqrt(halfLength) + SEGMENT_WEIGHT * rubberArea };
-  });
-}
+const MIN_INLIER_FRACTION = 0.4;
 
 /** Returns where metal turns to rubber near `chord`: x along the chord, and y below it. */
 function findCrossings(image: RgbaImage, rim: CoinRim, chord: Chord, scoreMetal: MetalScorer) {
@@ -140,14 +64,14 @@ function fitLine(points: readonly Point[]) {
 }
 
 /** Returns the chord of `rim` below which the tread hides the coin, or null if there is none. */
-export async function findTreadEdge(image: RgbaImage, rim: CoinRim): Promise<Chord | null> {
+export async function findTreadEdge(
+  image: RgbaImage,
+  rim: CoinRim,
+  outline: number[],
+): Promise<Chord | null> {
   const scoreMetal = createMetalScorer(image, rim);
   if (!scoreMetal) return null;
-  const metalMap = createMetalMap(image, rim, scoreMetal);
-  await yieldToEventLoop();
-
-  const chords = CHORD_ANGLES_RAD.flatMap((angleRad) => scoreChords(metalMap, angleRad));
-  const chord = chords.reduce((best, other) => (other.score > best.score ? other : best));
+  const chord = await searchChord(image, rim, outline, scoreMetal);
   await yieldToEventLoop();
 
   const line = fitLine(findCrossings(image, rim, chord, scoreMetal));

@@ -7,7 +7,7 @@ import { clamp } from '@/domain/common/numbers';
 import { getChordPoint, type CoinMarks } from '@/domain/tire/coinGeometry';
 
 import { findEdgePoints } from './edgePoints';
-import { findRim } from './findRim';
+import { findRim, measureOutline } from './findRim';
 import { findTreadEdge } from './findTreadEdge';
 import { refineRim } from './refineRim';
 
@@ -48,8 +48,10 @@ export async function locateCoin(image: RgbaImage): Promise<CoinMarks> {
   await yieldToEventLoop();
   const approximateRim = (await findRim(points)) ?? throwNotFound('no ellipse has enough support');
   await yieldToEventLoop();
+  const outline = measureOutline(points, approximateRim);
   const chord =
-    (await findTreadEdge(image, approximateRim)) ?? throwNotFound('no edge crosses the ellipse');
+    (await findTreadEdge(image, approximateRim, outline)) ??
+    throwNotFound('no edge crosses the ellipse');
   await yieldToEventLoop();
   const rim = refineRim(image, approximateRim, chord) ?? throwNotFound('the outline is no ellipse');
 

@@ -1,6 +1,7 @@
-import { max, median, range } from 'd3-array';
+import { max, range } from 'd3-array';
 
 import type { RgbaImage } from '@/analysis/image/types';
+import { computeMedian } from '@/analysis/median';
 import type { Point } from '@/domain/common/geometry';
 import { fromRimSpace, toRimSpace, type Chord, type CoinRim } from '@/domain/tire/coinGeometry';
 
@@ -59,7 +60,7 @@ export function refineRim(image: RgbaImage, approximateRim: CoinRim, chord: Chor
   let rim = approximateRim;
   for (const tolerance of TOLERANCES) {
     const radii = points.map((point) => measureRimRadius(rim, point));
-    const medianRadius = median(radii) ?? 1;
+    const medianRadius = computeMedian(radii);
     const weightedPoints = points.map(({ x, y }, index) => ({
       x,
       y,

@@ -1,5 +1,6 @@
-import { descending, median, sum } from 'd3-array';
+import { descending, sum } from 'd3-array';
 
+import { computeMedian } from '@/analysis/median';
 import { yieldToEventLoop } from '@/analysis/scheduling';
 import type { PhotoQualityIssue } from '@/domain/capture/photo';
 import type { Rectangle } from '@/domain/common/geometry';
@@ -96,7 +97,7 @@ function isDark(tiles: TileStatistics[]): boolean {
 }
 
 function estimateNoiseVariance(tiles: TileStatistics[]): number {
-  const medianVariance = median(tiles, (tile) => tile.fineVariance) ?? 0;
+  const medianVariance = computeMedian(tiles.map((tile) => tile.fineVariance));
   return Math.min(NOISE_PEAK_FACTOR * medianVariance + ROUNDING_VARIANCE, MAX_NOISE_VARIANCE);
 }
 
