@@ -24,7 +24,8 @@ export function logUncaughtErrors(): void {
 
   // Hermes has one tracker, which a development build uses for LogBox.
   if (__DEV__) return;
-  (HermesInternal as HermesRuntime | null)?.enablePromiseRejectionTracker?.({
+  const hermes: HermesRuntime | null = HermesInternal;
+  hermes?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled: (_id, error) => logError('unhandled rejection', error),
   });
