@@ -24,7 +24,8 @@ export function createCameraPreview(fileStorage: FileStorage, { camera, photo }:
   const shotCounts: Record<PhotoCheckType, number> = { paint: 0, tire: 0 };
   const incrementShotCount = (subject: PhotoCheckType) => ++shotCounts[subject];
 
-  return function CameraPreview({ ref, subject, onReady, onError }: CameraPreviewProps) {
+  return function CameraPreview({ ref, onReady, onError, ...props }: CameraPreviewProps) {
+    const subject = props.subject === 'coin' ? 'tire' : props.subject;
     const [shotCount, setShotCount] = useState(shotCounts[subject]);
     const sequence = getSequence(subject, photo);
     const name = sequence[shotCount % sequence.length];

@@ -44,12 +44,13 @@ export function usePhotoImport(draft: Draft, onPhotoAdded: (photo: Photo) => voi
 
   /** A file that fails shows its error, and the other files are still imported. */
   async function importFiles(
-    pendingUris: Promise<string[]>,
+    pendingFiles: Promise<{ uri: string }[]>,
     subject: PhotoSubject,
     guide: PreviewGuide | null,
   ): Promise<void> {
     try {
-      for (const uri of await pendingUris) await importFile(uri, subject, guide).catch(showError);
+      for (const { uri } of await pendingFiles)
+        await importFile(uri, subject, guide).catch(showError);
     } finally {
       dispatch(draftActions.pendingImportChanged({ key, subject: null }));
     }
@@ -61,7 +62,11 @@ export function usePhotoImport(draft: Draft, onPhotoAdded: (photo: Photo) => voi
     guide: PreviewGuide | null,
   ) {
     dispatch(draftActions.pendingImportChanged({ key, subject }));
-    return importFiles(Promise.all([camera.takePhoto()]), subject, guide);
+    return importFiles(
+      camera.takePhoto().then((uri) => [{ uri }]),
+      subject,
+      guide,
+    );
   }
 
   function importFromLibrary(subject: PhotoSubject, maxCount: number) {

@@ -46,17 +46,31 @@ export interface CameraHandle {
 /** The preview fills its parent and crops the sensor image like `resizeMode: 'cover'`. */
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
-  subject: 'tire' | 'paint';
+  subject: 'tire' | 'coin' | 'paint';
   isTorchOn: boolean;
   onReady: () => void;
   onError: () => void;
 }
 
+export interface PickedPhoto {
+  /** A temporary copy. */
+  uri: string;
+  /** The name in the photo library; null when the system gives none. */
+  fileName: string | null;
+  /** Epoch milliseconds from EXIF; null when the file has no date. */
+  takenAt: number | null;
+}
+
 export interface FilePicker {
-  /** Resolves to the URIs of temporary copies; empty when the user cancels. */
-  pickPhotos(maxCount: number): Promise<string[]>;
+  /** Resolves to an empty array when the user cancels. */
+  pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
+  /**
+   * Opens the system camera; resolves to null when the user cancels. Requests the camera
+   * permission, and rejects when it is denied.
+   */
+  takePhoto(): Promise<PickedPhoto | null>;
   /** Resolves, once, to the photos of a pick during which Android restarted the app. */
-  getPendingPhotos(): Promise<string[]>;
+  getPendingPhotos(): Promise<PickedPhoto[]>;
   /** Resolves to a URI that `FileStorage.openReader` accepts; null when the user cancels. */
   pickArchive(): Promise<string | null>;
 }

@@ -2,7 +2,8 @@
 import path from 'node:path';
 import { Platform } from 'react-native';
 
-import { phone, readFile, writeCacheFile } from './phone';
+import { encodePhoto } from './images';
+import { createPermissionMethods, phone, readFile, writeCacheFile } from './phone';
 
 function copyToCache(directory: string, uri: string): string {
   return writeCacheFile(directory, path.extname(uri).slice(1), readFile(uri));
@@ -16,6 +17,11 @@ export const expoImagePicker = {
   /** At the default quality, a photo is copied in its own format. */
   launchImageLibraryAsync: async () =>
     createPickerResult(phone.selectedUris.map((uri) => copyToCache('ImagePicker', uri))),
+  requestCameraPermissionsAsync: createPermissionMethods('camera')[1],
+  async launchCameraAsync() {
+    if (phone.permissions.camera !== 'granted') throw new Error('Missing camera permission');
+    return createPickerResult([writeCacheFile('ImagePicker', 'jpg', encodePhoto('jpeg'))]);
+  },
   getPendingResultAsync: async () => null,
 };
 

@@ -17,8 +17,8 @@ export function CameraPreview({ ref, subject, isTorchOn, onReady, onError }: Cam
         exif: true,
       });
       if (!photo) throw new Error('camera is not mounted');
-      // The tire guide frame is fixed to the screen, whereas a car body must stay upright.
-      return subject === 'tire' ? alignPhotoWithPreview(photo, JPEG_QUALITY) : photo.uri;
+      // A guide frame is fixed to the screen, whereas a car body must stay upright.
+      return subject === 'paint' ? photo.uri : alignPhotoWithPreview(photo, JPEG_QUALITY);
     },
   }));
 
