@@ -7,7 +7,7 @@ import { findCenters, findRadii, MAX_RADIUS, MIN_RADIUS, selectRadialPoints } fr
 import type { EdgePoint } from './edgePoints';
 import { fitEllipse } from './fitEllipse';
 
-interface RimCandidate {
+export interface RimCandidate {
   rim: CoinRim;
   /** About the fraction (0–1) of the rim that edge points follow. */
   support: number;
@@ -25,6 +25,7 @@ const CIRCLE_WEIGHT = 8;
 const OBLIQUE_AXIS_RATIO = 0.8;
 const TYPICAL_RADIUS = 0.225;
 const REGROWN_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 2;
 const MIN_SUPPORT = 0.27;
 
 /** The sizes of a coin relative to its ring of lettering, or to the core of a bimetallic one. */
@@ -86,8 +87,8 @@ function growRim(points: readonly EdgePoint[], seed: CoinRim): RimCandidate[] {
   return [{ rim, support: measureSupport(points, rim) }];
 }
 
-/** Returns the rim around `inner`, if `inner` is only a ring on the coin's face. */
-function findOuterRim(points: readonly EdgePoint[], inner: RimCandidate): CoinRim | undefined {
+/** Returns the rim around `inner` if that is only a ring on the coin's face, else `inner.rim`. */
+export function findOuterRim(points: readonly EdgePoint[], inner: RimCandidate): CoinRim {
   const { center, radiusX, radiusY } = inner.rim;
   const radialPoints = selectRadialPoints(points, center, MIN_CENTER_ALIGNMENT);
   const candidates = OUTER_SCALES.flatMap((scale) =>
@@ -99,11 +100,16 @@ function findOuterRim(points: readonly EdgePoint[], inner: RimCandidate): CoinRi
       Math.hypot(rim.center.x - center.x, rim.center.y - center.y) <
         MAX_OUTER_CENTER_SHIFT * radiusX,
   );
-  return greatest(candidates, ({ support }) => support)?.rim;
+  return greatest(candidates, ({ support }) => support)?.rim ?? inner.rim;
 }
 
-/** Returns the ellipse that `points` follow best, to about 1% of the image's side, or null. */
-export async function findRim(points: readonly EdgePoint[]): Promise<CoinRim | null> {
+function isSameRim(first: CoinRim, second: CoinRim): boolean {
+  const shift = Math.hypot(first.center.x - second.center.x, first.center.y - second.center.y);
+  return shift + Math.abs(first.radiusY - second.radiusY) < SUPPORT_TOLERANCE;
+}
+
+/** Returns the ellipses that `points` follow, to about 1% of the image's side, the best first. */
+export async function findRimCandidates(points: readonly EdgePoint[]): Promise<RimCandidate[]> {
   const candidates: RimCandidate[] = [];
   for (const center of findCenters(points)) {
     await yieldToEventLoop();
@@ -121,8 +127,10 @@ export async function findRim(points: readonly EdgePoint[]): Promise<CoinRim | n
     const obliqueSeeds = [0, Math.PI / 2].map((rotationRad) => ({ ...rim, radiusY, rotationRad }));
     candidates.push(...[rim, ...obliqueSeeds].flatMap((seed) => growRim(radialPoints, seed)));
   }
-  const best = greatest(candidates, ({ support }) => support);
-  if (!best || best.support < MIN_SUPPORT) return null;
-  await yieldToEventLoop();
-  return findOuterRim(points, best) ?? best.rim;
+  const distinct: RimCandidate[] = [];
+  for (const candidate of sort(candidates, ({ support }) => -support)) {
+    const isDistinct = distinct.every(({ rim }) => !isSameRim(rim, candidate.rim));
+    if (isDistinct && candidate.support >= MIN_SUPPORT) distinct.push(candidate);
+  }
+  return distinct.slice(0, MAX_CANDIDATE_COUNT);
 }

@@ -17,7 +17,8 @@ const CROSSING_SAMPLE_COUNT = 21;
 /** A step leads to rubber when one of this many samples after it is rubber. */
 const RUBBER_SAMPLE_COUNT = 3;
 const MIN_STEP = 0.12;
-const LINE_TOLERANCE = 0.014;
+const SHARP_EDGE_TOLERANCE = 0.014;
+const RAGGED_EDGE_TOLERANCE = 0.03;
 const MIN_INLIER_FRACTION = 0.4;
 
 /** Returns where metal turns to rubber near `chord`: x along the chord, and y below it. */
@@ -43,14 +44,12 @@ function findCrossings(image: RgbaImage, rim: CoinRim, chord: Chord, scoreMetal:
 }
 
 /** Returns the line through most `points`, which ignores the notches that slots cut in the edge. */
-function fitLine(points: readonly Point[]) {
+function fitLine(points: readonly Point[], tolerance: number) {
   const halfCount = Math.floor(points.length / 2);
   const lines = cross(points.slice(0, halfCount), points.slice(halfCount), (left, right) => {
     const slope = (right.y - left.y) / (right.x - left.x);
     const intercept = left.y - slope * left.x;
-    const inliers = points.filter(
-      ({ x, y }) => Math.abs(intercept + slope * x - y) < LINE_TOLERANCE,
-    );
+    const inliers = points.filter(({ x, y }) => Math.abs(intercept + slope * x - y) < tolerance);
     return { slope, inliers };
   });
   const best = greatest(lines, ({ inliers }) => inliers.length);
@@ -74,7 +73,9 @@ export async function findTreadEdge(
   const chord = await searchChord(image, rim, outline, scoreMetal);
   await yieldToEventLoop();
 
-  const line = fitLine(findCrossings(image, rim, chord, scoreMetal));
+  const crossings = findCrossings(image, rim, chord, scoreMetal);
+  const line =
+    fitLine(crossings, SHARP_EDGE_TOLERANCE) ?? fitLine(crossings, RAGGED_EDGE_TOLERANCE);
   if (!line) return null;
   const tiltRad = Math.atan(line.slope);
   return {

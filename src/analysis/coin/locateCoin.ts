@@ -6,8 +6,8 @@ import { FULL_BOX, type Box, type Point, type Size } from '@/domain/common/geome
 import { clamp } from '@/domain/common/numbers';
 import { getChordPoint, type CoinMarks } from '@/domain/tire/coinGeometry';
 
-import { findEdgePoints } from './edgePoints';
-import { findRim, measureOutline } from './findRim';
+import { findEdgePoints, type EdgePoint } from './edgePoints';
+import { findOuterRim, findRimCandidates, measureOutline, type RimCandidate } from './findRim';
 import { findTreadEdge } from './findTreadEdge';
 import { refineRim } from './refineRim';
 
@@ -23,10 +23,6 @@ export function getCoinDecodeOptions(photoSize: Size, crop: Box | null): DecodeO
   return { crop: getCenterSquare(photoSize, crop ?? FULL_BOX), size: INPUT_SIZE };
 }
 
-function throwNotFound(reason: string): never {
-  throw new CodedError('COIN_NOT_FOUND', reason);
-}
-
 /** Moves `end` toward `middle` until it lies inside the image, so that it can be dragged. */
 function shortenToImage(middle: Point, end: Point): Point {
   const fraction = Math.min(
@@ -39,6 +35,26 @@ function shortenToImage(middle: Point, end: Point): Point {
   return { x: middle.x + kept * (end.x - middle.x), y: middle.y + kept * (end.y - middle.y) };
 }
 
+/** Returns null when no edge of a tread crosses `candidate`, which is then no coin in a groove. */
+async function findMarks(
+  image: RgbaImage,
+  points: readonly EdgePoint[],
+  candidate: RimCandidate,
+): Promise<CoinMarks | null> {
+  const approximateRim = findOuterRim(points, candidate);
+  await yieldToEventLoop();
+  const chord = await findTreadEdge(image, approximateRim, measureOutline(points, approximateRim));
+  if (!chord) return null;
+  await yieldToEventLoop();
+  const rim = refineRim(image, approximateRim, chord);
+
+  const getEdgePoint = (along: number) => getChordPoint(approximateRim, chord, along);
+  const [left, right] = [-EDGE_HALF_LENGTH, EDGE_HALF_LENGTH].map((along) =>
+    shortenToImage(getEdgePoint(0), getEdgePoint(along)),
+  );
+  return rim && { rim, edge: [left, right] };
+}
+
 /**
  * Finds the coin's rim and the tread's edge in `image`, which was decoded with
  * `getCoinDecodeOptions`. Rejects with `COIN_NOT_FOUND`.
@@ -46,18 +62,14 @@ function shortenToImage(middle: Point, end: Point): Point {
 export async function locateCoin(image: RgbaImage): Promise<CoinMarks> {
   const points = await findEdgePoints(image);
   await yieldToEventLoop();
-  const approximateRim = (await findRim(points)) ?? throwNotFound('no ellipse has enough support');
-  await yieldToEventLoop();
-  const outline = measureOutline(points, approximateRim);
-  const chord =
-    (await findTreadEdge(image, approximateRim, outline)) ??
-    throwNotFound('no edge crosses the ellipse');
-  await yieldToEventLoop();
-  const rim = refineRim(image, approximateRim, chord) ?? throwNotFound('the outline is no ellipse');
-
-  const getEdgePoint = (along: number) => getChordPoint(approximateRim, chord, along);
-  const [left, right] = [-EDGE_HALF_LENGTH, EDGE_HALF_LENGTH].map((along) =>
-    shortenToImage(getEdgePoint(0), getEdgePoint(along)),
+  const candidates = await findRimCandidates(points);
+  for (const candidate of candidates) {
+    await yieldToEventLoop();
+    const marks = await findMarks(image, points, candidate);
+    if (marks) return marks;
+  }
+  throw new CodedError(
+    'COIN_NOT_FOUND',
+    `no tread edge crosses any of ${candidates.length} rim candidates`,
   );
-  return { rim, edge: [left, right] };
 }
