@@ -128,6 +128,8 @@ describe('npm run analyze', () => {
           minMm: anyNumber,
           uniformity: anyString,
           safety: 'unsafe',
+          lowerBoundMm: anyNumber,
+          upperBoundMm: anyNumber,
         },
       },
     ]);

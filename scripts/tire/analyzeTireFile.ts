@@ -1,20 +1,21 @@
 import type { Model } from '@/analysis/model';
 import { analyzeTirePhoto, getTireDecodeOptions } from '@/analysis/tire/analyzeTirePhoto';
 import {
+  assessTread,
   createTreadProfile,
   DEFAULT_ALERT_THRESHOLD_MM,
-  getTireSafety,
   orientDepths,
+  roundDepth,
   type TireSafety,
+  type TreadAssessment,
   type TreadProfile,
 } from '@/domain/tire/tire';
 
 import { sharpImageDecoder } from '../common/sharpImageDecoder';
 
 export interface TireFileResult {
-  reading: TreadProfile & { safety: TireSafety };
-  lowerBoundMm: number;
-  upperBoundMm: number;
+  overall: TreadAssessment['status'];
+  reading: TreadProfile & { safety: TireSafety; lowerBoundMm: number; upperBoundMm: number };
 }
 
 /** Analyzes `filePath` as an imported photo whose left is the inner side. */
@@ -27,7 +28,10 @@ export async function analyzeTireFile(
   const image = await sharpImageDecoder.decodePixels(filePath, decodeOptions);
   const estimate = await analyzeTirePhoto(image, model, options);
   const profile = createTreadProfile(orientDepths(estimate, 'left'));
-  const safety = getTireSafety({ ...profile, alertThresholdMm: DEFAULT_ALERT_THRESHOLD_MM });
-  const { lowerBoundMm, upperBoundMm } = estimate;
-  return { reading: { ...profile, safety }, lowerBoundMm, upperBoundMm };
+  const bounds = {
+    lowerBoundMm: roundDepth(estimate.lowerBoundMm),
+    upperBoundMm: roundDepth(estimate.upperBoundMm),
+  };
+  const { safety, status } = assessTread({ ...profile, ...bounds }, DEFAULT_ALERT_THRESHOLD_MM);
+  return { overall: status, reading: { ...profile, safety, ...bounds } };
 }

@@ -17,6 +17,7 @@ type Column =
   | 'view'
   | 'normalized'
   | 'wear_class'
+  | 'source'
   | 'group_id'
   | 'fold';
 type ManifestRow = Record<Column, string>;
@@ -30,6 +31,7 @@ export interface Prediction {
   groupId: string;
   isTread: boolean;
   isNormalized: boolean;
+  isFromWeb: boolean;
   wearClass: string;
   measurement: Measurement | null;
   /** Null when the photo was rejected with `TREAD_NOT_FOUND`. */
@@ -61,6 +63,7 @@ async function predictRow(
     groupId: row.group_id,
     isTread: row.view === 'tread',
     isNormalized,
+    isFromWeb: row.source.startsWith('web_'),
     wearClass: row.wear_class,
     measurement: parseMeasurement(row),
     result,

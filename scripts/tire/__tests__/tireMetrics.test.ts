@@ -1,12 +1,13 @@
-import { createTreadProfile, getTireSafety } from '@/domain/tire/tire';
+import { assessTread, createTreadProfile } from '@/domain/tire/tire';
 
 import type { Prediction } from '../predictDataset';
 import { computeTireMetrics } from '../tireMetrics';
 
 function createResult(depthMm: number) {
   const profile = createTreadProfile({ innerMm: depthMm, centerMm: depthMm, outerMm: depthMm });
-  const safety = getTireSafety({ minMm: depthMm, alertThresholdMm: 3 });
-  return { reading: { ...profile, safety }, lowerBoundMm: depthMm - 1, upperBoundMm: depthMm + 1 };
+  const bounds = { lowerBoundMm: depthMm - 1, upperBoundMm: depthMm + 1 };
+  const { safety, status } = assessTread({ ...profile, ...bounds }, 3);
+  return { overall: status, reading: { ...profile, safety, ...bounds } };
 }
 
 /** A null `estimatedMm` stands for a rejected photo. */
@@ -15,6 +16,7 @@ function createPrediction(measuredMm: number, estimatedMm: number | null): Predi
     groupId: 'group',
     isTread: true,
     isNormalized: true,
+    isFromWeb: false,
     wearClass: '',
     measurement: { meanMm: measuredMm, minMm: measuredMm },
     result: estimatedMm === null ? null : createResult(estimatedMm),
@@ -36,6 +38,27 @@ describe('computeTireMetrics', () => {
     const metrics = computeTireMetrics([createPrediction(2.9, 4), createPrediction(3, 4)]);
 
     expect(metrics.worn_as_good_rate).toMatchObject({ value: 1, sampleCount: 1 });
+  });
+
+  it('lets opposite errors cancel in absolute_bias_mm', () => {
+    const metrics = computeTireMetrics([createPrediction(4, 3), createPrediction(4, 4.6)]);
+
+    expect(metrics.absolute_bias_mm.value).toBeCloseTo(0.2);
+  });
+
+  it('does not count a request to measure in worn_as_ok_rate', () => {
+    const metrics = computeTireMetrics([createPrediction(2.9, 3.9), createPrediction(2.9, 4)]);
+
+    expect(metrics.worn_as_ok_rate.value).toBe(0.5);
+  });
+
+  it('scores a bald web photo in web_bald_recall and not in raw_bald_recall', () => {
+    const rawPhoto = { ...createPrediction(1, 1), isNormalized: false, wearClass: 'bald' };
+
+    expect(computeTireMetrics([{ ...rawPhoto, isFromWeb: true }])).toMatchObject({
+      web_bald_recall: { sampleCount: 1 },
+      raw_bald_recall: { sampleCount: 0 },
+    });
   });
 
   it('returns the fraction of measurements inside their interval as interval_coverage', () => {
