@@ -1,13 +1,14 @@
-import { descending, sum } from 'd3-array';
+import { cross, descending, range, sort, sum } from 'd3-array';
 
 import { computeMedian } from '@/analysis/median';
 import { yieldToEventLoop } from '@/analysis/scheduling';
 import type { PhotoQualityIssue } from '@/domain/capture/photo';
-import type { Rectangle } from '@/domain/common/geometry';
+import type { Point, Rectangle } from '@/domain/common/geometry';
 
 import { BYTES_PER_PIXEL, type RgbaImage } from './types';
 
 const TILES_PER_SIDE = 6;
+const TILES_PER_BLOCK = 12;
 const SAMPLE_STRIDE_PX = 3;
 const FINE_RADIUS_PX = 1;
 const COARSE_RADIUS_PX = 8;
@@ -26,6 +27,21 @@ const ROUNDING_VARIANCE = 1;
 const NOISE_PEAK_FACTOR = 1.4;
 /** Unlike the variance itself, this ratio does not depend on the contrast of the subject. */
 const MIN_FINE_TO_COARSE_RATIO = 0.006;
+
+const PERPENDICULAR_DIRECTIONS: Point[][] = [
+  [
+    { x: 1, y: 0 },
+    { x: 0, y: 1 },
+  ],
+  [
+    { x: 1, y: 1 },
+    { x: 1, y: -1 },
+  ],
+];
+const MAX_MOTION_VARIANCE = 10;
+const MAX_ALONG_TO_ACROSS_RATIO = 0.35;
+/** A straight edge or groove also has no fine detail along it, but then no coarse detail either. */
+const MAX_MOTION_FINE_TO_COARSE_RATIO = 0.015;
 
 interface TileStatistics {
   /** The mean of each pixel's largest channel (0–255). */
@@ -72,24 +88,32 @@ function measureTile(image: RgbaImage, tile: Rectangle): TileStatistics {
   };
 }
 
-async function measureTiles(image: RgbaImage): Promise<TileStatistics[]> {
+function listTiles(image: RgbaImage): Rectangle[] {
   const width = Math.floor((image.width - 2 * COARSE_RADIUS_PX) / TILES_PER_SIDE);
   const height = Math.floor((image.height - 2 * COARSE_RADIUS_PX) / TILES_PER_SIDE);
+  return cross(range(TILES_PER_SIDE), range(TILES_PER_SIDE), (row, column) => ({
+    left: COARSE_RADIUS_PX + column * width,
+    top: COARSE_RADIUS_PX + row * height,
+    width,
+    height,
+  }));
+}
+
+async function measureTiles(image: RgbaImage): Promise<TileStatistics[]> {
   const tiles: TileStatistics[] = [];
-  for (let row = 0; row < TILES_PER_SIDE; row++) {
-    if (row % 2 === 0) await yieldToEventLoop();
-    for (let column = 0; column < TILES_PER_SIDE; column++) {
-      const left = COARSE_RADIUS_PX + column * width;
-      const top = COARSE_RADIUS_PX + row * height;
-      tiles.push(measureTile(image, { left, top, width, height }));
-    }
+  for (const tile of listTiles(image)) {
+    if (tiles.length % TILES_PER_BLOCK === 0) await yieldToEventLoop();
+    tiles.push(measureTile(image, tile));
   }
   return tiles;
 }
 
+function averageHighest(tileValues: number[]): number {
+  return sum(sort(tileValues, descending).slice(0, SCORED_TILE_COUNT)) / SCORED_TILE_COUNT;
+}
+
 function averageHighestTiles(tiles: TileStatistics[], key: keyof TileStatistics): number {
-  const descendingValues = tiles.map((tile) => tile[key]).sort(descending);
-  return sum(descendingValues.slice(0, SCORED_TILE_COUNT)) / SCORED_TILE_COUNT;
+  return averageHighest(tiles.map((tile) => tile[key]));
 }
 
 function isDark(tiles: TileStatistics[]): boolean {
@@ -101,7 +125,7 @@ function estimateNoiseVariance(tiles: TileStatistics[]): number {
   return Math.min(NOISE_PEAK_FACTOR * medianVariance + ROUNDING_VARIANCE, MAX_NOISE_VARIANCE);
 }
 
-function isBlurry(tiles: TileStatistics[]): boolean {
+function isOutOfFocus(tiles: TileStatistics[]): boolean {
   const noiseVariance = estimateNoiseVariance(tiles);
   const fineVariance = averageHighestTiles(tiles, 'fineVariance') - noiseVariance;
   const coarseVariance = averageHighestTiles(tiles, 'coarseVariance') - noiseVariance;
@@ -109,9 +133,53 @@ function isBlurry(tiles: TileStatistics[]): boolean {
   return fineVariance / coarseVariance < MIN_FINE_TO_COARSE_RATIO;
 }
 
+/** Returns the variance of the second difference along `direction`, in the most detailed tiles. */
+function measureDetail(image: RgbaImage, direction: Point, radiusPx: number): number {
+  const { data, width } = image;
+  const step = (direction.y * width + direction.x) * radiusPx * BYTES_PER_PIXEL;
+  const variances = listTiles(image).map((tile) => {
+    let sampleCount = 0;
+    let squareSum = 0;
+    for (let y = tile.top; y < tile.top + tile.height; y += SAMPLE_STRIDE_PX) {
+      for (let x = tile.left; x < tile.left + tile.width; x += SAMPLE_STRIDE_PX) {
+        const greenOffset = (y * width + x) * BYTES_PER_PIXEL + 1;
+        const difference =
+          data[greenOffset - step] + data[greenOffset + step] - 2 * data[greenOffset];
+        sampleCount += 1;
+        squareSum += difference * difference;
+      }
+    }
+    return squareSum / sampleCount;
+  });
+  return averageHighest(variances) / (direction.x ** 2 + direction.y ** 2);
+}
+
+/** Camera shake erases the fine detail along one direction, and leaves it across that direction. */
+async function hasMotionBlur(image: RgbaImage): Promise<boolean> {
+  for (const directions of PERPENDICULAR_DIRECTIONS) {
+    await yieldToEventLoop();
+    const [along, across] = sort(
+      directions.map((direction) => ({
+        direction,
+        variance: measureDetail(image, direction, FINE_RADIUS_PX),
+      })),
+      ({ variance }) => variance,
+    );
+    if (
+      along.variance < MAX_MOTION_VARIANCE &&
+      along.variance < MAX_ALONG_TO_ACROSS_RATIO * across.variance &&
+      along.variance <
+        MAX_MOTION_FINE_TO_COARSE_RATIO * measureDetail(image, along.direction, COARSE_RADIUS_PX)
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Darkness takes precedence, because a dark photo also lacks detail. */
 export async function findPhotoQualityIssue(image: RgbaImage): Promise<PhotoQualityIssue | null> {
   const tiles = await measureTiles(image);
   if (isDark(tiles)) return 'dark';
-  return isBlurry(tiles) ? 'blurry' : null;
+  return isOutOfFocus(tiles) || (await hasMotionBlur(image)) ? 'blurry' : null;
 }

@@ -1,3 +1,4 @@
+import { cross, range } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 import sharp from 'sharp';
 
@@ -39,6 +40,17 @@ describe('findPhotoQualityIssue', () => {
     const closeUp = openTreadPhoto().extract({ left: 225, top: 375, width: 450, height: 450 });
 
     expect(await findPhotoQualityIssue(await decodePhoto(closeUp.blur(sigmaPx)))).toBe('blurry');
+  });
+
+  it.each([
+    ['horizontal', (_x, y) => y === 15],
+    ['vertical', (x) => x === 15],
+    ['diagonal', (x, y) => x === y],
+  ])('returns blurry after %s camera shake', async (_direction, isOnPath) => {
+    const kernel = cross(range(31), range(31), (y, x) => Number(isOnPath(x, y)));
+    const image = await decodePhoto(openTreadPhoto().convolve({ width: 31, height: 31, kernel }));
+
+    expect(await findPhotoQualityIssue(image)).toBe('blurry');
   });
 
   it('returns blurry for a blurred photo with sensor noise', async () => {
