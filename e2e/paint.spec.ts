@@ -50,7 +50,7 @@ test('adds damage that the user draws on the photo', async ({ app, page }) => {
   await app.startCheck('paint');
   await app.tapButton('Take photo');
   await app.analyzePhotos('paint', 1);
-  await app.tapButton('Mark damage we missed');
+  await app.tapButton('Mark damage');
   await app.chooseOption('Dent');
   const photo = await page.getByRole('img', { name: 'Drag across the damage' }).boundingBox();
   await page.mouse.move(photo.x + 40, photo.y + 40);
@@ -91,7 +91,7 @@ for (const [name, { encode, center }] of Object.entries(PHOTO_VARIANTS)) {
     await app.waitForReport();
 
     async function measureCenterError() {
-      const photo = await page.locator('img').last().boundingBox();
+      const photo = await page.getByRole('img', { name: /1 of 1/ }).boundingBox();
       const box = await page.getByTestId('finding-box').first().boundingBox();
       return Math.hypot(
         (box.x + box.width / 2 - photo.x) / photo.width - center.x,

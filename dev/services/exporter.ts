@@ -5,10 +5,19 @@ import type { Exporter } from '@/services/services';
 import { fetchBlob } from './fetchBlob';
 import { createTemporaryFile, readBlob } from './fileStorage';
 
+/** html2canvas draws a copy of the page, which the file service worker does not serve. */
+async function inlineImages(element: HTMLElement): Promise<void> {
+  for (const image of element.querySelectorAll('img')) {
+    if (image.src.startsWith('http')) image.src = URL.createObjectURL(await fetchBlob(image.src));
+    await image.decode();
+  }
+}
+
 /** Shares a file as a download. A page cannot write a PDF, so it downloads the HTML to print. */
 export const exporter: Exporter = {
   printPdf: (html) => createTemporaryFile(new Blob([html], { type: 'text/html' }), 'pdf'),
   async captureView(view) {
+    await inlineImages(view.current as unknown as HTMLElement);
     const dataUri = await captureRef(view, { format: 'png', result: 'data-uri' });
     return createTemporaryFile(await fetchBlob(dataUri), 'png');
   },

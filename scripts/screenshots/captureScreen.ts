@@ -9,7 +9,7 @@ const PHONE_SIZE = { width: 390, height: 844 };
 const SIZES = [{ width: 320, height: 568 }, { width: 1024, height: 768 }, PHONE_SIZE];
 const LAYOUT_DELAY_MS = 400;
 
-function getOutputPath(directoryName: string, fileName: string): string {
+export function getOutputPath(directoryName: string, fileName: string): string {
   return path.join(OUTPUT_DIRECTORY, test.info().project.name, directoryName, fileName);
 }
 
@@ -49,6 +49,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 export async function capturePdf(download: Download, name: string): Promise<void> {
   const page = await download.page().context().newPage();
   await page.setContent(await readFile(await download.path(), 'utf8'));
-  await page.pdf({ path: getOutputPath('pdf', `${name}.pdf`), preferCSSPageSize: true });
+  for (const format of ['A4', 'Letter']) {
+    await page.pdf({ path: getOutputPath('pdf', `${name}-${format}.pdf`), format });
+  }
   await page.close();
 }

@@ -19,7 +19,7 @@ test('reports', async ({ app, page }) => {
     if (type === 'paint') {
       await app.tapRow(t('paint.repairs.chip'));
       await captureScreen(page, 'report-paint-zoomed');
-      await app.tapButton(t('paint.markMissed'));
+      await app.tapButton(t('markDamage.title'));
       await captureScreen(page, 'mark-damage');
       await app.tapButton(t('common.close'));
     }
@@ -83,5 +83,6 @@ test('full inspection', async ({ app, page }) => {
   await app.tapButton(t('inspection.finish'));
   await app.getHeading(t('inspection.summaryTitle')).waitFor();
   await captureScreen(page, 'inspection-summary');
-  await capturePdf(await app.downloadFile(t('inspection.sharePdf')), 'inspection');
+  await app.tapButton(t('conditionReport.share'));
+  await capturePdf(await app.downloadFile(t('sharing.pdf')), 'inspection');
 });

@@ -34,7 +34,7 @@ export function describeSubject(
   }
 }
 
-function describeReading({ t, formatDepth }: Localizer, reading: TireReading): string {
+export function describeReading({ t, formatDepth }: Localizer, reading: TireReading): string {
   return t(`defect.measuredBy.${reading.measurementMethod}`, { depth: formatDepth(reading.minMm) });
 }
 
@@ -99,7 +99,7 @@ export function describeDefectAdvice(localizer: Localizer, defect: Defect): stri
         .map(({ text }) => text)
         .join(' ');
     case 'paint':
-      return describeRepair(localizer, defect.finding);
+      return describeRepair(localizer, defect.finding, defect.photo);
     case 'tread':
       return listTireAdvice(localizer, [{ ...defect.reading, position: defect.position }]).join(
         ' ',

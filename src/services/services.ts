@@ -159,7 +159,7 @@ export interface Permissions {
 export type SharedFileType = 'pdf' | 'png' | 'txt' | 'wav' | 'zip';
 
 export interface Exporter {
-  /** Prints `html` on A4 pages and resolves to the URI of a temporary PDF. */
+  /** Prints `html` on the region's paper size and resolves to the URI of a temporary PDF. */
   printPdf(html: string): Promise<string>;
   /** Resolves to the URI of a temporary PNG. */
   captureView(view: RefObject<View | null>): Promise<string>;

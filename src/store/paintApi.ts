@@ -1,4 +1,9 @@
-import { addUserFinding, setFindingDismissed } from '@/services/paint/findings';
+import {
+  addUserFinding,
+  confirmSuggestion,
+  correctFinding,
+  setFindingDismissed,
+} from '@/services/paint/findings';
 
 import { databaseApi } from './databaseApi';
 import { createDatabaseEndpointBuilders } from './databaseEndpoints';
@@ -8,6 +13,8 @@ export const paintApi = databaseApi.injectEndpoints({
     const { defineMutation } = createDatabaseEndpointBuilders(build);
     return {
       setFindingDismissed: defineMutation(setFindingDismissed),
+      confirmSuggestion: defineMutation(confirmSuggestion),
+      correctFinding: defineMutation(correctFinding),
       addUserFinding: defineMutation(addUserFinding),
     };
   },

@@ -8,10 +8,10 @@ import { findPhotoRejections, importPhoto } from '@/services/capture/importPhoto
 import { requestPermission } from '@/services/permissions';
 import type { PermissionName } from '@/services/services';
 import {
-  createInspectionPdf,
-  createReportPdf,
-  nameReportImage,
-} from '@/services/sharing/exportFiles';
+  createConditionPdf,
+  nameConditionImage,
+} from '@/services/sharing/conditionReport/createConditionPdf';
+import { createReportPdf, nameReportImage } from '@/services/sharing/exportFiles';
 import { isStorageLow } from '@/services/storage/mediaFiles';
 
 import { createQueryFn, type ServiceError, type ServiceFunction } from './serviceCall';
@@ -53,7 +53,8 @@ export const taskApi = createApi({
       analyzeReport: defineTask(analyzeReport),
 
       createReportPdf: defineTask(createReportPdf),
-      createInspectionPdf: defineTask(createInspectionPdf),
+      createConditionPdf: defineTask(createConditionPdf),
+      nameConditionImage: defineTask(nameConditionImage),
       nameReportImage: defineTask(nameReportImage),
       exportBackup: defineTask(exportBackup),
       restoreBackup: defineTask(restoreBackup),

@@ -5,7 +5,8 @@ import type { PaintDefect } from '@/domain/condition/defect';
 import type { PaintCondition } from '@/domain/condition/paintCondition';
 import type { ConditionStatus } from '@/domain/condition/status';
 import type { TireCondition } from '@/domain/condition/tireCondition';
-import type { BodyArea, BodyPanel } from '@/domain/paint/bodyAreas';
+import { isSameArea, type BodyArea, type BodyPanel } from '@/domain/paint/bodyAreas';
+import type { NumberedFinding } from '@/domain/paint/paintNumbering';
 import { ROAD_POSITIONS, type RoadPosition } from '@/domain/tire/tire';
 
 import { colors } from './tokens';
@@ -241,4 +242,16 @@ export function listMapPins(defects: readonly PaintDefect[]): MapPin[] {
       defects: areaDefects,
     }),
   );
+}
+
+/** In a report, a pin has the number of its area's first finding, so that map and list agree. */
+export function listReportPins(
+  defects: readonly PaintDefect[],
+  findings: readonly NumberedFinding[],
+): MapPin[] {
+  return listMapPins(defects).map((pin) => ({
+    ...pin,
+    number:
+      findings.find((finding) => isSameArea(finding, pin.defects[0].subject))?.number ?? pin.number,
+  }));
 }

@@ -9,7 +9,6 @@ import { joinDetails } from '@/i18n/localizer';
 import {
   getDepthLabelCenter,
   getMapBounds,
-  listMapPins,
   type MapContent,
   type MapPin,
 } from '@/theme/conditionMap';
@@ -25,6 +24,7 @@ const MAX_MAP_HEIGHT = 250;
 
 interface ConditionMapProps {
   content: MapContent;
+  pins: readonly MapPin[];
   /** Without it the pins are not controls, as in a shared image. */
   onSelectPin?: (pin: MapPin) => void;
 }
@@ -40,7 +40,7 @@ function DepthLabel({ tire: { reading } }: { tire: TireCondition }) {
 }
 
 /** The unfolded car, with its panels and wheels colored by status. */
-export function ConditionMap({ content, onSelectPin }: ConditionMapProps) {
+export function ConditionMap({ content, pins, onSelectPin }: ConditionMapProps) {
   const localizer = useLocalizer();
   const { t, joinList } = localizer;
   const bounds = getMapBounds(content);
@@ -89,7 +89,7 @@ export function ConditionMap({ content, onSelectPin }: ConditionMapProps) {
             ),
         )}
       </Figure>
-      {listMapPins(content.paint.defects).map(renderPin)}
+      {pins.map(renderPin)}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeArea } from '@/i18n/areaText';
-import type { MapContent, MapPin } from '@/theme/conditionMap';
+import { listMapPins, type MapContent, type MapPin } from '@/theme/conditionMap';
 
 import { ConditionMap } from './ConditionMap';
 import { DefectList } from './DefectList';
@@ -11,14 +11,18 @@ import { MapLegend } from './MapLegend';
 import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
 
+interface ConditionMapCardProps {
+  vehicleId: string;
+  content: MapContent;
+  pins?: readonly MapPin[];
+}
+
 /** The map with its legend. A pin opens its defect, or the choice among several. */
 export function ConditionMapCard({
   vehicleId,
   content,
-}: {
-  vehicleId: string;
-  content: MapContent;
-}) {
+  pins = listMapPins(content.paint.defects),
+}: ConditionMapCardProps) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const [openPin, setOpenPin] = useState<MapPin | null>(null);
@@ -31,7 +35,7 @@ export function ConditionMapCard({
 
   return (
     <Card>
-      <ConditionMap content={content} onSelectPin={selectPin} />
+      <ConditionMap content={content} pins={pins} onSelectPin={selectPin} />
       <MapLegend content={content} />
       {openPin && (
         <BottomSheet

@@ -6,12 +6,12 @@ import { joinDetails } from '@/i18n/localizer';
 import { conditionApi } from '@/store/conditionApi';
 import { spacing } from '@/theme/tokens';
 
-import { MarkedPhoto } from './MarkedPhoto';
-import { Caption, Paragraph } from '../common/AppText';
+import { Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card, CardTitle } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
+import { BeforeAndAfter } from '../paint/BeforeAndAfter';
 
 /** Shows a defect's photo beside a later one that does not show it, and asks which is right. */
 export function RepairQuestionCard({
@@ -22,23 +22,12 @@ export function RepairQuestionCard({
   question: RepairQuestion;
 }) {
   const localizer = useLocalizer();
-  const { t, formatRelativeDate } = localizer;
+  const { t } = localizer;
   const navigation = useAppNavigation();
   const [resolveDefect] = conditionApi.useResolveDefectMutation();
   const { defect, laterPhoto } = question;
   const { subject, finding } = defect;
   const { title, kind } = describeSubject(localizer, { subject, position: null });
-  const views = [
-    {
-      label: t('defect.question.earlier', { date: formatRelativeDate(defect.lastSeenAt) }),
-      photo: defect.photo,
-      finding,
-    },
-    {
-      label: t('defect.question.later', { date: formatRelativeDate(laterPhoto.capturedAt) }),
-      photo: laterPhoto,
-    },
-  ];
 
   return (
     <Card role="group" aria-label={joinDetails(title, kind)}>
@@ -46,14 +35,7 @@ export function RepairQuestionCard({
         <CardTitle icon="hammer-outline" title={t('defect.question.title')} />
         <StatusLabel text={joinDetails(title, kind)} tone="attention" />
       </Column>
-      <Row align="flex-start">
-        {views.map((view) => (
-          <Column key={view.photo.id} fill gap={spacing.xs}>
-            <MarkedPhoto {...view} />
-            <Caption aria-hidden>{view.label}</Caption>
-          </Column>
-        ))}
-      </Row>
+      <BeforeAndAfter earlier={{ photo: defect.photo, finding }} later={{ photo: laterPhoto }} />
       <Paragraph>{t('defect.question.message')}</Paragraph>
       <Row wrap>
         <Button

@@ -1,9 +1,9 @@
+import { useState } from 'react';
+
 import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useShareFile } from '@/hooks/useShareFile';
 import { describeMissingParts } from '@/i18n/conditionText';
 import { summarizeInspection } from '@/i18n/inspectionText';
-import { taskApi } from '@/store/taskApi';
 import { getMapContent, listMapPins } from '@/theme/conditionMap';
 
 import { StepRow } from './StepRow';
@@ -18,24 +18,26 @@ import { ConditionMapCard } from '../condition/ConditionMapCard';
 import { DefectList } from '../condition/DefectList';
 import { SellerQuestions } from '../garage/SellerQuestions';
 import { Verdict } from '../reports/Verdict';
+import { ConditionShareSheet } from '../sharing/ConditionShareSheet';
 
 export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const shareFile = useShareFile();
-  const [createInspectionPdf] = taskApi.useCreateInspectionPdfMutation();
+  const [isSharing, setIsSharing] = useState(false);
   const { vehicle, condition } = detail;
   const missingParts = describeMissingParts(localizer, condition);
   const verdict = summarizeInspection(localizer, detail);
 
-  async function sharePdf() {
-    shareFile(await createInspectionPdf(detail).unwrap(), 'pdf');
-  }
-
   return (
     <Screen
       header={<StackHeader title={t('inspection.summaryTitle')} />}
-      footer={<Button label={t('inspection.sharePdf')} icon="share-outline" onPress={sharePdf} />}
+      footer={
+        <Button
+          label={t('conditionReport.share')}
+          icon="share-outline"
+          onPress={() => setIsSharing(true)}
+        />
+      }
       bottomBar={<DisclaimerBar />}
     >
       <TwoColumns
@@ -68,6 +70,7 @@ export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
           </>
         }
       />
+      {isSharing && <ConditionShareSheet request={detail} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }

@@ -1,21 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { DAMAGE_KINDS } from '@/domain/paint/paint';
 import type { NumberedFinding } from '@/domain/paint/paintNumbering';
 import type { PaintReport } from '@/domain/reports/report';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { usePaging } from '@/hooks/usePaging';
 import { joinDetails } from '@/i18n/localizer';
-import { describeConfidence, describePhoto, describeRepair } from '@/i18n/paintText';
-import { paintApi } from '@/store/paintApi';
+import { describeFinding, describeRepair } from '@/i18n/paintText';
 import { spacing } from '@/theme/tokens';
 
 import { FindingNumber } from './FindingNumber';
+import { FindingSheet } from './FindingSheet';
 import { AppText, Caption } from '../common/AppText';
-import { Button, IconButton } from '../common/Button';
-import { Card } from '../common/Card';
+import { IconButton } from '../common/Button';
+import { ListCard } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { Touchable } from '../common/Touchable';
+import { DefectThumbnail } from '../condition/DefectThumbnail';
 
 interface FindingListProps {
   report: PaintReport;
@@ -23,89 +25,63 @@ interface FindingListProps {
   onSelect: (finding: NumberedFinding) => void;
 }
 
-/** One card for each kind of damage, then one for the dismissed findings. */
 export function FindingList({ report, findings, onSelect }: FindingListProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const [setFindingDismissed] = paintApi.useSetFindingDismissedMutation();
-  const setDismissed = (findingId: string, isDismissed: boolean) =>
-    setFindingDismissed({ findingId, isDismissed }).unwrap();
-  const dismissedFindings = report.paintFindings.filter((finding) => finding.dismissedAt !== null);
+  const { visibleItems, hiddenCount, showMore } = usePaging(findings);
+  const [editedFinding, setEditedFinding] = useState<NumberedFinding | null>(null);
 
-  const renderFinding = (finding: NumberedFinding) => (
-    <Row key={finding.id}>
-      <Touchable
-        aria-label={joinDetails(
-          String(finding.number),
-          describeRepair(localizer, finding),
-          describePhoto(localizer, report, finding.photoIndex),
-          describeConfidence(localizer, finding),
-        )}
-        onPress={() => onSelect(finding)}
-        style={styles.finding}
-      >
-        <FindingNumber number={finding.number} kind={finding.kind} />
-        <Column fill gap={2}>
-          <AppText variant="small">{describeRepair(localizer, finding)}</AppText>
-          <Caption>
-            {joinDetails(
-              describePhoto(localizer, report, finding.photoIndex),
-              describeConfidence(localizer, finding),
-            )}
-          </Caption>
-        </Column>
-      </Touchable>
-      <IconButton
-        icon="eye-off-outline"
-        label={t('paint.dismiss', { number: finding.number })}
-        onPress={() => setDismissed(finding.id, true)}
-      />
-    </Row>
-  );
+  function renderFinding(finding: NumberedFinding) {
+    const { id, number, kind, box, photoIndex } = finding;
+    const photo = report.photos[photoIndex];
+    const title = describeFinding(localizer, finding);
+    const repair = describeRepair(localizer, finding, photo);
+    return (
+      <Row key={id} style={styles.row}>
+        <Touchable
+          aria-label={joinDetails(String(number), title, repair)}
+          onPress={() => onSelect(finding)}
+          style={styles.finding}
+        >
+          <View>
+            <DefectThumbnail photo={photo} box={box} icon="image-outline" />
+            <View style={styles.number}>
+              <FindingNumber number={number} kind={kind} />
+            </View>
+          </View>
+          <Column fill gap={2}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <Caption>{repair}</Caption>
+          </Column>
+        </Touchable>
+        <IconButton
+          icon="create-outline"
+          label={t('paint.correct', { number })}
+          onPress={() => setEditedFinding(finding)}
+        />
+      </Row>
+    );
+  }
 
   return (
     <>
-      {DAMAGE_KINDS.map((kind) => {
-        const kindFindings = findings.filter((finding) => finding.kind === kind);
-        if (kindFindings.length === 0) return null;
-        return (
-          <Card key={kind}>
-            <AppText role="heading" variant="bodyStrong">
-              {t(`paint.counts.${kind}`, { count: kindFindings.length })}
-            </AppText>
-            {kindFindings.map(renderFinding)}
-          </Card>
-        );
-      })}
-      {dismissedFindings.length > 0 && (
-        <Card style={styles.dismissed}>
-          <Caption role="heading">{t('paint.dismissed')}</Caption>
-          {dismissedFindings.map(({ id, kind, mediaId }) => (
-            <ListRow
-              key={id}
-              title={t(`paint.kinds.${kind}`)}
-              subtitle={describePhoto(
-                localizer,
-                report,
-                report.photos.findIndex((photo) => photo.id === mediaId),
-              )}
-              trailing={
-                <Button
-                  label={t('paint.restore')}
-                  variant="glass"
-                  size="small"
-                  onPress={() => setDismissed(id, false)}
-                />
-              }
-            />
-          ))}
-        </Card>
+      {findings.length > 0 && (
+        <ListCard>
+          {visibleItems.map(renderFinding)}
+          {hiddenCount > 0 && (
+            <ListRow title={t('paint.showMore', { hiddenCount })} onPress={showMore} />
+          )}
+        </ListCard>
+      )}
+      {editedFinding && (
+        <FindingSheet finding={editedFinding} onClose={() => setEditedFinding(null)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.cardGap },
   finding: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.cardGap },
-  dismissed: { gap: 0, paddingBottom: spacing.xs },
+  number: { position: 'absolute', top: -spacing.sm, left: -spacing.sm },
 });

@@ -40,10 +40,29 @@ export function scaleZoom(zoom: Zoom, factor: number, focus: Point, size: Size):
   );
 }
 
-/** Returns the zoom that centers `box` as far as the photo's edges allow. */
+/** Returns the zoom of `scale` that centers `box` as far as the photo's edges allow. */
+export function getCenteredZoom(box: Box, scale: number, size: Size): Zoom {
+  const limitedScale = Math.min(MAX_SCALE, scale);
+  const x = (0.5 - box.x - box.w / 2) * size.width * limitedScale;
+  const y = (0.5 - box.y - box.h / 2) * size.height * limitedScale;
+  return constrainZoom({ scale: limitedScale, x, y }, size);
+}
+
 export function getZoomForBox(box: Box, size: Size): Zoom {
-  const scale = Math.min(MAX_FOCUS_SCALE, FOCUS_COVERAGE / Math.max(box.w, box.h));
-  const x = (0.5 - box.x - box.w / 2) * size.width * scale;
-  const y = (0.5 - box.y - box.h / 2) * size.height * scale;
-  return constrainZoom({ scale, x, y }, size);
+  return getCenteredZoom(
+    box,
+    Math.min(MAX_FOCUS_SCALE, FOCUS_COVERAGE / Math.max(box.w, box.h)),
+    size,
+  );
+}
+
+/** Returns the part of the photo that `zoom` shows. */
+export function getVisibleBox({ scale, x, y }: Zoom, size: Size): Box {
+  const side = 1 / scale;
+  return {
+    x: 0.5 - side / 2 - (x / size.width) * side,
+    y: 0.5 - side / 2 - (y / size.height) * side,
+    w: side,
+    h: side,
+  };
 }

@@ -1,53 +1,98 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { fitInside } from '@/domain/common/geometry';
+import { isClipped } from '@/domain/engine/engine';
+import { isOpenSuggestion } from '@/domain/paint/paint';
 import { numberFindings } from '@/domain/paint/paintNumbering';
-import type { PaintReport, TireReport } from '@/domain/reports/report';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
+import type { TireReport } from '@/domain/reports/report';
+import type {
+  EngineReportDetail,
+  PaintReportDetail,
+  ReportDetail,
+} from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
-import { describePhoto, describeUncheckedZones } from '@/i18n/paintText';
+import {
+  describeFinding,
+  describeUncheckedZones,
+  listOpenDamage,
+  listPaintCaveats,
+} from '@/i18n/paintText';
 import { summarizeReport } from '@/i18n/reportText';
 import { listTireAdvice } from '@/i18n/tireText';
-import { backgroundGradient, colors, radii, spacing } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
+import { DAMAGE_COLORS } from '@/theme/tones';
 
-import { AppText, Caption, MaxFontScaleContext, Paragraph } from '../common/AppText';
-import { Card } from '../common/Card';
-import { Column, SplitRow } from '../common/Layout';
-import { StatusBadge } from '../common/Status';
+import { SummaryFrame } from './SummaryFrame';
+import { AppText, Caption } from '../common/AppText';
+import { Column } from '../common/Layout';
+import { StatusLabel } from '../common/Status';
 import { StoredPhoto } from '../common/StoredPhoto';
 import { ProbabilityList } from '../engine/ProbabilityList';
 import { Spectrogram } from '../engine/Spectrogram';
 import { FindingBoxes } from '../paint/FindingBoxes';
 import { TireDiagram } from '../tire/TireDiagram';
 
-const CARD_SIZE = { width: 312, height: 468 };
-const PHOTO_BOUNDS = { width: 254, height: 176 };
+const PHOTO_BOUNDS = { width: 254, height: 156 };
+const MAX_FINDING_COUNT = 3;
 
-function PaintEvidence({ report }: { report: PaintReport }) {
+function PaintEvidence({ detail }: { detail: PaintReportDetail }) {
   const localizer = useLocalizer();
+  const { report } = detail;
   const findings = numberFindings(report);
   const photoIndex =
     findings.at(0)?.photoIndex ?? report.photos.findIndex((photo) => photo.agingScore !== null);
   const photo = report.photos[photoIndex];
   const size = fitInside(photo, PHOTO_BOUNDS);
+  const hiddenCount = findings.length - MAX_FINDING_COUNT;
+  const caveats = [...listPaintCaveats(localizer, report), ...listOpenDamage(localizer, detail)];
   return (
-    <Column gap={spacing.xs} align="center">
+    <>
       <View style={[styles.photo, size]}>
         <StoredPhoto photo={photo} />
         <FindingBoxes
           findings={findings.filter((finding) => finding.photoIndex === photoIndex)}
+          suggestions={report.paintFindings.filter(
+            (finding) => finding.mediaId === photo.id && isOpenSuggestion(finding),
+          )}
           size={size}
         />
       </View>
-      <Caption align="center" numberOfLines={2}>
-        {joinDetails(
-          describePhoto(localizer, report, photoIndex),
-          describeUncheckedZones(localizer, report),
-        )}
-      </Caption>
-    </Column>
+      <Column gap={0}>
+        {findings.slice(0, MAX_FINDING_COUNT).map((finding) => (
+          <AppText
+            key={finding.id}
+            variant="captionStrong"
+            color={DAMAGE_COLORS[finding.kind]}
+            numberOfLines={1}
+          >
+            {joinDetails(String(finding.number), describeFinding(localizer, finding))}
+          </AppText>
+        ))}
+        <Caption numberOfLines={3}>
+          {joinDetails(
+            hiddenCount > 0 && localizer.t('sharing.more', { hiddenCount }),
+            ...caveats,
+            describeUncheckedZones(localizer, report),
+          )}
+        </Caption>
+      </Column>
+    </>
+  );
+}
+
+/** A distorted recording shows its cause instead of probabilities that it cannot support. */
+function EngineEvidence({ detail: { report, recording } }: { detail: EngineReportDetail }) {
+  const { t } = useLocalizer();
+  return (
+    <>
+      {recording && <Spectrogram recording={recording} imageHeight={88} />}
+      {isClipped(report) ? (
+        <StatusLabel text={t('engine.clippingCaveat')} tone="uncertain" isCompact />
+      ) : (
+        <ProbabilityList findings={report.engineFindings} isCompact />
+      )}
+    </>
   );
 }
 
@@ -63,61 +108,23 @@ function TireEvidence({ report: { tireReadings } }: { report: TireReport }) {
   );
 }
 
-/** The shared image. Its size is fixed, because tall snapshots come out blank. */
+/** The shared image of a report. */
 export function SummaryCard({ detail }: { detail: ReportDetail }) {
   const localizer = useLocalizer();
-  const { t } = localizer;
-  const { report } = detail;
-  const { headline, status, subtitle } = summarizeReport(localizer, detail);
-
+  const { type, note } = detail.report;
   return (
-    <MaxFontScaleContext value={1}>
-      <LinearGradient {...backgroundGradient} style={styles.card}>
-        <SplitRow>
-          <AppText variant="captionStrong" color={colors.accent}>
-            {joinDetails(t('common.appName'), t(`report.titles.${report.type}`))}
-          </AppText>
-          <StatusBadge {...status} />
-        </SplitRow>
-        <Column gap={0}>
-          <AppText variant="heading" numberOfLines={2}>
-            {headline}
-          </AppText>
-          <Paragraph variant="caption" numberOfLines={2}>
-            {subtitle}
-          </Paragraph>
-        </Column>
-        <Card style={styles.evidence}>
-          {detail.type === 'engine' && detail.recording && (
-            <Spectrogram recording={detail.recording} imageHeight={88} />
-          )}
-          {report.type === 'engine' && (
-            <ProbabilityList findings={report.engineFindings} isCompact />
-          )}
-          {report.type === 'paint' && <PaintEvidence report={report} />}
-          {report.type === 'tire' && <TireEvidence report={report} />}
-        </Card>
-        <Column gap={spacing.xs}>
-          {report.note ? (
-            <AppText variant="captionStrong" numberOfLines={2}>
-              {t('formats.labelAndText', { label: t('report.note'), text: report.note })}
-            </AppText>
-          ) : null}
-          <AppText variant="caption">{t('common.shortDisclaimer')}</AppText>
-        </Column>
-      </LinearGradient>
-    </MaxFontScaleContext>
+    <SummaryFrame
+      title={localizer.t(`report.titles.${type}`)}
+      verdict={summarizeReport(localizer, detail)}
+      note={note}
+    >
+      {detail.type === 'engine' && <EngineEvidence detail={detail} />}
+      {detail.type === 'paint' && <PaintEvidence detail={detail} />}
+      {detail.type === 'tire' && <TireEvidence report={detail.report} />}
+    </SummaryFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...CARD_SIZE, gap: spacing.sm, padding: spacing.md },
-  evidence: {
-    flex: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    overflow: 'hidden',
-    padding: spacing.cardGap,
-  },
-  photo: { overflow: 'hidden', borderRadius: radii.small },
+  photo: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.small },
 });

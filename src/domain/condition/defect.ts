@@ -6,6 +6,7 @@ import type { EngineFinding, EngineIssue } from '../engine/engine';
 import type { ChecklistAnswer, ChecklistItem } from '../inspection/checklist';
 import type { BodyArea } from '../paint/bodyAreas';
 import type { DamageKind, PaintFinding } from '../paint/paint';
+import type { PaintPhoto } from '../reports/report';
 import type { TirePosition } from '../tire/tire';
 import type { TireReading } from '../tire/tireReading';
 import type { Tire, TireAgeLimit } from '../tire/tireSets';
@@ -45,7 +46,7 @@ export interface PaintDefect extends DefectOf<PaintDefectSubject> {
   type: 'paint';
   /** The worst finding in the latest report that has any. */
   finding: PaintFinding;
-  photo: StoredImage;
+  photo: PaintPhoto;
 }
 
 export interface TreadDefect extends DefectOf<TireDefectSubject> {

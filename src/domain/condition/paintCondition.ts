@@ -117,11 +117,10 @@ function assessPanel(
   );
   const photo = findLatest(photos) ?? null;
   const defect = defects.find(({ subject }) => areAreasOverlapping(subject, area));
-  const defectPhoto = paintPhotos.find(({ id }) => id === defect?.photo.id);
-  if (defectPhoto) {
+  if (defect) {
     // The panel shows the date of its damage, but a clean recheck postpones its next check.
-    const { dueAt } = assessPart('attention', getPhotoSource(photo ?? defectPhoto), context);
-    return { ...area, photo, status: 'attention', source: getPhotoSource(defectPhoto), dueAt };
+    const { dueAt } = assessPart('attention', getPhotoSource(photo ?? defect.photo), context);
+    return { ...area, photo, status: 'attention', source: getPhotoSource(defect.photo), dueAt };
   }
   if (!photo) return { ...area, photo, ...UNCHECKED_PART };
 

@@ -32,10 +32,11 @@ export interface PaintFinding extends PaintDetection, BodyArea, Sequenced {
   id: string;
   reportId: string;
   mediaId: string;
+  /** `user` for a mark, and for a finding whose kind and depth the user has checked. */
   origin: (typeof FINDING_ORIGINS)[number];
   /** A weaker detection. It counts as damage only once `confirmedAt` is set. */
   isSuggestion: boolean;
-  /** When the user confirmed the finding, or corrected its kind or depth. */
+  /** When the user or a close-up confirmed the suggestion. */
   confirmedAt: number | null;
   dismissedAt: number | null;
 }

@@ -1,3 +1,6 @@
+import { sort } from 'd3-array';
+
+import { BODY_AREAS, isSameArea } from './bodyAreas';
 import { DAMAGE_KINDS, getActiveFindings, type PaintFinding } from './paint';
 import type { PaintReport } from '../reports/report';
 
@@ -8,18 +11,18 @@ export interface NumberedFinding extends PaintFinding {
   photoIndex: number;
 }
 
-/** Numbers the findings that are not dismissed, ordered by kind and then by photo. */
+/** Numbers the findings that count as damage: in walking order, then by photo and by kind. */
 export function numberFindings(report: PaintReport): NumberedFinding[] {
-  return getActiveFindings(report.paintFindings)
-    .map((finding) => ({
-      ...finding,
-      photoIndex: report.photos.findIndex((photo) => photo.id === finding.mediaId),
-    }))
-    .sort(
-      (first, second) =>
-        DAMAGE_KINDS.indexOf(first.kind) - DAMAGE_KINDS.indexOf(second.kind) ||
-        first.photoIndex - second.photoIndex ||
-        first.box.x - second.box.x,
-    )
-    .map((finding, index) => ({ ...finding, number: index + 1 }));
+  const photoIndexes = new Map(report.photos.map((photo, index) => [photo.id, index]));
+  const findings = getActiveFindings(report.paintFindings).map((finding) => ({
+    ...finding,
+    photoIndex: photoIndexes.get(finding.mediaId) ?? 0,
+  }));
+  return sort(
+    findings,
+    (finding) => BODY_AREAS.findIndex((area) => isSameArea(area, finding)),
+    (finding) => finding.photoIndex,
+    (finding) => DAMAGE_KINDS.indexOf(finding.kind),
+    (finding) => finding.box.x,
+  ).map((finding, index) => ({ ...finding, number: index + 1 }));
 }

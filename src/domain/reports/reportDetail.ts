@@ -1,4 +1,11 @@
-import type { AssessedReport, EngineReport, PaintReport, Recording, TireReport } from './report';
+import type {
+  AssessedReport,
+  EngineReport,
+  PaintPhoto,
+  PaintReport,
+  Recording,
+  TireReport,
+} from './report';
 import type { ChangeSummary } from './reportChanges';
 import type { RepairQuestion } from '../condition/repairQuestions';
 import type { DatedOdometer } from '../garage/odometer';
@@ -25,6 +32,8 @@ export interface EngineReportDetail extends CommonDetail {
 export interface PaintReportDetail extends CommonDetail {
   type: 'paint';
   report: AssessedReport<PaintReport>;
+  /** The latest photo of each panel before this report. */
+  earlierPhotos: PaintPhoto[];
   repairQuestions: RepairQuestion[];
 }
 

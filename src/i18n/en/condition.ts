@@ -91,8 +91,6 @@ export const conditionStrings = {
       title: 'Was it repaired?',
       message:
         'This photo does not show it, but the check can miss damage. It stays open until you answer.',
-      earlier: 'Before · {{date}}',
-      later: 'Now · {{date}}',
       repaired: 'Yes, repaired',
       stillThere: 'Still there',
     },

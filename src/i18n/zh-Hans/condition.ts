@@ -81,8 +81,6 @@ export const conditionStrings: Translation<typeof english> = {
     question: {
       title: '这处损伤修好了吗？',
       message: '这张照片中没有发现，但检测可能漏掉损伤。在你回答之前，它会保持待处理。',
-      earlier: '之前 · {{date}}',
-      later: '现在 · {{date}}',
       repaired: '已经修好',
       stillThere: '还在',
     },

@@ -1,3 +1,4 @@
+import type { Box } from '@/domain/common/geometry';
 import type { PaintDetection } from '@/domain/paint/paint';
 import type { PaintPhoto } from '@/domain/reports/report';
 
@@ -5,6 +6,8 @@ export type ReportRoutes = {
   Report: { reportId: string };
   MarkDamage: {
     photo: PaintPhoto;
+    /** The part of `photo` that the user has zoomed in on. */
+    visibleBox?: Box;
     /** An earlier finding that the user says is still there. */
     initialMark?: Pick<PaintDetection, 'kind' | 'box' | 'depthClass'>;
   };

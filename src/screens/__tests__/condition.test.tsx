@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { AppState } from 'react-native';
 
 import { getVehicle } from '@/services/garage/vehicles';
 
+import { openReport } from '../../../testing/openReport';
 import {
   createContextWithVehicle,
   emitLayouts,
@@ -107,7 +108,9 @@ describe('a recheck that does not find known damage', () => {
 describe('the odometer of a vehicle at 84,200 km', () => {
   async function openMistypedReport(odometer) {
     const { context, vehicleId } = await createContextWithVehicle({ odometer: 84_200 });
-    await renderAppAt(context, { reportId: await addEngineReport(context, { vehicleId, odometer }) });
+    await renderAppAt(context, {
+      reportId: await addEngineReport(context, { vehicleId, odometer }),
+    });
     await pressButton(/^Odometer/);
     return () => getVehicle(context, vehicleId);
   }
@@ -143,5 +146,34 @@ describe('the odometer of a vehicle at 84,200 km', () => {
     await pressButton(choice);
 
     expect(screen.getByLabelText('Odometer')).toHaveDisplayValue(expected);
+  });
+});
+
+describe('a shared image', () => {
+  it('names the cause of doubt about a clipped recording', async () => {
+    await openReport(addEngineReport, { isClipped: true });
+    await pressButton('Share report');
+
+    expect(
+      within(await screen.findByLabelText('Preview of the summary image')).getByText(/distorted/),
+    ).toBeOnTheScreen();
+  });
+
+  it('names where and what the paint damage is', async () => {
+    await openReport(addPaintReport, { photos: [HOOD_DENT] });
+    await pressButton('Share report');
+
+    expect(await screen.findByText('1 · Hood · Dent')).toBeOnTheScreen();
+  });
+
+  it('of the vehicle lists its worst defects', async () => {
+    await openDentedVehicle();
+    await pressButton(/^Condition report/);
+
+    expect(
+      within(await screen.findByLabelText('Preview of the summary image')).getByText(
+        /^1 · Hood · Dent/,
+      ),
+    ).toBeOnTheScreen();
   });
 });

@@ -15,6 +15,7 @@ import { CheckTiles } from '@/components/garage/CheckTiles';
 import { RecentReports } from '@/components/garage/RecentReports';
 import { VehiclePicture } from '@/components/garage/VehiclePicture';
 import { InspectionButton, LatestInspectionRow } from '@/components/inspection/InspectionEntry';
+import { ConditionReportRow } from '@/components/sharing/ConditionReportRow';
 import { TiresRow } from '@/components/tire/TiresRow';
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -91,6 +92,7 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
             <LatestInspectionRow vehicleId={vehicleId} />
             <ListCard>
               <TiresRow vehicleId={vehicleId} />
+              <ConditionReportRow overview={overview} />
             </ListCard>
           </>
         }

@@ -1,76 +1,72 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Paragraph } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { SectionHeader, StackHeader } from '@/components/common/Headers';
+import { StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
-import { OptionList } from '@/components/common/OptionList';
 import { Screen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { BoxEditor } from '@/components/paint/BoxEditor';
-import type { Box } from '@/domain/common/geometry';
-import {
-  DAMAGE_KINDS,
-  DEPTH_CLASSES,
-  type DamageKind,
-  type DepthClass,
-} from '@/domain/paint/paint';
+import { DamageFields, DEFAULT_DAMAGE, type Damage } from '@/components/paint/DamageFields';
+import { PhotoThumbnails } from '@/components/paint/PhotoThumbnails';
+import { FULL_BOX, type Box } from '@/domain/common/geometry';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeArea } from '@/i18n/areaText';
 import type { ScreenProps } from '@/navigation/routes';
+import { databaseApi } from '@/store/databaseApi';
 import { paintApi } from '@/store/paintApi';
 
-const INITIAL_BOX: Box = { x: 0.35, y: 0.35, w: 0.3, h: 0.3 };
+/** Returns a box in the middle of `visibleBox`, a third of its size. */
+function createInitialBox({ x, y, w, h }: Box): Box {
+  return { x: x + w / 3, y: y + h / 3, w: w / 3, h: h / 3 };
+}
 
-export function MarkDamageScreen({ route, navigation }: ScreenProps<'MarkDamage'>) {
-  const { t } = useTranslation();
-  const { photo, initialMark } = route.params;
+export function MarkDamageScreen({ route: { params }, navigation }: ScreenProps<'MarkDamage'>) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { initialMark, visibleBox = FULL_BOX } = params;
+  const { data: detail } = databaseApi.useGetReportDetailQuery(params.photo.reportId);
   const [addUserFinding, { isSuccess: isSaved }] = paintApi.useAddUserFindingMutation();
-  const [box, setBox] = useState(initialMark?.box ?? INITIAL_BOX);
-  const [kind, setKind] = useState<DamageKind>(initialMark?.kind ?? 'scratch');
-  const [scratchDepth, setScratchDepth] = useState<DepthClass>(
-    initialMark?.depthClass ?? 'base-coat',
-  );
+  const [photo, setPhoto] = useState(params.photo);
+  const [box, setBox] = useState(initialMark?.box ?? createInitialBox(visibleBox));
+  const [damage, setDamage] = useState<Damage>(initialMark ?? DEFAULT_DAMAGE);
 
   async function saveFinding() {
-    const depthClass = kind === 'scratch' ? scratchDepth : null;
-    await addUserFinding({ mediaId: photo.id, kind, box, depthClass }).unwrap();
+    await addUserFinding({
+      mediaId: photo.id,
+      box,
+      kind: damage.kind,
+      depthClass: damage.depthClass,
+    }).unwrap();
     navigation.goBack();
   }
 
   return (
     <Screen
-      header={<StackHeader isClosable title={t('markDamage.title')} />}
+      header={<StackHeader isClosable title={describeArea(localizer, photo)} />}
       footer={<Button label={t('markDamage.save')} disabled={isSaved} onPress={saveFinding} />}
     >
       <Paragraph align="center">{t('markDamage.hint')}</Paragraph>
       <TwoColumns
-        first={<BoxEditor photo={photo} kind={kind} box={box} onChange={setBox} />}
-        second={
+        first={
           <>
-            <SegmentedControl
-              isDense
-              label={t('markDamage.kind')}
-              segments={DAMAGE_KINDS.map((value) => ({ value, label: t(`paint.kinds.${value}`) }))}
-              value={kind}
-              onChange={setKind}
+            <BoxEditor
+              key={photo.id}
+              photo={photo}
+              initialVisibleBox={photo.id === params.photo.id ? visibleBox : FULL_BOX}
+              kind={damage.kind}
+              box={box}
+              onChange={setBox}
             />
-            {kind === 'scratch' && (
-              <>
-                <SectionHeader title={t('markDamage.depth')} />
-                <OptionList
-                  label={t('markDamage.depth')}
-                  options={DEPTH_CLASSES.map((value) => ({
-                    value,
-                    label: t(`paint.depthClasses.${value}.name`),
-                    description: t(`paint.depthClasses.${value}.test`),
-                  }))}
-                  value={scratchDepth}
-                  onChange={setScratchDepth}
-                />
-              </>
+            {detail?.type === 'paint' && (
+              <PhotoThumbnails
+                report={detail.report}
+                selectedIndex={detail.report.photos.findIndex(({ id }) => id === photo.id)}
+                onSelect={(index) => setPhoto(detail.report.photos[index])}
+              />
             )}
           </>
         }
+        second={<DamageFields value={damage} onChange={setDamage} />}
       />
     </Screen>
   );

@@ -8,7 +8,8 @@ import { createTreadProfile, orientDepths, roundDepth } from '@/domain/tire/tire
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';
 import type { Session } from '../database/openDatabase';
-import { media, paintFindings } from '../database/schema';
+import { media } from '../database/schema';
+import { insertPaintFindings } from '../paint/insertPaintFindings';
 import { upsertMeasurement } from '../reports/tireReadings';
 
 async function updatePhoto(
@@ -23,22 +24,10 @@ async function computePaintResult(
   context: ServiceContext,
   photo: Photo<PaintSubject>,
 ): Promise<ResultWriter> {
-  const { findings, agingScore } = await context.analyzers.paint(photo);
+  const analysis = await context.analyzers.paint(photo);
   return async (session, report) => {
-    const rows = findings.map((finding, index) => ({
-      ...finding,
-      id: `${photo.id}-${index}`,
-      reportId: report.id,
-      vehicleId: report.vehicleId,
-      mediaId: photo.id,
-      zone: photo.zone,
-      panel: photo.panel,
-      sequence: photo.sequence,
-      origin: 'model' as const,
-      isSuggestion: false,
-    }));
-    await updatePhoto(session, photo, { errorCode: null, agingScore });
-    if (rows.length > 0) await session.insert(paintFindings).values(rows);
+    await updatePhoto(session, photo, { errorCode: null, agingScore: analysis.agingScore });
+    await insertPaintFindings(session, report, photo, analysis);
     return null;
   };
 }

@@ -40,3 +40,36 @@ export function addUserFinding(
     });
   });
 }
+
+export async function confirmSuggestion(
+  { database, sequenceClock }: ServiceContext,
+  findingId: string,
+): Promise<void> {
+  const { measuredAt: confirmedAt, sequence } = sequenceClock.getMeasurementTime();
+  await database.write((session) =>
+    session
+      .update(paintFindings)
+      .set({ confirmedAt, sequence })
+      .where(eq(paintFindings.id, findingId)),
+  );
+}
+
+/** The finding becomes the user's own, so its depth no longer reads as an estimate. */
+export async function correctFinding(
+  { database }: ServiceContext,
+  {
+    findingId,
+    kind,
+    depthClass,
+  }: Pick<PaintFinding, 'kind' | 'depthClass'> & { findingId: string },
+): Promise<void> {
+  const columns = {
+    kind,
+    depthClass,
+    origin: 'user' as const,
+    ...(kind !== 'aging' && { agingScore: null }),
+  };
+  await database.write((session) =>
+    session.update(paintFindings).set(columns).where(eq(paintFindings.id, findingId)),
+  );
+}

@@ -28,7 +28,7 @@ export async function selectEngineSummary(vehicleScope: EvidenceScope, report: E
   return summarizeEngineChanges(computeEngineCondition(history, UNAGED_CONTEXT), report);
 }
 
-export async function selectPaintSummary(vehicleScope: EvidenceScope, report: PaintReport) {
+export async function selectPaintComparison(vehicleScope: EvidenceScope, report: PaintReport) {
   const scope = limitScope(vehicleScope, report);
   const { session, resolutions } = scope;
   const history = { ...(await selectPaintEvidence(scope)), resolutions };
@@ -46,7 +46,10 @@ export async function selectPaintSummary(vehicleScope: EvidenceScope, report: Pa
     );
   const condition = computePaintCondition(history, UNAGED_CONTEXT);
   const dismissedSubjects = dismissedRows.map(getPaintSubject);
-  return summarizePaintChanges({ condition, resolutions, dismissedSubjects }, report);
+  return {
+    changeSummary: summarizePaintChanges({ condition, resolutions, dismissedSubjects }, report),
+    earlierPhotos: condition.panels.flatMap(({ photo }) => photo ?? []),
+  };
 }
 
 export function getTireSummary(report: TireReport, tireWear: WearByPosition) {

@@ -8,7 +8,7 @@ import type { Vehicle } from '@/domain/garage/vehicle';
 import type { PaintReport, Report } from '@/domain/reports/report';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 
-import { getTireSummary, selectEngineSummary, selectPaintSummary } from './changeSummary';
+import { getTireSummary, selectEngineSummary, selectPaintComparison } from './changeSummary';
 import { selectRecording } from './recordings';
 import { selectAssessedReports } from '../condition/assessedReports';
 import type { EvidenceScope } from '../condition/evidenceScope';
@@ -74,7 +74,7 @@ export function getReportDetail(
           type: report.type,
           report,
           repairQuestions: await selectRepairQuestions(scope, report),
-          changeSummary: await selectPaintSummary(scope, report),
+          ...(await selectPaintComparison(scope, report)),
         };
       case 'tire': {
         const tireWear = await selectTireWear(session, report);

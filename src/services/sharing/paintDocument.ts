@@ -1,17 +1,18 @@
-import { fitInside, toPixelRectangle, type Size } from '@/domain/common/geometry';
-import { clamp } from '@/domain/common/numbers';
+import { assessPaintReport } from '@/domain/condition/reportCondition';
+import { isOpenSuggestion } from '@/domain/paint/paint';
 import { numberFindings, type NumberedFinding } from '@/domain/paint/paintNumbering';
-import { getReportAgingScore, type PaintReport } from '@/domain/reports/report';
+import { getReportAgingScore, type PaintPhoto, type PaintReport } from '@/domain/reports/report';
 import type { PaintReportDetail } from '@/domain/reports/reportDetail';
-import type { Localizer } from '@/i18n/localizer';
+import { joinDetails, type Localizer } from '@/i18n/localizer';
 import {
   describeAging,
-  describeConfidence,
   describePhoto,
   describeRepair,
   describeUncheckedZones,
+  listOpenDamage,
+  listPaintCaveats,
 } from '@/i18n/paintText';
-import { colors } from '@/theme/tokens';
+import { listReportPins } from '@/theme/conditionMap';
 import { DAMAGE_COLORS } from '@/theme/tones';
 
 import {
@@ -23,58 +24,66 @@ import {
   renderStatus,
   type DocumentContext,
 } from './documentParts';
+import { requestThumbnail, requestWholePhoto, type PhotoRequest } from './embedPhotos';
+import { renderMap } from './mapDocument';
 import { markup, type Markup } from './markup';
+import { renderMarkedPhoto, renderThumbnailGrid } from './photoParts';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
 
-const PHOTO_BOUNDS = { width: 360, height: 290 };
-const NUMBER_RADIUS = 9;
-
-function renderBox({ box, kind, number }: NumberedFinding, size: Size): Markup {
-  const { left, top, width, height } = toPixelRectangle(box, size);
-  const x = clamp(left - NUMBER_RADIUS / 2, NUMBER_RADIUS, size.width - NUMBER_RADIUS);
-  const y = clamp(top - NUMBER_RADIUS / 2, NUMBER_RADIUS, size.height - NUMBER_RADIUS);
-  return markup`
-    <rect x="${left}" y="${top}" width="${width}" height="${height}" rx="3"
-      fill="none" stroke="${DAMAGE_COLORS[kind]}" stroke-width="2" />
-    <circle cx="${x}" cy="${y}" r="${NUMBER_RADIUS}" fill="${DAMAGE_COLORS[kind]}" />
-    <text x="${x}" y="${y + 4}" text-anchor="middle" font-size="11" font-weight="700">${number}</text>`;
+/** A rejected photo is in neither list, because it can show anything, unless the user marked it. */
+function splitPhotos({ photos, paintFindings }: PaintReport) {
+  const isMarked = (photo: PaintPhoto) =>
+    paintFindings.some(({ mediaId, dismissedAt }) => mediaId === photo.id && dismissedAt === null);
+  return {
+    markedPhotos: photos.filter(isMarked),
+    cleanPhotos: photos.filter((photo) => photo.agingScore !== null && !isMarked(photo)),
+  };
 }
 
-function renderFinding(localizer: Localizer, finding: NumberedFinding): Markup {
+export function requestPaintPhotos(report: PaintReport): PhotoRequest[] {
+  const { markedPhotos, cleanPhotos } = splitPhotos(report);
+  return [
+    ...markedPhotos.map(requestWholePhoto),
+    ...cleanPhotos.map((photo) => requestThumbnail(photo)),
+  ];
+}
+
+function renderFinding(localizer: Localizer, finding: NumberedFinding, photo: PaintPhoto): Markup {
   return markup`
     <div class="row top finding">
       <span class="number" style="background: ${DAMAGE_COLORS[finding.kind]}">${finding.number}</span>
       <p class="fill">
-        <b>${localizer.t(`paint.kinds.${finding.kind}`)}</b>
-        <span class="muted">${describeConfidence(localizer, finding)}</span><br />
-        ${describeRepair(localizer, finding)}
+        <b>${localizer.t(`paint.kinds.${finding.kind}`)}</b><br />
+        ${describeRepair(localizer, finding, photo)}
       </p>
     </div>`;
 }
 
 function renderPhoto(
-  { localizer, photoUris }: DocumentContext,
+  context: DocumentContext,
   report: PaintReport,
-  photoIndex: number,
-  findings: NumberedFinding[],
+  photo: PaintPhoto,
+  allFindings: readonly NumberedFinding[],
 ): Markup {
+  const { localizer, photoUris } = context;
   const { t } = localizer;
-  const photo = report.photos[photoIndex];
-  const size = fitInside(photo, PHOTO_BOUNDS);
-  const dataUri = photoUris.get(photo.id);
-  const emptyResult = photo.agingScore === null ? t('status.unchecked') : t('paint.noDamage');
+  const findings = allFindings.filter(({ mediaId }) => mediaId === photo.id);
+  const suggestions = report.paintFindings.filter(
+    (finding) => finding.mediaId === photo.id && isOpenSuggestion(finding),
+  );
+  const boxes = [
+    ...findings,
+    ...suggestions.map((suggestion) => ({ ...suggestion, isDashed: true })),
+  ];
   return markup`
     <section class="card">
       <div class="row top">
-        <svg class="photo" width="${size.width}" height="${size.height}" style="background: ${colors.textSecondary}">
-          ${dataUri && markup`<image href="${dataUri}" width="100%" height="100%" preserveAspectRatio="none" />`}
-          ${findings.map((finding) => renderBox(finding, size))}
-        </svg>
+        ${renderMarkedPhoto(context, photo, boxes)}
         <div class="fill">
-          <h2>${describePhoto(localizer, report, photoIndex)}</h2>
-          ${!dataUri && markup`<p class="muted">${t('errors.MEDIA_MISSING.title')}</p>`}
-          ${findings.length === 0 && renderParagraph(emptyResult)}
-          ${findings.map((finding) => renderFinding(localizer, finding))}
+          <h2>${describePhoto(localizer, report, report.photos.indexOf(photo))}</h2>
+          ${!photoUris.has(photo.id) && markup`<p class="muted">${t('errors.MEDIA_MISSING.title')}</p>`}
+          ${findings.map((finding) => renderFinding(localizer, finding, photo))}
+          ${suggestions.map(({ kind }) => markup`<p class="finding uncertain">${joinDetails(t('paint.suggestion.title'), t(`paint.suggestion.kinds.${kind}`))}</p>`)}
         </div>
       </div>
     </section>`;
@@ -91,24 +100,31 @@ function renderAging(localizer: Localizer, agingScore: number): Markup {
 
 export async function renderPaintBody(
   context: DocumentContext,
-  { report }: PaintReportDetail,
+  detail: PaintReportDetail,
 ): Promise<Markup> {
   const { localizer } = context;
   const { t } = localizer;
+  const { report } = detail;
   const findings = numberFindings(report);
+  const paint = assessPaintReport(report);
   const agingScore = getReportAgingScore(report);
   const uncheckedZones = describeUncheckedZones(localizer, report);
-  const photos: Markup[] = [];
-  for (const index of report.photos.keys()) {
-    const photoFindings = findings.filter((finding) => finding.photoIndex === index);
-    photos.push(renderPhoto(context, report, index, photoFindings));
+  const { markedPhotos, cleanPhotos } = splitPhotos(report);
+  const photoCards: Markup[] = [];
+  for (const photo of markedPhotos) {
+    photoCards.push(renderPhoto(context, report, photo, findings));
     await yieldAfterTimeSlice();
   }
   const advice = renderCard(t('report.whatToDo'), renderParagraph(t('paint.noDamageAdvice')));
   return markup`
     ${renderPhotoErrors(localizer, report)}
-    ${uncheckedZones && renderNotice(uncheckedZones)}
+    ${[...listPaintCaveats(localizer, report), ...listOpenDamage(localizer, detail)].map(renderNotice)}
+    <section class="card">
+      ${renderMap(localizer, { paint }, listReportPins(paint.defects, findings))}
+      ${uncheckedZones && markup`<p class="muted center">${uncheckedZones}</p>`}
+    </section>
+    ${photoCards}
+    ${renderThumbnailGrid(context, cleanPhotos)}
     ${agingScore !== null && renderAging(localizer, agingScore)}
-    ${photos}
     ${findings.length === 0 && advice}`;
 }

@@ -1,27 +1,12 @@
-import type { CheckType } from '@/domain/common/check';
-import { getSellerQuestions } from '@/domain/condition/sellerQuestions';
 import type { Vehicle } from '@/domain/garage/vehicle';
-import { type InspectionDetail } from '@/domain/inspection/inspection';
 import type { ChangeSummary } from '@/domain/reports/reportChanges';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { describeChange } from '@/i18n/changeText';
-import {
-  describeCheckResult,
-  describeCheckStatus,
-  describeMissingParts,
-} from '@/i18n/conditionText';
-import { summarizeInspection } from '@/i18n/inspectionText';
 import { joinDetails, type Localizer } from '@/i18n/localizer';
 import { summarizeReport, type VerdictText } from '@/i18n/reportText';
 import { describeModel } from '@/i18n/vehicleText';
 
-import {
-  renderCard,
-  renderNotice,
-  renderParagraph,
-  renderStatus,
-  type DocumentContext,
-} from './documentParts';
+import { renderCard, renderParagraph, renderStatus, type DocumentContext } from './documentParts';
 import { DOCUMENT_STYLES } from './documentStyles';
 import { renderEngineBody } from './engineDocument';
 import { markup, type Markup } from './markup';
@@ -89,43 +74,8 @@ export async function renderReportArticle(
   });
 }
 
-function renderCheck(
-  localizer: Localizer,
-  { condition }: InspectionDetail,
-  type: CheckType,
-): Markup {
-  const check = condition[type];
-  return markup`
-    <section class="card">
-      <div class="row">
-        <h2>${localizer.t(`checks.${type}`)}</h2>
-        ${renderStatus(describeCheckStatus(localizer, type, check))}
-      </div>
-      ${check.source && renderParagraph(describeCheckResult(localizer, condition, type).text)}
-    </section>`;
-}
-
-export function renderInspectionArticle(localizer: Localizer, detail: InspectionDetail): Markup {
-  const { t } = localizer;
-  const { vehicle } = detail;
-  const questions = getSellerQuestions(detail).map((question) =>
-    renderParagraph(t(`seller.questions.${question}`)),
-  );
-  const missingParts = describeMissingParts(localizer, detail.condition);
-  const questionsTitle = t('seller.title', { nickname: vehicle.nickname });
-  return renderArticle(localizer, {
-    title: t('inspection.title'),
-    vehicle,
-    verdict: summarizeInspection(localizer, detail),
-    body: markup`
-      ${detail.condition.applicableChecks.map((type) => renderCheck(localizer, detail, type))}
-      ${missingParts && renderNotice(missingParts)}
-      ${questions.length > 0 && renderCard(questionsTitle, questions)}`,
-  });
-}
-
 /** The content security policy confines the document to its embedded images and styles. */
-export function renderDocument({ t, language }: Localizer, articles: Markup[]): string {
+export function renderDocument({ t, language }: Localizer, article: Markup): string {
   return markup`<!DOCTYPE html>
     <html lang="${language}">
       <head>
@@ -135,6 +85,6 @@ export function renderDocument({ t, language }: Localizer, articles: Markup[]): 
         <title>${t('common.appName')}</title>
         ${DOCUMENT_STYLES}
       </head>
-      <body>${articles}</body>
+      <body>${article}</body>
     </html>`.fragments.join('');
 }

@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import { createBoxBetween, FULL_BOX } from '@/domain/common/geometry';
 
 import { assertProperty } from '../../../../testing/assertProperty';
-import { constrainZoom, getZoomForBox, NO_ZOOM, scaleZoom } from '../zoom';
+import {
+  getCenteredZoom,
+  getVisibleBox,
+  constrainZoom,
+  getZoomForBox,
+  NO_ZOOM,
+  scaleZoom,
+} from '../zoom';
 
 const SIZE = { width: 400, height: 300 };
 const anyFraction = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
@@ -64,5 +71,15 @@ describe('getZoomForBox', () => {
         return Math.min(start.x, start.y, SIZE.width - end.x, SIZE.height - end.y) > -0.001;
       }),
     );
+  });
+});
+
+describe('getVisibleBox', () => {
+  it('returns the box that a zoom was centered on', () => {
+    const [box, size] = [
+      { x: 0.5, y: 0.25, w: 0.25, h: 0.25 },
+      { width: 400, height: 300 },
+    ];
+    expect(getVisibleBox(getCenteredZoom(box, 4, size), size)).toEqual(box);
   });
 });

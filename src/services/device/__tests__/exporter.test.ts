@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
@@ -10,10 +11,14 @@ jest.mock('expo-print', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-it('prints on A4 instead of the default Letter', async () => {
+it.each([
+  ['DE', 595, 842],
+  ['US', 612, 792],
+])('prints on the paper of the region %s', async (regionCode, width, height) => {
+  jest.mocked(getLocales).mockReturnValueOnce([{ regionCode }]);
   await exporter.printPdf('<p>Report</p>');
-  expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ html: '<p>Report</p>', width: 595, height: 842 }),
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ html: '<p>Report</p>', width, height }),
   );
 });
 

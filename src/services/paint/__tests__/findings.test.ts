@@ -48,3 +48,20 @@ describe('addUserFinding', () => {
     });
   });
 });
+
+describe('a later photo with a dent', () => {
+  it.each([
+    ['front', expect.any(Number)],
+    ['hood', null],
+  ])(
+    'of the %s sets the confirmation of a suggested dent in front to %s',
+    async (zone, expected) => {
+      const photos = [{ suggestions: [{ kind: 'dent' }] }, { zone, findings: [{ kind: 'dent' }] }];
+      const { paintFindings } = await loadReport(
+        context,
+        await addPaintReport(context, { vehicleId, photos }),
+      );
+      expect(paintFindings.find(({ isSuggestion }) => isSuggestion).confirmedAt).toEqual(expected);
+    },
+  );
+});

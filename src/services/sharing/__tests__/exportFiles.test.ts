@@ -59,6 +59,26 @@ describe('createReportPdf', () => {
     expect((await printHtml()).match(/src="data:image\/jpeg;base64,/g)).toHaveLength(2);
   });
 
+  it.each([
+    ['paint', addPaintReport, [{}, { carProbability: 0 }]],
+    ['tire', addTireReport, { FL: {}, FR: { treadProbability: 0 } }],
+  ])('never embeds a rejected %s photo', async (_type, addReport, photos) => {
+    const { context, printHtml } = await prepareReport(addReport, { photos });
+    const encodeDataUri = jest.spyOn(context.imageDecoder, 'encodeDataUri');
+    await printHtml();
+
+    expect(encodeDataUri).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives no depth, but the cause, for a scratch on a dark photo', async () => {
+    const { context, printHtml } = await prepareReport(addPaintReport, {
+      photos: [{ findings: [{ kind: 'scratch' }] }],
+    });
+    await context.sqlite.query("UPDATE media SET qualityIssue = 'dark'");
+
+    expect(await printHtml()).toContain('Depth uncertain: the photo is too dark');
+  });
+
   it('leaves out a dismissed finding', async () => {
     const { context, reportId, printHtml } = await prepareReport(addPaintReport, ONE_DENT);
     const { report } = await getReportDetail(context, reportId);
