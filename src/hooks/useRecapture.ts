@@ -1,6 +1,6 @@
 import type { PhotoSubject } from '@/domain/capture/photo';
-import { canAmendReport, type Report } from '@/domain/reports/report';
-import { CAPTURE_ROUTES } from '@/navigation/routes';
+import type { Report } from '@/domain/reports/report';
+import { CAPTURE_ROUTES, getSubjectParams } from '@/navigation/routes/capture';
 
 import { useAppNavigation } from './useAppNavigation';
 
@@ -10,9 +10,7 @@ export function useRecapture(report: Report) {
   return (subject: PhotoSubject) =>
     navigation.push(CAPTURE_ROUTES[report.type], {
       vehicleId: report.vehicleId,
-      amendedReportId: canAmendReport(report, Date.now()) ? report.id : undefined,
-      ...(subject.type === 'paint'
-        ? { initialArea: { zone: subject.zone, panel: subject.panel } }
-        : { initialPosition: subject.tirePosition }),
+      amendedReportId: report.id,
+      ...getSubjectParams(subject),
     });
 }

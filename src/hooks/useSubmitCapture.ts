@@ -24,8 +24,7 @@ export function useSubmitCapture(params: CaptureParams, leaveGuard: LeaveGuard) 
 
   async function saveContent(content: CaptureContent, reading: OdometerReading): Promise<string> {
     if (amendedReportId && content.type !== 'engine') {
-      await amendReport({ reportId: amendedReportId, content }).unwrap();
-      return amendedReportId;
+      return amendReport({ vehicleId, reportId: amendedReportId, content }).unwrap();
     }
     const inspectionId = inspection?.id ?? null;
     return saveCapture({
@@ -42,7 +41,8 @@ export function useSubmitCapture(params: CaptureParams, leaveGuard: LeaveGuard) 
     isSubmitted.current = true;
 
     leaveGuard.disableGuard();
-    if (inspection || amendedReportId) navigation.goBack();
+    const isShownBehind = !params.isResumed && (inspection || reportId === amendedReportId);
+    if (isShownBehind) navigation.goBack();
     else navigation.replace('Report', { reportId });
 
     if (content.type === 'engine') {

@@ -1,11 +1,13 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type Action, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createEmptyDraft, hasDraftKey, type Draft, type DraftKey } from '@/domain/capture/draft';
+import { createEmptyDraft, hasDraftKey, isDraftEmpty, type Draft, type DraftKey } from '@/domain/capture/draft';
 import type { Photo, PhotoSubject } from '@/domain/capture/photo';
 import type { PhotoSide, TirePosition } from '@/domain/tire/tire';
 import type { ManualMeasurement } from '@/domain/tire/tireReading';
 
 import { databaseApi } from './databaseApi';
+
+const SLICE_NAME = 'drafts';
 
 type DraftAction<Payload> = PayloadAction<{ key: DraftKey } & Payload>;
 
@@ -28,12 +30,17 @@ function removeDraft(drafts: Draft[], { payload: key }: PayloadAction<DraftKey>)
   return drafts.filter((draft) => !hasDraftKey(draft, key));
 }
 
+function isDraftAction({ type }: Action): boolean {
+  return type.startsWith(`${SLICE_NAME}/`);
+}
+
 export const draftsSlice = createSlice({
-  name: 'drafts',
+  name: SLICE_NAME,
   initialState: [] as Draft[],
   reducers: {
-    photoAdded(drafts, { payload }: DraftAction<{ photo: Photo }>) {
+    photoAdded(drafts, { payload }: DraftAction<{ photo: Photo; replacedPhotoId?: string | null }>) {
       const draft = findOrCreateDraft(drafts, payload.key);
+      draft.photos = draft.photos.filter((photo) => photo.id !== payload.replacedPhotoId);
       if (payload.photo.type === 'tire') clearPosition(draft, payload.photo.tirePosition);
       draft.photos.push(payload.photo);
     },
@@ -54,6 +61,9 @@ export const draftsSlice = createSlice({
     positionCleared(drafts, { payload }: DraftAction<{ position: TirePosition }>) {
       clearPosition(findOrCreateDraft(drafts, payload.key), payload.position);
     },
+    odometerTextChanged(drafts, { payload }: DraftAction<{ text: string }>) {
+      findOrCreateDraft(drafts, payload.key).odometerText = payload.text;
+    },
     pendingImportChanged(drafts, { payload }: DraftAction<{ subject: PhotoSubject | null }>) {
       findOrCreateDraft(drafts, payload.key).pendingImport = payload.subject;
     },
@@ -66,6 +76,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     const { deleteAllData, deleteVehicle } = databaseApi.endpoints;
+    builder.addMatcher(isDraftAction, (drafts) => drafts.filter((draft) => !isDraftEmpty(draft)));
     builder.addMatcher(deleteAllData.matchFulfilled, () => []);
     builder.addMatcher(deleteVehicle.matchFulfilled, (drafts, { meta }) =>
       drafts.filter((draft) => draft.vehicleId !== meta.arg.originalArgs),

@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,19 +21,26 @@ interface AnalyzeBarProps {
   params: CaptureParams;
   label: string;
   disabled?: boolean;
+  /** The odometer field as it was left, and the handler that keeps it. */
+  initialOdometerText?: string;
+  onOdometerTextChange?: (text: string) => void;
   onAnalyze: (reading: OdometerReading) => Promise<void>;
 }
 
 /** The optional odometer field and the Analyse button. */
-export function AnalyzeBar({ vehicle, params, label, disabled, onAnalyze }: AnalyzeBarProps) {
+export function AnalyzeBar(props: AnalyzeBarProps) {
+  const { vehicle, params, label, disabled, initialOdometerText = '', onAnalyze } = props;
   const { t } = useTranslation();
   const { odoUnit } = vehicle;
-  const form = useSchemaForm(createOdometerFormSchema, { odometer: '', odoUnit });
+  const form = useSchemaForm(createOdometerFormSchema, { odometer: initialOdometerText, odoUnit });
+  const odometerText = useWatch({ control: form.control, name: 'odometer' });
+  const reportOdometerText = useEffectEvent((text: string) => props.onOdometerTextChange?.(text));
+  useEffect(() => reportOdometerText(odometerText), [odometerText]);
   const { submitReading, confirmation } = useOdometerConfirmation(vehicle, onAnalyze);
 
   // An inspection has one reading for all its checks, and an amended report keeps its own.
   if (params.inspection || params.amendedReportId) {
-    const reading = params.inspection?.reading ?? { odometer: null, odoUnit };
+    const reading = { odometer: null, odoUnit };
     return <Button label={label} disabled={disabled} onPress={() => onAnalyze(reading)} />;
   }
   return (

@@ -1,10 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWindowClass } from '@/hooks/useLayout';
-import { backgroundGradient, colors, spacing } from '@/theme/tokens';
+import { getPreviewSize } from '@/domain/capture/preview';
+import { useMeasuredLayout, useWindowClass } from '@/hooks/useLayout';
+import { cameraColors } from '@/theme/camera';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { DIAGRAM_FONT_SCALE, MaxFontScaleContext } from '../common/AppText';
 import { Column } from '../common/Layout';
@@ -14,57 +21,72 @@ const SIDE_PANEL_WIDTH = 360;
 interface CameraLayoutProps {
   preview: ReactNode;
   header: ReactNode;
+  /** Fills the center of the preview that neither the header nor the controls cover. */
   viewfinder: ReactNode;
   controls: ReactNode;
   onPreviewLayout: (event: LayoutChangeEvent) => void;
-  /** The viewfinder's parent starts at the preview's origin, so both layouts share coordinates. */
+  /** The position is relative to the preview. */
   onViewfinderLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** A full-bleed preview with the controls on a scrim: below it on a phone, beside it on a tablet. */
+/** A preview in the sensor's shape on a dark ground, with the controls below or beside it. */
 export function CameraLayout(props: CameraLayoutProps) {
   const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
   const { isWide, isShort } = useWindowClass();
-  const scrim = props.preview ? styles.scrim : null;
-  const gap = isShort ? spacing.sm : spacing.cardGap;
+  const [freeSize, handleFreeLayout] = useMeasuredLayout();
+  const isLandscape = isWide && window.width > window.height;
+  const previewSize = freeSize && getPreviewSize(freeSize, { isWide, isLandscape });
+  const gap = isShort ? spacing.xs : spacing.sm;
 
   return (
-    <LinearGradient {...backgroundGradient} style={styles.fill}>
-      <View style={StyleSheet.absoluteFill} onLayout={props.onPreviewLayout}>
-        {props.preview}
-      </View>
-      <MaxFontScaleContext value={DIAGRAM_FONT_SCALE}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, isWide && styles.wide]}>
-          <View style={styles.viewfinderColumn}>
-            <View style={[styles.header, scrim, { paddingTop: insets.top }]}>{props.header}</View>
-            <View style={styles.viewfinder} onLayout={props.onViewfinderLayout}>
-              {props.viewfinder}
+    <MaxFontScaleContext value={DIAGRAM_FONT_SCALE}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.ground, isLandscape && styles.row]}>
+        <View style={styles.fill}>
+          <View style={[styles.bar, styles.header, { paddingTop: insets.top }]}>
+            {props.header}
+          </View>
+          <View style={styles.freeSpace} onLayout={handleFreeLayout}>
+            <View
+              style={[styles.preview, previewSize ?? StyleSheet.absoluteFill]}
+              onLayout={props.onPreviewLayout}
+            >
+              {props.preview}
+              <View
+                style={[styles.viewfinder, { maxHeight: freeSize?.height }]}
+                onLayout={props.onViewfinderLayout}
+              >
+                {props.viewfinder}
+              </View>
             </View>
           </View>
+        </View>
+        <View style={[styles.bar, styles.controlBar, isLandscape && styles.sidePanel]}>
           <Column
-            gap={isWide ? spacing.xl : gap}
+            gap={isWide ? spacing.lg : gap}
             style={[
               styles.controls,
-              scrim,
-              isWide && styles.sidePanel,
-              { paddingTop: gap, paddingBottom: insets.bottom + gap },
+              { paddingTop: spacing.sm, paddingBottom: insets.bottom + (isWide ? spacing.lg : spacing.sm) },
             ]}
           >
             {props.controls}
           </Column>
-        </KeyboardAvoidingView>
-      </MaxFontScaleContext>
-    </LinearGradient>
+        </View>
+      </KeyboardAvoidingView>
+    </MaxFontScaleContext>
   );
 }
 
 const styles = StyleSheet.create({
+  ground: { flex: 1, overflow: 'hidden', backgroundColor: cameraColors.ground },
+  row: { flexDirection: 'row' },
   fill: { flex: 1 },
-  wide: { flexDirection: 'row' },
-  scrim: { backgroundColor: colors.scrim },
-  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  viewfinderColumn: { flex: 1, overflow: 'hidden' },
+  bar: { zIndex: 1, backgroundColor: cameraColors.bar },
+  header: { paddingHorizontal: spacing.screen },
+  freeSpace: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  preview: { position: 'absolute', justifyContent: 'center', overflow: 'hidden' },
   viewfinder: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  controls: { paddingHorizontal: spacing.md },
-  sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'center' },
+  controlBar: { alignItems: 'center', justifyContent: 'center' },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+  controls: { width: '100%', maxWidth: sizes.narrowContentMaxWidth, paddingHorizontal: spacing.md },
 });

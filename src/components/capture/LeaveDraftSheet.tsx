@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftKey } from '@/domain/capture/draft';
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
+import type { PhotoImporter } from '@/hooks/usePhotoImport';
 import { useAppDispatch } from '@/hooks/useStore';
 import { draftActions } from '@/store/draftsSlice';
 
@@ -9,11 +10,18 @@ import { Paragraph } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 
-export function LeaveDraftSheet({ draftKey, guard }: { draftKey: DraftKey; guard: LeaveGuard }) {
+interface LeaveDraftSheetProps {
+  draftKey: DraftKey;
+  importer: PhotoImporter;
+  guard: LeaveGuard;
+}
+
+export function LeaveDraftSheet({ draftKey, importer, guard }: LeaveDraftSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
   function discardDraft() {
+    importer.cancelImport();
     guard.confirmLeave();
     dispatch(draftActions.draftDiscarded(draftKey));
   }
@@ -21,7 +29,7 @@ export function LeaveDraftSheet({ draftKey, guard }: { draftKey: DraftKey; guard
   return (
     <BottomSheet title={t('capture.leaveTitle')} onClose={guard.cancelLeave}>
       <Paragraph variant="body">{t('capture.leaveMessage')}</Paragraph>
-      <Button label={t('capture.keepDraft')} onPress={guard.confirmLeave} />
+      <Button label={t(importer.isImporting ? 'capture.importing' : 'capture.keepDraft')} disabled={importer.isImporting} onPress={guard.confirmLeave} />
       <Button label={t('common.discard')} variant="outline" onPress={discardDraft} />
     </BottomSheet>
   );

@@ -9,11 +9,13 @@ import type { Vehicle } from '@/domain/garage/vehicle';
 import { useCamera } from '@/hooks/useCamera';
 import { useMeasuredLayout } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { usePhotoImport, type PhotoOrigin } from '@/hooks/usePhotoImport';
 import { useServices } from '@/hooks/useServices';
 import { useSubmitCapture } from '@/hooks/useSubmitCapture';
 import type { CaptureParams } from '@/navigation/routes';
-import type { PreviewGuide } from '@/services/capture/importPhoto';
+import { createPreviewGuide, type PreviewGuide } from '@/domain/capture/preview';
+import { useAppDispatch } from '@/hooks/useStore';
+import { draftActions } from '@/store/draftsSlice';
 import type { CameraHandle } from '@/services/services';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -21,8 +23,7 @@ import { AnalyzeBar } from './AnalyzeBar';
 import { CameraAction, type CameraActionProps } from './CameraAction';
 import { CameraLayout } from './CameraLayout';
 import { CameraProblemNotice } from './CameraProblemNotice';
-import { LeaveDraftSheet } from './LeaveDraftSheet';
-import { QualityPromptSheet } from './QualityPromptSheet';
+import { CapturePrompt } from './CapturePrompt';
 import { ShutterButton } from './ShutterButton';
 import { Paragraph } from '../common/AppText';
 import { IconButton } from '../common/Button';
@@ -34,11 +35,14 @@ interface PhotoCaptureProps {
   params: CaptureParams;
   draft: Draft;
   title: string;
-  hint: string;
+  /** A line under the title. */
+  hint?: string;
   /** What the next photo shows. */
   subject: PhotoSubject;
   /** How many more photos `subject` accepts. */
   remainingCount: number;
+  /** The paint photo that the next usable one replaces. */
+  replacedPhotoId?: string | null;
   subjectPicker: ReactNode;
   /** The button to the right of the shutter. */
   secondaryAction?: CameraActionProps;
@@ -46,7 +50,7 @@ interface PhotoCaptureProps {
   getGuideFrame?: (viewfinderSize: Size) => Rectangle;
   /** `size` is null until measured. `cameraNotice` is set when there is no preview, and says why. */
   renderViewfinder: (size: Size | null, cameraNotice: ReactNode) => ReactNode;
-  onPhotoAdded: (photo: Photo) => void;
+  onPhotoAdded: (photo: Photo, origin: PhotoOrigin) => void;
 }
 
 /** The camera screen that the tire and paint checks share. */
@@ -54,27 +58,32 @@ export function PhotoCapture(props: PhotoCaptureProps) {
   const { vehicle, params, draft, subject, remainingCount } = props;
   const { t } = useTranslation();
   const { CameraPreview } = useServices();
+  const dispatch = useAppDispatch();
   const camera = useCamera();
   const cameraRef = useRef<CameraHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [previewLayout, handlePreviewLayout] = useMeasuredLayout();
   const [viewfinderLayout, handleViewfinderLayout] = useMeasuredLayout();
-  const photoImport = usePhotoImport(draft, props.onPhotoAdded);
+  const photoImport = usePhotoImport(draft, props.onPhotoAdded, props.replacedPhotoId);
   const itemCount = countDraftItems(draft);
-  const leaveGuard = useLeaveGuard(itemCount > 0);
+  const hasContent = itemCount > 0 || photoImport.isImporting;
+  const leaveGuard = useLeaveGuard(hasContent);
   const submitCapture = useSubmitCapture(params, leaveGuard);
   const canAddPhoto = remainingCount > 0 && !photoImport.isImporting;
 
   function getPreviewGuide(): PreviewGuide | null {
     if (!props.getGuideFrame || !previewLayout || !viewfinderLayout) return null;
     const frame = props.getGuideFrame(viewfinderLayout);
-    const origin = { left: frame.left + viewfinderLayout.x, top: frame.top + viewfinderLayout.y };
-    return { frame: { ...frame, ...origin }, previewSize: previewLayout };
+    return createPreviewGuide(frame, viewfinderLayout, previewLayout);
   }
 
   async function takePhoto() {
     if (!cameraRef.current) return;
     await photoImport.importFromCamera(cameraRef.current, subject, getPreviewGuide());
+  }
+
+  function saveOdometerText(text: string) {
+    if (text !== draft.odometerText) dispatch(draftActions.odometerTextChanged({ key: draft, text }));
   }
 
   const cameraNotice = camera.problem && (
@@ -110,7 +119,7 @@ export function PhotoCapture(props: PhotoCaptureProps) {
         header={
           <>
             <StackHeader isClosable title={props.title} action={torchButton} />
-            <Paragraph align="center">{props.hint}</Paragraph>
+            {props.hint ? <Paragraph align="center" style={styles.hint}>{props.hint}</Paragraph> : null}
           </>
         }
         viewfinder={props.renderViewfinder(viewfinderLayout, cameraNotice)}
@@ -136,7 +145,7 @@ export function PhotoCapture(props: PhotoCaptureProps) {
               />
               <Column fill>
                 {props.secondaryAction && (
-                  <CameraAction {...props.secondaryAction} disabled={photoImport.isImporting} />
+                  <CameraAction {...props.secondaryAction} disabled={photoImport.isImporting || props.secondaryAction.disabled} />
                 )}
               </Column>
             </Row>
@@ -149,24 +158,21 @@ export function PhotoCapture(props: PhotoCaptureProps) {
                   : t('capture.analyze')
               }
               disabled={itemCount === 0 || photoImport.isImporting}
+              // A reading that was typed without capturing anything is stale by the next check.
+              initialOdometerText={hasContent ? draft.odometerText : ''}
+              onOdometerTextChange={saveOdometerText}
               onAnalyze={(reading) => submitCapture(draft, reading)}
             />
           </>
         }
       />
-      {leaveGuard.isConfirming && <LeaveDraftSheet draftKey={draft} guard={leaveGuard} />}
-      {!leaveGuard.isConfirming && photoImport.prompt && (
-        <QualityPromptSheet
-          type={draft.type}
-          prompt={photoImport.prompt}
-          onAnswer={photoImport.answerPrompt}
-        />
-      )}
+      <CapturePrompt draftKey={draft} importer={photoImport} guard={leaveGuard} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { paddingBottom: spacing.sm },
   notice: {
     width: '100%',
     maxWidth: sizes.narrowContentMaxWidth,

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoCheckType } from '@/domain/common/check';
-import type { QualityPrompt } from '@/hooks/usePhotoImport';
+import type { Photo, PhotoQualityIssue } from '@/domain/capture/photo';
 
 import { PhotoSheet } from './PhotoSheet';
 import { Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
 
 interface QualityPromptSheetProps {
-  type: PhotoCheckType;
-  prompt: QualityPrompt;
-  onAnswer: (prompt: QualityPrompt, isAccepted: boolean) => void;
+  photo: Photo;
+  qualityIssue: PhotoQualityIssue;
+  onAnswer: (isAccepted: boolean) => void;
 }
 
-export function QualityPromptSheet({ type, prompt, onAnswer }: QualityPromptSheetProps) {
+export function QualityPromptSheet({ photo, qualityIssue, onAnswer }: QualityPromptSheetProps) {
   const { t } = useTranslation();
-  const { photo, qualityIssue } = prompt;
-  const rejectPhoto = () => onAnswer(prompt, false);
+  const type = photo.type === 'paint' ? 'paint' : 'tire';
+  const rejectPhoto = () => onAnswer(false);
   return (
     <PhotoSheet
       photo={photo}
@@ -29,7 +28,7 @@ export function QualityPromptSheet({ type, prompt, onAnswer }: QualityPromptShee
         label={t('capture.useAnyway')}
         variant="outline"
         locksTaps
-        onPress={() => onAnswer(prompt, true)}
+        onPress={() => onAnswer(true)}
       />
     </PhotoSheet>
   );

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { countDraftItems, hasDraftKey } from '@/domain/capture/draft';
 import type { CheckType } from '@/domain/common/check';
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useAppSelector } from '@/hooks/useStore';
+import { useResumableDraft } from '@/hooks/useResumableDraft';
 import { describeCheckResult, describeCheckStatus, describeCoverage } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
@@ -67,22 +66,14 @@ function TileResult({ overview: { condition }, type }: CheckTileProps) {
 function TileAction({ overview: { vehicle }, type }: CheckTileProps) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
-  const vehicleId = vehicle.id;
-  const hasDraft = useAppSelector(({ drafts }) =>
-    drafts.some(
-      (draft) =>
-        type !== 'engine' &&
-        hasDraftKey(draft, { vehicleId, type, target: { kind: 'newReport' } }) &&
-        countDraftItems(draft) > 0,
-    ),
-  );
+  const { params, hasDraft } = useResumableDraft(vehicle.id, type);
   return (
     <Touchable
       aria-label={joinDetails(
         t(`vehicle.startCheck.${type}`),
         hasDraft && t('condition.continueDraft'),
       )}
-      onPress={() => navigation.navigate(CAPTURE_ROUTES[type], { vehicleId })}
+      onPress={() => navigation.navigate(CAPTURE_ROUTES[type], params)}
       style={styles.action}
     >
       <AppText variant="smallStrong" color={colors.accent}>

@@ -1,13 +1,47 @@
+import { useState } from 'react';
+
 import { requiresNewCapture } from '@/domain/common/errors';
-import { getPhotosWithoutResult, type PhotoReport } from '@/domain/reports/report';
+import { getPhotosWithoutResult, type PhotoReport, type ReportPhoto } from '@/domain/reports/report';
 import { useAnalysis } from '@/hooks/useAnalysis';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecapture } from '@/hooks/useRecapture';
 import { describePhotoError } from '@/i18n/errorText';
+import { databaseApi } from '@/store/databaseApi';
 
+import { PhotoSheet } from '../capture/PhotoSheet';
+import { ConfirmationContent } from '../common/ConfirmSheet';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { Notice } from '../common/Status';
+
+function RemovePhotoButton({ reportId, photo }: { reportId: string; photo: ReportPhoto }) {
+  const { t } = useLocalizer();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [removeFromReport] = databaseApi.useRemoveFromReportMutation();
+  const closeSheet = () => setIsConfirming(false);
+  return (
+    <>
+      <Button
+        label={t('capture.removal.action')}
+        icon="trash-outline"
+        variant="glass"
+        size="small"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <PhotoSheet photo={photo} title={t('capture.removal.title')} onClose={closeSheet}>
+          <ConfirmationContent
+            message={t('capture.removal.message')}
+            confirmLabel={t('capture.removal.confirm')}
+            isDestructive
+            onConfirm={() => removeFromReport({ reportId, photoId: photo.id }).unwrap()}
+            onCancel={closeSheet}
+          />
+        </PhotoSheet>
+      )}
+    </>
+  );
+}
 
 /** Lists the photos of a complete report that gave no result. */
 export function PhotoErrorNotices({ report }: { report: PhotoReport }) {
@@ -37,6 +71,7 @@ export function PhotoErrorNotices({ report }: { report: PhotoReport }) {
               onPress={() => retryAnalysis(report.id)}
             />
           )}
+          <RemovePhotoButton reportId={report.id} photo={photo} />
         </Row>
       </Notice>
     );

@@ -38,11 +38,9 @@ function RecordAgainButton({ report }: { report: Report }) {
   const [deleteReport] = databaseApi.useDeleteReportMutation();
 
   async function recordAgain() {
-    const { id, vehicleId, inspectionId, odometer, odoUnit } = report;
+    const { id, vehicleId, inspectionId } = report;
     await deleteReport(id).unwrap();
-    const inspection = inspectionId
-      ? { id: inspectionId, reading: { odometer, odoUnit } }
-      : undefined;
+    const inspection = inspectionId ? { id: inspectionId } : undefined;
     navigation.replace('EngineCapture', { vehicleId, inspection });
   }
 

@@ -1,5 +1,6 @@
 import type { Photo, PhotoSubject } from './photo';
-import type { PhotoCheckType } from '../common/check';
+import type { CheckType, PhotoCheckType } from '../common/check';
+import type { MeasurementTime } from '../common/sequence';
 import { ROAD_POSITIONS, type TirePosition } from '../tire/tire';
 import type { ManualMeasurement } from '../tire/tireReading';
 
@@ -52,6 +53,37 @@ export function hasDraftKey(draft: DraftKey, key: DraftKey): boolean {
 /** A coin photo is part of its measurement, and not an item of its own. */
 export function countDraftItems(draft: Draft): number {
   return draft.photos.filter((photo) => photo.type !== 'coin').length + draft.measurements.length;
+}
+
+export function isDraftEmpty({ photos, measurements, odometerText, pendingImport }: Draft): boolean {
+  return photos.length + measurements.length === 0 && odometerText === '' && !pendingImport;
+}
+
+/** Returns the most recently started draft of a check that has something to continue. */
+export function findResumableDraft(
+  drafts: readonly Draft[],
+  vehicleId: string,
+  type: CheckType,
+): Draft | undefined {
+  return drafts.findLast(
+    (draft) =>
+      draft.vehicleId === vehicleId &&
+      draft.type === type &&
+      (countDraftItems(draft) > 0 || draft.pendingImport !== null),
+  );
+}
+
+export type CaptureItem = Photo | ManualMeasurement;
+
+export function getItemTime(item: CaptureItem): MeasurementTime {
+  const measuredAt = 'capturedAt' in item ? item.capturedAt : item.measuredAt;
+  return { measuredAt, sequence: item.sequence };
+}
+
+/** Returns null for a paint photo. */
+export function findItemPosition(item: CaptureItem): TirePosition | null {
+  if ('position' in item) return item.position;
+  return item.type === 'paint' ? null : item.tirePosition;
 }
 
 export function findTireItems(draft: Draft, position: TirePosition) {

@@ -5,6 +5,7 @@ import type { BodyArea } from '../paint/bodyAreas';
 import type { PhotoSide, TirePosition } from '../tire/tire';
 
 const MAX_PIXEL_COUNT = 250_000_000;
+const MAX_IMPORT_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 export const PHOTO_QUALITY_ISSUES = ['blurry', 'dark'] as const;
 export type PhotoQualityIssue = (typeof PHOTO_QUALITY_ISSUES)[number];
@@ -49,7 +50,7 @@ interface CapturedImage extends StoredImage, Sequenced {
   guideFrame: Box | null;
   /** The problem that the user accepted with "Use anyway". */
   qualityIssue: PhotoQualityIssue | null;
-  /** Identifies a duplicate import. Null for a photo of format 1. */
+  /** Identifies a duplicate import. Null for a photo from the camera or of format 1. */
   contentHash: string | null;
 }
 
@@ -62,4 +63,9 @@ export function assertPhotoSize({ width, height }: Size): void {
       `pixel count must be at most ${MAX_PIXEL_COUNT}, received ${width}×${height}`,
     );
   }
+}
+
+/** Returns true when the photo may no longer show the car as it is, so that its date is in doubt. */
+export function isOldImport({ capturedAt }: Photo, now: number): boolean {
+  return now - capturedAt > MAX_IMPORT_AGE_MS;
 }

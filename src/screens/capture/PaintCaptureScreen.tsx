@@ -44,10 +44,6 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
     setRetakenPhotoId(null);
   }
 
-  function deleteRetakenPhoto() {
-    if (retakenPhotoId) deletePhoto(retakenPhotoId);
-  }
-
   function getHint(): string {
     if (retakenPhotoId) return t('paintCapture.retaking');
     return t(remainingCount > 0 ? 'paintCapture.hint' : 'paintCapture.zoneFull');
@@ -86,7 +82,8 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
       subjectPicker={
         <ZonePicker photos={photos} rejections={rejections} zone={zone} onChange={selectZone} />
       }
-      onPhotoAdded={deleteRetakenPhoto}
+      replacedPhotoId={retakenPhotoId}
+ onPhotoAdded={() => setRetakenPhotoId(null)}
     />
   );
 }

@@ -1,4 +1,7 @@
+import { eq } from 'drizzle-orm';
+
 import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
+import { getItemTime, type CaptureItem } from '@/domain/capture/draft';
 import type { Photo } from '@/domain/capture/photo';
 import type { PhotoCheckType } from '@/domain/common/check';
 import { CodedError } from '@/domain/common/errors';
@@ -11,7 +14,7 @@ import type { ManualMeasurement } from '@/domain/tire/tireReading';
 import type { ServiceContext } from '../context';
 import { MODEL_VERSIONS } from './modelVersions';
 import type { Session } from '../database/openDatabase';
-import { media, reports } from '../database/schema';
+import { inspections, media, reports } from '../database/schema';
 import { upsertManualMeasurement } from '../reports/tireReadings';
 import { deleteMediaFiles, getMediaPath, writeFile } from '../storage/mediaFiles';
 
@@ -25,9 +28,15 @@ export type CaptureContent = { type: 'engine'; recording: ProcessedRecording } |
 
 export interface Capture {
   vehicleId: string;
+  /** Ignored when the inspection no longer exists. */
   inspectionId: string | null;
+  /** Ignored for a step of an inspection, whose own reading applies. */
   reading: OdometerReading;
   content: CaptureContent;
+}
+
+export function listItems({ photos, measurements }: PhotoContent): CaptureItem[] {
+  return [...photos, ...measurements];
 }
 
 type DatedCapture = Capture & Pick<Report, 'createdAt' | 'sequence'>;
@@ -35,16 +44,7 @@ type DatedCapture = Capture & Pick<Report, 'createdAt' | 'sequence'>;
 /** A report of photos has the date of its latest item, however long its draft has waited. */
 function addCaptureTime({ sequenceClock }: ServiceContext, capture: Capture): DatedCapture {
   const { content } = capture;
-  const itemTimes =
-    content.type === 'engine'
-      ? []
-      : [
-          ...content.photos.map(({ capturedAt, sequence }) => ({
-            measuredAt: capturedAt,
-            sequence,
-          })),
-          ...content.measurements,
-        ];
+  const itemTimes = content.type === 'engine' ? [] : listItems(content).map(getItemTime);
   const { measuredAt, sequence } = findLatest(itemTimes) ?? sequenceClock.getMeasurementTime();
   return { ...capture, createdAt: measuredAt, sequence };
 }
@@ -65,6 +65,17 @@ async function insertReport(session: Session, id: string, capture: DatedCapture)
   return report;
 }
 
+/** The inspection can have been corrected or canceled since the capture began. */
+async function applyInspection(session: Session, capture: Capture): Promise<Capture> {
+  if (capture.inspectionId === null) return capture;
+  const reading = await session
+    .select({ odometer: inspections.odometer, odoUnit: inspections.odoUnit })
+    .from(inspections)
+    .where(eq(inspections.id, capture.inspectionId))
+    .get();
+  return reading ? { ...capture, reading } : { ...capture, inspectionId: null };
+}
+
 export async function insertPhotoContent(
   session: Session,
   report: Pick<Report, 'id' | 'vehicleId'>,
@@ -82,43 +93,52 @@ export async function insertPhotoContent(
 }
 
 async function saveRecording(
-  { database, fileStorage, generateId }: ServiceContext,
-  reportId: string,
-  capture: DatedCapture,
+  context: ServiceContext,
+  capture: Capture,
   recording: ProcessedRecording,
-): Promise<void> {
+): Promise<string> {
+  const { database, fileStorage, generateId } = context;
   const { durationS, rmsDbfs, clippingRatio, wav } = recording;
   const errorCode = findRecordingError(recording);
   if (errorCode) throw new CodedError(errorCode, `recording has ${durationS} s at ${rmsDbfs} dBFS`);
 
+  const reportId = generateId();
   const id = generateId();
   const file = { id, localUri: getMediaPath(`${id}.wav`), durationS, clippingRatio };
   try {
     await writeFile(fileStorage, fileStorage.getDocumentUri(file.localUri), wav);
     await database.write(async (session) => {
-      await insertReport(session, reportId, capture);
-      const { vehicleId, createdAt: capturedAt, sequence } = capture;
+      const datedCapture = addCaptureTime(context, await applyInspection(session, capture));
+      await insertReport(session, reportId, datedCapture);
+      const { vehicleId, createdAt: capturedAt, sequence } = datedCapture;
       await session
         .insert(media)
         .values({ ...file, reportId, vehicleId, kind: 'audio', capturedAt, sequence });
     });
+    return reportId;
   } catch (error) {
     await deleteMediaFiles(fileStorage, [file]);
     throw error;
   }
 }
 
-/** Stores the media and a report in the `analysing` state. Resolves to the report's id. */
-export async function saveCapture(context: ServiceContext, capture: Capture): Promise<string> {
+/** Inserts a report in the `analysing` state with exactly the values of `capture`. */
+export async function insertPhotoReport(
+  context: ServiceContext,
+  session: Session,
+  capture: Capture & { content: PhotoContent },
+): Promise<string> {
   const reportId = context.generateId();
-  const datedCapture = addCaptureTime(context, capture);
-  const { content } = capture;
-  if (content.type === 'engine') {
-    await saveRecording(context, reportId, datedCapture, content.recording);
-  } else {
-    await context.database.write(async (session) =>
-      insertPhotoContent(session, await insertReport(session, reportId, datedCapture), content),
-    );
-  }
+  const report = await insertReport(session, reportId, addCaptureTime(context, capture));
+  await insertPhotoContent(session, report, capture.content);
   return reportId;
+}
+
+/** Stores the media and a report in the `analysing` state. Resolves to the report's id. */
+export function saveCapture(context: ServiceContext, capture: Capture): Promise<string> {
+  const { content } = capture;
+  if (content.type === 'engine') return saveRecording(context, capture, content.recording);
+  return context.database.write(async (session) =>
+    insertPhotoReport(context, session, { ...(await applyInspection(session, capture)), content }),
+  );
 }

@@ -5,12 +5,16 @@ import { loadReport } from '../../../../testing/loadReport';
 import { createPaintOutput } from '../../../../testing/modelOutputs/paint';
 import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { addPaintReport, addPhoto, addTireReport, addVehicle } from '../../../../testing/seed';
+import { getInspectionDetail, startInspection } from '../../inspection/inspections';
 import { addUserFinding } from '../../paint/findings';
+import { deleteReport } from '../../storage/deletion';
+import { recordTireChange } from '../../tires/tireChanges';
 import { amendReport } from '../amendReport';
 import { analyzeReport } from '../analyzeReport';
 
 const NO_TREAD = { treadProbability: 0 };
 const NO_CAR = { carProbability: 0 };
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 let context, vehicleId;
 
@@ -22,12 +26,13 @@ beforeEach(async () => {
 async function retakePhoto(reportId, subject, output) {
   const type = subject.zone ? 'paint' : 'tire';
   context.modelRuntime.setOutputs(type, output);
-  await amendReport(context, {
+  const resultId = await amendReport(context, {
+    vehicleId,
     reportId,
     content: { type, photos: [await addPhoto(context, subject)], measurements: [] },
   });
-  await analyzeReport(context, { reportId });
-  return loadReport(context, reportId);
+  await analyzeReport(context, { reportId: resultId });
+  return loadReport(context, resultId);
 }
 
 describe('amendReport of tires', () => {
@@ -103,11 +108,73 @@ describe('amendReport of paint', () => {
     expect(paintFindings).toMatchObject([{ mediaId }]);
   });
 
+  it('keeps a failed photo when its retake is rejected too', async () => {
+    const reportId = await addPaintReport(context, { vehicleId, photos: [NO_CAR] });
+    const { photos } = await retakePhoto(reportId, { zone: 'front' }, createPaintOutput(NO_CAR));
+    expect(photos).toHaveLength(2);
+  });
+
   it('completes a failed report', async () => {
     const reportId = await addPaintReport(context, { vehicleId, photos: [NO_CAR] });
     expect(await retakePhoto(reportId, { zone: 'front' }, createPaintOutput())).toMatchObject({
       status: 'complete',
       errorCode: null,
     });
+  });
+});
+
+describe('a retake that does not belong in its report', () => {
+  const retakeFrontLeft = (reportId, depthMm = 6) =>
+    retakePhoto(reportId, { tirePosition: 'FL' }, createTireOutput({ leftMm: depthMm }));
+
+  async function expectSeparateReports(reportId) {
+    const newReport = await retakeFrontLeft(reportId);
+    const oldReport = await loadReport(context, reportId);
+    expect([oldReport.tireReadings, newReport.tireReadings]).toMatchObject([
+      [{ minMm: 1 }],
+      [{ minMm: 6 }],
+    ]);
+  }
+
+  it('makes a new report after the amendment window', async () => {
+    const createdAt = Date.now() - 2 * DAY_MS;
+    await expectSeparateReports(
+      await addTireReport(context, { vehicleId, createdAt, gaugeDepthsMm: { FL: 1 } }),
+    );
+  });
+
+  it('makes a new report after a rotation', async () => {
+    const reportId = await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1 } });
+    const action = { kind: 'rotation', pattern: 'cross' };
+    await recordTireChange(context, { vehicleId, action, odometer: 1000, odoUnit: 'km' });
+    await expectSeparateReports(reportId);
+  });
+
+  it('does not replace a reading that was entered after the photo was taken', async () => {
+    const photos = [await addPhoto(context, { tirePosition: 'FL' })];
+    const reportId = await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1 } });
+    const content = { type: 'tire', photos, measurements: [] };
+    await amendReport(context, { vehicleId, reportId, content });
+    expect((await loadReport(context, reportId)).tireReadings).toMatchObject([{ minMm: 1 }]);
+  });
+
+  it('makes a new report when its report was deleted', async () => {
+    const reportId = await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1 } });
+    await deleteReport(context, reportId);
+    expect((await retakeFrontLeft(reportId)).tireReadings).toMatchObject([{ minMm: 6 }]);
+  });
+
+  it('is part of the inspection two days later', async () => {
+    const reading = { odometer: 1000, odoUnit: 'km' };
+    const inspectionId = await startInspection(context, { vehicleId, reading });
+    const reportId = await addTireReport(context, {
+      vehicleId,
+      inspectionId,
+      createdAt: Date.now() - 2 * DAY_MS,
+      photos: { FL: NO_TREAD },
+      gaugeDepthsMm: { FR: 6, RL: 6, RR: 6 },
+    });
+    await retakeFrontLeft(reportId, 1);
+    expect((await getInspectionDetail(context, inspectionId)).condition.tire.status).toBe('urgent');
   });
 });

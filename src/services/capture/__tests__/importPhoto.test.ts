@@ -3,7 +3,7 @@ import { CodedError } from '@/domain/common/errors';
 import { createTestContext } from '../../../../testing/createTestServices';
 import { createPhotoFile } from '../../../../testing/fakes/imageDecoder';
 import { createTireOutput } from '../../../../testing/modelOutputs/tire';
-import { addPhoto } from '../../../../testing/seed';
+import { addPhoto, addReport, addVehicle } from '../../../../testing/seed';
 import { findPhotoRejections, importPhoto } from '../importPhoto';
 
 const SUBJECT = { type: 'tire', tirePosition: 'FL', innerSide: 'left' };
@@ -103,6 +103,50 @@ describe('importPhoto', () => {
   });
 });
 
+describe('importPhoto from the library', () => {
+  function importBytes(bytes, library = {}) {
+    const sourceUri = createPhotoFile(context.fileStorage);
+    if (bytes) context.fileStorage.files.set(sourceUri, bytes);
+    return importTirePhoto(
+      {},
+      { sourceUri, library: { takenAt: null, unsavedHashes: [], ...library } },
+    );
+  }
+
+  function readPhoto({ localUri }) {
+    return context.fileStorage.readBytes(context.fileStorage.getDocumentUri(localUri));
+  }
+
+  it('dates and orders the photo by its EXIF date', async () => {
+    const takenAt = Date.UTC(2021, 5, 5);
+    const { photo } = await importBytes(null, { takenAt });
+    expect(photo).toMatchObject({ capturedAt: takenAt, sequence: takenAt });
+  });
+
+  it.each([-1, Date.UTC(2999, 0)])('ignores the impossible EXIF date %d', async (takenAt) => {
+    const { photo } = await importBytes(null, { takenAt });
+    expect(Math.abs(photo.capturedAt - Date.now())).toBeLessThan(60_000);
+  });
+
+  it('refuses a photo that a report holds', async () => {
+    const { photo } = await importBytes();
+    const content = { type: 'tire', photos: [photo], measurements: [] };
+    await addReport(context, { vehicleId: await addVehicle(context) }, content);
+    await expect(importBytes(readPhoto(photo))).rejects.toMatchObject({ code: 'PHOTO_DUPLICATE' });
+  });
+
+  it('accepts a photo that differs from an unsaved one', async () => {
+    const { photo } = await importBytes();
+    await importBytes(null, { unsavedHashes: [photo.contentHash] });
+    expect(context.fileStorage.listDocumentPaths()).toHaveLength(2);
+  });
+});
+
+it('rejects a replacement that the model cannot use', async () => {
+  context.modelRuntime.setOutputs('tire', createTireOutput({ treadProbability: 0 }));
+  await expectRejectionWithoutFile(importTirePhoto({}, { isReplacement: true }), 'TREAD_NOT_FOUND');
+});
+
 describe('findPhotoRejections', () => {
   it('lists only the photos that another attempt cannot analyse', async () => {
     context.modelRuntime.setOutputs(
@@ -115,7 +159,7 @@ describe('findPhotoRejections', () => {
     for (const tirePosition of ['FL', 'FR', 'RL']) {
       photos.push(await addPhoto(context, { tirePosition }));
     }
-    expect(await findPhotoRejections(context, { type: 'tire', photos })).toEqual({
+    expect(await findPhotoRejections(context, photos)).toEqual({
       [photos[1].id]: 'TREAD_NOT_FOUND',
     });
   });

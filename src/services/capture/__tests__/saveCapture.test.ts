@@ -2,6 +2,7 @@ import { createTestContext } from '../../../../testing/createTestServices';
 import { loadReport } from '../../../../testing/loadReport';
 import {
   addPhoto,
+  addReport,
   addTireReport,
   addVehicle,
   createCapture,
@@ -9,10 +10,14 @@ import {
   getDefaultRecording,
 } from '../../../../testing/seed';
 import { EMPTY_SNAPSHOT, takeStorageSnapshot } from '../../../../testing/storageSnapshot';
+import { getVehicleOverview } from '../../condition/overviews';
+import { createSequenceClock } from '../../database/sequenceClock';
 import { getVehicle } from '../../garage/vehicles';
+import { startInspection } from '../../inspection/inspections';
 import { listReports } from '../../reports/history';
 import { getReportDetail } from '../../reports/reportDetail';
 import { deleteVehicle } from '../../storage/deletion';
+import { recordTireChange } from '../../tires/tireChanges';
 import { saveCapture } from '../saveCapture';
 
 let context, vehicleId;
@@ -73,5 +78,48 @@ describe('saveCapture', () => {
   ])('applies %s %s to an odometer of 80,000 km as %d', async (odometer, odoUnit, expected) => {
     await addTireReport(context, { vehicleId, odometer, odoUnit, gaugeDepthsMm: { FL: 5 } });
     expect((await getVehicle(context, vehicleId)).odometer).toBe(expected);
+  });
+});
+
+describe('saveCapture for a step of an inspection', () => {
+  const saveStep = async (inspectionId) =>
+    loadReport(
+      context,
+      await addTireReport(context, { vehicleId, inspectionId, gaugeDepthsMm: { FL: 5 } }),
+    );
+
+  it('takes the odometer of the stored inspection', async () => {
+    const reading = { odometer: 52_000, odoUnit: 'mi' };
+    const inspectionId = await startInspection(context, { vehicleId, reading });
+    expect(await saveStep(inspectionId)).toMatchObject({ inspectionId, ...reading });
+  });
+
+  it('makes a report of its own when the inspection no longer exists', async () => {
+    expect(await saveStep('canceled')).toMatchObject({ inspectionId: null, status: 'complete' });
+  });
+});
+
+describe('saveCapture of a 60-day-old draft after new tires', () => {
+  const capturedAt = Date.now() - 60 * 24 * 60 * 60 * 1000;
+  let reportId;
+
+  beforeEach(async () => {
+    const sequenceClock = createSequenceClock(() => capturedAt);
+    const photos = [await addPhoto({ ...context, sequenceClock }, { tirePosition: 'FL' })];
+    const action = { kind: 'replacement', positions: ['FL'] };
+    await recordTireChange(context, { vehicleId, action, odometer: 81_000, odoUnit: 'km' });
+    reportId = await addReport(context, { vehicleId }, { type: 'tire', photos, measurements: [] });
+  });
+
+  it('keeps the date of the photo', async () => {
+    expect(await loadReport(context, reportId)).toMatchObject({
+      createdAt: capturedAt,
+      tireReadings: [{ measuredAt: capturedAt }],
+    });
+  });
+
+  it('leaves the new tire without a reading', async () => {
+    const { condition } = await getVehicleOverview(context, vehicleId);
+    expect(condition.tire.tires.find(({ position }) => position === 'FL').reading).toBeNull();
   });
 });
