@@ -1,4 +1,7 @@
+import sharp from 'sharp';
+
 import { captureScreen } from './captureScreen';
+import { getSamplePath } from '../../e2e/support/appDriver';
 import { test } from '../../e2e/support/fixtures';
 
 test('engine capture', async ({ app, page }) => {
@@ -93,20 +96,60 @@ test('tire capture', async ({ app, page }) => {
   await captureScreen(page, 'report-tire-partial');
 });
 
-test('paint capture', async ({ app, page }) => {
+test('walk-around', async ({ app, page }) => {
   const { t } = app;
+  await app.launchWithVehicle('photo=clean,clean,scratch,clean,chips');
+  await app.startCheck('paint');
+  await captureScreen(page, 'walk-around-start');
+  for (let count = 1; count <= 4; count++) {
+    await app.tapButton(t('capture.takePhoto'));
+    await app.getButton(t('paintCapture.analyze', { count })).waitFor();
+  }
+  await app.getText(t('paint.kinds.scratch')).waitFor();
+  await captureScreen(page, 'walk-around');
+  await app.tapButton(t('walkAround.choosePanel'));
+  await captureScreen(page, 'walk-around-panels');
+  await app.chooseOption(t('paint.sides.left.frontFender'));
+  await captureScreen(page, 'walk-around-close-up');
+  await app.tapRow(t('paintCapture.photo', { area: t('paint.sides.left.frontFender'), number: 1 }));
+  await captureScreen(page, 'walk-around-photo');
+  await app.tapButton(t('common.close'));
+  await app.analyzePhotos('paint', 4);
+  await app.waitForReport();
+  await app.goBack();
+  await app.startCheck('paint');
+  await page.getByRole('switch', { name: t('walkAround.overlayEarlier') }).click();
+  await captureScreen(page, 'walk-around-recheck');
+});
+
+test('import questions', async ({ app, page }) => {
+  const { t } = app;
+  const createFile = (name: string, buffer: Buffer) => ({ name, buffer, mimeType: 'image/jpeg' });
+  const oldPhoto = await sharp(getSamplePath('paint', 'chips'))
+    .withExif({ IFD2: { DateTimeOriginal: '2021:06:05 14:30:00' } })
+    .toBuffer();
+  await app.launchWithVehicle('denied=camera');
+  await app.startCheck('paint');
+  await app.chooseFiles(t('capture.importPhoto'), [
+    createFile('IMG_2041.jpg', oldPhoto),
+    createFile('IMG_2041 copy.jpg', oldPhoto),
+    createFile('IMG_2042.jpg', Buffer.from('damaged')),
+    createFile('IMG_2043.jpg', Buffer.from('also damaged')),
+  ]);
+  await app.getButton(t('capture.dismiss')).waitFor();
+  await captureScreen(page, 'import-failures');
+  await app.tapButton(t('capture.dismiss'));
+  await captureScreen(page, 'import-date');
+  await app.tapButton(t('capture.oldImport.useToday'));
+  await captureScreen(page, 'walk-around-imported');
+});
+
+test('failed paint analysis', async ({ app, page }) => {
   await app.launchWithVehicle('model=corrupt');
   await app.startCheck('paint');
-  await app.tapButton(t('capture.takePhoto'));
-  await app.chooseOption(t('paint.zones.left'));
-  await app.tapButton(t('capture.takePhoto'));
-  await app.getButton(t('paintCapture.analyze', { count: 2 })).waitFor();
-  await captureScreen(page, 'paint-capture');
-  await app.tapRow(t('paintCapture.photo', { zone: t('paint.zones.left'), number: 1 }));
-  await captureScreen(page, 'paint-thumbnail');
-  await app.tapButton(t('common.close'));
-  await app.analyzePhotos('paint', 2);
-  await app.getButton(t('common.retry')).waitFor();
+  await app.tapButton(app.t('capture.takePhoto'));
+  await app.analyzePhotos('paint', 1);
+  await app.getButton(app.t('common.retry')).waitFor();
   await captureScreen(page, 'report-failed');
 });
 

@@ -1,7 +1,14 @@
 import { createSlice, type Action, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createEmptyDraft, hasDraftKey, isDraftEmpty, type Draft, type DraftKey } from '@/domain/capture/draft';
+import {
+  createEmptyDraft,
+  hasDraftKey,
+  isDraftEmpty,
+  type Draft,
+  type DraftKey,
+} from '@/domain/capture/draft';
 import type { Photo, PhotoSubject } from '@/domain/capture/photo';
+import type { BodyArea } from '@/domain/paint/bodyAreas';
 import type { PhotoSide, TirePosition } from '@/domain/tire/tire';
 import type { ManualMeasurement } from '@/domain/tire/tireReading';
 
@@ -38,7 +45,10 @@ export const draftsSlice = createSlice({
   name: SLICE_NAME,
   initialState: [] as Draft[],
   reducers: {
-    photoAdded(drafts, { payload }: DraftAction<{ photo: Photo; replacedPhotoId?: string | null }>) {
+    photoAdded(
+      drafts,
+      { payload }: DraftAction<{ photo: Photo; replacedPhotoId?: string | null }>,
+    ) {
       const draft = findOrCreateDraft(drafts, payload.key);
       draft.photos = draft.photos.filter((photo) => photo.id !== payload.replacedPhotoId);
       if (payload.photo.type === 'tire') clearPosition(draft, payload.photo.tirePosition);
@@ -47,6 +57,13 @@ export const draftsSlice = createSlice({
     photoRemoved(drafts, { payload }: DraftAction<{ photoId: string }>) {
       const draft = findOrCreateDraft(drafts, payload.key);
       draft.photos = draft.photos.filter((photo) => photo.id !== payload.photoId);
+    },
+    photoMoved(drafts, { payload }: DraftAction<{ photoId: string; area: BodyArea }>) {
+      const { photos } = findOrCreateDraft(drafts, payload.key);
+      const photo = photos.find(({ id }) => id === payload.photoId);
+      if (photo?.type !== 'paint') return;
+      photo.zone = payload.area.zone;
+      photo.panel = payload.area.panel;
     },
     innerSideChanged(drafts, { payload }: DraftAction<{ photoId: string; innerSide: PhotoSide }>) {
       const { photos } = findOrCreateDraft(drafts, payload.key);

@@ -5,6 +5,7 @@ import { exportBackup } from '@/services/backup/exportBackup';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { analyzeReport } from '@/services/capture/analyzeReport';
 import { findPhotoRejections, importPhoto } from '@/services/capture/importPhoto';
+import { getShotResult } from '@/services/capture/shotResult';
 import { requestPermission } from '@/services/permissions';
 import type { PermissionName } from '@/services/services';
 import {
@@ -50,6 +51,7 @@ export const taskApi = createApi({
       }),
       importPhoto: defineTask(importPhoto),
       findPhotoRejections: build.query({ queryFn: createQueryFn(findPhotoRejections) }),
+      getShotResult: defineTask(getShotResult),
       analyzeReport: defineTask(analyzeReport),
 
       createReportPdf: defineTask(createReportPdf),

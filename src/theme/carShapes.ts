@@ -1,5 +1,3 @@
-import type { BodyZone } from '@/domain/paint/bodyAreas';
-
 /** SVG geometry of a car from above, front at the top. Screens and PDFs draw the same shapes. */
 export const CAR_TOP_VIEW = {
   width: 100,
@@ -17,12 +15,3 @@ export const CAR_TOP_VIEW = {
     RR: { x: 87, y: 126 },
   },
 } as const;
-
-export const BODY_ZONE_PATHS: Record<BodyZone, string> = {
-  front: 'M50 3C30 3 17 10 15 26Q50 17 85 26C83 10 70 3 50 3Z',
-  hood: 'M23 27Q50 20 77 27V59Q50 46 23 59Z',
-  left: 'M14 30L12 70V150L14 164L25 156V32Z',
-  right: 'M86 30L88 70V150L86 164L75 156V32Z',
-  roof: 'M29 87Q50 80 71 87V139Q50 144 29 139Z',
-  rear: 'M15 166Q50 176 85 166C80 181 68 187 50 187S20 181 15 166Z',
-};

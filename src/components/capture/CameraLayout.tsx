@@ -66,7 +66,10 @@ export function CameraLayout(props: CameraLayoutProps) {
             gap={isWide ? spacing.lg : gap}
             style={[
               styles.controls,
-              { paddingTop: spacing.sm, paddingBottom: insets.bottom + (isWide ? spacing.lg : spacing.sm) },
+              {
+                paddingTop: spacing.sm,
+                paddingBottom: insets.bottom + (isWide ? spacing.lg : spacing.sm),
+              },
             ]}
           >
             {props.controls}

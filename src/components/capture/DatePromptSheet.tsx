@@ -24,10 +24,16 @@ export function DatePromptSheet({ photos, onAnswer }: DatePromptSheetProps) {
       onClose={() => onAnswer('discard')}
     >
       <Paragraph>
-        {t(photos.length > 1 ? 'capture.oldImport.severalPhotos' : 'capture.oldImport.onePhoto', values)}
+        {t(
+          photos.length > 1 ? 'capture.oldImport.severalPhotos' : 'capture.oldImport.onePhoto',
+          values,
+        )}
       </Paragraph>
       <Button
-        label={t(photos.length > 1 ? 'capture.oldImport.useOwnDates' : 'capture.oldImport.useDate', values)}
+        label={t(
+          photos.length > 1 ? 'capture.oldImport.useOwnDates' : 'capture.oldImport.useDate',
+          values,
+        )}
         icon="calendar-outline"
         locksTaps
         onPress={() => onAnswer('original')}

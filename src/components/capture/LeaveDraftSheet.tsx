@@ -29,7 +29,11 @@ export function LeaveDraftSheet({ draftKey, importer, guard }: LeaveDraftSheetPr
   return (
     <BottomSheet title={t('capture.leaveTitle')} onClose={guard.cancelLeave}>
       <Paragraph variant="body">{t('capture.leaveMessage')}</Paragraph>
-      <Button label={t(importer.isImporting ? 'capture.importing' : 'capture.keepDraft')} disabled={importer.isImporting} onPress={guard.confirmLeave} />
+      <Button
+        label={t(importer.isImporting ? 'capture.importing' : 'capture.keepDraft')}
+        disabled={importer.isImporting}
+        onPress={guard.confirmLeave}
+      />
       <Button label={t('common.discard')} variant="outline" onPress={discardDraft} />
     </BottomSheet>
   );

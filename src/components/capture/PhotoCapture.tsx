@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { countDraftItems, type Draft } from '@/domain/capture/draft';
 import type { Photo, PhotoSubject } from '@/domain/capture/photo';
+import { createPreviewGuide, type PreviewGuide } from '@/domain/capture/preview';
 import type { Rectangle, Size } from '@/domain/common/geometry';
 import type { Vehicle } from '@/domain/garage/vehicle';
 import { useCamera } from '@/hooks/useCamera';
@@ -11,12 +12,11 @@ import { useMeasuredLayout } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePhotoImport, type PhotoOrigin } from '@/hooks/usePhotoImport';
 import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
 import { useSubmitCapture } from '@/hooks/useSubmitCapture';
 import type { CaptureParams } from '@/navigation/routes';
-import { createPreviewGuide, type PreviewGuide } from '@/domain/capture/preview';
-import { useAppDispatch } from '@/hooks/useStore';
-import { draftActions } from '@/store/draftsSlice';
 import type { CameraHandle } from '@/services/services';
+import { draftActions } from '@/store/draftsSlice';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { AnalyzeBar } from './AnalyzeBar';
@@ -43,6 +43,8 @@ interface PhotoCaptureProps {
   remainingCount: number;
   /** The paint photo that the next usable one replaces. */
   replacedPhotoId?: string | null;
+  /** Covers the whole preview, including what lies behind the controls. */
+  previewOverlay?: ReactNode;
   subjectPicker: ReactNode;
   /** The button to the right of the shutter. */
   secondaryAction?: CameraActionProps;
@@ -83,7 +85,8 @@ export function PhotoCapture(props: PhotoCaptureProps) {
   }
 
   function saveOdometerText(text: string) {
-    if (text !== draft.odometerText) dispatch(draftActions.odometerTextChanged({ key: draft, text }));
+    if (text !== draft.odometerText)
+      dispatch(draftActions.odometerTextChanged({ key: draft, text }));
   }
 
   const cameraNotice = camera.problem && (
@@ -107,19 +110,26 @@ export function PhotoCapture(props: PhotoCaptureProps) {
         onViewfinderLayout={handleViewfinderLayout}
         preview={
           camera.isPreviewMounted && (
-            <CameraPreview
-              ref={cameraRef}
-              subject={draft.type}
-              isTorchOn={isTorchOn}
-              onReady={camera.handleReady}
-              onError={camera.handleError}
-            />
+            <>
+              <CameraPreview
+                ref={cameraRef}
+                subject={draft.type}
+                isTorchOn={isTorchOn}
+                onReady={camera.handleReady}
+                onError={camera.handleError}
+              />
+              {props.previewOverlay}
+            </>
           )
         }
         header={
           <>
             <StackHeader isClosable title={props.title} action={torchButton} />
-            {props.hint ? <Paragraph align="center" style={styles.hint}>{props.hint}</Paragraph> : null}
+            {props.hint ? (
+              <Paragraph align="center" style={styles.hint}>
+                {props.hint}
+              </Paragraph>
+            ) : null}
           </>
         }
         viewfinder={props.renderViewfinder(viewfinderLayout, cameraNotice)}
@@ -145,7 +155,10 @@ export function PhotoCapture(props: PhotoCaptureProps) {
               />
               <Column fill>
                 {props.secondaryAction && (
-                  <CameraAction {...props.secondaryAction} disabled={photoImport.isImporting || props.secondaryAction.disabled} />
+                  <CameraAction
+                    {...props.secondaryAction}
+                    disabled={photoImport.isImporting || props.secondaryAction.disabled}
+                  />
                 )}
               </Column>
             </Row>

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 
 import { requiresNewCapture } from '@/domain/common/errors';
-import { getPhotosWithoutResult, type PhotoReport, type ReportPhoto } from '@/domain/reports/report';
+import {
+  getPhotosWithoutResult,
+  type PhotoReport,
+  type ReportPhoto,
+} from '@/domain/reports/report';
 import { useAnalysis } from '@/hooks/useAnalysis';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { useRecapture } from '@/hooks/useRecapture';
@@ -9,8 +13,8 @@ import { describePhotoError } from '@/i18n/errorText';
 import { databaseApi } from '@/store/databaseApi';
 
 import { PhotoSheet } from '../capture/PhotoSheet';
-import { ConfirmationContent } from '../common/ConfirmSheet';
 import { Button } from '../common/Button';
+import { ConfirmationContent } from '../common/ConfirmSheet';
 import { Row } from '../common/Layout';
 import { Notice } from '../common/Status';
 

@@ -55,7 +55,12 @@ export function countDraftItems(draft: Draft): number {
   return draft.photos.filter((photo) => photo.type !== 'coin').length + draft.measurements.length;
 }
 
-export function isDraftEmpty({ photos, measurements, odometerText, pendingImport }: Draft): boolean {
+export function isDraftEmpty({
+  photos,
+  measurements,
+  odometerText,
+  pendingImport,
+}: Draft): boolean {
   return photos.length + measurements.length === 0 && odometerText === '' && !pendingImport;
 }
 

@@ -1,90 +1,118 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CaptureGate } from '@/components/capture/CaptureGate';
 import { PhotoCapture } from '@/components/capture/PhotoCapture';
-import { Column } from '@/components/common/Layout';
-import { OverlayLabel } from '@/components/common/OverlayLabel';
-import { StoredPhoto } from '@/components/common/StoredPhoto';
-import { ThumbnailStrip } from '@/components/paint/ThumbnailStrip';
-import { ZonePicker } from '@/components/paint/ZonePicker';
+import { AreaSheet } from '@/components/walkAround/AreaSheet';
+import { EarlierPhotoOverlay, EarlierPhotoToggle } from '@/components/walkAround/EarlierPhoto';
+import { ShotSheet } from '@/components/walkAround/ShotSheet';
+import { WalkAroundProgress } from '@/components/walkAround/WalkAroundProgress';
+import { WalkAroundViewfinder } from '@/components/walkAround/WalkAroundViewfinder';
+import { findEarlierPhoto, type Shot } from '@/domain/capture/walkAround';
 import type { Vehicle } from '@/domain/garage/vehicle';
-import { type BodyZone } from '@/domain/paint/bodyAreas';
-import { MAX_PHOTOS_PER_ZONE } from '@/domain/paint/paint';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraft } from '@/hooks/useDraft';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { useShots } from '@/hooks/useShots';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useWalkAround } from '@/hooks/useWalkAround';
+import { describeArea } from '@/i18n/areaText';
 import type { CaptureParams, ScreenProps } from '@/navigation/routes';
 import { getDraftKey } from '@/navigation/routes/capture';
+import { conditionApi } from '@/store/conditionApi';
 import { draftActions } from '@/store/draftsSlice';
 
 function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
-  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const dispatch = useAppDispatch();
   const key = getDraftKey(params, 'paint');
-  const { draft, rejections } = useDraft(key);
-  const photos = draft.photos.filter((photo) => photo.type === 'paint');
-  const [zone, setZone] = useState<BodyZone>(
-    params.initialArea?.zone ?? photos.at(-1)?.zone ?? 'front',
-  );
-  // A photo that is being retaken stays in the draft until its replacement is accepted.
-  const [retakenPhotoId, setRetakenPhotoId] = useState<string | null>(null);
+  const { draft } = useDraft(key);
+  const shots = useShots(draft);
+  const walk = useWalkAround(draft, shots, params.initialArea);
+  const { data: overview } = conditionApi.useGetVehicleOverviewQuery(vehicle.id);
+  const [isOverlaid, setIsOverlaid] = useState(false);
+  const [isChoosingPanel, setIsChoosingPanel] = useState(false);
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 
-  const zonePhotos = photos.filter((photo) => photo.zone === zone);
-  const remainingCount = retakenPhotoId ? 1 : MAX_PHOTOS_PER_ZONE - zonePhotos.length;
-  const latestPhoto = zonePhotos.at(-1);
-  const errorCode = zonePhotos.map((photo) => rejections[photo.id]).find(Boolean);
-
-  function selectZone(nextZone: BodyZone) {
-    setZone(nextZone);
-    setRetakenPhotoId(null);
-  }
-
-  function deletePhoto(photoId: string) {
-    dispatch(draftActions.photoRemoved({ key, photoId }));
-    setRetakenPhotoId(null);
-  }
-
-  function getHint(): string {
-    if (retakenPhotoId) return t('paintCapture.retaking');
-    return t(remainingCount > 0 ? 'paintCapture.hint' : 'paintCapture.zoneFull');
-  }
+  const title = describeArea(localizer, walk.area);
+  const earlierPhoto = findEarlierPhoto(overview?.condition.paint.panels ?? [], walk.area);
+  const openShot = shots.find(({ photo }) => photo.id === openPhotoId);
+  const showShot = ({ photo }: Shot) => setOpenPhotoId(photo.id);
+  useAnnouncement(title);
 
   return (
-    <PhotoCapture
-      vehicle={vehicle}
-      params={params}
-      draft={draft}
-      title={t('paintCapture.title')}
-      hint={getHint()}
-      subject={{ type: 'paint', zone, panel: null }}
-      remainingCount={remainingCount}
-      renderViewfinder={(_size, cameraNotice) => (
-        <>
-          <Column fill justify="center">
-            {cameraNotice && latestPhoto ? (
-              <StoredPhoto photo={latestPhoto} contentFit="contain" />
-            ) : (
-              cameraNotice
-            )}
-          </Column>
-          <Column align="center" aria-live="polite">
-            {errorCode && <OverlayLabel text={t(`errors.${errorCode}.title`)} />}
-          </Column>
-          <ThumbnailStrip
-            zone={zone}
-            photos={zonePhotos}
-            rejections={rejections}
-            onRetake={setRetakenPhotoId}
-            onDelete={deletePhoto}
+    <>
+      <PhotoCapture
+        vehicle={vehicle}
+        params={params}
+        draft={draft}
+        title={title}
+        subject={{ type: 'paint', ...walk.area }}
+        remainingCount={walk.remainingCount}
+        replacedPhotoId={walk.replacedPhotoId}
+        previewOverlay={earlierPhoto && isOverlaid && <EarlierPhotoOverlay photo={earlierPhoto} />}
+        renderViewfinder={(_size, cameraNotice) => (
+          <WalkAroundViewfinder
+            walk={walk}
+            shots={shots}
+            cameraNotice={cameraNotice}
+            earlierPhotoToggle={
+              earlierPhoto && (
+                <EarlierPhotoToggle
+                  photo={earlierPhoto}
+                  isOverlaid={isOverlaid}
+                  onToggle={() => setIsOverlaid(!isOverlaid)}
+                />
+              )
+            }
+            onOpenShot={showShot}
           />
-        </>
+        )}
+        subjectPicker={
+          <WalkAroundProgress
+            walk={walk}
+            shots={shots}
+            onOpenPanels={() => setIsChoosingPanel(true)}
+            onOpenShot={showShot}
+          />
+        }
+        secondaryAction={
+          walk.isGuided
+            ? {
+                icon: 'play-skip-forward-outline',
+                caption: t('walkAround.skip'),
+                label: t('walkAround.skipPanel'),
+                disabled: !walk.nextPanel,
+                locksTaps: true,
+                onPress: walk.skipPanel,
+              }
+            : undefined
+        }
+        onPhotoAdded={walk.handlePhotoAdded}
+      />
+      {isChoosingPanel && (
+        <AreaSheet
+          title={t('walkAround.choosePanel')}
+          shots={shots}
+          selectedArea={walk.area}
+          onSelect={walk.selectArea}
+          onClose={() => setIsChoosingPanel(false)}
+        />
       )}
-      subjectPicker={
-        <ZonePicker photos={photos} rejections={rejections} zone={zone} onChange={selectZone} />
-      }
-      replacedPhotoId={retakenPhotoId}
- onPhotoAdded={() => setRetakenPhotoId(null)}
-    />
+      {openShot && (
+        <ShotSheet
+          shot={openShot}
+          shots={shots}
+          onAddCloseUp={() => walk.selectArea(openShot.photo)}
+          onRetake={() => walk.retakeShot(openShot)}
+          onMove={(area) =>
+            dispatch(draftActions.photoMoved({ key, photoId: openShot.photo.id, area }))
+          }
+          onDelete={() => dispatch(draftActions.photoRemoved({ key, photoId: openShot.photo.id }))}
+          onClose={() => setOpenPhotoId(null)}
+        />
+      )}
+    </>
   );
 }
 

@@ -5,8 +5,8 @@ import {
   type PhotoQualityIssue,
   type PhotoSubject,
 } from '@/domain/capture/photo';
-import { getErrorCode, requiresNewCapture, type ErrorCode } from '@/domain/common/errors';
 import { mapGuideToPhoto, type PreviewGuide } from '@/domain/capture/preview';
+import { getErrorCode, requiresNewCapture, type ErrorCode } from '@/domain/common/errors';
 
 import type { ServiceContext } from '../context';
 import { decodePhoto } from './analyzers';
