@@ -34,7 +34,7 @@ export function synthesizeNoise(context: SignalContext): Float32Array {
   );
 }
 
-function addRoomNoise(context: SignalContext, signal: Float32Array): Float32Array {
+export function addRoomNoise(context: SignalContext, signal: Float32Array): Float32Array {
   const noise = scaleToLevel(synthesizeNoise(context), context.random.drawUniform(-45, -15));
   return addSignals(scaleToLevel(signal, 0), noise);
 }
@@ -99,36 +99,6 @@ export function synthesizeWind(context: SignalContext): Float32Array {
     max: 1,
   });
   return addRoomNoise(context, multiplySignals(turbulence, gusts));
-}
-
-/** Returns an electric fan or air conditioner: ducted airflow and mains hum, without a firing rhythm. */
-export function synthesizeFan(context: SignalContext): Float32Array {
-  const { random } = context;
-  const airflow = filterLowPass(
-    context,
-    synthesizeNoise(context),
-    random.drawLogUniform(400, 9000),
-  );
-  const ductResonances = Array.from({ length: 4 }, () => {
-    const band = {
-      centerHz: random.drawLogUniform(70, 4000),
-      qualityFactor: random.drawLogUniform(1, 20),
-    };
-    return scaleToLevel(filterBand(context, airflow, band), random.drawUniform(-25, -3));
-  });
-  const hum = createTone(context, {
-    frequencyHz: random.drawItem([50, 60, 100, 120]),
-    pitchCurve: new Float32Array(context.sampleCount).fill(1),
-    harmonicGains: Array.from(
-      { length: 10 },
-      (_, index) => random.drawLogUniform(0.05, 1) / (index + 1),
-    ),
-  });
-  return addSignals(
-    scaleToLevel(airflow, 0),
-    scaleToLevel(hum, random.drawUniform(-20, 8)),
-    ...ductResonances,
-  );
 }
 
 /** Returns a steady electronic tone, such as an alarm or a test signal. */

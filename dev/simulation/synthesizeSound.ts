@@ -2,6 +2,7 @@ import { clamp } from '@/domain/common/numbers';
 import { ENGINE_ISSUES } from '@/domain/engine/engine';
 
 import { addFault } from './addFault';
+import { synthesizeHum } from './machineSounds';
 import { synthesizeNoise, synthesizeSpeech } from './nonEngineSounds';
 import { createRandom } from './random';
 import { scaleToLevel } from './signals';
@@ -10,6 +11,8 @@ import { drawEngineParameters, synthesizeEngine } from './synthesizeEngine';
 export const SIMULATED_SOUNDS = [
   'healthy',
   ...ENGINE_ISSUES,
+  'fast',
+  'hum',
   'speech',
   'noise',
   'silence',
@@ -21,6 +24,7 @@ const NORMAL_LEVEL_DBFS = -24;
 const SILENT_LEVEL_DBFS = -70;
 const OVERLOADED_LEVEL_DBFS = -4;
 const FAULT_INTENSITY = 0.7;
+const FAST_ENGINE = { rpm: 2000, cylinderCount: 4 };
 
 export interface SoundOptions {
   sound: SimulatedSound;
@@ -35,6 +39,10 @@ function synthesizeUnclipped({ sound, durationS, sampleRateHz, seed }: SoundOpti
   const context = { sampleCount, sampleRateHz, random: createRandom(seed) };
   const parameters = drawEngineParameters(context);
   switch (sound) {
+    case 'fast':
+      return scaleToLevel(synthesizeEngine(context, FAST_ENGINE), NORMAL_LEVEL_DBFS);
+    case 'hum':
+      return scaleToLevel(synthesizeHum(context), NORMAL_LEVEL_DBFS);
     case 'speech':
       return scaleToLevel(synthesizeSpeech(context), NORMAL_LEVEL_DBFS);
     case 'noise':

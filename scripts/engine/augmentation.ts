@@ -3,6 +3,11 @@ import FFT from 'fft.js';
 import { computeLevelDbfs } from '@/analysis/engine/levels';
 
 import {
+  synthesizeFan,
+  synthesizeHum,
+  synthesizeTraffic,
+} from '../../dev/simulation/machineSounds';
+import {
   synthesizeNoise,
   synthesizeSpeech,
   synthesizeWind,
@@ -26,6 +31,16 @@ const CODEC_WINDOW = new Float32Array(CODEC_FRAME_SIZE).map((_, index) =>
   Math.sin((Math.PI * index) / CODEC_FRAME_SIZE),
 );
 
+// Hum and fans occur here and alone, so that the detector rejects the absence of an engine.
+const AMBIENCE_SYNTHESIZERS = [
+  synthesizeNoise,
+  synthesizeWind,
+  synthesizeSpeech,
+  synthesizeHum,
+  synthesizeFan,
+  synthesizeTraffic,
+];
+
 type Augmentation = (context: SignalContext, signal: Float32Array) => Float32Array;
 
 export function mixBackground(signal: Float32Array, background: Float32Array, relativeDb: number) {
@@ -47,12 +62,15 @@ const equalizeSpectrum: Augmentation = (context, signal) => {
   return equalized;
 };
 
-/** Phones differ most in how much bass they remove. */
+/** Phones differ most in how much bass they remove: from 6 to 24 dB per octave below the cutoff. */
 const attenuateBass: Augmentation = (context, signal) => {
-  const cutoffHz = context.random.drawLogUniform(40, 300);
-  const filterHighPass = (input: Float32Array) =>
-    addSignals(input, scaleSignal(filterLowPass(context, input, cutoffHz), -1));
-  return filterHighPass(filterHighPass(signal));
+  const cutoffHz = context.random.drawLogUniform(30, 300);
+  const filterOrder = context.random.drawItem([1, 2, 3, 4]);
+  let filtered = signal;
+  for (let stageIndex = 0; stageIndex < filterOrder; stageIndex++) {
+    filtered = addSignals(filtered, scaleSignal(filterLowPass(context, filtered, cutoffHz), -1));
+  }
+  return filtered;
 };
 
 const addReflections: Augmentation = ({ random, sampleRateHz }, signal) => {
@@ -66,7 +84,7 @@ const addReflections: Augmentation = ({ random, sampleRateHz }, signal) => {
 
 const addAmbientSound: Augmentation = (context, signal) => {
   const { random } = context;
-  const synthesizeAmbience = random.drawItem([synthesizeNoise, synthesizeWind, synthesizeSpeech]);
+  const synthesizeAmbience = random.drawItem(AMBIENCE_SYNTHESIZERS);
   return mixBackground(signal, synthesizeAmbience(context), random.drawUniform(-30, -8));
 };
 
@@ -116,7 +134,7 @@ const AUGMENTATIONS: { apply: Augmentation; probability: number }[] = [
   { apply: addReflections, probability: 0.3 },
   { apply: addAmbientSound, probability: 0.35 },
   { apply: equalizeSpectrum, probability: 0.9 },
-  { apply: attenuateBass, probability: 0.35 },
+  { apply: attenuateBass, probability: 0.6 },
   { apply: varyGain, probability: 0.3 },
   { apply: overloadMicrophone, probability: 0.08 },
   { apply: simulateCodec, probability: 0.25 },

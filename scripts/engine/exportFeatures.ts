@@ -1,4 +1,4 @@
-import { appendFileSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -8,10 +8,10 @@ import {
   WINDOW_SAMPLE_COUNT,
   type AnalysisWindow,
 } from '@/analysis/engine/modelInput';
+import { createSpectrumExtractor } from '@/analysis/engine/spectrumExtractor';
 import { encodePcm } from '@/analysis/engine/wav';
 
 import { readClips } from './dataset';
-import { processAudio } from './processAudio';
 import {
   EXAMPLE_GENERATORS_BY_ORIGIN,
   loadRecording,
@@ -23,14 +23,20 @@ import { scaleSignal } from '../../dev/simulation/signals';
 
 const USAGE =
   'Usage: tsx scripts/engine/exportFeatures.ts --dataset-directory <path> ' +
-  '--output-directory <path> [--seed <integer>]';
-const INDEX_HEADER = 'label,file,group_id,fold,source,licence_tier,background_source';
+  '--output-directory <path> [--seed <integer>] [--origin <name>]...';
+const INDEX_HEADER = 'label,second_label,file,group_id,fold,source,licence_tier,background_source';
 const STEPS_PER_DB = 100;
 
 /** Uses the whole 16-bit range. The model is invariant to gain. */
 function normalizePeak(samples: Float32Array): Float32Array {
   const peak = samples.reduce((max, sample) => Math.max(max, Math.abs(sample)), 0);
   return peak > 0 ? scaleSignal(samples, 1 / peak) : samples;
+}
+
+function extractWindows(samples: Float32Array): AnalysisWindow[] {
+  const extractor = createSpectrumExtractor();
+  extractor.update(samples);
+  return splitIntoWindows({ samples, spectra: extractor.getSpectra() });
 }
 
 /** Returns the model input as 16-bit integers, which training/engine/model_input.py decodes. */
@@ -47,11 +53,11 @@ function encodeWindow({ logMelDb, linearSpectrumDb, samples }: AnalysisWindow): 
 function writeExamples(examples: Iterable<TrainingExample>, basePath: string): void {
   const rows = [INDEX_HEADER];
   writeFileSync(`${basePath}.bin`, '');
-  for (const { samples, label, clip, backgroundClip } of examples) {
+  for (const { samples, label, secondLabel, clip, backgroundClip } of examples) {
     const clipFields = [clip?.file, clip?.group_id, clip?.fold, clip?.source, clip?.licence_tier];
-    for (const window of splitIntoWindows(processAudio({ samples: normalizePeak(samples) }))) {
+    for (const window of extractWindows(normalizePeak(samples))) {
       appendFileSync(`${basePath}.bin`, encodeWindow(window));
-      rows.push([label, ...clipFields, backgroundClip?.source].join(','));
+      rows.push([label, secondLabel, ...clipFields, backgroundClip?.source].join(','));
     }
   }
   writeFileSync(`${basePath}.csv`, `${rows.join('\n')}\n`);
@@ -64,6 +70,11 @@ async function exportFeatures(): Promise<void> {
       'dataset-directory': { type: 'string' },
       'output-directory': { type: 'string' },
       seed: { type: 'string', default: '0' },
+      origin: {
+        type: 'string',
+        multiple: true,
+        default: Object.keys(EXAMPLE_GENERATORS_BY_ORIGIN),
+      },
     },
   });
   const { 'dataset-directory': datasetDirectory, 'output-directory': outputDirectory } = values;
@@ -83,9 +94,9 @@ async function exportFeatures(): Promise<void> {
       sampleRateHz: SAMPLE_RATE_HZ,
       random: random.fork(),
     };
-    const basePath = path.join(outputDirectory, origin);
-    const isExported = existsSync(`${basePath}.csv`);
-    if (!isExported) writeExamples(generateExamples(context, recordings), basePath);
+    // Each origin has its own generator, so its examples do not depend on which others are exported.
+    if (!values.origin.includes(origin)) continue;
+    writeExamples(generateExamples(context, recordings), path.join(outputDirectory, origin));
   }
 }
 

@@ -97,6 +97,13 @@ export function measureAccuracy(predictions: ClipPrediction[]): Record<string, M
     macro_auroc: measureStatistic(scores, computeMacroAuroc),
     ...Object.fromEntries(aurocs),
     fault_recall: measureRate(faulty.map((score) => getProbability(score, score.label) >= low)),
+    misfire_recall: measureRate(
+      engines
+        .filter(({ label }) => label === 'misfire')
+        .map(
+          ({ probabilities }) => (probabilities?.[ENGINE_ISSUES.indexOf('misfire')] ?? 0) >= low,
+        ),
+    ),
     any_fault_recall: measureRate(faulty.map((score) => Math.max(...score.probabilities) >= low)),
     healthy_specificity: measureRate(healthyMaxima.map((maximum) => maximum < low)),
     urgent_false_positive_rate: measureRate(healthyMaxima.map((maximum) => maximum >= high)),

@@ -1,4 +1,4 @@
-import { analyzeEngine } from '@/analysis/engine/analyzeEngine';
+import { detectFaults } from '@/analysis/engine/analyzeEngine';
 import type { ProcessedRecording } from '@/analysis/engine/recordingProcessor';
 import type { Model } from '@/analysis/model';
 import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
@@ -15,7 +15,7 @@ export async function predictProbabilities(
   model: Model,
 ): Promise<number[] | null> {
   try {
-    const { findings } = await analyzeEngine(recording, model);
+    const findings = await detectFaults(recording, model);
     return findings.map(({ probability }) => probability);
   } catch (error) {
     if (REJECTION_CODES.includes(getErrorCode(error))) return null;

@@ -9,15 +9,13 @@ import { ENGINE_ISSUES, SILENCE_THRESHOLD_DBFS, type EngineIssue } from '@/domai
 
 import { predictProbabilities } from './predictProbabilities';
 import { processAudio } from './processAudio';
-import { estimateRpm } from './trainingExamples';
-import { addFault } from '../../dev/simulation/addFault';
+import { addSimulatedFault } from './simulatedFault';
 import { createRandom } from '../../dev/simulation/random';
 import { convertDbToGain, scaleSignal } from '../../dev/simulation/signals';
 import { measureRate, measureStatistic, type Metric } from '../common/metrics';
 
 const GAIN_CHANGE_DB = 12;
 const ALTERNATE_SAMPLE_RATE_HZ = 48_000;
-const SIMULATED_FAULT_INTENSITY = 0.6;
 const SIMULATION_SEED = 1;
 
 /** An accepted recording, the model that never trained on it, and that model's probabilities. */
@@ -69,19 +67,10 @@ export function createRobustnessEvaluator() {
     },
 
     async addSimulatedFaultTrials(baseline: Baseline): Promise<void> {
-      const engine = baseline.recording.samples;
-      const context = {
-        sampleCount: engine.length,
-        sampleRateHz: SAMPLE_RATE_HZ,
-        random,
-        engine,
-        rpm: estimateRpm(engine),
-        intensity: SIMULATED_FAULT_INTENSITY,
-      };
       for (const [index, issue] of ENGINE_ISSUES.entries()) {
         const shifts = await measureShifts(
           baseline,
-          processAudio({ samples: addFault(issue, context) }),
+          addSimulatedFault(baseline.recording, issue, random),
         );
         simulations.push({ issue, isRaisedMost: shifts[index] > 0 && maxIndex(shifts) === index });
       }

@@ -1,17 +1,23 @@
 import { groups } from 'd3-array';
 
 import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
-import { createEngineSpeedEstimator } from '@/analysis/engine/engineSpeed';
 import { WINDOW_SAMPLE_COUNT } from '@/analysis/engine/modelInput';
 import { createResampler } from '@/analysis/engine/resampler';
-import { ENGINE_ISSUES } from '@/domain/engine/engine';
+import { ENGINE_ISSUES, type EngineIssue } from '@/domain/engine/engine';
 
 import { augmentSignal, mixBackground } from './augmentation';
 import type { Clip } from './dataset';
-import { addFault } from '../../dev/simulation/addFault';
+import { addFaultVariant } from './faultVariants';
+import { processAudio } from './processAudio';
+import { estimateSimulationRpm } from './simulatedFault';
+import {
+  synthesizeAirConditioner,
+  synthesizeFan,
+  synthesizeHum,
+  synthesizeTraffic,
+} from '../../dev/simulation/machineSounds';
 import {
   synthesizeAlarm,
-  synthesizeFan,
   synthesizeMusic,
   synthesizeNoise,
   synthesizeSpeech,
@@ -21,19 +27,32 @@ import type { SignalContext } from '../../dev/simulation/signals';
 import { drawEngineParameters, synthesizeEngine } from '../../dev/simulation/synthesizeEngine';
 
 const AUGMENTED_COUNT_PER_GROUP: Record<string, number> = {
-  healthy: 20,
-  knock: 30,
-  belt: 40,
-  bearing: 70,
+  healthy: 16,
+  knock: 24,
+  belt: 28,
+  bearing: 60,
   valve: 40,
-  misfire: 40,
-  other_fault: 8,
+  misfire: 60,
+  other_fault: 6,
   not_engine: 16,
 };
-const SIMULATED_COUNT_PER_GROUP_AND_ISSUE = 4;
-const SYNTHESIZED_ENGINE_COUNT = 120;
+/** A group of n clips gives √n times as many augmented examples, up to this factor. */
+const MAX_GROUP_SIZE_FACTOR = 3;
+const HEALTHY_BACKGROUND_PROBABILITY = 0.3;
+const SECOND_FAULT_PROBABILITY = 0.15;
+const SIMULATED_COUNT_PER_GROUP: Record<EngineIssue, number> = {
+  knock: 5,
+  belt: 3,
+  bearing: 3,
+  valve: 3,
+  misfire: 6,
+};
+const SYNTHESIZED_ENGINE_COUNT = 80;
 const NON_ENGINE_SYNTHESIZERS = [
-  { synthesize: synthesizeFan, exampleCount: 500 },
+  { synthesize: synthesizeHum, exampleCount: 400 },
+  { synthesize: synthesizeFan, exampleCount: 400 },
+  { synthesize: synthesizeAirConditioner, exampleCount: 600 },
+  { synthesize: synthesizeTraffic, exampleCount: 300 },
   { synthesize: synthesizeNoise, exampleCount: 250 },
   { synthesize: synthesizeWind, exampleCount: 200 },
   { synthesize: synthesizeSpeech, exampleCount: 150 },
@@ -41,14 +60,15 @@ const NON_ENGINE_SYNTHESIZERS = [
   { synthesize: synthesizeAlarm, exampleCount: 100 },
 ];
 const MAX_SPEED_RATIO = 1.15;
-const TYPICAL_IDLE_RPM = 750;
 
 export interface TrainingExample {
   samples: Float32Array;
   label: string;
+  /** A fault that is present as well as the one in `label`. */
+  secondLabel?: string;
   /** The recording that the sound derives from; absent if the sound is wholly synthesized. */
   clip?: Clip;
-  /** A healthy recording mixed into the sound, from the same fold and licence tier as `clip`. */
+  /** A recording mixed into the sound, from the same fold and licence tier as `clip`. */
   backgroundClip?: Clip;
 }
 
@@ -62,13 +82,6 @@ export async function loadRecording(clip: Clip): Promise<Recording> {
   return { clip, samples: samples.slice(0, MAX_SAMPLE_COUNT) };
 }
 
-/** Returns the best estimate of the engine speed, reliable or not. */
-export function estimateRpm(samples: Float32Array): number {
-  const estimator = createEngineSpeedEstimator();
-  estimator.update(samples);
-  return estimator.finish()?.rpm ?? TYPICAL_IDLE_RPM;
-}
-
 function groupRecordings(recordings: Recording[]): Recording[][] {
   return groups(
     recordings,
@@ -77,42 +90,79 @@ function groupRecordings(recordings: Recording[]): Recording[][] {
   ).flatMap(([, recordingsByLabel]) => recordingsByLabel.map(([, group]) => group));
 }
 
-/** Returns one window from a random position in `samples`, played at a random speed. */
-function drawExcerpt({ random }: SignalContext, samples: Float32Array): Float32Array {
+/** Returns one window from a random position in `samples`, played at a random `speed`. */
+function drawExcerpt({ random }: SignalContext, samples: Float32Array) {
   const maxSpeed = Math.min(MAX_SPEED_RATIO, samples.length / WINDOW_SAMPLE_COUNT - 0.001);
   const speed = random.drawLogUniform(1 / MAX_SPEED_RATIO, maxSpeed);
   const sourceLength = Math.floor(WINDOW_SAMPLE_COUNT * (speed + 0.001));
   const offset = Math.floor(random.drawUniform(0, samples.length - sourceLength));
-  return createResampler(Math.round(SAMPLE_RATE_HZ * speed), SAMPLE_RATE_HZ)
+  const excerpt = createResampler(Math.round(SAMPLE_RATE_HZ * speed), SAMPLE_RATE_HZ)
     .push(samples.subarray(offset, offset + sourceLength))
     .subarray(0, WINDOW_SAMPLE_COUNT);
+  return { excerpt, speed };
 }
 
 function* generateRecordedExamples(_: SignalContext, recordings: Recording[]) {
   for (const { clip, samples } of recordings) yield { samples, label: clip.label, clip };
 }
 
-/** Mixing in another healthy engine separates a fault from the car that it was recorded on. */
+function isFault(label: string): boolean {
+  return ENGINE_ISSUES.some((issue) => issue === label);
+}
+
+/**
+ * Returns a function that draws another engine to mix into `clip`, or nothing. A healthy one separates
+ * a fault from the car that it was recorded on, and a faulty one gives an example with two faults.
+ */
+function createBackgroundSampler({ random }: SignalContext, clip: Clip, recordings: Recording[]) {
+  const candidates = groupRecordings(
+    recordings.filter(
+      (other) => other.clip.fold === clip.fold && other.clip.licence_tier === clip.licence_tier,
+    ),
+  );
+  const healthyGroups = candidates.filter(([other]) => other.clip.label === 'healthy');
+  const faultyGroups = candidates.filter(
+    ([other]) => isFault(other.clip.label) && other.clip.label !== clip.label,
+  );
+  const drawRecording = (groupsToDrawFrom: Recording[][]) =>
+    groupsToDrawFrom.length > 0 ? random.drawItem(random.drawItem(groupsToDrawFrom)) : undefined;
+
+  return function drawBackground(): Recording | undefined {
+    if (clip.label === 'not_engine') return undefined;
+    if (isFault(clip.label) && random.drawBoolean(SECOND_FAULT_PROBABILITY)) {
+      return drawRecording(faultyGroups);
+    }
+    return random.drawBoolean(HEALTHY_BACKGROUND_PROBABILITY)
+      ? drawRecording(healthyGroups)
+      : undefined;
+  };
+}
+
 function* generateAugmentedExamples(context: SignalContext, recordings: Recording[]) {
   const { random } = context;
   for (const group of groupRecordings(recordings)) {
-    const { label, fold, licence_tier: tier } = group[0].clip;
-    const backgrounds = recordings.filter(
-      ({ clip }) => clip.label === 'healthy' && clip.fold === fold && clip.licence_tier === tier,
-    );
-    const backgroundGroups = label === 'not_engine' ? [] : groupRecordings(backgrounds);
-    for (let index = 0; index < AUGMENTED_COUNT_PER_GROUP[label]; index++) {
+    const { label } = group[0].clip;
+    const drawBackground = createBackgroundSampler(context, group[0].clip, recordings);
+    const exampleCount =
+      AUGMENTED_COUNT_PER_GROUP[label] * Math.min(MAX_GROUP_SIZE_FACTOR, Math.sqrt(group.length));
+    for (let index = 0; index < exampleCount; index++) {
       const { clip, samples } = random.drawItem(group);
-      let excerpt = drawExcerpt(context, samples);
-      let background: Recording | undefined;
-      if (backgroundGroups.length > 0 && random.drawBoolean(0.35)) {
-        background = random.drawItem(random.drawItem(backgroundGroups));
-        const backgroundExcerpt = drawExcerpt(context, background.samples);
-        excerpt = mixBackground(excerpt, backgroundExcerpt, random.drawUniform(-12, 0));
+      const background = drawBackground();
+      const secondLabel =
+        background && isFault(background.clip.label) ? background.clip.label : undefined;
+      let { excerpt } = drawExcerpt(context, samples);
+      if (background) {
+        const relativeDb = secondLabel ? random.drawUniform(-3, 3) : random.drawUniform(-12, 0);
+        excerpt = mixBackground(
+          excerpt,
+          drawExcerpt(context, background.samples).excerpt,
+          relativeDb,
+        );
       }
       yield {
         samples: augmentSignal(context, excerpt),
         label,
+        secondLabel,
         clip,
         backgroundClip: background?.clip,
       };
@@ -123,13 +173,34 @@ function* generateAugmentedExamples(context: SignalContext, recordings: Recordin
 function* generateSimulatedExamples(context: SignalContext, recordings: Recording[]) {
   const { random } = context;
   for (const group of groupRecordings(recordings.filter(({ clip }) => clip.label === 'healthy'))) {
+    const engines = group.map((recording) => ({
+      ...recording,
+      rpm: estimateSimulationRpm(processAudio({ samples: recording.samples })),
+    }));
     for (const issue of ENGINE_ISSUES) {
-      for (let index = 0; index < SIMULATED_COUNT_PER_GROUP_AND_ISSUE; index++) {
-        const { clip, samples } = random.drawItem(group);
-        const engine = drawExcerpt(context, samples);
-        const intensity = random.drawUniform(0, 1);
-        const faulty = addFault(issue, { ...context, engine, rpm: estimateRpm(engine), intensity });
-        yield { samples: augmentSignal(context, faulty), label: issue, clip };
+      for (let index = 0; index < SIMULATED_COUNT_PER_GROUP[issue]; index++) {
+        const { clip, samples, rpm } = random.drawItem(engines);
+        const { excerpt, speed } = drawExcerpt(context, samples);
+        const addRandomFault = (addedIssue: EngineIssue, engine: Float32Array) =>
+          addFaultVariant(addedIssue, {
+            ...context,
+            engine,
+            rpm: rpm * speed,
+            intensity: random.drawUniform(0, 1),
+          });
+        const secondIssue = random.drawBoolean(SECOND_FAULT_PROBABILITY)
+          ? random.drawItem(ENGINE_ISSUES.filter((otherIssue) => otherIssue !== issue))
+          : undefined;
+        const faulty = addRandomFault(issue, excerpt);
+        yield {
+          samples: augmentSignal(
+            context,
+            secondIssue ? addRandomFault(secondIssue, faulty) : faulty,
+          ),
+          label: issue,
+          secondLabel: secondIssue,
+          clip,
+        };
       }
     }
   }
@@ -144,7 +215,7 @@ function* generateSynthesizedExamples(context: SignalContext) {
       const parameters = drawEngineParameters(context);
       const engine = synthesizeEngine(context, parameters);
       const intensity = random.drawUniform(0.2, 1);
-      const faulty = addFault(issue, { ...context, engine, rpm: parameters.rpm, intensity });
+      const faulty = addFaultVariant(issue, { ...context, engine, rpm: parameters.rpm, intensity });
       yield { samples: augmentMost(engine), label: 'healthy' };
       yield { samples: augmentMost(faulty), label: issue };
     }

@@ -44,6 +44,15 @@ describe('measureAccuracy', () => {
     expect(metrics.fault_recall.value).toBe(0);
   });
 
+  it('counts misfire recall per clip', () => {
+    const metrics = measureAccuracy([
+      { label: 'misfire', groupId: 'a', probabilities: [0, 0, 0, 0, 0.9] },
+      { label: 'misfire', groupId: 'a', probabilities: [0.9, 0, 0, 0, 0.29] },
+    ]);
+
+    expect(metrics.misfire_recall).toMatchObject({ value: 0.5, sampleCount: 2 });
+  });
+
   it('counts rejections per clip', () => {
     const metrics = measureAccuracy([
       createPrediction('other_fault', 'a', 0),

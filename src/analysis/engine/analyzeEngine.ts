@@ -7,9 +7,12 @@ import {
   SILENCE_THRESHOLD_DBFS,
   type EngineFinding,
 } from '@/domain/engine/engine';
+import type { SoundProfile } from '@/domain/engine/soundProfile';
 
 import type { Model } from '../model';
-import { createModelInput, splitIntoWindows } from './modelInput';
+import { getReliableRpm } from './engineSpeed';
+import { extractSoundProfile } from './extractSoundProfile';
+import { createModelInput, splitIntoWindows, type AnalysisWindow } from './modelInput';
 import type { ProcessedRecording } from './recordingProcessor';
 import { renderSpectrogram } from './spectrogram';
 
@@ -18,24 +21,42 @@ export const ENGINE_MODEL_VERSION = 'engine-1';
 /** The shortest audio that can be classified. The capture screen asks for more. */
 const MIN_DURATION_S = 1.5;
 /** Training shifts the model's engine output so that its operating point is at this value. */
-const MIN_ENGINE_PROBABILITY = 0.5;
+export const MIN_ENGINE_PROBABILITY = 0.5;
 
-export interface EngineAnalysis {
-  /** One finding per issue, in the order of `ENGINE_ISSUES`. */
-  findings: EngineFinding[];
+/** What is stored with a recording and needs no model. */
+export interface RecordingDescription {
   /** Null unless the estimate is reliable. */
   rpm: number | null;
   spectrogramUri: string;
+  soundProfile: SoundProfile;
+}
+
+export interface EngineAnalysis extends RecordingDescription {
+  /** One finding per issue, in the order of `ENGINE_ISSUES`. */
+  findings: EngineFinding[];
+}
+
+interface WindowProbabilities {
+  engineProbability: number;
+  /** Independent of each other, and in the order of `ENGINE_ISSUES`. */
+  faultProbabilities: number[];
+}
+
+export async function classifyWindow(
+  window: AnalysisWindow,
+  model: Model,
+): Promise<WindowProbabilities> {
+  const [engineProbability, ...faultProbabilities] = await model.run(createModelInput(window));
+  return { engineProbability, faultProbabilities };
 }
 
 async function classifyRecording(
   recording: ProcessedRecording,
   model: Model,
 ): Promise<EngineFinding[]> {
-  const windows: { engineProbability: number; faultProbabilities: number[] }[] = [];
+  const windows: WindowProbabilities[] = [];
   for (const window of splitIntoWindows(recording)) {
-    const [engineProbability, ...faultProbabilities] = await model.run(createModelInput(window));
-    windows.push({ engineProbability, faultProbabilities });
+    windows.push(await classifyWindow(window, model));
   }
 
   const totalWeight = sum(windows, (window) => window.engineProbability);
@@ -59,11 +80,11 @@ async function classifyRecording(
 }
 
 /** Rejects with `RECORDING_TOO_SHORT`, `RECORDING_SILENT`, `ENGINE_NOT_FOUND` or `MODEL_FAILED`. */
-export async function analyzeEngine(
+export async function detectFaults(
   recording: ProcessedRecording,
   model: Model,
-): Promise<EngineAnalysis> {
-  const { durationS, rmsDbfs, engineSpeed, spectra } = recording;
+): Promise<EngineFinding[]> {
+  const { durationS, rmsDbfs } = recording;
   if (durationS < MIN_DURATION_S) {
     throw new CodedError(
       'RECORDING_TOO_SHORT',
@@ -76,9 +97,24 @@ export async function analyzeEngine(
       `rmsDbfs must be at least ${SILENCE_THRESHOLD_DBFS}, received ${rmsDbfs}`,
     );
   }
+  return classifyRecording(recording, model);
+}
+
+export async function describeRecording(
+  recording: ProcessedRecording,
+): Promise<RecordingDescription> {
   return {
-    findings: await classifyRecording(recording, model),
-    rpm: engineSpeed?.isReliable ? Math.round(engineSpeed.rpm) : null,
-    spectrogramUri: await renderSpectrogram(spectra),
+    rpm: getReliableRpm(recording.engineSpeed),
+    spectrogramUri: await renderSpectrogram(recording.spectra),
+    soundProfile: await extractSoundProfile(recording),
   };
+}
+
+/** Rejects like `detectFaults`. */
+export async function analyzeEngine(
+  recording: ProcessedRecording,
+  model: Model,
+): Promise<EngineAnalysis> {
+  const findings = await detectFaults(recording, model);
+  return { findings, ...(await describeRecording(recording)) };
 }

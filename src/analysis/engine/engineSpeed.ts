@@ -1,107 +1,93 @@
-import { greatest, max, range } from 'd3-array';
+import { max, maxIndex, range } from 'd3-array';
 
-import { SAMPLE_RATE_HZ } from './audioFormat';
-import { createBandPassFilter, type FrequencyBand } from './bandPassFilter';
-import { computeLevelDbfs } from './levels';
+import { averageOrderSpectra, ORDER_BIN_WIDTH_HZ, type OrderSpectra } from './orderSpectra';
 
-const BANDS: FrequencyBand[] = [
-  { centerHz: 1500, qualityFactor: 1.5 },
-  { centerHz: 5000, qualityFactor: 1.5 },
+/** The search extends a little past the stated range of 500 to 2,500 rpm. */
+const MIN_RPM = 480;
+const MAX_RPM = 2600;
+const RPM_STEP_RATIO = 1.005;
+const CANDIDATE_RPMS = range(Math.log(MAX_RPM / MIN_RPM) / Math.log(RPM_STEP_RATIO)).map(
+  (stepIndex) => MIN_RPM * RPM_STEP_RATIO ** stepIndex,
+);
+/** A four-stroke cycle lasts two revolutions. */
+const RPM_PER_CYCLE_HZ = 120;
+const MAX_LINE_FREQUENCY_HZ = 250;
+
+const createHarmonicWeights = (harmonicCount: number) =>
+  range(1, harmonicCount + 1).map((harmonic) => 1 / Math.sqrt(harmonic));
+const CYCLE_HARMONIC_WEIGHTS = createHarmonicWeights(8);
+const FIRING_HARMONIC_WEIGHTS = createHarmonicWeights(3);
+
+/** The weight of the firing lines, relative to the cycle lines. Four cylinders are the most common. */
+const CYLINDER_PRIORS = [
+  { cylinderCount: 3, weight: 0.375 },
+  { cylinderCount: 4, weight: 0.5 },
+  { cylinderCount: 6, weight: 0.375 },
+  { cylinderCount: 8, weight: 0.375 },
 ];
-const ENVELOPE_HOP_SIZE = 147;
-const ENVELOPE_RATE_HZ = SAMPLE_RATE_HZ / ENVELOPE_HOP_SIZE;
-/** Step of the moving average that removes level changes slower than about 5 Hz. */
-const TREND_SMOOTHING = 0.1;
+/** The user is asked for idle, and a very even idle resembles twice its speed. */
+const FAST_SPEED_PRIOR = { minRpm: 1250, weight: 0.8 };
 
-/** A four-stroke cycle lasts two revolutions, so its lag in envelope samples is this ÷ rpm. */
-const CYCLE_LAG_AT_ONE_RPM = 2 * 60 * ENVELOPE_RATE_HZ;
-const MIN_IDLE_RPM = 520;
-const MAX_IDLE_RPM = 1200;
-const MIN_CYCLE_LAG = Math.floor(CYCLE_LAG_AT_ONE_RPM / MAX_IDLE_RPM);
-const MAX_CYCLE_LAG = Math.ceil(CYCLE_LAG_AT_ONE_RPM / MIN_IDLE_RPM);
-const LAG_COUNT = MAX_CYCLE_LAG + 2;
-
-const MIN_CYCLE_CORRELATION = 0.1;
-/** An autocorrelation peak is dominant if it exceeds every other peak by this factor. */
-const MIN_PEAK_RATIO = 1.25;
-/** A fraction of the cycle. */
-const FIRING_LAG_TOLERANCE = 0.02;
+const MIN_SCORE = 0.95;
+/** A reliable speed outscores every speed that is more than `RIVAL_RPM_RATIO` away by this factor. */
+const MIN_SCORE_RATIO = 1.2;
+const RIVAL_RPM_RATIO = 1.1;
 
 export interface EngineSpeed {
   rpm: number;
   isReliable: boolean;
 }
 
-/** Adds the products of the last value of `envelope` and its predecessors to `autocorrelation`. */
-function accumulateAutocorrelation(envelope: number[], autocorrelation: number[]): void {
-  const lastIndex = envelope.length - 1;
-  const lastValue = envelope[lastIndex];
-  const lagCount = Math.min(LAG_COUNT, envelope.length);
-  for (let lag = 0; lag < lagCount; lag++) {
-    autocorrelation[lag] += lastValue * envelope[lastIndex - lag];
+/**
+ * Returns how far `spectrum` is higher on the harmonics of `fundamentalHz` than halfway between them.
+ * The subtraction penalizes a multiple of the true fundamental, whose gaps contain lines.
+ */
+function scoreHarmonics(spectrum: Float32Array, fundamentalHz: number, weights: number[]): number {
+  const spacing = fundamentalHz / ORDER_BIN_WIDTH_HZ;
+  const harmonicCount = Math.min(
+    weights.length,
+    Math.floor(MAX_LINE_FREQUENCY_HZ / fundamentalHz - 0.5),
+  );
+  let score = 0;
+  let squaredWeightSum = 0;
+  for (let index = 0; index < harmonicCount; index++) {
+    const line = spectrum[Math.round((index + 1) * spacing)];
+    const lowerGap = spectrum[Math.round((index + 0.5) * spacing)];
+    const upperGap = spectrum[Math.round((index + 1.5) * spacing)];
+    score += weights[index] * (line - (lowerGap + upperGap) / 2);
+    squaredWeightSum += weights[index] * weights[index];
   }
-}
-
-/** Returns the local maxima of `values`, refined by parabolic interpolation. */
-function findPeaks(values: number[]): { lag: number; height: number }[] {
-  return range(1, values.length - 1)
-    .filter((lag) => values[lag] > values[lag - 1] && values[lag] >= values[lag + 1])
-    .map((lag) => {
-      const [before, center, after] = values.slice(lag - 1, lag + 2);
-      const offset = (0.5 * (after - before)) / (2 * center - before - after);
-      return { lag: lag + offset, height: center + 0.25 * (after - before) * offset };
-    });
+  return harmonicCount > 0 ? score / Math.sqrt(squaredWeightSum) : 0;
 }
 
 /**
- * No two cylinders sound the same, so the envelope repeats best after one whole cycle. A peak that
- * leads only narrowly is trusted if it spans four firings, the most common cylinder count.
+ * No two cylinders sound the same, so the envelope has a line at each multiple of the cycle frequency.
+ * The waveform has its lines at multiples of the firing frequency.
  */
-function estimateEngineSpeed(autocorrelation: number[]): EngineSpeed | null {
-  const peaks = findPeaks(autocorrelation);
-  const idlePeaks = peaks.filter(({ lag }) => lag >= MIN_CYCLE_LAG);
-  const cyclePeak = greatest(idlePeaks, ({ height }) => height);
-  if (!cyclePeak) return null;
-  const otherPeakHeight = max(peaks, (peak) => (peak === cyclePeak ? 0 : peak.height)) ?? 0;
-  const isDominant = cyclePeak.height >= MIN_PEAK_RATIO * otherPeakHeight;
-  const previousLag = max(peaks, ({ lag }) => (lag < cyclePeak.lag ? lag : 0)) ?? 0;
-  const hasFourFirings = Math.abs(previousLag / cyclePeak.lag - 3 / 4) < FIRING_LAG_TOLERANCE;
-  const isPeriodic = cyclePeak.height >= MIN_CYCLE_CORRELATION * autocorrelation[0];
-  return {
-    rpm: CYCLE_LAG_AT_ONE_RPM / cyclePeak.lag,
-    isReliable: isPeriodic && (isDominant || hasFourFirings),
-  };
+function scoreSpeed({ envelope, waveform }: OrderSpectra, rpm: number): number {
+  const cycleHz = rpm / RPM_PER_CYCLE_HZ;
+  const firingScores = CYLINDER_PRIORS.map(
+    ({ cylinderCount, weight }) =>
+      weight * scoreHarmonics(waveform, cylinderCount * cycleHz, FIRING_HARMONIC_WEIGHTS),
+  );
+  const score =
+    scoreHarmonics(envelope, cycleHz, CYCLE_HARMONIC_WEIGHTS) + Math.max(...firingScores);
+  return rpm >= FAST_SPEED_PRIOR.minRpm ? FAST_SPEED_PRIOR.weight * score : score;
 }
 
-/** Returns a function from consecutive hops of audio to the detrended level in `band`. */
-function createEnvelopeDetector(band: FrequencyBand): (hop: Float32Array) => number {
-  const filterSamples = createBandPassFilter(band, SAMPLE_RATE_HZ);
-  let trendDb: number | undefined;
-  return (hop) => {
-    const levelDb = computeLevelDbfs(filterSamples(hop));
-    trendDb ??= levelDb;
-    trendDb += TREND_SMOOTHING * (levelDb - trendDb);
-    return levelDb - trendDb;
-  };
+/** Estimates the speed of a four-stroke engine over `segments`. Returns null without a segment. */
+export function estimateEngineSpeed(segments: readonly OrderSpectra[]): EngineSpeed | null {
+  if (segments.length === 0) return null;
+  const spectra = averageOrderSpectra(segments);
+  const scores = CANDIDATE_RPMS.map((rpm) => scoreSpeed(spectra, rpm));
+  const bestIndex = maxIndex(scores);
+  const rpm = CANDIDATE_RPMS[bestIndex];
+  const isRival = (otherRpm: number) => Math.max(otherRpm / rpm, rpm / otherRpm) > RIVAL_RPM_RATIO;
+  const rivalScore = max(scores.filter((_, index) => isRival(CANDIDATE_RPMS[index]))) ?? 0;
+  const minScore = Math.max(MIN_SCORE, MIN_SCORE_RATIO * rivalScore);
+  return { rpm, isReliable: scores[bestIndex] >= minScore };
 }
 
-/** Returns an incremental estimator of idle speed that needs no cylinder count. */
-export function createEngineSpeedEstimator() {
-  const detectors = BANDS.map(createEnvelopeDetector);
-  const envelopes = BANDS.map((): number[] => []);
-  const autocorrelation = new Array<number>(LAG_COUNT).fill(0);
-  let offset = 0;
-  return {
-    /** `samples` is the whole recording so far. */
-    update(samples: Float32Array): void {
-      for (; offset + ENVELOPE_HOP_SIZE <= samples.length; offset += ENVELOPE_HOP_SIZE) {
-        const hop = samples.subarray(offset, offset + ENVELOPE_HOP_SIZE);
-        envelopes.forEach((envelope, bandIndex) => {
-          envelope.push(detectors[bandIndex](hop));
-          accumulateAutocorrelation(envelope, autocorrelation);
-        });
-      }
-    },
-    finish: () => estimateEngineSpeed(autocorrelation),
-  };
+export function getReliableRpm(engineSpeed: EngineSpeed | null): number | null {
+  return engineSpeed?.isReliable ? Math.round(engineSpeed.rpm) : null;
 }

@@ -14,7 +14,9 @@ export interface AnalysisWindow {
   samples: Float32Array;
 }
 
-function getWindow({ spectra, samples }: ProcessedRecording, blockIndex: number): AnalysisWindow {
+type AnalyzedAudio = Pick<ProcessedRecording, 'spectra' | 'samples'>;
+
+function getWindow({ spectra, samples }: AnalyzedAudio, blockIndex: number): AnalysisWindow {
   const frameIndex = blockIndex * FRAMES_PER_BLOCK;
   return {
     logMelDb: spectra.logMelDb.subarray(
@@ -30,13 +32,19 @@ function getWindow({ spectra, samples }: ProcessedRecording, blockIndex: number)
 }
 
 /** Returns the fewest evenly spaced windows that cover `recording`, which must fill at least one. */
-export function splitIntoWindows(recording: ProcessedRecording): AnalysisWindow[] {
+export function splitIntoWindows(recording: AnalyzedAudio): AnalysisWindow[] {
   const blockCount = Math.floor(recording.spectra.frameCount / FRAMES_PER_BLOCK);
   const windowCount = Math.ceil(blockCount / WINDOW_BLOCK_COUNT);
   const stride = (blockCount - WINDOW_BLOCK_COUNT) / Math.max(1, windowCount - 1);
   return Array.from({ length: windowCount }, (_, index) =>
     getWindow(recording, Math.round(index * stride)),
   );
+}
+
+/** Returns the most recent window of `audio`, or null if it does not fill one yet. */
+export function getLatestWindow(audio: AnalyzedAudio): AnalysisWindow | null {
+  const blockIndex = Math.floor(audio.spectra.frameCount / FRAMES_PER_BLOCK) - WINDOW_BLOCK_COUNT;
+  return blockIndex < 0 ? null : getWindow(audio, blockIndex);
 }
 
 export function createModelInput(window: AnalysisWindow): Float32Array {

@@ -3,14 +3,19 @@ import { MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 import { yieldToEventLoop } from '../scheduling';
 import type { AudioChunk } from './audioChunk';
 import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from './audioFormat';
-import { createEngineSpeedEstimator, type EngineSpeed } from './engineSpeed';
+import { estimateEngineSpeed, type EngineSpeed } from './engineSpeed';
+import { createEnvelopeExtractor, type Envelopes } from './envelopeExtractor';
 import { computeLevelDbfs, countClippedSamples, createLevelMeter } from './levels';
+import { getLatestWindow, type AnalysisWindow } from './modelInput';
+import { createOrderSpectrumExtractor } from './orderSpectra';
 import { createResampler } from './resampler';
 import { createSpectrumExtractor, type Spectra } from './spectrumExtractor';
 import { createWavWriter, decodePcm, readWavPcm } from './wav';
 
 /** 150 ms of audio, which Hermes processes in about 25 ms. */
 const FILE_CHUNK_SAMPLE_COUNT = 6615;
+/** About 4 s of audio. */
+const RECENT_SEGMENT_COUNT = 5;
 
 export interface RecordingProgress {
   durationS: number;
@@ -29,11 +34,19 @@ export interface ProcessedRecording {
   /** Mono, at `SAMPLE_RATE_HZ`. */
   samples: Float32Array;
   spectra: Spectra;
+  envelopes: Envelopes;
+  engineSpeed: EngineSpeed | null;
+}
+
+/** The last seconds of a recording in progress. */
+export interface RecentAudio {
+  window: AnalysisWindow | null;
   engineSpeed: EngineSpeed | null;
 }
 
 export interface RecordingProcessor {
   push(chunk: AudioChunk): RecordingProgress;
+  getRecentAudio(): RecentAudio;
   finish(): ProcessedRecording;
 }
 
@@ -66,7 +79,8 @@ export function createRecordingProcessor(): RecordingProcessor {
   const levelMeter = createLevelMeter();
   const wavWriter = createWavWriter();
   const spectrumExtractor = createSpectrumExtractor();
-  const speedEstimator = createEngineSpeedEstimator();
+  const envelopeExtractor = createEnvelopeExtractor();
+  const orderSpectrumExtractor = createOrderSpectrumExtractor();
   let recorded = buffer.subarray(0, 0);
   let segment = createSegment(SAMPLE_RATE_HZ, 0);
   // Counted before downmixing and resampling, which both hide clipping.
@@ -77,9 +91,10 @@ export function createRecordingProcessor(): RecordingProcessor {
     const accepted = samples.subarray(0, MAX_SAMPLE_COUNT - recorded.length);
     buffer.set(accepted, recorded.length);
     recorded = buffer.subarray(0, recorded.length + accepted.length);
-    for (const stage of [levelMeter, wavWriter, spectrumExtractor, speedEstimator]) {
+    for (const stage of [levelMeter, wavWriter, spectrumExtractor, envelopeExtractor]) {
       stage.update(recorded);
     }
+    orderSpectrumExtractor.update(envelopeExtractor.getEnvelopes());
   }
 
   function getDurationS(): number {
@@ -113,6 +128,14 @@ export function createRecordingProcessor(): RecordingProcessor {
       };
     },
 
+    getRecentAudio() {
+      const segments = orderSpectrumExtractor.getSegments().slice(-RECENT_SEGMENT_COUNT);
+      return {
+        window: getLatestWindow({ samples: recorded, spectra: spectrumExtractor.getSpectra() }),
+        engineSpeed: estimateEngineSpeed(segments),
+      };
+    },
+
     finish() {
       startSegment(SAMPLE_RATE_HZ);
       return {
@@ -121,8 +144,9 @@ export function createRecordingProcessor(): RecordingProcessor {
         clippingRatio: getClippingRatio(),
         wav: wavWriter.finish(),
         samples: recorded,
-        spectra: spectrumExtractor.finish(),
-        engineSpeed: speedEstimator.finish(),
+        spectra: spectrumExtractor.getSpectra(),
+        envelopes: envelopeExtractor.getEnvelopes(),
+        engineSpeed: estimateEngineSpeed(orderSpectrumExtractor.getSegments()),
       };
     },
   };

@@ -1,10 +1,10 @@
 import { fromByteArray } from 'base64-js';
-import { mean, range, sum } from 'd3-array';
 
 import { yieldToEventLoop } from '../scheduling';
 import { MEL_BAND_COUNT } from './melFilterBank';
 import { encodePalettePng } from './palettePng';
 import type { Spectra } from './spectrumExtractor';
+import { computeColumnMeans, computeMedian } from './statistics';
 
 /** From quiet to loud: indigo, teal, mint, yellow. */
 const PALETTE = [
@@ -12,37 +12,34 @@ const PALETTE = [
   0x21a78b, 0x29c295, 0x33dda0, 0x74e68b, 0xb2ea72, 0xe6e55c, 0xffe873,
 ];
 const FRAMES_PER_COLUMN = 2;
-const DB_PER_COLOR = 1.8;
-/** The palette index of a level on the recording's spectral trend. */
-const TREND_COLOR_INDEX = 5;
-const TREND_FRAME_STRIDE = 16;
+const DB_PER_COLOR = 2.2;
+/** The palette index of a level on the reference line. */
+const REFERENCE_COLOR_INDEX = 5;
+/** How far the spectrum of a typical engine falls from the lowest band to the highest. */
+const REFERENCE_TILT_DB = -24;
+const MEAN_FRAME_STRIDE = 16;
 const ROWS_PER_YIELD = 48;
 
 /**
- * Returns the least-squares line through the mean level of each band. Colors are relative to it, so
- * that they do not depend on gain and a quiet high tick is as visible as the low rumble.
+ * Returns, for each band, the level that colors are relative to: a line of fixed tilt at the median
+ * level of the recording. The tilt makes a quiet high tick as visible as the low rumble. The median
+ * cancels gain and ignores a new tone, so the images of two recordings share one color scale.
  */
-function fitSpectralTrendDb({ logMelDb, frameCount }: Spectra): number[] {
-  const frameOffsets = range(0, frameCount * MEL_BAND_COUNT, TREND_FRAME_STRIDE * MEL_BAND_COUNT);
-  const levelsDb = range(MEL_BAND_COUNT).map(
-    (bandIndex) => mean(frameOffsets, (offset) => logMelDb[offset + bandIndex]) ?? 0,
-  );
-  const positions = range(MEL_BAND_COUNT).map((bandIndex) => bandIndex - (MEL_BAND_COUNT - 1) / 2);
-  const meanDb = sum(levelsDb) / MEL_BAND_COUNT;
-  const slopeDb =
-    sum(positions, (position, bandIndex) => position * levelsDb[bandIndex]) /
-    sum(positions, (position) => position ** 2);
-  return positions.map((position) => meanDb + slopeDb * position);
+function computeReferenceLevelsDb({ logMelDb }: Spectra): Float32Array {
+  const meanLevelsDb = computeColumnMeans(logMelDb, MEL_BAND_COUNT, MEAN_FRAME_STRIDE);
+  const tiltsDb = meanLevelsDb.map((_, index) => (REFERENCE_TILT_DB * index) / MEL_BAND_COUNT);
+  const offsetDb = computeMedian(meanLevelsDb.map((levelDb, index) => levelDb - tiltsDb[index]));
+  return tiltsDb.map((tiltDb) => tiltDb + offsetDb);
 }
 
-function renderRow({ logMelDb, frameCount }: Spectra, bandIndex: number, trendDb: number) {
+function renderRow({ logMelDb, frameCount }: Spectra, bandIndex: number, referenceDb: number) {
   const width = Math.floor(frameCount / FRAMES_PER_COLUMN);
   const maxColorIndex = PALETTE.length - 1;
   const row = new Uint8ClampedArray(width);
   for (let x = 0; x < width; x++) {
     const offset = x * FRAMES_PER_COLUMN * MEL_BAND_COUNT + bandIndex;
     const levelDb = (logMelDb[offset] + logMelDb[offset + MEL_BAND_COUNT]) / 2;
-    const colorIndex = TREND_COLOR_INDEX + (levelDb - trendDb) / DB_PER_COLOR;
+    const colorIndex = REFERENCE_COLOR_INDEX + (levelDb - referenceDb) / DB_PER_COLOR;
     row[x] = colorIndex < maxColorIndex ? colorIndex : maxColorIndex;
   }
   return row;
@@ -51,8 +48,8 @@ function renderRow({ logMelDb, frameCount }: Spectra, bandIndex: number, trendDb
 /** Resolves to a PNG data URI, with time from left to right and low frequencies at the bottom. */
 export async function renderSpectrogram(spectra: Spectra): Promise<string> {
   const rows: Uint8ClampedArray[] = [];
-  for (const [bandIndex, trendDb] of fitSpectralTrendDb(spectra).entries()) {
-    rows.unshift(renderRow(spectra, bandIndex, trendDb));
+  for (const [bandIndex, referenceDb] of computeReferenceLevelsDb(spectra).entries()) {
+    rows.unshift(renderRow(spectra, bandIndex, referenceDb));
     if (rows.length % ROWS_PER_YIELD === 0) await yieldToEventLoop();
   }
   const png = encodePalettePng({ rows, palette: PALETTE });

@@ -75,7 +75,7 @@ export function createSpectrumExtractor() {
         if (frameCount % FRAMES_PER_BLOCK === 0) appendBlock();
       }
     },
-    finish(): Spectra {
+    getSpectra(): Spectra {
       return {
         frameCount,
         logMelDb: logMelDb.subarray(0, frameCount * MEL_BAND_COUNT),

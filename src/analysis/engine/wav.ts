@@ -2,11 +2,14 @@ import { strToU8 } from 'fflate';
 
 import { CodedError } from '@/domain/common/errors';
 
+import { yieldToEventLoop } from '../scheduling';
 import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from './audioFormat';
 
 const HEADER_BYTE_COUNT = 44;
 const BYTES_PER_SAMPLE = 2;
 const INT16_MAX = 32_767;
+/** Hermes scales this many samples in about 15 ms. */
+const SAMPLES_PER_YIELD = 220_500;
 
 function createHeader(sampleCount: number): Uint8Array {
   const dataByteCount = sampleCount * BYTES_PER_SAMPLE;
@@ -74,4 +77,20 @@ export function readWavPcm(wav: Uint8Array): Int16Array {
   }
   // The copy aligns the samples, whatever the byte offset of `wav`.
   return new Int16Array(new Uint8Array(wav).buffer, HEADER_BYTE_COUNT, sampleCount);
+}
+
+function scalePcm(pcm: Int16Array, gain: number): void {
+  const sampleCount = pcm.length;
+  for (let index = 0; index < sampleCount; index++) pcm[index] *= gain;
+}
+
+/** Resolves to a copy of `wav` whose samples are multiplied by `gain`, which must be in [0, 1]. */
+export async function scaleWav(wav: Uint8Array, gain: number): Promise<Uint8Array> {
+  const pcm = readWavPcm(wav);
+  for (let offset = 0; offset < pcm.length; offset += SAMPLES_PER_YIELD) {
+    await yieldToEventLoop();
+    scalePcm(pcm.subarray(offset, offset + SAMPLES_PER_YIELD), gain);
+  }
+  // `pcm` is a view of a copy of the whole file.
+  return new Uint8Array(pcm.buffer);
 }

@@ -12,6 +12,8 @@ export const MIN_RECORDING_DURATION_S = 10;
 export const MAX_RECORDING_DURATION_S = 15;
 export const MAX_CLIPPING_RATIO = 0.05;
 export const SILENCE_THRESHOLD_DBFS = -50;
+/** A warm engine idles at 600 to 1,000 rpm, and a little higher under load. */
+const MAX_IDLE_RPM = 1300;
 
 export const MIN_PROBABILITY_BY_SEVERITY = { low: 0.3, medium: 0.55, high: 0.8 } as const;
 
@@ -45,6 +47,11 @@ function getMaxSeverity(findings: readonly EngineFinding[]): Severity {
 
 export function isClipped({ clippingRatio }: { clippingRatio: number }): boolean {
   return clippingRatio > MAX_CLIPPING_RATIO;
+}
+
+/** Returns false for an unknown speed. */
+export function isAboveIdle(rpm: number | null): boolean {
+  return rpm !== null && rpm > MAX_IDLE_RPM;
 }
 
 /** Distortion can hide a fault, so a clipped recording without one is uncertain. */
