@@ -56,3 +56,47 @@ test('plays a saved recording', async ({ app }) => {
 
   await expect(app.getText(/0:0[1-9] \/ 0:12/)).toBeVisible();
 });
+
+test('then and now: the switch changes the sound at the same position', async ({ app, page }) => {
+  await app.launchApp('garage=sample');
+  await app.tapRow('Blue hatch');
+  await app.tapButton(/^Belt noise/);
+  await expect(app.getHeading(/^A new steady whine at [\d.]+ kHz$/)).toBeVisible();
+  const spectrograms = page.getByRole('img', { name: /^Spectrogram/ });
+  await expect(spectrograms).toHaveCount(2);
+
+  await app.tapButton('Play recording');
+  await expect(app.getText(/^0:0[3-5] \/ 0:12$/)).toBeVisible();
+  await app.chooseOption('Then');
+
+  await expect(page.getByRole('radio', { name: 'Then' })).toBeChecked();
+  await expect(app.getButton('Pause recording')).toBeVisible();
+  expect(await app.getText(/ \/ 0:12$/).textContent()).toMatch(/^0:0[3-9]/);
+});
+
+test('sends the recording as a WAV file', async ({ app }) => {
+  await app.launchApp('garage=sample');
+  await app.tapRow('Dealer Golf');
+  await app.tapButton(/^No fault heard/);
+
+  const download = await app.downloadFile('Send the recording');
+
+  expect(download.suggestedFilename()).toMatch(/^Tappet-Engine-sound-Dealer-Golf-.+\.wav$/);
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+]) {
+  test(`keeps Record again clear of Stop at ${viewport.width} pt`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await app.launchWithVehicle('interruptAfter=10.5');
+    await app.startCheck('engine');
+    await app.tapButton('Start recording');
+    const stopBox = await app.getButton('Stop recording').boundingBox();
+
+    const discardBox = await app.getButton('Record again').boundingBox();
+
+    expect(discardBox.y + discardBox.height).toBeLessThan(stopBox.y - 44);
+  });
+}

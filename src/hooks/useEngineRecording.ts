@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
+import { OBSERVATION_INTERVAL_S } from '@/analysis/engine/liveAssessment';
 import {
   createRecordingProcessor,
   type ProcessedRecording,
@@ -10,6 +11,7 @@ import type { ErrorCode } from '@/domain/common/errors';
 import { findRecordingError, MAX_RECORDING_DURATION_S } from '@/domain/engine/engine';
 
 import { useAppNavigation } from './useAppNavigation';
+import { useLiveAssessment } from './useLiveAssessment';
 import { useServices } from './useServices';
 
 export type RecordingState =
@@ -24,6 +26,7 @@ export function useEngineRecording() {
   const navigation = useAppNavigation();
   const [state, setState] = useState<RecordingState>({ phase: 'idle' });
   const [progressHistory, setProgressHistory] = useState<RecordingProgress[]>([]);
+  const { assessment, observeAudio, clearObservations } = useLiveAssessment();
   const stopStream = useRef<(() => ProcessedRecording) | null>(null);
 
   const finishRecording = useCallback((wasInterrupted: boolean) => {
@@ -43,11 +46,18 @@ export function useEngineRecording() {
 
   async function startRecording(): Promise<void> {
     const processor = createRecordingProcessor();
+    let nextObservationS = OBSERVATION_INTERVAL_S;
+    clearObservations();
     const stream = await audioRecorder.start({
       onChunk: (chunk) => {
         const progress = processor.push(chunk);
         setProgressHistory((history) => [...history, progress]);
-        if (progress.durationS >= MAX_RECORDING_DURATION_S) finishRecording(false);
+        if (progress.durationS >= MAX_RECORDING_DURATION_S) {
+          finishRecording(false);
+        } else if (progress.durationS >= nextObservationS) {
+          nextObservationS = progress.durationS + OBSERVATION_INTERVAL_S;
+          void observeAudio(processor.getRecentAudio());
+        }
       },
       onInterruption: () => finishRecording(true),
     });
@@ -69,6 +79,7 @@ export function useEngineRecording() {
   return {
     state,
     progressHistory,
+    liveAssessment: assessment,
     startRecording,
     stopRecording: () => finishRecording(false),
     discardRecording,

@@ -1,40 +1,52 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
+import { logRejection } from '@/services/diagnostics/errorLog';
+import { openPlayback } from '@/services/engine/openPlayback';
 import type { Playback, PlaybackStatus } from '@/services/services';
-import { resolveMediaUri } from '@/services/storage/mediaFiles';
 
 import { useServices } from './useServices';
 
 const STOPPED_STATUS: PlaybackStatus = { isPlaying: false, positionS: 0 };
 
-/** Holds a player for the recording at `localUri` while the screen is focused. */
-export function usePlayback(localUri: string) {
-  const { audioPlayer, fileStorage } = useServices();
+export type PlaybackControls = ReturnType<typeof usePlayback>;
+
+/**
+ * Holds a player for the recording at `localUri` while the screen is focused. If the recording cannot
+ * be loaded, `play` rejects with the cause.
+ */
+export function usePlayback(localUri: string, volume = 1) {
+  const services = useServices();
   const [status, setStatus] = useState(STOPPED_STATUS);
-  const playback = useRef<Playback | null>(null);
+  const opening = useRef<Promise<Playback> | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      playback.current = audioPlayer.load(fileStorage.getDocumentUri(localUri), setStatus);
+      opening.current = openPlayback(services, { localUri, volume }, setStatus);
+      const opened = logRejection('open playback', opening.current);
       return () => {
-        playback.current?.release();
-        playback.current = null;
+        opening.current = null;
+        void opened.then((playback) => playback?.release());
         setStatus(STOPPED_STATUS);
       };
-    }, [audioPlayer, fileStorage, localUri]),
+    }, [services, localUri, volume]),
   );
 
-  async function togglePlayback(): Promise<void> {
-    if (status.isPlaying) return playback.current?.pause();
-    // A player stays silent on a missing file; this rejects with a message for the user.
-    await resolveMediaUri(fileStorage, localUri);
-    await playback.current?.play();
+  /** Resolves to null if the screen lost focus meanwhile, because a released player throws. */
+  async function getPlayback(): Promise<Playback | null> {
+    const promise = opening.current;
+    const playback = await promise;
+    return promise === opening.current ? playback : null;
   }
 
   return {
     ...status,
-    togglePlayback,
-    seekTo: (positionS: number) => playback.current?.seek(positionS),
+    play: async () => (await getPlayback())?.play(),
+    pause: async () => (await getPlayback())?.pause(),
+    async seekTo(positionS: number) {
+      await (await getPlayback())?.seek(positionS);
+      // A paused player need not report its new position.
+      setStatus((current) => ({ ...current, positionS }));
+    },
   };
 }

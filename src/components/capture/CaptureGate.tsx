@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CheckType } from '@/domain/common/check';
@@ -20,15 +20,18 @@ interface CaptureGateProps {
   children: (vehicle: Vehicle) => ReactNode;
 }
 
-/** Loads the vehicle and the model of a check, and blocks the capture while storage is low. */
+/** Loads the vehicle and the model of a check, and does not open the capture while storage is low. */
 export function CaptureGate({ type, vehicleId, children }: CaptureGateProps) {
   const { t } = useTranslation();
   const vehicleQuery = databaseApi.useGetVehicleQuery(vehicleId);
-  const { data: isStorageLow, refetch: checkStorage } = taskApi.useIsStorageLowQuery();
+  const { data: isStorageLow, isFetching, refetch: checkStorage } = taskApi.useIsStorageLowQuery();
+  // Blocking a capture that has begun would unmount it and lose its recording.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (!hasOpened && isStorageLow === false && !isFetching) setHasOpened(true);
   const [preloadModel] = taskApi.usePreloadModelMutation();
   useEffect(() => void preloadModel(type), [preloadModel, type]);
 
-  if (isStorageLow) {
+  if (isStorageLow && !hasOpened) {
     const { title, text } = describeError(t, 'LOW_STORAGE');
     return (
       <Screen header={<StackHeader isClosable title={t(`checks.${type}`)} />}>

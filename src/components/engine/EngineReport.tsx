@@ -1,64 +1,67 @@
-import { getDetectedFaults, type EngineFinding } from '@/domain/engine/engine';
+import type { EngineReport as Report, Recording } from '@/domain/reports/report';
 import type { EngineReportDetail } from '@/domain/reports/reportDetail';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { describeSeverity, explainEngineFault, listEngineCaveats } from '@/i18n/engineText';
+import { listEngineActions, listEngineCaveats } from '@/i18n/engineText';
+import { engineApi } from '@/store/engineApi';
 
 import { ProbabilityList } from './ProbabilityList';
 import { RecordingPlayer } from './RecordingPlayer';
-import { Caption, Paragraph } from '../common/AppText';
-import { Card, CardTitle } from '../common/Card';
-import { Column, SplitRow, TwoColumns } from '../common/Layout';
-import { Notice, StatusBadge } from '../common/Status';
-import { AdviceCard } from '../reports/AdviceCard';
+import { SendRecordingButton } from './SendRecordingButton';
+import { ThenAndNow } from './ThenAndNow';
+import { AppText, Caption } from '../common/AppText';
+import { Card } from '../common/Card';
+import { TwoColumns } from '../common/Layout';
+import { Notice } from '../common/Status';
 import { ReportFooter } from '../reports/ReportFooter';
 
-function FaultCard({ fault }: { fault: EngineFinding }) {
-  const localizer = useLocalizer();
-  return (
-    <Card>
-      <SplitRow>
-        <CardTitle
-          icon="construct-outline"
-          title={localizer.t(`engine.issues.${fault.issue}.name`)}
-        />
-        <StatusBadge {...describeSeverity(localizer, fault.severity)} />
-      </SplitRow>
-      {explainEngineFault(localizer, fault).map(({ label, text }) => (
-        <Column key={label} gap={2}>
-          <Caption>{label}</Caption>
-          <Paragraph>{text}</Paragraph>
-        </Column>
-      ))}
-    </Card>
+function RecordingCard({ report, recording }: { report: Report; recording: Recording }) {
+  const { vehicleId, sequence, createdAt } = report;
+  const { data: candidates = [], isLoading } = engineApi.useListEarlierRecordingsQuery({
+    vehicleId,
+    sequence,
+  });
+  if (isLoading) return null;
+  return candidates.length > 0 ? (
+    <ThenAndNow recording={recording} createdAt={createdAt} candidates={candidates} />
+  ) : (
+    <RecordingPlayer recording={recording} />
   );
 }
 
 export function EngineReport({ detail }: { detail: EngineReportDetail }) {
   const localizer = useLocalizer();
-  const { report, recording } = detail;
-  const faults = getDetectedFaults(report.engineFindings);
+  const { vehicle, report, recording } = detail;
   return (
-    <TwoColumns
-      first={
-        <>
-          {listEngineCaveats(localizer, detail).map((caveat) => (
-            <Notice key={caveat.text} {...caveat} />
-          ))}
-          {recording && <RecordingPlayer recording={recording} />}
-          <Card>
-            <ProbabilityList findings={report.engineFindings} />
-          </Card>
-        </>
-      }
-      second={
-        <>
-          {faults.map((fault) => (
-            <FaultCard key={fault.issue} fault={fault} />
-          ))}
-          {faults.length === 0 && <AdviceCard text={localizer.t('engine.noFaultAdvice')} />}
-          <ReportFooter detail={detail} />
-        </>
-      }
-    />
+    <>
+      {listEngineActions(localizer, report).map((action) => (
+        <AppText key={action}>{action}</AppText>
+      ))}
+      <TwoColumns
+        first={
+          <>
+            {listEngineCaveats(localizer, detail).map((caveat) => (
+              <Notice key={caveat.text} {...caveat} />
+            ))}
+            {recording && <RecordingCard report={report} recording={recording} />}
+          </>
+        }
+        second={
+          <>
+            <Card>
+              <ProbabilityList findings={report.engineFindings} />
+              <Caption>{localizer.t('engine.limits')}</Caption>
+            </Card>
+            {recording && (
+              <SendRecordingButton
+                localUri={recording.localUri}
+                nickname={vehicle.nickname}
+                createdAt={report.createdAt}
+              />
+            )}
+            <ReportFooter detail={detail} />
+          </>
+        }
+      />
+    </>
   );
 }

@@ -1,18 +1,20 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import type { RecordingProgress } from '@/analysis/engine/recordingProcessor';
 import { clamp } from '@/domain/common/numbers';
 import {
-  MAX_CLIPPING_RATIO,
+  isAboveIdle,
+  isClipped,
   MAX_RECORDING_DURATION_S,
   SILENCE_THRESHOLD_DBFS,
 } from '@/domain/engine/engine';
 import { useMeasuredLayout } from '@/hooks/useLayout';
+import { useLocalizer } from '@/hooks/useLocalizer';
+import { describeEngineSpeed } from '@/i18n/engineText';
 import { colors, spacing } from '@/theme/tokens';
 
-import { AppText } from '../common/AppText';
+import { AppText, Paragraph } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SplitRow } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
@@ -22,9 +24,9 @@ const BAR_WIDTH = 4;
 const BAR_PITCH = 7;
 const FLOOR_DBFS = -60;
 
-function classifyLevel({ levelDbfs, clippingRatio }: RecordingProgress) {
-  if (clippingRatio > MAX_CLIPPING_RATIO) return 'loud';
-  return levelDbfs < SILENCE_THRESHOLD_DBFS ? 'quiet' : 'good';
+function classifyLevel(progress: RecordingProgress) {
+  if (isClipped(progress)) return 'loud';
+  return progress.levelDbfs < SILENCE_THRESHOLD_DBFS ? 'quiet' : 'good';
 }
 
 /** Returns one SVG path of bars for the recorded time and one of dots for the remaining time. */
@@ -42,8 +44,15 @@ function createMeterPaths(history: readonly RecordingProgress[], width: number) 
   return paths;
 }
 
-export function LevelMeter({ history }: { history: readonly RecordingProgress[] }) {
-  const { t } = useTranslation();
+interface LevelMeterProps {
+  history: readonly RecordingProgress[];
+  /** Null until the engine speed is clear. */
+  rpm: number | null;
+}
+
+export function LevelMeter({ history, rpm }: LevelMeterProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const [layout, handleLayout] = useMeasuredLayout();
   const latestProgress = history.at(-1);
   const level = latestProgress && classifyLevel(latestProgress);
@@ -68,6 +77,16 @@ export function LevelMeter({ history }: { history: readonly RecordingProgress[] 
           </G>
         </Svg>
       </View>
+      <SplitRow>
+        <AppText variant="smallStrong">{t('engineCapture.speed')}</AppText>
+        {rpm !== null ? (
+          <AppText variant="smallStrong" color={isAboveIdle(rpm) ? colors.attention : colors.text}>
+            {describeEngineSpeed(localizer, rpm)}
+          </AppText>
+        ) : (
+          level && <Paragraph color={colors.textMuted}>{t('engineCapture.speedUnclear')}</Paragraph>
+        )}
+      </SplitRow>
     </Card>
   );
 }

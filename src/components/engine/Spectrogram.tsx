@@ -16,25 +16,34 @@ const FREQUENCY_AXIS_WIDTH = 48;
 const TIME_AXIS_HEIGHT = 20;
 const LABEL_GAP = 6;
 
-interface SpectrogramProps extends PropsWithChildren {
-  recording: Recording;
+export interface SpectrogramProps extends PropsWithChildren {
+  recording: Pick<Recording, 'spectrogramUri' | 'durationS'>;
   imageHeight: number;
+  /** The duration that the whole width stands for; by default that of `recording`. */
+  axisDurationS?: number;
+  /** False when another spectrogram below it shows the same axis. */
+  hasTimeAxis?: boolean;
 }
 
-/** `children` are laid over the image. */
-export function Spectrogram({ recording, imageHeight, children }: SpectrogramProps) {
+/** `children` are laid over the plot area. */
+export function Spectrogram({
+  recording: { spectrogramUri, durationS },
+  imageHeight,
+  axisDurationS = durationS,
+  hasTimeAxis = true,
+  children,
+}: SpectrogramProps) {
   const localizer = useLocalizer();
-  const [imageLayout, handleImageLayout] = useMeasuredLayout();
-  const { spectrogramUri, durationS } = recording;
+  const [plotLayout, handlePlotLayout] = useMeasuredLayout();
 
   return (
-    <Figure label={localizer.t('engine.spectrogram')} style={styles.figure}>
-      <View onLayout={handleImageLayout} style={[styles.image, { height: imageHeight }]}>
-        {imageLayout && spectrogramUri ? (
-          <Svg width={imageLayout.width} height={imageHeight}>
+    <Figure label={localizer.t('engine.spectrogram')} style={hasTimeAxis && styles.timeAxis}>
+      <View onLayout={handlePlotLayout} style={[styles.plot, { height: imageHeight }]}>
+        {plotLayout && spectrogramUri ? (
+          <Svg width={plotLayout.width} height={imageHeight}>
             <Image
               href={{ uri: spectrogramUri }}
-              width={imageLayout.width}
+              width={(plotLayout.width * durationS) / axisDurationS}
               height={imageHeight}
               preserveAspectRatio="none"
             />
@@ -51,13 +60,14 @@ export function Spectrogram({ recording, imageHeight, children }: SpectrogramPro
           y={imageHeight * (1 - fraction)}
         />
       ))}
-      {imageLayout &&
-        getTimeTicks(durationS).map(({ timeS, fraction }) => (
+      {plotLayout &&
+        hasTimeAxis &&
+        getTimeTicks(axisDurationS).map(({ timeS, fraction }) => (
           <ChartLabel
             key={timeS}
             text={localizer.t('engine.seconds', { value: timeS })}
             align="center"
-            x={FREQUENCY_AXIS_WIDTH + imageLayout.width * fraction}
+            x={FREQUENCY_AXIS_WIDTH + plotLayout.width * fraction}
             y={imageHeight + 2 * LABEL_GAP}
           />
         ))}
@@ -66,8 +76,8 @@ export function Spectrogram({ recording, imageHeight, children }: SpectrogramPro
 }
 
 const styles = StyleSheet.create({
-  figure: { paddingBottom: TIME_AXIS_HEIGHT },
-  image: {
+  timeAxis: { paddingBottom: TIME_AXIS_HEIGHT },
+  plot: {
     marginLeft: FREQUENCY_AXIS_WIDTH,
     overflow: 'hidden',
     borderRadius: radii.small,

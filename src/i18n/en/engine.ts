@@ -49,8 +49,13 @@ export const engineStrings = {
     meaningLabel: 'What it may mean',
     faintAction:
       'The signs are weak. Check the oil level and record again with the engine warm. If it shows again, ask a mechanic.',
-    noFaultAdvice:
-      'None of the five faults stood out in this recording. The check can miss a fault, and many problems make no sound at idle. See a mechanic about any odd noise, warning light, leak or change in how the car drives.',
+    noFaultAction:
+      'Nothing to do for now. See a mechanic if you notice an odd noise, a warning light or a leak.',
+    clippedAction: 'Record again before you rely on this result.',
+    limits:
+      'A low number does not rule a fault out. Knocking is often missed on an unfamiliar car, and many problems make no sound at idle.',
+    aboveIdleCaveat:
+      'The engine was running well above idle, where a healthy one can sound faulty. Let it settle and record again.',
     dieselCaveat:
       'Some clatter is normal for a diesel, and can sound like knocking or valve tapping. Compare with an earlier recording or a similar car.',
     clippingCaveat:
@@ -61,6 +66,20 @@ export const engineStrings = {
     seconds: '{{value}} s',
     play: 'Play recording',
     pause: 'Pause recording',
+    send: 'Send the recording',
+    comparison: {
+      title: 'Then and now',
+      newWhine: 'A new steady whine at {{frequency}}',
+      newHum: 'A new steady hum at {{frequency}}',
+      newTick: 'A new regular tick',
+      then: 'Then',
+      now: 'Now',
+      switch: 'Recording to play',
+      choose: 'Compare with',
+      otherSpeed: 'The engine ran at different speeds, so the two sound different anyway.',
+      unreadable: "One of the recordings can't be read, so they weren't checked for a new sound.",
+      firstRecording: 'Record this car again later to hear the two side by side.',
+    },
   },
   engineCapture: {
     title: 'Engine sound',
@@ -79,9 +98,33 @@ export const engineStrings = {
       'Park outdoors with the parking brake on. Keep hands and phone clear of belts and fans.',
     hybridTip:
       'A hybrid often switches its engine off when parked. Make sure that the engine is running.',
-    clippingTitle: 'The sound is distorted',
-    clippingMessage:
-      'It was too loud for the microphone. Hold the phone farther away and record again for a better result.',
+    speed: 'Engine speed',
+    speedUnclear: 'Not clear',
+    liveProblems: {
+      engineAbsent: {
+        title: "We can't hear an engine",
+        text: 'Check that it is running, and move closer to the bay.',
+      },
+      aboveIdle: {
+        title: 'Let the engine settle',
+        text: 'Keep off the pedal. A cold engine needs a few minutes.',
+      },
+    },
+    outcomes: {
+      good: { title: 'Ready to analyse', text: 'The recording is long and loud enough.' },
+      engineAbsent: {
+        title: 'No engine heard at the end',
+        text: 'Check that it is running, move closer to the bay and record again.',
+      },
+      clipped: {
+        title: 'The sound is distorted',
+        text: 'It was too loud for the microphone. Hold the phone farther away and record again for a better result.',
+      },
+      aboveIdle: {
+        title: 'The engine was not idling',
+        text: 'At this speed a healthy engine can sound faulty. Let it settle and record again for a better result.',
+      },
+    },
     interrupted: 'A call or another app interrupted the recording.',
     deniedTitle: 'Microphone access is off',
     deniedMessage:

@@ -50,8 +50,10 @@ export const engineStrings: Translation<typeof english> = {
     soundLabel: '声音特征',
     meaningLabel: '可能原因',
     faintAction: '迹象不明显。请检查机油液位，热车后再录一次。如果再次出现，请咨询技师。',
-    noFaultAdvice:
-      '这段录音中没有听出这五种故障。检测可能漏报，不少问题在怠速时也没有声音。如有异响、故障灯亮起、漏油或驾驶感受变化，请找技师检查。',
+    noFaultAction: '暂时无需处理。如有异响、故障灯亮起或漏油，请找技师检查。',
+    clippedAction: '这个结果还不可靠，请重新录音。',
+    limits: '数值低不代表一定没有故障。陌生车辆的敲缸常被漏报，不少问题在怠速时也没有声音。',
+    aboveIdleCaveat: '录音时转速明显高于怠速，正常的发动机也可能被误判。请等转速回落后重新录音。',
     dieselCaveat:
       '柴油机有一定的“哒哒”声属于正常现象，可能被识别为敲缸或气门异响。可与以往录音或同款车对比。',
     clippingCaveat: '这段录音有失真，可能漏报或误报。请把手机拿远一些重新录音。',
@@ -60,6 +62,20 @@ export const engineStrings: Translation<typeof english> = {
     seconds: '{{value}} 秒',
     play: '播放录音',
     pause: '暂停播放',
+    send: '发送录音',
+    comparison: {
+      title: '前后对比',
+      newWhine: '新出现 {{frequency}} 的持续啸叫',
+      newHum: '新出现 {{frequency}} 的持续嗡嗡声',
+      newTick: '新出现有规律的哒哒声',
+      then: '之前',
+      now: '本次',
+      switch: '选择要播放的录音',
+      choose: '选择对比的录音',
+      otherSpeed: '两次录音的转速不同，声音本来就会有差别。',
+      unreadable: '有一段录音无法读取，因此没有比对新出现的声音。',
+      firstRecording: '以后再给这辆车录音，就能前后对比着听。',
+    },
   },
   engineCapture: {
     title: '发动机听诊',
@@ -76,8 +92,27 @@ export const engineStrings: Translation<typeof english> = {
     tips: { warm: '先热车', idle: '保持怠速', near: '靠近机舱', quiet: '环境安静' },
     safety: '请在室外停车并拉好手刹，手和手机远离皮带与风扇。',
     hybridTip: '混动车停车时发动机常会自动熄火，请确认发动机正在运转。',
-    clippingTitle: '声音过大，已失真',
-    clippingMessage: '音量超出了麦克风的范围。把手机拿远一些重新录音，结果会更准确。',
+    speed: '发动机转速',
+    speedUnclear: '未能识别',
+    liveProblems: {
+      engineAbsent: { title: '没有听到发动机声', text: '请确认发动机正在运转，并靠近机舱。' },
+      aboveIdle: { title: '请等转速回落', text: '不要踩油门。冷车需要等几分钟。' },
+    },
+    outcomes: {
+      good: { title: '可以开始分析', text: '录音的时长和音量都合适。' },
+      engineAbsent: {
+        title: '录音结尾没有发动机声',
+        text: '请确认发动机正在运转，靠近机舱后重新录音。',
+      },
+      clipped: {
+        title: '声音过大，已失真',
+        text: '音量超出了麦克风的范围。把手机拿远一些重新录音，结果会更准确。',
+      },
+      aboveIdle: {
+        title: '发动机不在怠速',
+        text: '转速较高时，正常的发动机也可能被误判。等转速回落后重新录音，结果会更准确。',
+      },
+    },
     interrupted: '录音被来电或其他应用打断。',
     deniedTitle: '未开启麦克风权限',
     deniedMessage: '需要使用麦克风采集发动机声音，录音只保存在本机。',

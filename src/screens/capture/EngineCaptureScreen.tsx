@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getReliableRpm } from '@/analysis/engine/engineSpeed';
 import { AnalyzeBar } from '@/components/capture/AnalyzeBar';
 import { CaptureGate } from '@/components/capture/CaptureGate';
 import { ShutterButton } from '@/components/capture/ShutterButton';
@@ -10,6 +11,7 @@ import { StackHeader } from '@/components/common/Headers';
 import { Column, TwoColumns } from '@/components/common/Layout';
 import { MessageIcon, MessageView } from '@/components/common/MessageView';
 import { Screen } from '@/components/common/Screen';
+import { Notice } from '@/components/common/Status';
 import { LevelMeter } from '@/components/engine/LevelMeter';
 import { RecordingNotices } from '@/components/engine/RecordingNotices';
 import { RecordingTips } from '@/components/engine/RecordingTips';
@@ -70,12 +72,22 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
   const { t } = useTranslation();
   const { isShort } = useWindowClass();
   const microphone = usePermission('microphone');
-  const { state, progressHistory, startRecording, stopRecording, discardRecording } =
-    useEngineRecording();
+  const {
+    state,
+    progressHistory,
+    liveAssessment,
+    startRecording,
+    stopRecording,
+    discardRecording,
+  } = useEngineRecording();
   const isRecording = state.phase === 'recording';
   const leaveGuard = useLeaveGuard(isRecording || state.phase === 'recorded');
   const submitCapture = useSubmitCapture(params, leaveGuard);
   const durationS = progressHistory.at(-1)?.durationS ?? 0;
+  const liveProblem = isRecording ? liveAssessment.problem : null;
+  const finalRpm = state.phase === 'recorded' ? getReliableRpm(state.recording.engineSpeed) : null;
+  const isEngineAbsent = liveAssessment.problem === 'engineAbsent';
+  const rpm = isRecording || isEngineAbsent ? liveAssessment.rpm : finalRpm;
 
   async function startWithPermission() {
     if ((await microphone.requestPermission()) === 'granted') await startRecording();
@@ -92,22 +104,14 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
 
   const footer =
     state.phase === 'recorded' ? (
-      <>
-        <Button
-          label={t('engineCapture.recordAgain')}
-          icon="refresh"
-          variant="outline"
-          onPress={discardRecording}
-        />
-        <AnalyzeBar
-          vehicle={vehicle}
-          params={params}
-          label={t('capture.analyze')}
-          onAnalyze={(reading) =>
-            submitCapture({ type: 'engine', recording: state.recording }, reading)
-          }
-        />
-      </>
+      <AnalyzeBar
+        vehicle={vehicle}
+        params={params}
+        label={t('capture.analyze')}
+        onAnalyze={(reading) =>
+          submitCapture({ type: 'engine', recording: state.recording }, reading)
+        }
+      />
     ) : (
       <RecordControl
         isRecording={isRecording}
@@ -117,15 +121,28 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
     );
   return (
     <Screen header={header} footer={footer}>
-      <RecordingNotices state={state} />
+      <RecordingNotices
+        state={state}
+        isEngineAbsent={isEngineAbsent}
+        onDiscard={discardRecording}
+      />
       <TwoColumns
         isCentered
         first={<RingTimer durationS={durationS} size={isShort ? 170 : 244} />}
         second={
           <>
+            {liveProblem && (
+              <Notice
+                tone="attention"
+                title={t(`engineCapture.liveProblems.${liveProblem}.title`)}
+                text={t(`engineCapture.liveProblems.${liveProblem}.text`)}
+              />
+            )}
             {/* On a short screen the safety tips take the meter's space until recording starts. */}
-            {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} />}
-            {state.phase !== 'recorded' && <RecordingTips powertrain={vehicle.powertrain} />}
+            {(!isShort || durationS > 0) && <LevelMeter history={progressHistory} rpm={rpm} />}
+            {state.phase !== 'recorded' && !liveProblem && (
+              <RecordingTips powertrain={vehicle.powertrain} />
+            )}
           </>
         }
       />

@@ -7,14 +7,13 @@ import { CodedError } from '@/domain/common/errors';
 import type { ServiceContext } from '../context';
 import type { ResultWriter } from './resultWriter';
 import { engineFindings, media } from '../database/schema';
+import { readRecordingFile } from '../engine/recordingFiles';
 import { selectRecording } from '../reports/recordings';
-import { readFile, resolveMediaUri } from '../storage/mediaFiles';
 
 async function processSavedRecording({ database, fileStorage }: ServiceContext, reportId: string) {
   const recording = await database.read((session) => selectRecording(session, reportId));
   if (!recording) throw new CodedError('MEDIA_MISSING', `report ${reportId} has no audio row`);
-  const uri = await resolveMediaUri(fileStorage, recording.localUri);
-  return processWavFile(await readFile(fileStorage, uri));
+  return processWavFile(await readRecordingFile(fileStorage, recording.localUri));
 }
 
 export async function computeEngineResult(
@@ -22,7 +21,7 @@ export async function computeEngineResult(
   reportId: string,
   recording?: ProcessedRecording,
 ): Promise<ResultWriter> {
-  const { findings, rpm, spectrogramUri } = await analyzeEngine(
+  const { findings, ...description } = await analyzeEngine(
     recording ?? (await processSavedRecording(context, reportId)),
     await context.analyzers.getModel('engine'),
   );
@@ -33,7 +32,7 @@ export async function computeEngineResult(
   }));
 
   return async (session) => {
-    await session.update(media).set({ rpm, spectrogramUri }).where(eq(media.reportId, reportId));
+    await session.update(media).set(description).where(eq(media.reportId, reportId));
     await session.delete(engineFindings).where(eq(engineFindings.reportId, reportId));
     await session.insert(engineFindings).values(rows);
     return null;

@@ -6,7 +6,8 @@ import {
   describeEngineSpeed,
   describeFrequency,
   describeSeverity,
-  explainEngineFault,
+  describeFaultSound,
+  listEngineActions,
   listEngineCaveats,
 } from '@/i18n/engineText';
 import type { Localizer } from '@/i18n/localizer';
@@ -56,11 +57,21 @@ function renderSpectrogram(
 
 function renderFindingRow(localizer: Localizer, { issue, probability, severity }: EngineFinding) {
   const status = describeSeverity(localizer, severity);
+  const name = localizer.t(`engine.issues.${issue}.name`);
+  const percent = localizer.formatPercent(probability);
+  if (severity === 'none') {
+    return markup`
+      <tr class="muted">
+        <td colspan="2">${name}</td>
+        <td class="right">${percent}</td>
+        <td>${status.text}</td>
+      </tr>`;
+  }
   return markup`
     <tr>
-      <td><b>${localizer.t(`engine.issues.${issue}.name`)}</b></td>
+      <td><b>${name}</b></td>
       <td width="60%">${renderBar(probability, status.tone)}</td>
-      <td class="right"><b>${localizer.formatPercent(probability)}</b></td>
+      <td class="right"><b>${percent}</b></td>
       <td>${renderStatus(status)}</td>
     </tr>`;
 }
@@ -68,7 +79,7 @@ function renderFindingRow(localizer: Localizer, { issue, probability, severity }
 function renderFault(localizer: Localizer, fault: EngineFinding): Markup {
   return renderCard(
     localizer.t(`engine.issues.${fault.issue}.name`),
-    explainEngineFault(localizer, fault).map(
+    describeFaultSound(localizer, fault).map(
       ({ label, text }) => markup`<p><span class="muted">${label}</span><br />${text}</p>`,
     ),
   );
@@ -80,16 +91,17 @@ export function renderEngineBody(
 ): Markup {
   const { t } = localizer;
   const findings = sortByProbability(detail.report.engineFindings);
-  const faults = getDetectedFaults(findings);
-  const advice =
-    faults.length > 0
-      ? faults.map((fault) => renderFault(localizer, fault))
-      : renderCard(t('report.whatToDo'), renderParagraph(t('engine.noFaultAdvice')));
+  const actions = listEngineActions(localizer, detail.report);
   return markup`
+    ${renderCard(
+      t('report.whatToDo'),
+      actions.map((action) => renderParagraph(action)),
+    )}
     ${listEngineCaveats(localizer, detail).map(({ text }) => renderNotice(text))}
     ${detail.recording && renderSpectrogram(localizer, detail.recording)}
     <section class="card">
       <table>${findings.map((finding) => renderFindingRow(localizer, finding))}</table>
+      <p class="muted">${t('engine.limits')}</p>
     </section>
-    ${advice}`;
+    ${getDetectedFaults(findings).map((fault) => renderFault(localizer, fault))}`;
 }
