@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useForegroundRefresh } from '@/hooks/useForegroundRefresh';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
+import { ChecklistScreen } from '@/screens/capture/ChecklistScreen';
 import { EngineCaptureScreen } from '@/screens/capture/EngineCaptureScreen';
 import { InspectionScreen } from '@/screens/capture/InspectionScreen';
 import { InspectionStartScreen } from '@/screens/capture/InspectionStartScreen';
@@ -17,6 +18,7 @@ import { PaintCaptureScreen } from '@/screens/capture/PaintCaptureScreen';
 import { TireCaptureScreen } from '@/screens/capture/TireCaptureScreen';
 import { CompareScreen } from '@/screens/garage/CompareScreen';
 import { DefectScreen } from '@/screens/garage/DefectScreen';
+import { SellerQuestionsScreen } from '@/screens/garage/SellerQuestionsScreen';
 import { VehicleDetailScreen } from '@/screens/garage/VehicleDetailScreen';
 import { VehicleFormScreen } from '@/screens/garage/VehicleFormScreen';
 import { FirstLaunchScreen } from '@/screens/onboarding/FirstLaunchScreen';
@@ -76,8 +78,10 @@ export function RootNavigator() {
             <Stack.Screen name="Defect" component={DefectScreen} />
             {tireScreens}
             <Stack.Screen name="Compare" component={CompareScreen} />
+            <Stack.Screen name="SellerQuestions" component={SellerQuestionsScreen} />
             <Stack.Screen name="InspectionStart" component={InspectionStartScreen} />
             <Stack.Screen name="Inspection" component={InspectionScreen} />
+            <Stack.Screen name="Checklist" component={ChecklistScreen} />
             <Stack.Screen name="EngineCapture" component={EngineCaptureScreen} />
             <Stack.Screen name="PaintCapture" component={PaintCaptureScreen} />
             <Stack.Screen name="TireCapture" component={TireCaptureScreen} />

@@ -1,6 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import type { AssessedReport } from '@/domain/reports/report';
 import { amendReport, reopenReport } from '@/services/capture/amendReport';
 import { saveCapture } from '@/services/capture/saveCapture';
 import {
@@ -9,7 +8,13 @@ import {
   saveVehicle,
   type VehicleName,
 } from '@/services/garage/vehicles';
-import { listReports, type ReportCursor, type ReportFilter } from '@/services/reports/history';
+import {
+  listHistory,
+  listReports,
+  type HistoryEntry,
+  type HistoryFilter,
+  type ReportCursor,
+} from '@/services/reports/history';
 import { removeFromReport } from '@/services/reports/removeFromReport';
 import { getReportDetail } from '@/services/reports/reportDetail';
 import { correctOdometer, saveNote } from '@/services/reports/reportEdits';
@@ -39,10 +44,10 @@ export const databaseApi = createApi({
       reopenReport: defineMutation(reopenReport),
 
       listReports: defineQuery(listReports),
-      listHistory: build.infiniteQuery<AssessedReport[], ReportFilter, ReportCursor | null>({
+      listHistory: build.infiniteQuery<HistoryEntry[], HistoryFilter, ReportCursor | null>({
         queryFn: createQueryFn(
-          (context, page: { queryArg: ReportFilter; pageParam: ReportCursor | null }) =>
-            listReports(context, {
+          (context, page: { queryArg: HistoryFilter; pageParam: ReportCursor | null }) =>
+            listHistory(context, {
               ...page.queryArg,
               cursor: page.pageParam,
               pageSize: HISTORY_PAGE_SIZE,

@@ -1,6 +1,14 @@
 import {
+  deleteChecklistAnswer,
+  saveChecklistAnswer,
+  updateChecklistAnswer,
+} from '@/services/inspection/checklistAnswers';
+import {
+  cancelInspection,
+  correctInspectionOdometer,
   getInspectionDetail,
   getLatestInspection,
+  getOdometerBeforeInspection,
   startInspection,
   updateInspection,
 } from '@/services/inspection/inspections';
@@ -14,8 +22,14 @@ export const inspectionApi = databaseApi.injectEndpoints({
     return {
       getLatestInspection: defineQuery(getLatestInspection),
       getInspectionDetail: defineQuery(getInspectionDetail),
+      getOdometerBeforeInspection: defineQuery(getOdometerBeforeInspection),
       startInspection: defineMutation(startInspection),
       updateInspection: defineMutation(updateInspection),
+      correctInspectionOdometer: defineMutation(correctInspectionOdometer),
+      cancelInspection: defineMutation(cancelInspection),
+      saveChecklistAnswer: defineMutation(saveChecklistAnswer),
+      updateChecklistAnswer: defineMutation(updateChecklistAnswer),
+      deleteChecklistAnswer: defineMutation(deleteChecklistAnswer),
     };
   },
 });

@@ -5,51 +5,62 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeStatus } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
-import { spacing } from '@/theme/tokens';
-import { TONE_COLORS } from '@/theme/tones';
+import { describeModel } from '@/i18n/vehicleText';
+import { colors, spacing } from '@/theme/tokens';
 
-import { CarSideView } from './CarSideView';
+import { VehiclePicture } from './VehiclePicture';
 import { AppText, Caption } from '../common/AppText';
-import { TouchableCard } from '../common/Card';
+import { Card, TouchableCard } from '../common/Card';
 import { Column } from '../common/Layout';
-import { StatusLabel } from '../common/Status';
+
+interface CandidateCardProps {
+  overview: VehicleOverview;
+  isLeader: boolean;
+  /** False in the shared image. */
+  isInteractive: boolean;
+}
 
 /** The heading of one column of the comparison. */
-export function CandidateCard({ overview }: { overview: VehicleOverview }) {
+export function CandidateCard({ overview, isLeader, isInteractive }: CandidateCardProps) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
-  const { vehicle } = overview;
-  const status = describeStatus(localizer, overview.condition.status);
+  const { vehicle, condition } = overview;
+  const model = describeModel(vehicle);
+  const style = [styles.card, isLeader && styles.leader];
+  const content = (
+    <>
+      <VehiclePicture
+        overview={overview}
+        style={[styles.picture, !vehicle.coverPhoto && styles.drawing]}
+      />
+      <Column gap={0} style={styles.name}>
+        <AppText variant="smallStrong" numberOfLines={3}>
+          {vehicle.nickname}
+        </AppText>
+        {model ? <Caption numberOfLines={2}>{model}</Caption> : null}
+      </Column>
+    </>
+  );
+  if (!isInteractive) return <Card style={style}>{content}</Card>;
   return (
     <TouchableCard
       aria-label={joinDetails(
         vehicle.nickname,
-        vehicle.year?.toString(),
-        localizer.formatOdometer(vehicle),
-        status.text,
+        model,
+        describeStatus(localizer, condition.status).text,
       )}
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-      style={styles.card}
+      style={style}
     >
-      <CarSideView width={132} color={TONE_COLORS[status.tone]} />
-      <Column gap={0} style={styles.name}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {vehicle.nickname}
-        </AppText>
-        {vehicle.year !== null && <Caption>{vehicle.year}</Caption>}
-        {vehicle.odometer !== null && <Caption>{localizer.formatOdometer(vehicle)}</Caption>}
-      </Column>
-      <StatusLabel {...status} isCompact />
+      {content}
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.cardGap,
-  },
-  name: { flexGrow: 1 },
+  card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  leader: { borderColor: colors.accent },
+  picture: { width: '100%', borderRadius: 0 },
+  drawing: { paddingHorizontal: spacing.sm },
+  name: { paddingHorizontal: 10, paddingVertical: spacing.sm },
 });

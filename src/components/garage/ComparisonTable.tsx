@@ -1,106 +1,105 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
-import type { VehicleOverview } from '@/domain/condition/computeCondition';
+import { COMPARISON_ROWS, findBestInRow, type ComparisonRow } from '@/domain/comparison/comparison';
+import type { OverviewWithNotes } from '@/domain/price/cost';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { describeCheckResult, describeCoverage } from '@/i18n/conditionText';
+import { describeComparisonCell } from '@/i18n/comparisonText';
 import { joinDetails } from '@/i18n/localizer';
-import { spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
-import { AppText, Caption, Paragraph } from '../common/AppText';
+import { AppText, Caption } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Column, Divider } from '../common/Layout';
+import { Column, Divider, Row } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
 
-function ResultCell({ overview, type }: { overview: VehicleOverview; type: CheckType }) {
-  const localizer = useLocalizer();
-  const { t, formatRelativeDate } = localizer;
-  const { isNarrow } = useWindowClass();
-  const { vehicle, condition } = overview;
-  if (!condition.applicableChecks.includes(type)) {
-    return <Paragraph>{t('compare.noEngine')}</Paragraph>;
-  }
+interface CellProps {
+  row: ComparisonRow;
+  overview: OverviewWithNotes;
+  isBest: boolean;
+  /** Set when a column is too narrow for the regular type sizes. */
+  isDense: boolean;
+}
 
-  const check = condition[type];
-  const result = describeCheckResult(localizer, condition, type);
-  const date = check.source && formatRelativeDate(check.source.measuredAt);
-  // A result without defects already names its coverage.
-  const zoneCount =
-    type === 'paint' && check.defects.length > 0 && describeCoverage(localizer, check);
+function Cell({ row, overview, isBest, isDense }: CellProps) {
+  const localizer = useLocalizer();
+  const { hasLargeText } = useWindowClass();
+  const { nickname, askingPrice } = overview.vehicle;
+  const { text, tone, details } = describeComparisonCell(localizer, row, overview);
+  const [amountVariant, textVariant] = isDense
+    ? (['smallStrong', 'captionStrong'] as const)
+    : (['subheading', 'smallStrong'] as const);
+  const isAmount = row === 'price' && askingPrice !== null;
   return (
     <Column
       accessible
-      aria-label={joinDetails(vehicle.nickname, result.text, zoneCount, date)}
+      aria-label={joinDetails(nickname, text, ...details, isBest && localizer.t('compare.best'))}
+      fill={!hasLargeText}
       gap={0}
+      style={[styles.cell, isBest && styles.best]}
     >
-      <StatusLabel {...result} isCompact={isNarrow} />
-      {zoneCount && <Caption>{zoneCount}</Caption>}
-      {date && <Caption>{date}</Caption>}
+      {hasLargeText && <Caption>{nickname}</Caption>}
+      {tone ? (
+        <StatusLabel text={text} tone={tone} isCompact={isDense} />
+      ) : (
+        <AppText variant={isAmount ? amountVariant : textVariant}>{text}</AppText>
+      )}
+      {details.map((detail) => (
+        <Caption key={detail}>{detail}</Caption>
+      ))}
     </Column>
   );
 }
 
-function WornTiresCell({ overview: { vehicle, condition } }: { overview: VehicleOverview }) {
+export function ComparisonTable({ overviews }: { overviews: readonly OverviewWithNotes[] }) {
   const { t } = useLocalizer();
-  const { tires, coverage } = condition.tire;
-  const { checkedCount, totalCount } = coverage;
-  const wornCount = tires.filter(
-    ({ position, defects }) => position !== 'spare' && defects.some(({ type }) => type === 'tread'),
-  ).length;
-  const text =
-    checkedCount > 0 ? t('compare.wornCount', { wornCount, checkedCount }) : t('status.unchecked');
-  const missing =
-    checkedCount > 0 &&
-    checkedCount < totalCount &&
-    t('compare.uncheckedTires', { count: totalCount - checkedCount });
-  return (
-    <Column accessible aria-label={joinDetails(vehicle.nickname, text, missing)} gap={0}>
-      <Paragraph>{text}</Paragraph>
-      {missing && <Caption>{missing}</Caption>}
-    </Column>
-  );
-}
-
-export function ComparisonTable({ overviews }: { overviews: readonly VehicleOverview[] }) {
-  const { t } = useLocalizer();
-  const { hasLargeText } = useWindowClass();
-
-  const renderRow = (label: string, renderCell: (overview: VehicleOverview) => ReactNode) => (
-    <Column gap={spacing.xs}>
-      <Caption>{label}</Caption>
-      <Column gap={spacing.sm} style={!hasLargeText && styles.columns}>
-        {overviews.map((overview) => (
-          <Column key={overview.vehicle.id} fill={!hasLargeText} gap={0}>
-            {hasLargeText && <AppText variant="smallStrong">{overview.vehicle.nickname}</AppText>}
-            {renderCell(overview)}
-          </Column>
-        ))}
-      </Column>
-    </Column>
-  );
+  const { hasLargeText, isNarrow, isWide } = useWindowClass();
+  const isDense = overviews.length > 2 && !isWide;
 
   return (
-    <Card>
-      <AppText role="heading" variant="subheading">
-        {t('compare.latestResults')}
-      </AppText>
-      {CHECK_TYPES.map((type) => (
-        <Fragment key={type}>
-          {renderRow(t(type === 'tire' ? 'compare.lowestTread' : `checks.${type}`), (overview) => (
-            <ResultCell overview={overview} type={type} />
-          ))}
-          <Divider />
-        </Fragment>
-      ))}
-      {renderRow(t('compare.tiresToReplace'), (overview) => (
-        <WornTiresCell overview={overview} />
-      ))}
+    <Card style={styles.card}>
+      {COMPARISON_ROWS.map((row) => {
+        const bestOverviews = findBestInRow(row, overviews);
+        return (
+          <Fragment key={row}>
+            <Column gap={2}>
+              <Caption style={styles.label}>{t(`compare.rows.${row}`)}</Caption>
+              <Column gap={isNarrow ? 2 : spacing.sm} style={!hasLargeText && styles.columns}>
+                {overviews.map((overview) => (
+                  <Cell
+                    key={overview.vehicle.id}
+                    row={row}
+                    overview={overview}
+                    isBest={bestOverviews.includes(overview)}
+                    isDense={isDense}
+                  />
+                ))}
+              </Column>
+            </Column>
+            <Divider />
+          </Fragment>
+        );
+      })}
+      <Row aria-hidden style={styles.label}>
+        <Column style={[styles.swatch, styles.best]} />
+        <Caption>{t('compare.best')}</Caption>
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
+  card: { gap: spacing.sm, paddingHorizontal: 6, paddingVertical: spacing.cardGap },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  label: { paddingHorizontal: 7 },
+  cell: {
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: radii.small,
+    borderColor: 'transparent',
+  },
+  best: { borderColor: `${colors.accent}80`, backgroundColor: colors.card },
+  swatch: { width: 22, height: 14, borderWidth: 1, borderRadius: 5 },
 });

@@ -53,7 +53,10 @@ export function RecentReports({ vehicleId }: { vehicleId: string }) {
               <ListRow
                 title={t('vehicle.allReports')}
                 onPress={() =>
-                  navigation.popTo('Tabs', { screen: 'History', params: { vehicleId } })
+                  navigation.popTo('Tabs', {
+                    screen: 'History',
+                    params: { vehicleId, type: undefined },
+                  })
                 }
               />
             )}

@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { databaseApi } from '@/store/databaseApi';
 import { colors } from '@/theme/tokens';
 
+import { DecisionList } from './DecisionList';
 import { BottomSheet } from '../common/BottomSheet';
 import { ListCard } from '../common/Card';
 import { ConfirmationContent } from '../common/ConfirmSheet';
@@ -47,6 +48,7 @@ export function VehicleActionsSheet({
   }
   return (
     <BottomSheet title={vehicle.nickname} onClose={onClose}>
+      <DecisionList vehicle={vehicle} onDecided={onClose} />
       <ListCard>
         <ListRow
           leading={<IconTile name="create-outline" />}

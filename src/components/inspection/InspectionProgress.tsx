@@ -1,102 +1,146 @@
-import type { CheckType } from '@/domain/common/check';
-import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
+import { StyleSheet } from 'react-native';
+
+import {
+  getInspectionSteps,
+  MAX_INSPECTION_DAYS,
+  type InspectionDetail,
+  type InspectionStep,
+} from '@/domain/inspection/inspection';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useInspectionSteps } from '@/hooks/useInspectionSteps';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { summarizeInspection } from '@/i18n/inspectionText';
-import { CAPTURE_ROUTES } from '@/navigation/routes';
+import { describeStepName, summarizeInspection } from '@/i18n/inspectionText';
 import { inspectionApi } from '@/store/inspectionApi';
 import { spacing } from '@/theme/tokens';
-import { TONE_COLORS } from '@/theme/tones';
 
-import { StepRow } from './StepRow';
-import { AppText, Paragraph } from '../common/AppText';
+import { InspectionActions } from './InspectionActions';
+import { StepList } from './StepList';
+import { AppText, Caption, Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Card, CardTitle, ListCard } from '../common/Card';
+import { Card, CardTitle } from '../common/Card';
 import { StackHeader } from '../common/Headers';
-import { Column, TwoColumns } from '../common/Layout';
+import { Column, Row, TwoColumns } from '../common/Layout';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen } from '../common/Screen';
-import { CarSideView } from '../garage/CarSideView';
+import { Notice } from '../common/Status';
+import { VehiclePicture } from '../garage/VehiclePicture';
 
-export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  const { status, subtitle } = summarizeInspection(localizer, detail);
-  const navigation = useAppNavigation();
+function StepButtons({ detail, step }: { detail: InspectionDetail; step: InspectionStep }) {
+  const { t } = useLocalizer();
+  const { isStepStarted, openStep } = useInspectionSteps(detail);
   const [updateInspection] = inspectionApi.useUpdateInspectionMutation();
-  const { id, vehicleId, odometer, odoUnit, skippedChecks } = detail.inspection;
-  const steps = getInspectionSteps(detail);
-  const currentStep = steps.find((step) => step.state === 'pending');
-  const doneCount = steps.filter((step) => step.state === 'done').length;
-
-  const startCheck = (type: CheckType) =>
-    navigation.navigate(CAPTURE_ROUTES[type], {
-      vehicleId,
-      inspection: { id, reading: { odometer, odoUnit } },
-    });
-  const skipCheck = (type: CheckType) =>
-    updateInspection({ id, skippedChecks: [...skippedChecks, type] }).unwrap();
-  const finishInspection = () => updateInspection({ id, completedAt: Date.now() }).unwrap();
-
-  const footer = currentStep ? (
+  const { id, skippedChecks } = detail.inspection;
+  const { type, report } = step;
+  const startLabel = t(type === 'checklist' ? 'checklist.start' : `vehicle.startCheck.${type}`);
+  return (
     <>
       <Button
-        label={t(`vehicle.startCheck.${currentStep.type}`)}
-        disabled={currentStep.report?.status === 'analysing'}
-        onPress={() => startCheck(currentStep.type)}
+        label={isStepStarted(type) ? t('condition.continueDraft') : startLabel}
+        disabled={report?.status === 'analysing'}
+        onPress={() => openStep(type)}
       />
       <Button
         label={t('inspection.skip')}
         variant="outline"
         locksTaps
-        onPress={() => skipCheck(currentStep.type)}
+        onPress={() => updateInspection({ id, skippedChecks: [...skippedChecks, type] }).unwrap()}
       />
     </>
-  ) : (
-    <Button label={t('inspection.finish')} onPress={finishInspection} />
   );
+}
+
+function ClosingButtons({ detail }: { detail: InspectionDetail }) {
+  const { t } = useLocalizer();
+  const navigation = useAppNavigation();
+  const { isExpired } = useInspectionSteps(detail);
+  const [updateInspection] = inspectionApi.useUpdateInspectionMutation();
+  const { id, vehicleId } = detail.inspection;
   return (
-    <Screen header={<StackHeader title={t('inspection.title')} />} footer={footer}>
+    <>
+      {isExpired && (
+        <Button
+          label={t('inspection.restart')}
+          icon="refresh"
+          onPress={() => navigation.replace('InspectionStart', { vehicleId })}
+        />
+      )}
+      <Button
+        label={t('inspection.finish')}
+        variant={isExpired ? 'outline' : 'primary'}
+        locksTaps
+        onPress={() => updateInspection({ id, completedAt: Date.now() }).unwrap()}
+      />
+    </>
+  );
+}
+
+export function InspectionProgress({ detail }: { detail: InspectionDetail }) {
+  const localizer = useLocalizer();
+  const { t, formatDate } = localizer;
+  const { isExpired } = useInspectionSteps(detail);
+  const steps = getInspectionSteps(detail);
+  const currentStep = isExpired ? undefined : steps.find((step) => step.state === 'pending');
+  const doneCount = steps.filter((step) => step.state === 'done').length;
+
+  return (
+    <Screen
+      header={<StackHeader title={t('inspection.title')} />}
+      footer={
+        currentStep ? (
+          <StepButtons detail={detail} step={currentStep} />
+        ) : (
+          <ClosingButtons detail={detail} />
+        )
+      }
+    >
       <TwoColumns
-        isCentered
         first={
           <>
-            <Column gap={spacing.xs} align="center">
-              <CarSideView width="64%" color={TONE_COLORS[status.tone]} />
-              <Paragraph align="center">{subtitle}</Paragraph>
-            </Column>
-            <Card aria-live="polite">
-              <AppText variant="bodyStrong">
-                {t('inspection.progress', { doneCount, total: steps.length })}
-              </AppText>
+            {isExpired && (
+              <Notice
+                tone="outdated"
+                title={t('inspection.expiredTitle', {
+                  date: formatDate(detail.inspection.createdAt),
+                })}
+                text={t('inspection.expiredMessage', { dayCount: MAX_INSPECTION_DAYS })}
+              />
+            )}
+            <Card>
+              <Row gap={spacing.cardGap}>
+                <VehiclePicture overview={detail} style={styles.picture} />
+                <Column fill gap={2}>
+                  <AppText aria-live="polite" variant="bodyStrong">
+                    {t('inspection.progress', { doneCount, total: steps.length })}
+                  </AppText>
+                  <Caption>{summarizeInspection(localizer, detail).subtitle}</Caption>
+                </Column>
+              </Row>
               <ProgressBar fraction={doneCount / steps.length} />
             </Card>
-          </>
-        }
-        second={
-          <>
-            <ListCard>
-              {steps.map((step) => (
-                <StepRow
-                  key={step.type}
-                  step={step}
-                  isCurrent={step === currentStep}
-                  onStart={() => startCheck(step.type)}
-                />
-              ))}
-            </ListCard>
             {currentStep && (
               <Card>
                 <CardTitle
                   icon="bulb-outline"
-                  title={t('inspection.nextStep', { check: t(`checks.${currentStep.type}`) })}
+                  title={t('inspection.nextStep', {
+                    check: describeStepName(localizer, currentStep.type),
+                  })}
                 />
                 <Paragraph>{t(`inspection.preparations.${currentStep.type}`)}</Paragraph>
               </Card>
             )}
           </>
         }
+        second={
+          <>
+            <StepList detail={detail} currentType={currentStep?.type} />
+            <InspectionActions detail={detail} />
+          </>
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { width: '30%' },
+});

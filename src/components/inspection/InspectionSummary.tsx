@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { getInspectionSteps, type InspectionDetail } from '@/domain/inspection/inspection';
+import type { InspectionDetail } from '@/domain/inspection/inspection';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeMissingParts } from '@/i18n/conditionText';
 import { summarizeInspection } from '@/i18n/inspectionText';
 import { getMapContent, listMapPins } from '@/theme/conditionMap';
 
-import { StepRow } from './StepRow';
+import { InspectionActions } from './InspectionActions';
+import { StepList } from './StepList';
 import { Button } from '../common/Button';
-import { ListCard } from '../common/Card';
 import { DisclaimerBar } from '../common/DisclaimerBar';
 import { StackHeader } from '../common/Headers';
 import { TwoColumns } from '../common/Layout';
@@ -16,7 +16,7 @@ import { Screen } from '../common/Screen';
 import { Notice } from '../common/Status';
 import { ConditionMapCard } from '../condition/ConditionMapCard';
 import { DefectList } from '../condition/DefectList';
-import { SellerQuestions } from '../garage/SellerQuestions';
+import { SellerQuestionsCard } from '../garage/SellerQuestionsCard';
 import { Verdict } from '../reports/Verdict';
 import { ConditionShareSheet } from '../sharing/ConditionShareSheet';
 
@@ -57,16 +57,9 @@ export function InspectionSummary({ detail }: { detail: InspectionDetail }) {
                 pins={listMapPins(condition.paint.defects)}
               />
             )}
-            <ListCard>
-              {getInspectionSteps(detail).map((step) => (
-                // A step is pending again when its report is deleted after the inspection.
-                <StepRow
-                  key={step.type}
-                  step={step.state === 'pending' ? { ...step, state: 'skipped' } : step}
-                />
-              ))}
-            </ListCard>
-            <SellerQuestions overview={detail} />
+            <StepList detail={detail} />
+            <SellerQuestionsCard vehicleIds={[vehicle.id]} />
+            <InspectionActions detail={detail} />
           </>
         }
       />

@@ -3,34 +3,35 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AssessedReport } from '@/domain/reports/report';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import type { VehicleName } from '@/services/garage/vehicles';
+import type { HistoryEntry } from '@/services/reports/history';
 import { spacing } from '@/theme/tokens';
 
 import { ReportRow } from './ReportRow';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/Headers';
 import { useBottomPadding } from '../common/Screen';
+import { InspectionRow } from '../inspection/InspectionRow';
 
-/** A month heading carries the first report of its month. */
+/** A month heading carries the first entry of its month. */
 interface HistoryItem {
-  kind: 'month' | 'report';
-  report: AssessedReport;
+  kind: 'month' | 'entry';
+  entry: HistoryEntry;
 }
 
-function insertMonthHeadings(reports: readonly AssessedReport[]): HistoryItem[] {
-  return reports.flatMap((report, index): HistoryItem[] => {
-    const isNewMonth = index === 0 || !isSameMonth(report.createdAt, reports[index - 1].createdAt);
-    const item: HistoryItem = { kind: 'report', report };
-    return isNewMonth ? [{ kind: 'month', report }, item] : [item];
+function insertMonthHeadings(entries: readonly HistoryEntry[]): HistoryItem[] {
+  return entries.flatMap((entry, index): HistoryItem[] => {
+    const isNewMonth = index === 0 || !isSameMonth(entry.createdAt, entries[index - 1].createdAt);
+    const item: HistoryItem = { kind: 'entry', entry };
+    return isNewMonth ? [{ kind: 'month', entry }, item] : [item];
   });
 }
 
 interface HistoryListProps {
-  reports: readonly AssessedReport[];
+  entries: readonly HistoryEntry[];
   vehicles: readonly VehicleName[];
   header: ReactElement | null;
   emptyState: ReactElement;
@@ -38,7 +39,7 @@ interface HistoryListProps {
 }
 
 export function HistoryList({
-  reports,
+  entries,
   vehicles,
   header,
   emptyState,
@@ -48,21 +49,23 @@ export function HistoryList({
   const columnCount = useWindowClass().isWide ? 2 : 1;
   const paddingBottom = useBottomPadding();
 
-  function renderItem({ item: { kind, report } }: { item: HistoryItem }) {
+  function renderItem({ item: { kind, entry } }: { item: HistoryItem }) {
     if (kind === 'month') {
       return (
         <View style={styles.month}>
-          <SectionHeader title={formatDate(report.createdAt, 'monthAndYear')} />
+          <SectionHeader title={formatDate(entry.createdAt, 'monthAndYear')} />
         </View>
       );
     }
-    const vehicle = vehicles.find(({ id }) => id === report.vehicleId);
+    const vehicle = vehicles.find(({ id }) => id === entry.vehicleId);
+    const subtitle = joinDetails(vehicle?.nickname, formatRelativeDate(entry.createdAt));
     return (
-      <Card style={styles.report}>
-        <ReportRow
-          report={report}
-          subtitle={joinDetails(vehicle?.nickname, formatRelativeDate(report.createdAt))}
-        />
+      <Card style={styles.entry}>
+        {entry.kind === 'report' ? (
+          <ReportRow report={entry.report} subtitle={subtitle} />
+        ) : (
+          <InspectionRow detail={entry.detail} subtitle={subtitle} />
+        )}
       </Card>
     );
   }
@@ -70,9 +73,9 @@ export function HistoryList({
   return (
     <View style={styles.list}>
       <FlashList
-        data={insertMonthHeadings(reports)}
+        data={insertMonthHeadings(entries)}
         renderItem={renderItem}
-        keyExtractor={({ kind, report }) => `${kind}-${report.id}`}
+        keyExtractor={({ kind, entry }) => `${kind}-${entry.id}`}
         getItemType={({ kind }) => kind}
         numColumns={columnCount}
         overrideItemLayout={(layout, { kind }) => {
@@ -96,5 +99,5 @@ const styles = StyleSheet.create({
   header: { padding: spacing.xs },
   emptyState: { paddingHorizontal: spacing.xs },
   month: { paddingHorizontal: spacing.xs, paddingTop: spacing.cardGap },
-  report: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs, paddingVertical: 2 },
+  entry: { flexGrow: 1, justifyContent: 'center', margin: spacing.xs, paddingVertical: 2 },
 });

@@ -2,6 +2,7 @@ import type { VehicleOverview } from './computeCondition';
 import type { Defect } from './defect';
 import type { EngineIssue } from '../engine/engine';
 import type { DamageKind } from '../paint/paint';
+import { findDefectNote, type OverviewWithNotes } from '../price/cost';
 import type { Uniformity } from '../tire/tire';
 
 export type SellerQuestion =
@@ -44,4 +45,22 @@ export function getSellerQuestions({ vehicle, condition }: VehicleOverview): Sel
     reading?.profile ? QUESTIONS_BY_UNIFORMITY[reading.profile.uniformity] : [],
   );
   return [...new Set([...condition.defects.map(getDefectQuestion), ...wearQuestions])];
+}
+
+export interface QuestionEntry {
+  question: SellerQuestion;
+  /** The defects that prompt the question, which hold its answers. Uneven wear is no defect. */
+  defects: Defect[];
+  isAnswered: boolean;
+}
+
+export function listQuestionEntries(overview: OverviewWithNotes): QuestionEntry[] {
+  const hasAnswer = ({ subject }: Defect) =>
+    Boolean(findDefectNote(overview.notes, subject)?.sellerAnswer);
+  return getSellerQuestions(overview).map((question) => {
+    const defects = overview.condition.defects.filter(
+      (defect) => getDefectQuestion(defect) === question,
+    );
+    return { question, defects, isAnswered: defects.some(hasAnswer) };
+  });
 }

@@ -43,3 +43,14 @@ export interface Vehicle extends VehicleDetails {
 export function getApplicableChecks({ powertrain }: Pick<Vehicle, 'powertrain'>): CheckType[] {
   return CHECK_TYPES.filter((type) => type !== 'engine' || powertrain !== 'electric');
 }
+
+export function isArchived({ archivedAt }: Pick<Vehicle, 'archivedAt'>): boolean {
+  return archivedAt !== null;
+}
+
+export type VehicleDecision = 'bought' | ArchiveReason | 'unarchived';
+
+export function listAvailableDecisions(vehicle: Vehicle): VehicleDecision[] {
+  if (isArchived(vehicle)) return ['unarchived'];
+  return vehicle.purpose === 'owned' ? ['sold'] : ['bought', 'notBuying'];
+}

@@ -10,6 +10,10 @@ export interface DefectNote {
   sellerAnswer: string | null;
 }
 
+export interface OverviewWithNotes extends VehicleOverview {
+  notes: DefectNote[];
+}
+
 export interface Cost {
   /** The sum of the quotes for the open defects. */
   quoteTotal: number;

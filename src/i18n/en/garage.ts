@@ -10,7 +10,14 @@ export const garageStrings = {
     emptyTitle: 'Your garage is empty',
     emptyMessage: "Add the car you drive, or one you're thinking of buying.",
     addFirst: 'Add your first vehicle',
+    addNext: 'Add your next vehicle',
     actionsFor: 'Edit or delete {{nickname}}',
+    archive: 'Archive',
+    showArchive: 'Show',
+    hideArchive: 'Hide',
+    vehicleCount_one: '{{count}} vehicle',
+    vehicleCount_other: '{{count}} vehicles',
+    archivedMessage: 'This vehicle is in the archive. Its history stays, and it gets no reminders.',
   },
   vehicle: {
     add: 'Add vehicle',
@@ -21,6 +28,9 @@ export const garageStrings = {
     deleteMessage: "Its reports, photos and recordings are deleted too. This can't be undone.",
     nickname: 'Nickname',
     nicknameHint: 'What do you call it?',
+    coverPhoto: 'Cover photo',
+    coverPhotoHint: 'The whole car, with the phone held sideways',
+    coverPhotoUse: 'Shown in Garage, Compare and its report',
     optionalDetails: 'Optional details',
     make: 'Make',
     model: 'Model',
@@ -66,5 +76,28 @@ export const garageStrings = {
     },
     problemMessage: 'You entered {{entered}}, but the last reading was {{last}}.',
     useReading: 'Use this reading',
+  },
+  photoButtons: { camera: 'Photo', library: 'Choose from library', remove: 'Remove photo' },
+  decisions: {
+    bought: {
+      title: 'I bought it',
+      hint: 'Move it to My vehicles, with its history',
+      result: '{{nickname}} is now in My vehicles',
+    },
+    notBuying: {
+      title: 'Not buying',
+      hint: 'Archive it. You can bring it back',
+      result: '{{nickname}} is now in the archive',
+    },
+    sold: {
+      title: 'Sold',
+      hint: 'Archive it and stop its reminders',
+      result: '{{nickname}} is now in the archive',
+    },
+    unarchived: {
+      title: 'Bring back',
+      hint: 'Return it to your garage',
+      result: '{{nickname}} is back in your garage',
+    },
   },
 };

@@ -1,9 +1,10 @@
 export const historyStrings = {
   history: {
     title: 'History',
-    subtitle: 'Every report, newest first',
+    subtitle: 'Reports and inspections, newest first',
     type: 'Type of check',
     allTypes: 'All',
+    inspections: 'Full',
     vehicle: 'Vehicle',
     allVehicles: 'All vehicles',
     emptyTitle: 'No reports yet',

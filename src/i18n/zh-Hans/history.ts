@@ -4,9 +4,10 @@ import type { Translation } from '../translation';
 export const historyStrings: Translation<typeof english> = {
   history: {
     title: '历史记录',
-    subtitle: '全部报告，按时间倒序',
+    subtitle: '报告与全车检测，按时间倒序',
     type: '检测类型',
     allTypes: '全部',
+    inspections: '全车',
     vehicle: '车辆',
     allVehicles: '全部车辆',
     emptyTitle: '暂无报告',

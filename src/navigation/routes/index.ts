@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { DefectSubject } from '@/domain/condition/defect';
+import type { HistoryFilter } from '@/services/reports/history';
 
 import type { CaptureRoutes } from './capture';
 import type { ReportRoutes } from './reports';
@@ -11,7 +12,7 @@ export { CAPTURE_ROUTES, type CaptureParams } from './capture';
 
 export type TabRoutes = {
   Garage: undefined;
-  History: { vehicleId?: string } | undefined;
+  History: HistoryFilter | undefined;
   Settings: undefined;
 };
 
@@ -22,8 +23,10 @@ type GarageRoutes = {
   VehicleDetail: { vehicleId: string };
   Defect: { vehicleId: string; subject: DefectSubject };
   Compare: undefined;
+  SellerQuestions: { vehicleIds: string[] };
   InspectionStart: { vehicleId: string };
   Inspection: { inspectionId: string };
+  Checklist: { inspectionId: string };
   About: undefined;
 };
 

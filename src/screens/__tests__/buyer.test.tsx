@@ -1,14 +1,50 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+
+import { createEmptyDraft } from '@/domain/capture/draft';
+import { createSequenceClock } from '@/services/database/sequenceClock';
+import { getVehicle, recordDecision } from '@/services/garage/vehicles';
+import {
+  getInspectionDetail,
+  getLatestInspection,
+  startInspection,
+  updateInspection,
+} from '@/services/inspection/inspections';
+import { listMediaFiles } from '@/services/storage/mediaFiles';
+import { saveDrafts } from '@/services/storage/preferences';
 
 import { createTestContext } from '../../../testing/createTestServices';
+import { createPhotoFile } from '../../../testing/fakes/imageDecoder';
 import {
   createContextWithVehicle,
+  fillField,
   pressButton,
   pressControl,
   renderApp,
   renderAppAt,
 } from '../../../testing/renderApp';
-import { addTireReport, addVehicle } from '../../../testing/seed';
+import { addPhoto, addTireReport, addVehicle } from '../../../testing/seed';
+
+async function createInspectedVehicle({ ageDays = 0, odometer = 84_200 } = {}) {
+  const { context, vehicleId } = await createContextWithVehicle({ odometer: null });
+  const sequenceClock = createSequenceClock(() => subDays(Date.now(), ageDays).getTime());
+  const inspectionId = await startInspection(
+    { ...context, sequenceClock },
+    { vehicleId, reading: { odometer, odoUnit: 'km' } },
+  );
+  return { context, vehicleId, inspectionId };
+}
+
+async function resumeInspection({ context, vehicleId }) {
+  await renderAppAt(context, { vehicleId });
+  await pressButton('Resume inspection');
+}
+
+async function addPaintDraft({ context, vehicleId, inspectionId }) {
+  const target = { kind: 'inspectionStep', inspectionId };
+  const draft = createEmptyDraft({ vehicleId, type: 'paint', target });
+  await saveDrafts(context.keyValueStorage, [{ ...draft, photos: [await addPhoto(context, {})] }]);
+}
 
 describe('Full inspection', () => {
   it('has no engine step for an electric car', async () => {
@@ -17,31 +53,204 @@ describe('Full inspection', () => {
     await pressButton('Full inspection');
     await pressButton('Start inspection');
 
-    expect(await screen.findByText('0 of 2 checks done')).toBeOnTheScreen();
+    expect(await screen.findByText('0 of 3 checks done')).toBeOnTheScreen();
   });
 
   it('says that nothing is checked when every step is skipped', async () => {
-    const { context, vehicleId } = await createContextWithVehicle({ powertrain: 'electric' });
-    await renderAppAt(context, { vehicleId });
-    await pressButton('Full inspection');
-    await pressButton('Start inspection');
-    await pressButton('Skip this step');
-    await screen.findByRole('button', { name: 'Check tires' });
-    await pressButton('Skip this step');
+    await resumeInspection(await createInspectedVehicle());
+    for (const nextAction of [
+      'Check paint',
+      'Check tires',
+      'Open the checklist',
+      'See the summary',
+    ]) {
+      await pressButton('Skip this step');
+      await screen.findByRole('button', { name: nextAction });
+    }
     await pressButton('See the summary');
 
     expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
   });
+
+  it('corrects a wrong odometer', async () => {
+    const { context, vehicleId } = await createInspectedVehicle({ odometer: 842_000 });
+    await resumeInspection({ context, vehicleId });
+    await pressButton(/^Correct the odometer/);
+    await fillField('Odometer', '84200');
+    await pressButton('Save');
+
+    await waitFor(async () => expect((await getVehicle(context, vehicleId)).odometer).toBe(84_200));
+  });
+
+  it('offers a new inspection after one is cancelled', async () => {
+    await resumeInspection(await createInspectedVehicle());
+    await pressButton('Cancel inspection');
+    await screen.findByRole('button', { name: 'Keep it' });
+    await pressButton('Cancel inspection');
+
+    expect(await screen.findByRole('button', { name: 'Full inspection' })).toBeOnTheScreen();
+  });
+
+  it('names the draft photos that a cancellation deletes', async () => {
+    const inspected = await createInspectedVehicle();
+    await addPaintDraft(inspected);
+    await resumeInspection(inspected);
+    await pressButton('Cancel inspection');
+
+    expect(await screen.findByText(/^1 photo or reading that is not analysed/)).toBeOnTheScreen();
+  });
+
+  it('shows a step with a draft as Continue', async () => {
+    const inspected = await createInspectedVehicle();
+    await addPaintDraft(inspected);
+    await resumeInspection(inspected);
+
+    expect(
+      await screen.findByRole('button', { name: /^Paint · Started.* Continue$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['its progress', null],
+    ['its summary', 1],
+  ])('opens a skipped step from %s', async (_description, completedAt) => {
+    const { context, vehicleId, inspectionId: id } = await createInspectedVehicle();
+    await updateInspection(context, { id, skippedChecks: ['engine'], completedAt });
+    await renderAppAt(context, { vehicleId });
+    await pressButton(/^(Resume|Last full) inspection/);
+    await pressButton('Engine · Skipped · Do it now');
+
+    expect(await screen.findByRole('button', { name: 'Start recording' })).toBeOnTheScreen();
+  });
+
+  it('offers no check after 180 days', async () => {
+    await resumeInspection(await createInspectedVehicle({ ageDays: 180 }));
+    await screen.findByRole('button', { name: 'Start again' });
+
+    expect(screen.queryAllByRole('button', { name: /engine|paint|tire/i })).toEqual([]);
+  });
+
+  it('starts again with a new odometer after 180 days', async () => {
+    const { context, vehicleId } = await createInspectedVehicle({ ageDays: 180 });
+    await resumeInspection({ context, vehicleId });
+    await pressButton('Start again');
+    await fillField('Odometer', '91000');
+    await pressButton('Start inspection');
+    await screen.findByRole('button', { name: 'Skip this step' });
+
+    expect((await getLatestInspection(context, vehicleId)).odometer).toBe(91_000);
+  });
+});
+
+describe('Checklist', () => {
+  async function reportProblem() {
+    const inspected = await createInspectedVehicle();
+    await resumeInspection(inspected);
+    await pressButton(/^Checklist/);
+    await pressControl('radio', 'Wipers · Problem');
+    await screen.findByText('1 of 6 answered');
+    return inspected;
+  }
+
+  async function takePhoto(context) {
+    context.filePicker.cameraUris.push(createPhotoFile(context.fileStorage));
+    await pressButton('Photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
+  }
+
+  it('keeps the photo of an answer after leaving the screen', async () => {
+    const { context, inspectionId } = await reportProblem();
+    await takePhoto(context);
+    await pressButton('Done');
+    await screen.findByRole('button', { name: 'Skip this step' });
+
+    const [{ photo }] = (await getInspectionDetail(context, inspectionId)).condition.checklist
+      .answers;
+    expect(await listMediaFiles(context.fileStorage)).toEqual([{ localUri: photo.localUri }]);
+  });
+
+  it('asks before Skip deletes a photo', async () => {
+    await takePhoto((await reportProblem()).context);
+    await pressControl('radio', 'Wipers · Skip');
+
+    expect(await screen.findByText('Skip this item?')).toBeOnTheScreen();
+  });
 });
 
 describe('Compare', () => {
-  it('allows no fourth vehicle', async () => {
+  async function compareTires(tireReport) {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addTireReport(context, { vehicleId, ...tireReport });
+    await addVehicle(context, { nickname: 'Other' });
+    await renderApp(context);
+    await pressButton('Compare');
+    return context;
+  }
+
+  async function openChoiceAmongFour() {
     const context = await createTestContext();
     for (const nickname of ['A', 'B', 'C', 'D']) await addVehicle(context, { nickname });
     await renderApp(context);
     await pressButton('Compare');
+    await pressButton(/^Choose vehicles/);
+  }
+
+  it('allows no fourth vehicle', async () => {
+    await openChoiceAmongFour();
 
     expect(await screen.findByRole('checkbox', { checked: false })).toBeDisabled();
+  });
+
+  it('says why no fourth vehicle can be chosen', async () => {
+    await openChoiceAmongFour();
+
+    expect(await screen.findByText(/^Three fit side by side/)).toBeOnTheScreen();
+  });
+
+  it('lists the chosen vehicles first', async () => {
+    await openChoiceAmongFour();
+
+    expect((await screen.findAllByRole('checkbox')).at(-1)).toHaveAccessibleName('A');
+  });
+
+  it('counts one tire as unchecked when three road tires and the spare are gauged', async () => {
+    await compareTires({ gaugeDepthsMm: { FL: 6, FR: 6, RL: 6, spare: 6 } });
+
+    expect(
+      await screen.findByLabelText('Blue hatch · 0 of 3 · 1 tire not checked'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reads Measure for a fair photo among good tires', async () => {
+    await compareTires({
+      gaugeDepthsMm: { FL: 7, FR: 7, RL: 7 },
+      photos: { RR: { leftMm: 3.8, lowerBoundMm: 2.7 } },
+    });
+
+    expect(await screen.findByLabelText(/^Blue hatch · Measure/)).toBeOnTheScreen();
+  });
+
+  it('shares an image', async () => {
+    const { exporter } = await compareTires({ gaugeDepthsMm: { FL: 6 } });
+    await pressButton('Share comparison');
+    await pressButton('Share as image');
+
+    await waitFor(() =>
+      expect(exporter.sharedFiles).toEqual([
+        { uri: expect.stringMatching(/Tappet-Compare-[\d-]+\.png$/), type: 'png' },
+      ]),
+    );
+  });
+
+  it('leaves out an archived vehicle', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    for (const nickname of ['A', 'B']) await addVehicle(context, { nickname });
+    await recordDecision(context, { vehicleId, decision: 'sold' });
+    await renderApp(context);
+    await pressButton('Compare');
+    await screen.findByRole('heading', { name: 'Too early to say' });
+
+    expect(screen.queryByText('Blue hatch')).not.toBeOnTheScreen();
   });
 });
 
@@ -54,5 +263,28 @@ describe('History', () => {
     await pressControl('radio', 'Paint');
 
     expect(await screen.findByText('No matching reports')).toBeOnTheScreen();
+  });
+
+  it('opens an inspection', async () => {
+    await renderApp((await createInspectedVehicle()).context);
+    await pressControl('tab', 'History');
+    await pressButton(/^Full inspection · Blue hatch/);
+
+    expect(await screen.findByText('0 of 4 checks done')).toBeOnTheScreen();
+  });
+
+  it('clears the type filter on "See all reports"', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    for (let index = 0; index < 5; index++) {
+      await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 5 } });
+    }
+    await renderApp(context);
+    await pressControl('tab', 'History');
+    await pressControl('radio', 'Paint');
+    await pressControl('tab', 'Garage');
+    await pressButton(/^Blue hatch/);
+    await pressButton('See all reports');
+
+    expect(await screen.findByRole('radio', { name: 'All' })).toBeChecked();
   });
 });

@@ -1,8 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { CodedError } from '@/domain/common/errors';
+import { getVehicle } from '@/services/garage/vehicles';
+import { listMediaFiles } from '@/services/storage/mediaFiles';
 
 import { createTestContext } from '../../../testing/createTestServices';
+import { createPhotoFile } from '../../../testing/fakes/imageDecoder';
 import { VIN_RECORD } from '../../../testing/fakes/vinLookup';
 import {
   createContextWithVehicle,
@@ -22,6 +25,54 @@ describe('Garage', () => {
     await renderApp(context);
 
     expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  it("shows a check's result", async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 2.4 } });
+    await renderApp(context);
+
+    expect(await screen.findByText(/^2.4\smm$/)).toBeOnTheScreen();
+  });
+
+  it('leaves a sold vehicle out of its count', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 1 } });
+    await renderApp(context);
+    await screen.findByText('1 vehicle needs urgent care');
+    await pressButton('Edit or delete Blue hatch');
+    await pressButton(/^Sold/);
+
+    expect(await screen.findByText('Your vehicles at a glance')).toBeOnTheScreen();
+  });
+});
+
+describe('Cover photo', () => {
+  async function openFormWithPhoto() {
+    const { context, vehicleId } = await createContextWithVehicle();
+    context.filePicker.photoUris.push(createPhotoFile(context.fileStorage));
+    await renderAppAt(context, { vehicleId });
+    await pressButton('Edit vehicle');
+    await pressButton('Choose from library');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    return { context, vehicleId };
+  }
+
+  it('is saved with the vehicle', async () => {
+    const { context, vehicleId } = await openFormWithPhoto();
+    await pressButton('Save vehicle');
+    await screen.findByRole('heading', { name: 'Blue hatch' });
+
+    const { coverPhoto } = await getVehicle(context, vehicleId);
+    expect(await listMediaFiles(context.fileStorage)).toEqual([{ localUri: coverPhoto.localUri }]);
+  });
+
+  it('leaves no file when the form is discarded', async () => {
+    const { context } = await openFormWithPhoto();
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(async () => expect(await listMediaFiles(context.fileStorage)).toEqual([]));
   });
 });
 

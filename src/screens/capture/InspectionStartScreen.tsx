@@ -8,9 +8,9 @@ import { StackHeader } from '@/components/common/Headers';
 import { Column, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { CarSideView } from '@/components/garage/CarSideView';
+import { CoverPhotoField } from '@/components/garage/CoverPhotoField';
 import { OdometerField } from '@/components/garage/OdometerField';
-import { StepRow } from '@/components/inspection/StepRow';
+import { PendingStepRow } from '@/components/inspection/StepRows';
 import { getApplicableChecks, type Vehicle } from '@/domain/garage/vehicle';
 import { createOdometerFormSchema } from '@/domain/input/formSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -18,13 +18,15 @@ import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
+import { garageApi } from '@/store/garageApi';
 import { inspectionApi } from '@/store/inspectionApi';
-import { colors, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [startInspection, { isSuccess: isStarted }] = inspectionApi.useStartInspectionMutation();
+  const [saveCoverPhoto] = garageApi.useSaveCoverPhotoMutation();
   const form = useSchemaForm(createOdometerFormSchema, { odometer: '', odoUnit: vehicle.odoUnit });
   const { submitReading, confirmation } = useOdometerConfirmation(vehicle, async (reading) => {
     const inspectionId = await startInspection({ vehicleId: vehicle.id, reading }).unwrap();
@@ -45,13 +47,18 @@ function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
       <TwoColumns
         isCentered
         first={
-          <Column gap={spacing.sm} align="center">
-            <CarSideView width="64%" color={colors.accent} />
-            <AppText role="heading" variant="headline" align="center">
-              {t('inspection.introTitle')}
-            </AppText>
-            <Paragraph align="center">{t('inspection.intro')}</Paragraph>
-          </Column>
+          <>
+            <Column gap={spacing.xs}>
+              <AppText role="heading" variant="headline" align="center">
+                {t('inspection.introTitle')}
+              </AppText>
+              <Paragraph align="center">{t('inspection.intro')}</Paragraph>
+            </Column>
+            <CoverPhotoField
+              photo={vehicle.coverPhoto}
+              onChange={(coverPhoto) => saveCoverPhoto({ id: vehicle.id, coverPhoto }).unwrap()}
+            />
+          </>
         }
         second={
           <>
@@ -63,8 +70,9 @@ function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
             />
             <ListCard>
               {getApplicableChecks(vehicle).map((type) => (
-                <StepRow key={type} step={{ type, state: 'pending', report: null }} />
+                <PendingStepRow key={type} type={type} />
               ))}
+              <PendingStepRow type="checklist" />
             </ListCard>
           </>
         }

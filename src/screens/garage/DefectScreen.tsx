@@ -10,6 +10,7 @@ import { Notice } from '@/components/common/Status';
 import { DefectTimeline } from '@/components/condition/DefectTimeline';
 import { MarkedPhoto } from '@/components/condition/MarkedPhoto';
 import { ResolutionSheet } from '@/components/condition/ResolutionSheet';
+import { DefectNoteCard } from '@/components/garage/DefectNoteCard';
 import { AdviceCard } from '@/components/reports/AdviceCard';
 import { Verdict } from '@/components/reports/Verdict';
 import {
@@ -19,6 +20,7 @@ import {
   type ResolutionOutcome,
 } from '@/domain/condition/defect';
 import type { DefectDetail } from '@/domain/condition/defectEvents';
+import type { Vehicle } from '@/domain/garage/vehicle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeDefect, describeDefectAdvice, describeSubject } from '@/i18n/defectText';
@@ -26,7 +28,7 @@ import { joinDetails } from '@/i18n/localizer';
 import { CAPTURE_ROUTES, type ScreenProps } from '@/navigation/routes';
 import { conditionApi } from '@/store/conditionApi';
 
-function OpenDefect({ vehicleId, defect }: { vehicleId: string; defect: Defect }) {
+function OpenDefect({ vehicle, defect }: { vehicle: Vehicle; defect: Defect }) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const { title, detail, status } = describeDefect(localizer, defect);
@@ -42,12 +44,13 @@ function OpenDefect({ vehicleId, defect }: { vehicleId: string; defect: Defect }
         />
       )}
       <AdviceCard text={describeDefectAdvice(localizer, defect)} />
+      <DefectNoteCard vehicle={vehicle} defect={defect} />
       {defect.subject.type === 'tire' && (
         <Button
           label={localizer.t('defect.recordNewTire')}
           icon="sync-outline"
           variant="outline"
-          onPress={() => navigation.navigate('TireChange', { vehicleId })}
+          onPress={() => navigation.navigate('TireChange', { vehicleId: vehicle.id })}
         />
       )}
     </>
@@ -141,7 +144,7 @@ function DefectContent({ detail }: { detail: DefectDetail }) {
       <TwoColumns
         first={
           defect ? (
-            <OpenDefect vehicleId={vehicle.id} defect={defect} />
+            <OpenDefect vehicle={vehicle} defect={defect} />
           ) : (
             <ClosedDefect detail={detail} />
           )

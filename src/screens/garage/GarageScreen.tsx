@@ -8,21 +8,42 @@ import { Grid } from '@/components/common/Layout';
 import { MessageView } from '@/components/common/MessageView';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { ArchivedVehicles } from '@/components/garage/ArchivedVehicles';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { VehicleActionsSheet } from '@/components/garage/VehicleActionsSheet';
 import { VehicleCard } from '@/components/garage/VehicleCard';
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
-import { PURPOSES, type Vehicle } from '@/domain/garage/vehicle';
+import { isArchived, PURPOSES, type Vehicle } from '@/domain/garage/vehicle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { conditionApi } from '@/store/conditionApi';
 import { colors } from '@/theme/tokens';
 
 function describeGarage(t: TFunction, overviews: readonly VehicleOverview[]): string {
   for (const status of ['urgent', 'attention'] as const) {
-    const count = overviews.filter((overview) => overview.condition.status === status).length;
+    const count = overviews.filter(
+      ({ vehicle, condition }) => !isArchived(vehicle) && condition.status === status,
+    ).length;
     if (count > 0) return t(`garage.${status}Count`, { count });
   }
   return t('garage.subtitle');
+}
+
+function EmptyGarage({ hasArchive }: { hasArchive: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <MessageView
+      illustration={<CarSideView width={240} color={colors.accent} />}
+      title={t('garage.emptyTitle')}
+      message={t('garage.emptyMessage')}
+    >
+      <Button
+        label={t(hasArchive ? 'garage.addNext' : 'garage.addFirst')}
+        icon="add"
+        onPress={() => navigation.navigate('VehicleForm', {})}
+      />
+    </MessageView>
+  );
 }
 
 function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] }) {
@@ -30,11 +51,12 @@ function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] 
   const navigation = useAppNavigation();
   const [selectedVehicle, setSelectedVehicle] = useState<Vehicle | null>(null);
 
+  const activeOverviews = overviews.filter(({ vehicle }) => !isArchived(vehicle));
   const sections = PURPOSES.map((purpose) => ({
     purpose,
-    members: overviews.filter(({ vehicle }) => vehicle.purpose === purpose),
+    members: activeOverviews.filter(({ vehicle }) => vehicle.purpose === purpose),
   })).filter(({ members }) => members.length > 0);
-  const compareButton = overviews.length > 1 && (
+  const compareButton = activeOverviews.length > 1 && (
     <Button
       label={t('compare.title')}
       icon="git-compare-outline"
@@ -67,6 +89,11 @@ function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] 
           </Grid>
         </Fragment>
       ))}
+      {activeOverviews.length === 0 && <EmptyGarage hasArchive={overviews.length > 0} />}
+      <ArchivedVehicles
+        overviews={overviews.filter(({ vehicle }) => isArchived(vehicle))}
+        onShowActions={setSelectedVehicle}
+      />
       {selectedVehicle && (
         <VehicleActionsSheet vehicle={selectedVehicle} onClose={() => setSelectedVehicle(null)} />
       )}
@@ -80,15 +107,6 @@ export function GarageScreen() {
   const query = conditionApi.useListVehicleOverviewsQuery();
   const addVehicle = () => navigation.navigate('VehicleForm', {});
 
-  const emptyState = (
-    <MessageView
-      illustration={<CarSideView width={240} color={colors.accent} />}
-      title={t('garage.emptyTitle')}
-      message={t('garage.emptyMessage')}
-    >
-      <Button label={t('garage.addFirst')} icon="add" onPress={addVehicle} />
-    </MessageView>
-  );
   return (
     <Screen
       header={
@@ -107,9 +125,7 @@ export function GarageScreen() {
       }
     >
       <QueryView query={query}>
-        {(overviews) =>
-          overviews.length > 0 ? <VehicleSections overviews={overviews} /> : emptyState
-        }
+        {(overviews) => <VehicleSections overviews={overviews} />}
       </QueryView>
     </Screen>
   );

@@ -11,13 +11,18 @@ import { StatusBadge } from '@/components/common/Status';
 import { ConditionMapCard } from '@/components/condition/ConditionMapCard';
 import { DefectList } from '@/components/condition/DefectList';
 import { ResolvedDefects } from '@/components/condition/ResolvedDefects';
+import { ArchiveNotice } from '@/components/garage/ArchiveNotice';
 import { CheckTiles } from '@/components/garage/CheckTiles';
+import { DecisionList } from '@/components/garage/DecisionList';
+import { PriceCard } from '@/components/garage/PriceCard';
 import { RecentReports } from '@/components/garage/RecentReports';
+import { SellerQuestionsCard } from '@/components/garage/SellerQuestionsCard';
 import { VehiclePicture } from '@/components/garage/VehiclePicture';
 import { InspectionButton, LatestInspectionRow } from '@/components/inspection/InspectionEntry';
 import { ConditionReportRow } from '@/components/sharing/ConditionReportRow';
 import { TiresRow } from '@/components/tire/TiresRow';
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
+import { isArchived } from '@/domain/garage/vehicle';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -73,6 +78,7 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
       <TwoColumns
         first={
           <>
+            <ArchiveNotice vehicle={vehicle} />
             <VehicleSummary overview={overview} />
             <ConditionMapCard vehicleId={vehicleId} content={getMapContent(condition)} />
             <CheckTiles overview={overview} />
@@ -87,6 +93,8 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
                 pins={listMapPins(condition.paint.defects)}
               />
             )}
+            <PriceCard overview={overview} />
+            <SellerQuestionsCard vehicleIds={[vehicleId]} />
             <ResolvedDefects overview={overview} />
             <RecentReports vehicleId={vehicleId} />
             <LatestInspectionRow vehicleId={vehicleId} />
@@ -94,6 +102,7 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
               <TiresRow vehicleId={vehicleId} />
               <ConditionReportRow overview={overview} />
             </ListCard>
+            {!isArchived(vehicle) && <DecisionList vehicle={vehicle} />}
           </>
         }
       />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -10,17 +10,22 @@ import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TextField } from '@/components/common/TextField';
+import { CoverPhotoField } from '@/components/garage/CoverPhotoField';
+import { CurrencyField } from '@/components/garage/CurrencyField';
 import { PowertrainField } from '@/components/garage/PowertrainField';
 import { VehicleOdometerField } from '@/components/garage/VehicleOdometerField';
 import { VinLookupField } from '@/components/garage/VinLookupField';
-import { PURPOSES, type Vehicle, type VehicleDetails } from '@/domain/garage/vehicle';
+import { PURPOSES, type Vehicle } from '@/domain/garage/vehicle';
 import { createVehicleFormSchema, type VehicleFormValues } from '@/domain/input/formSchemas';
+import { createPriceFormSchema } from '@/domain/price/formSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { getDeviceCurrency } from '@/i18n/deviceCurrency';
 import { getDeviceDistanceUnit } from '@/i18n/deviceLocale';
 import type { ScreenProps } from '@/navigation/routes';
+import type { VehicleUpdate } from '@/services/garage/vehicles';
 import { databaseApi } from '@/store/databaseApi';
 
 const NO_ODOMETER = { odometer: null, odoUnit: 'km', odometerAt: null } as const;
@@ -50,15 +55,27 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
     control,
     name: 'purpose',
   }).field;
-  const leaveGuard = useLeaveGuard(form.formState.isDirty);
+  const priceForm = useSchemaForm(createPriceFormSchema, {
+    askingPrice: vehicle?.askingPrice?.toString() ?? '',
+    currency: vehicle?.currency ?? getDeviceCurrency(),
+  });
+  const storedPhoto = vehicle?.coverPhoto ?? null;
+  const [coverPhoto, setCoverPhoto] = useState(storedPhoto);
+  const leaveGuard = useLeaveGuard(
+    [
+      form.formState.isDirty,
+      priceForm.formState.isDirty,
+      coverPhoto?.id !== storedPhoto?.id,
+    ].includes(true),
+  );
   const discardText = useDiscardChangesText();
 
   const [isUnitCorrected, setIsUnitCorrected] = useState(false);
 
-  async function saveDetails(details: VehicleDetails) {
+  async function saveDetails(details: VehicleUpdate['details']) {
     const vehicleId = await saveVehicle({
       vehicleId: vehicle?.id,
-      details,
+      details: { ...details, coverPhoto },
       isUnitCorrected,
     }).unwrap();
     leaveGuard.disableGuard();
@@ -66,7 +83,12 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
   }
   const previousOdometer = vehicle && !isUnitCorrected ? vehicle : NO_ODOMETER;
   const { submitReading, confirmation } = useOdometerConfirmation(previousOdometer, saveDetails);
-  const submitForm = form.handleSubmit(submitReading);
+  const hasPrice = purpose === 'evaluating';
+  const submitForm = form.handleSubmit((details) =>
+    hasPrice
+      ? priceForm.handleSubmit((price) => submitReading({ ...details, ...price }))()
+      : submitReading(details),
+  );
 
   return (
     <Screen
@@ -92,9 +114,37 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
           />
         }
       />
+      {hasPrice && (
+        <TwoColumns
+          first={
+            <TextField
+              control={priceForm.control}
+              name="askingPrice"
+              label={t('price.askingPrice')}
+              placeholder={t('price.optional')}
+              icon="cash-outline"
+              inputMode="decimal"
+            />
+          }
+          second={
+            <Controller
+              control={priceForm.control}
+              name="currency"
+              render={({ field }) => (
+                <CurrencyField value={field.value} onChange={field.onChange} />
+              )}
+            />
+          }
+        />
+      )}
       <SectionHeader title={t('vehicle.optionalDetails')} />
       <TwoColumns
-        first={<VinLookupField form={form} />}
+        first={
+          <>
+            <CoverPhotoField photo={coverPhoto} onChange={setCoverPhoto} />
+            <VinLookupField form={form} />
+          </>
+        }
         second={
           <>
             <TextField

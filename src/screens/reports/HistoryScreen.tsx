@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -11,19 +10,19 @@ import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SelectField } from '@/components/common/SelectField';
 import { HistoryList } from '@/components/reports/HistoryList';
-import { CHECK_TYPES, type CheckType } from '@/domain/common/check';
+import { CHECK_TYPES } from '@/domain/common/check';
 import type { TabRoutes } from '@/navigation/routes';
+import type { HistoryFilter } from '@/services/reports/history';
 import { databaseApi } from '@/store/databaseApi';
 
-type TypeFilter = CheckType | 'all';
+type TypeFilter = NonNullable<HistoryFilter['type']> | 'all';
 
 export function HistoryScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'History'>) {
   const { t } = useTranslation();
   const { data: vehicles = [] } = databaseApi.useListVehiclesQuery();
-  const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
   // The filter lapses when its vehicle is deleted.
   const vehicleId = vehicles.find(({ id }) => id === route.params?.vehicleId)?.id;
-  const type = typeFilter === 'all' ? undefined : typeFilter;
+  const type = route.params?.type;
   const query = databaseApi.useListHistoryInfiniteQuery({ vehicleId, type });
   const isHistoryEmpty = !vehicleId && !type && query.currentData?.pages[0].length === 0;
 
@@ -32,8 +31,7 @@ export function HistoryScreen({ route, navigation }: BottomTabScreenProps<TabRou
   }
 
   function clearFilters() {
-    setTypeFilter('all');
-    navigation.setParams({ vehicleId: undefined });
+    navigation.setParams({ vehicleId: undefined, type: undefined });
   }
 
   const header = <TabHeader title={t('history.title')} subtitle={t('history.subtitle')} />;
@@ -59,9 +57,15 @@ export function HistoryScreen({ route, navigation }: BottomTabScreenProps<TabRou
           segments={[
             { value: 'all', label: t('history.allTypes') },
             ...CHECK_TYPES.map((value) => ({ value, label: t(`checks.${value}`) })),
+            {
+              value: 'inspection',
+              label: t('history.inspections'),
+              accessibilityLabel: t('inspection.title'),
+            },
           ]}
-          value={typeFilter}
-          onChange={setTypeFilter}
+          value={type ?? 'all'}
+          onChange={(value) => navigation.setParams({ type: value === 'all' ? undefined : value })}
+          isDense
         />
       }
       second={
@@ -92,7 +96,7 @@ export function HistoryScreen({ route, navigation }: BottomTabScreenProps<TabRou
       <QueryView query={query}>
         {({ pages }) => (
           <HistoryList
-            reports={pages.flat()}
+            entries={pages.flat()}
             vehicles={vehicles}
             header={filters}
             emptyState={noMatchState}

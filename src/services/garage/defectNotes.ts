@@ -6,8 +6,9 @@ import {
   type DefectResolution,
   type DefectSubject,
 } from '@/domain/condition/defect';
-import type { DefectNote } from '@/domain/price/cost';
+import type { DefectNote, OverviewWithNotes } from '@/domain/price/cost';
 
+import { getVehicleOverview } from '../condition/overviews';
 import { selectResolutions } from '../condition/resolutions';
 import type { ServiceContext } from '../context';
 import { defectNotes, vehicles } from '../database/schema';
@@ -41,6 +42,19 @@ export function listDefectNotes(
       .filter(({ id, subject }) => id === getNoteId(vehicleId, subject, resolutions))
       .map(({ subject, repairQuote, sellerAnswer }) => ({ subject, repairQuote, sellerAnswer }));
   });
+}
+
+/** Omits the vehicles that have been deleted. */
+export async function listOverviewsWithNotes(
+  context: ServiceContext,
+  vehicleIds: readonly string[],
+): Promise<OverviewWithNotes[]> {
+  const overviews = [];
+  for (const vehicleId of vehicleIds) {
+    const overview = await getVehicleOverview(context, vehicleId);
+    if (overview) overviews.push({ ...overview, notes: await listDefectNotes(context, vehicleId) });
+  }
+  return overviews;
 }
 
 export interface DefectNoteUpdate extends DefectNote {

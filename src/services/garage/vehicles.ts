@@ -2,9 +2,10 @@ import { asc, eq } from 'drizzle-orm';
 
 import { convertOdometer, type OdometerReading } from '@/domain/common/units';
 import { getLatestOdometer } from '@/domain/garage/odometer';
-import type { Vehicle, VehicleDetails } from '@/domain/garage/vehicle';
+import type { Vehicle, VehicleDecision, VehicleDetails } from '@/domain/garage/vehicle';
 
 import { relabelEntries, selectRecentEntries } from './odometerEntries';
+import { deleteUnattachedImages } from '../attachments/attachedImages';
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
 import { vehicles } from '../database/schema';
@@ -40,7 +41,8 @@ export function listVehicles({ database }: ServiceContext): Promise<VehicleName[
 export interface VehicleUpdate {
   /** Omitted for a new vehicle. */
   vehicleId?: string;
-  details: VehicleDetails;
+  /** An omitted cover photo, price or currency stays as it is. */
+  details: VehicleDetails & Partial<Pick<Vehicle, 'coverPhoto' | 'askingPrice' | 'currency'>>;
   /** Says that the vehicle's earlier entries were in the new unit all along. */
   isUnitCorrected?: boolean;
 }
@@ -63,7 +65,7 @@ async function getOdometerColumns(
 export async function saveVehicle(context: ServiceContext, update: VehicleUpdate): Promise<string> {
   const { details, isUnitCorrected } = update;
   const id = update.vehicleId ?? context.generateId();
-  await context.database.write(async (session) => {
+  const previousPhoto = await context.database.write(async (session) => {
     const row = await selectVehicleRow(session, id);
     if (row && isUnitCorrected) {
       await relabelEntries(session, id, { from: row.odoUnit, to: details.odoUnit });
@@ -73,6 +75,41 @@ export async function saveVehicle(context: ServiceContext, update: VehicleUpdate
       .insert(vehicles)
       .values({ ...columns, id, createdAt: Date.now() })
       .onConflictDoUpdate({ target: vehicles.id, set: columns });
+    return row?.coverPhoto;
   });
+  if (previousPhoto) await deleteUnattachedImages(context, [previousPhoto]);
   return id;
+}
+
+export async function saveCoverPhoto(
+  context: ServiceContext,
+  { id, coverPhoto }: Pick<Vehicle, 'id' | 'coverPhoto'>,
+): Promise<void> {
+  const previousPhoto = await context.database.write(async (session) => {
+    const row = await selectVehicleRow(session, id);
+    await session.update(vehicles).set({ coverPhoto }).where(eq(vehicles.id, id));
+    return row?.coverPhoto;
+  });
+  if (previousPhoto) await deleteUnattachedImages(context, [previousPhoto]);
+}
+
+function getDecisionColumns(decision: VehicleDecision): Partial<Vehicle> {
+  switch (decision) {
+    case 'bought':
+      return { purpose: 'owned' };
+    case 'notBuying':
+    case 'sold':
+      return { archivedAt: Date.now(), archiveReason: decision };
+    case 'unarchived':
+      return { archivedAt: null, archiveReason: null };
+  }
+}
+
+export async function recordDecision(
+  { database }: ServiceContext,
+  { vehicleId, decision }: { vehicleId: string; decision: VehicleDecision },
+): Promise<void> {
+  await database.write((session) =>
+    session.update(vehicles).set(getDecisionColumns(decision)).where(eq(vehicles.id, vehicleId)),
+  );
 }

@@ -1,29 +1,36 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import type { OdometerReading } from '@/domain/common/units';
+import { getLatestOdometer, type DatedOdometer } from '@/domain/garage/odometer';
 import type { Inspection, InspectionDetail } from '@/domain/inspection/inspection';
 
 import type { ServiceContext } from '../context';
 import { selectInspectionCondition } from './inspectionCondition';
 import { selectAssessedReports } from '../condition/assessedReports';
-import { inspections, reports } from '../database/schema';
+import { checklistAnswers, inspections, reports } from '../database/schema';
+import { selectRecentEntries } from '../garage/odometerEntries';
 import { selectVehicle } from '../garage/vehicles';
+import { deleteMediaFiles } from '../storage/mediaFiles';
 
 /** Three checks and their failed attempts stay far below this. */
 const MAX_REPORT_COUNT = 100;
 
-/** Resolves to the inspection's id. */
+/** Completes the vehicle's open inspection as it stands. Resolves to the new one's id. */
 export async function startInspection(
   { database, generateId, sequenceClock }: ServiceContext,
   { vehicleId, reading }: { vehicleId: string; reading: OdometerReading },
 ): Promise<string> {
   const id = generateId();
   const { measuredAt: createdAt, sequence } = sequenceClock.getMeasurementTime();
-  await database.write((session) =>
-    session
+  await database.write(async (session) => {
+    await session
+      .update(inspections)
+      .set({ completedAt: createdAt })
+      .where(and(eq(inspections.vehicleId, vehicleId), isNull(inspections.completedAt)));
+    await session
       .insert(inspections)
-      .values({ ...reading, id, vehicleId, createdAt, sequence, skippedChecks: [] }),
-  );
+      .values({ ...reading, id, vehicleId, createdAt, sequence, skippedChecks: [] });
+  });
   return id;
 }
 
@@ -34,6 +41,45 @@ export async function updateInspection(
   const { id, ...columns } = update;
   await database.write((session) =>
     session.update(inspections).set(columns).where(eq(inspections.id, id)),
+  );
+}
+
+/** The reports of an inspection repeat its reading, so they are corrected with it. */
+export function correctInspectionOdometer(
+  { database }: ServiceContext,
+  { inspectionId, reading }: { inspectionId: string; reading: OdometerReading },
+): Promise<void> {
+  return database.write(async (session) => {
+    await session.update(inspections).set(reading).where(eq(inspections.id, inspectionId));
+    await session.update(reports).set(reading).where(eq(reports.inspectionId, inspectionId));
+  });
+}
+
+/** Deletes the inspection and its checklist. Its reports remain, as separate checks. */
+export async function cancelInspection(
+  { database, fileStorage }: ServiceContext,
+  inspectionId: string,
+): Promise<void> {
+  const answers = await database.write(async (session) => {
+    const rows = await session
+      .select({ photo: checklistAnswers.photo })
+      .from(checklistAnswers)
+      .where(eq(checklistAnswers.inspectionId, inspectionId));
+    await session.delete(inspections).where(eq(inspections.id, inspectionId));
+    return rows;
+  });
+  await deleteMediaFiles(
+    fileStorage,
+    answers.flatMap(({ photo }) => photo ?? []),
+  );
+}
+
+export function getOdometerBeforeInspection(
+  { database }: ServiceContext,
+  { vehicleId, sequence, odoUnit }: Pick<Inspection, 'vehicleId' | 'sequence' | 'odoUnit'>,
+): Promise<DatedOdometer> {
+  return database.read(async (session) =>
+    getLatestOdometer(await selectRecentEntries(session, vehicleId, sequence), odoUnit),
   );
 }
 

@@ -3,8 +3,11 @@ import { BODY_ZONES } from '@/domain/paint/bodyAreas';
 import { createTestContext } from '../../../../testing/createTestServices';
 import { addPaintReport, addTireReport, addVehicle } from '../../../../testing/seed';
 import { getVehicle } from '../../garage/vehicles';
+import { listReports } from '../../reports/history';
 import { recordTireChange } from '../../tires/tireChanges';
 import {
+  cancelInspection,
+  correctInspectionOdometer,
   getInspectionDetail,
   getLatestInspection,
   startInspection,
@@ -25,6 +28,38 @@ beforeEach(async () => {
 describe('startInspection', () => {
   it("raises the vehicle's odometer", async () => {
     expect((await getVehicle(context, vehicleId)).odometer).toBe(84_200);
+  });
+
+  it('completes the open inspection', async () => {
+    await startInspection(context, { vehicleId, reading: { odometer: null, odoUnit: 'km' } });
+    expect(
+      (await getInspectionDetail(context, inspectionId)).inspection.completedAt,
+    ).not.toBeNull();
+  });
+});
+
+describe('correctInspectionOdometer', () => {
+  it("corrects the inspection's reports", async () => {
+    await addPaintReport(context, { vehicleId, inspectionId, odometer: 84_200 });
+    const reading = { odometer: 48_200, odoUnit: 'mi' };
+    await correctInspectionOdometer(context, { inspectionId, reading });
+    expect(await getInspectionDetail(context, inspectionId)).toMatchObject({
+      inspection: reading,
+      reports: [reading],
+    });
+  });
+});
+
+describe('cancelInspection', () => {
+  it('keeps the reports as separate checks', async () => {
+    const id = await addPaintReport(context, { vehicleId, inspectionId });
+    await cancelInspection(context, inspectionId);
+    expect(await listReports(context, { pageSize: 5 })).toMatchObject([{ id, inspectionId: null }]);
+  });
+
+  it("retracts the inspection's odometer reading", async () => {
+    await cancelInspection(context, inspectionId);
+    expect((await getVehicle(context, vehicleId)).odometer).not.toBe(84_200);
   });
 });
 
