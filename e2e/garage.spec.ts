@@ -23,7 +23,7 @@ test('acceptance 2: a saved vehicle appears in Garage', async ({ app }) => {
   await expect(app.getHeading('Blue hatch')).toBeVisible();
   await app.goBack();
 
-  await expect(app.getButton(/^Blue hatch 2016/)).toBeVisible();
+  await expect(app.getButton(/^Blue hatch · 2016/)).toBeVisible();
 });
 
 test('acceptance 2: year 1900 shows a validation error', async ({ app }) => {

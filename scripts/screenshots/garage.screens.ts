@@ -1,4 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+
 import { captureBusyScreen, captureScreen } from './captureScreen';
+import { getSamplePath } from '../../e2e/support/appDriver';
+import { addCandidate, openChecklist, skipSteps } from '../../e2e/support/buyerFlows';
 import { test } from '../../e2e/support/fixtures';
 
 const LONGEST_NICKNAME = 'Grandmother’s well-kept weekend roadster';
@@ -44,9 +48,37 @@ test('sample garage', async ({ app, page }) => {
   await captureScreen(page, 'garage');
   await app.tapButton(t('compare.title'));
   await captureScreen(page, 'compare');
-  await page.getByRole('checkbox', { name: 'Blue hatch' }).click();
-  await captureScreen(page, 'compare-three');
+  await app.tapButton(t('compare.share'));
+  await captureScreen(page, 'compare-share');
+  await app.tapButton(t('common.close'));
+  await app.tapRow(t('seller.answeredCount', { answeredCount: 2 }));
+  await captureScreen(page, 'seller-questions');
+  await app.tapRow(t('checklistItems.leaks'));
+  await captureScreen(page, 'seller-answer');
+  await app.tapButton(t('common.close'));
   await app.goBack();
+  await app.tapRow(t('compare.chooseVehicles'));
+  await page.getByRole('checkbox', { name: 'Blue hatch' }).click();
+  await captureScreen(page, 'compare-choice');
+  await app.tapButton(t('compare.title'));
+  await app.getButton(/^Blue hatch/).waitFor();
+  await captureScreen(page, 'compare-three');
+  await app.tapButton(t('compare.share'));
+  await captureScreen(page, 'compare-three-share');
+  await app.tapButton(t('common.close'));
+  await app.goBack();
+
+  await app.tapRow('Red Mazda');
+  await captureScreen(page, 'vehicle-candidate');
+  await app.tapRow(`${t('checklistItems.leaks')} · `);
+  await captureScreen(page, 'defect-quote');
+  await app.goBack();
+  await app.tapRow(t('inspection.latest'));
+  await captureScreen(page, 'inspection-with-checklist');
+  await app.goBack();
+  await app.tapButton(t('vehicle.edit'));
+  await captureScreen(page, 'vehicle-form-candidate');
+  await app.goBack(2);
 
   await app.tapRow('Blue hatch');
   await captureScreen(page, 'vehicle');
@@ -72,6 +104,39 @@ test('sample garage', async ({ app, page }) => {
   await captureScreen(page, 'history-vehicles');
   await app.chooseOption('Red Mazda');
   await captureScreen(page, 'history-no-match');
+});
+
+test('checklist and archive', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchToGarage();
+  await addCandidate(app, 'Red hatch', '14900');
+  await app.tapButton(t('inspection.title'));
+  await captureScreen(page, 'inspection-cover-offer');
+  await app.goBack();
+  await openChecklist(app);
+  await app.chooseOption(`${t('checklistItems.papers')} · ${t('checklist.choices.skip')}`);
+  await app.chooseOption(`${t('checklistItems.panelGaps')} · ${t('checklist.choices.problem')}`);
+  await app.chooseFiles(t('photoButtons.library'), getSamplePath('paint', 'scratch'));
+  await app.getButton(t('photoButtons.remove')).waitFor();
+  await app.chooseOption(`${t('checklistItems.rust')} · ${t('checklist.choices.fine')}`);
+  await captureScreen(page, 'checklist');
+  await app.tapButton(t('checklist.finish'));
+  await skipSteps(app, ['engine']);
+  await captureScreen(page, 'inspection-skipped-step');
+  await app.tapRow(t('inspection.cancel'));
+  await captureScreen(page, 'inspection-cancel');
+  await app.tapButton(t('inspection.keep'));
+  await app.goBack();
+
+  await app.tapRow(t('decisions.notBuying.title'));
+  await page.clock.setFixedTime(addDays(Date.now(), 180));
+  await app.launchApp();
+  await app.tapRow(t('garage.archive'));
+  await captureScreen(page, 'garage-archive');
+  await app.tapRow('Red hatch');
+  await captureScreen(page, 'vehicle-archived');
+  await app.tapButton(t('inspection.resume'));
+  await captureScreen(page, 'inspection-expired');
 });
 
 test('settings', async ({ app, page }) => {
