@@ -4,6 +4,7 @@ import { SIMULATED_SOUNDS } from './simulation/synthesizeSound';
 
 export const SAMPLE_PHOTO_NAMES = {
   tire: ['good', 'fair', 'worn', 'bald', 'left-worn', 'no-tread'],
+  coin: ['coin-deep', 'coin-worn', 'coin-steep', 'no-coin'],
   paint: ['scratch', 'chips', 'aging', 'clean', 'not-a-car'],
 } as const;
 
@@ -25,6 +26,7 @@ const devOptionsSchema = z.object({
   sampleRate: z.coerce.number().int().min(8000).max(96_000).default(44_100),
   photo: createListSchema([
     ...SAMPLE_PHOTO_NAMES.tire,
+    ...SAMPLE_PHOTO_NAMES.coin,
     ...SAMPLE_PHOTO_NAMES.paint,
     ...PHOTO_VARIANTS,
   ]),

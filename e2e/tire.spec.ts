@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { getSamplePath } from './support/appDriver';
+import { getSamplePath, type AppDriver } from './support/appDriver';
 import { test } from './support/fixtures';
+import { dragHandle } from './support/tireDriver';
 
 const INNER_WEAR_DEPTHS = ['2.4', '3.1', '3.0'];
 
@@ -136,4 +137,72 @@ test('opens a report from its point in Trends', async ({ app, page }) => {
   await page.getByRole('img', { name: /^FL: 8\.0/ }).click({ position: { x: 64, y: 12 } });
 
   await expect(app.getHeading('1 tire looks good')).toBeVisible();
+});
+
+test('a retake stays on its tire, and leaves the unsafe one as it is', async ({ app, page }) => {
+  await app.launchWithVehicle('photo=bald,no-tread,good,good,no-tread,good');
+  await app.startCheck('tire');
+  for (let shotCount = 1; shotCount <= 4; shotCount++) await app.tapButton('Take photo');
+  await app.analyzePhotos('tire', 4);
+  await app.tapButton('Retake');
+  await app.tapButton('Take photo');
+  await app.tapButton('Take photo');
+  await app.analyzePhotos('tire', 1);
+
+  await expect(page.getByRole('group', { name: 'Front right' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Front left' })).toContainText('Unsafe');
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  async function photographCoin(app: AppDriver, sampleNames: string) {
+    await app.launchWithVehicle(`photo=${sampleNames}`);
+    await app.startCheck('tire');
+    await app.tapButton('Measure with a coin or gauge');
+    await app.tapButton('Take photo');
+  }
+
+  test('coin: measures a worn tread, and reports it with its photo', async ({ app, page }) => {
+    await photographCoin(app, 'coin-worn');
+    await app.tapButton('Save, next tire');
+    await expect(app.getHeading('Front right · coin')).toBeVisible();
+    await app.tapButton('Close');
+    await app.analyzePhotos('tire', 1);
+
+    // The sample is rendered with a depth of 2.4 mm.
+    await expect(page.getByRole('img', { name: /^Depth: 2\.\d\smm.*Replace soon/ })).toBeVisible();
+    await expect(app.getButton('Photo of the coin: Front left')).toBeVisible();
+  });
+
+  test('coin: dragging the line down lowers the depth', async ({ app, page }) => {
+    await photographCoin(app, 'coin-deep');
+    await expect(page.getByRole('img', { name: /^Depth: .*Good/ })).toBeVisible();
+    await dragHandle(page, 'Top of the tread, left', 36);
+    await dragHandle(page, 'Top of the tread, right', 36);
+
+    await expect(page.getByRole('img', { name: /^Depth: .*Unsafe/ })).toBeVisible();
+  });
+
+  test('coin: asks for a retake when the view is too steep', async ({ app }) => {
+    await photographCoin(app, 'coin-steep');
+
+    await expect(app.getText('The view is too steep')).toBeVisible();
+    await expect(app.getButton('Save, next tire')).toBeDisabled();
+  });
+
+  test('coin: three grooves give the wear pattern', async ({ app }) => {
+    await app.launchWithVehicle('photo=coin-worn,coin-deep,coin-deep');
+    await app.startCheck('tire');
+    await app.tapButton('Measure with a coin or gauge');
+    await app.chooseOption('All three');
+    for (const label of ['Next groove', 'Next groove', 'Save, next tire']) {
+      await app.tapButton('Take photo');
+      await app.tapButton(label);
+    }
+    await app.tapButton('Close');
+    await app.analyzePhotos('tire', 1);
+
+    await expect(app.getText('Inner wear')).toBeVisible();
+  });
 });

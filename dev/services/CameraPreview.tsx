@@ -1,6 +1,5 @@
 import { useImperativeHandle, useState, type CSSProperties } from 'react';
 
-import type { PhotoCheckType } from '@/domain/common/check';
 import type { CameraPreviewProps, FileStorage } from '@/services/services';
 
 import {
@@ -9,11 +8,12 @@ import {
   type DevOptions,
   type SamplePhotoName,
 } from '../options';
-import { createSamplePhotoFile, getSamplePhoto } from './samplePhotos';
+import { createSamplePhotoFile, getSamplePhoto, type SampleSubject } from './samplePhotos';
 
 /** Returns the `selectedNames` that apply to `subject`, or all of its samples when none does. */
-function getSequence(subject: PhotoCheckType, selectedNames: SamplePhotoName[]) {
-  const validNames: SamplePhotoName[] = [...SAMPLE_PHOTO_NAMES[subject], ...PHOTO_VARIANTS];
+function getSequence(subject: SampleSubject, selectedNames: SamplePhotoName[]) {
+  const variants = subject === 'coin' ? [] : PHOTO_VARIANTS;
+  const validNames: SamplePhotoName[] = [...SAMPLE_PHOTO_NAMES[subject], ...variants];
   const sequence = selectedNames.filter((name) => validNames.includes(name));
   return sequence.length > 0 ? sequence : SAMPLE_PHOTO_NAMES[subject];
 }
@@ -21,11 +21,10 @@ function getSequence(subject: PhotoCheckType, selectedNames: SamplePhotoName[]) 
 /** Creates a camera that shows a sample photo and advances to the next one after each shot. */
 export function createCameraPreview(fileStorage: FileStorage, { camera, photo }: DevOptions) {
   // Screens unmount the preview whenever it is hidden, so the counts live outside of it.
-  const shotCounts: Record<PhotoCheckType, number> = { paint: 0, tire: 0 };
-  const incrementShotCount = (subject: PhotoCheckType) => ++shotCounts[subject];
+  const shotCounts: Record<SampleSubject, number> = { paint: 0, tire: 0, coin: 0 };
+  const incrementShotCount = (subject: SampleSubject) => ++shotCounts[subject];
 
-  return function CameraPreview({ ref, onReady, onError, ...props }: CameraPreviewProps) {
-    const subject = props.subject === 'coin' ? 'tire' : props.subject;
+  return function CameraPreview({ ref, subject, onReady, onError }: CameraPreviewProps) {
     const [shotCount, setShotCount] = useState(shotCounts[subject]);
     const sequence = getSequence(subject, photo);
     const name = sequence[shotCount % sequence.length];
@@ -38,12 +37,12 @@ export function createCameraPreview(fileStorage: FileStorage, { camera, photo }:
       },
     }));
 
-    const { url, filter } = getSamplePhoto(subject, name);
+    const { url, filter, scale } = getSamplePhoto(subject, name);
     return (
       <img
         alt=""
         src={url}
-        style={{ ...previewStyle, filter }}
+        style={{ ...previewStyle, filter, transform: `scale(${scale})` }}
         onLoad={camera === 'failed' ? onError : onReady}
         onError={onError}
       />

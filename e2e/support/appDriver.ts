@@ -115,11 +115,21 @@ export class AppDriver {
     return download;
   }
 
+  /** `depths` holds one value, or those of the three zones. Ends outside the measuring flow. */
   async fillGaugeSheet(depths: string[]) {
-    for (const [index, zone] of TREAD_ZONES.entries()) {
-      await this.getField(this.t(`tire.zones.${zone}`)).fill(depths[index]);
-    }
-    await this.tapButton(this.t('common.save'));
+    const hasZones = depths.length > 1;
+    await this.chooseOption(this.t('tire.methods.gauge'));
+    await this.chooseOption(this.t(`measure.grooveModes.${hasZones ? 'three' : 'one'}`));
+    const labels = hasZones
+      ? TREAD_ZONES.map((zone) => this.t(`tire.zones.${zone}`))
+      : [this.t('measure.depth')];
+    for (const [index, label] of labels.entries()) await this.getField(label).fill(depths[index]);
+
+    const nextButton = this.getButton(this.t('measure.saveAndNext'));
+    if (await nextButton.isHidden()) return this.tapButton(this.t('common.save'));
+    await nextButton.click();
+    await expect(this.getField(labels[0])).toBeEmpty();
+    await this.tapButton(this.t('common.close'));
   }
 
   async enterGaugeValues(position: TirePosition, depths: string[]) {

@@ -5,6 +5,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 
 import { convertDepth, type DistanceUnit, type OdometerReading } from '@/domain/common/units';
 import type { Settings } from '@/domain/settings/settings';
+import { roundsUpToLimit } from '@/domain/tire/tire';
 
 import { i18n } from './i18n';
 
@@ -24,10 +25,13 @@ export function createLocalizer({ language, depthUnit }: Pick<Settings, 'languag
     formatDate(timestamp, isThisYear(timestamp) ? 'dayAndMonth' : 'date');
   const formatDistance = (distance: number, unit: DistanceUnit) =>
     t('formats.distance', { value: distance.toLocaleString(language), unit: t(`units.${unit}`) });
-  const formatDepthValue = (depthMm: number) => {
+  const formatRoundedDepth = (depthMm: number) => {
     const depth = convertDepth(depthMm, depthUnit);
     return depthUnit === 'mm' ? depth.toFixed(1) : String(depth);
   };
+  const formatDepthValue = (depthMm: number) =>
+    (roundsUpToLimit(depthMm, depthUnit) ? '<' : '') + formatRoundedDepth(depthMm);
+  const addDepthUnit = (value: string) => t(`formats.depth.${depthUnit}`, { value });
 
   return {
     t,
@@ -47,7 +51,11 @@ export function createLocalizer({ language, depthUnit }: Pick<Settings, 'languag
       odometer === null ? null : formatDistance(odometer, odoUnit),
     /** Formats one depth, or two as a range. */
     formatDepth: (...depthsMm: number[]) =>
-      t(`formats.depth.${depthUnit}`, { value: depthsMm.map(formatDepthValue).join('–') }),
+      depthsMm.length === 1 && roundsUpToLimit(depthsMm[0], depthUnit)
+        ? t('tire.underDepth', { depth: addDepthUnit(formatRoundedDepth(depthsMm[0])) })
+        : addDepthUnit(depthsMm.map(formatDepthValue).join('–')),
+    /** Formats a loss or a margin, to which the tread limits do not apply. */
+    formatDepthDifference: (differenceMm: number) => addDepthUnit(formatRoundedDepth(differenceMm)),
     /** Rounds down, so that the percentage never reaches a severity that the value has not. */
     formatPercent: (fraction: number) => {
       const percent = Math.floor(Number((fraction * 100).toFixed(6)));

@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { convertDistance, type DistanceUnit } from '@/domain/common/units';
 import type { TireReportDetail } from '@/domain/reports/reportDetail';
 import {
@@ -9,14 +11,16 @@ import {
 import {
   countRoadTires,
   findLowestReading,
+  getCoinMarginMm,
   getTreadAdvice,
+  needsMeasuring,
   TREAD_ADVICE,
   type TireReading,
 } from '@/domain/tire/tireReading';
 import { MAX_ESTIMATE_KM } from '@/domain/tire/tireWear';
 import { SAFETY_TONES, type StatusText } from '@/theme/tones';
 
-import type { Localizer } from './localizer';
+import { joinDetails, type Localizer } from './localizer';
 
 const ESTIMATE_STEP = 100;
 const LONG_ESTIMATE_STEP = 1000;
@@ -43,11 +47,7 @@ export function describeSafety({ t }: Localizer, reading: TireReading | undefine
   return { text: t(`tire.safetyLevels.${reading.safety}`), tone: SAFETY_TONES[reading.safety] };
 }
 
-export function describeUniformity(
-  { t }: Localizer,
-  uniformity: Uniformity | undefined,
-): StatusText {
-  if (!uniformity) return { text: t('tire.notMeasured'), tone: 'neutral' };
+export function describeUniformity({ t }: Localizer, uniformity: Uniformity): StatusText {
   // Even wear is not shown as ok: a bald tire is evenly worn too.
   const tone = uniformity === 'even' ? 'fair' : 'attention';
   return { text: t(`tire.uniformities.${uniformity}`), tone };
@@ -70,35 +70,55 @@ export function describeRemainingDistance(
     : t('tire.aboutDistance', { distance: formatRounded(estReplaceKm, ESTIMATE_STEP) });
 }
 
+export function describeMargin({ t, formatDepthDifference }: Localizer, marginMm: number): string {
+  return t('tire.margin', { margin: formatDepthDifference(marginMm) });
+}
+
 /** Returns the replacement estimate of `reading` and how it was measured. */
 export function listTireFacts(
   localizer: Localizer,
   detail: TireReportDetail,
   reading: TireReading,
 ) {
-  const { t, formatDepth } = localizer;
+  const { t, formatDate, formatDepth } = localizer;
   const estReplaceKm = detail.tireWear[reading.position]?.estReplaceKm ?? null;
-  return [
+  const facts: { label: string; text: string }[] = [
     {
       label: t('tire.distanceLeft'),
       text: describeRemainingDistance(localizer, estReplaceKm, detail.vehicle.odoUnit),
     },
-    reading.measurementMethod === 'photo'
-      ? { label: t('tire.interval'), text: formatDepth(reading.lowerBoundMm, reading.upperBoundMm) }
-      : { label: t('tire.measuredWith'), text: t(`tire.methods.${reading.measurementMethod}`) },
   ];
+  if (!reading.profile) facts.push({ label: t('tire.wearPattern'), text: t('tire.notMeasured') });
+
+  if (reading.measurementMethod === 'photo') {
+    const text = formatDepth(reading.lowerBoundMm, reading.upperBoundMm);
+    facts.push({ label: t('tire.interval'), text });
+  } else {
+    const marginMm = getCoinMarginMm(reading);
+    const text = joinDetails(
+      t(`tire.methods.${reading.measurementMethod}`),
+      marginMm !== null && describeMargin(localizer, marginMm),
+    );
+    facts.push({ label: t('tire.measuredWith'), text });
+    if (reading.photoEstimate) {
+      facts.push({
+        label: t('tire.photoEstimate'),
+        text: formatDepth(reading.photoEstimate.minMm),
+      });
+    }
+  }
+  if (!isSameDay(reading.measuredAt, detail.report.createdAt)) {
+    facts.push({ label: t('tire.measuredOn'), text: formatDate(reading.measuredAt) });
+  }
+  return facts;
 }
 
-/** Asks for a check by hand when a photo does not show that the tire is ok. */
-export function describeGaugeRequest(
-  { t, formatDepth }: Localizer,
-  reading: TireReading,
-): StatusText | null {
-  if (reading.measurementMethod !== 'photo' || reading.status === 'ok') return null;
-  return {
-    text: t('tire.gaugeRequest', { depth: formatDepth(reading.lowerBoundMm) }),
-    tone: 'attention',
-  };
+/** Asks for a measurement when a photo leaves doubt, and names a quality issue as the cause. */
+export function describeMeasuringRequest({ t }: Localizer, reading: TireReading): string | null {
+  if (reading.measurementMethod !== 'photo' || !needsMeasuring(reading)) return null;
+  const { qualityIssue } = reading;
+  const request = t('tire.measuringRequest');
+  return qualityIssue ? `${t(`tire.qualityIssues.${qualityIssue}`)}\n${request}` : request;
 }
 
 /** Returns one sentence for each thing to do, naming its tires, most pressing first. */

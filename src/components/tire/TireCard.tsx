@@ -1,56 +1,47 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { TireReportDetail } from '@/domain/reports/reportDetail';
-import type { TireReading } from '@/domain/tire/tireReading';
+import { getCoinMarginMm, type TireReading } from '@/domain/tire/tireReading';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import {
-  describeGaugeRequest,
+  describeMeasuringRequest,
   describeSafety,
   describeUniformity,
   listTireFacts,
 } from '@/i18n/tireText';
-import { radii, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
-import { TreadPhoto } from './TreadPhoto';
+import { DepthResult } from './DepthResult';
+import { RemoveTireButton } from './RemoveTireButton';
+import { TirePhotos } from './TirePhotos';
 import { TreadProfileChart } from './TreadProfileChart';
-import { PhotoSheet } from '../capture/PhotoSheet';
 import { AppText, Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Divider, Row, SplitRow } from '../common/Layout';
 import { Notice, StatusBadge, StatusLabel } from '../common/Status';
-import { Touchable } from '../common/Touchable';
 
 interface TireCardProps {
   detail: TireReportDetail;
   reading: TireReading;
-  onEnterGauge: () => void;
+  onMeasure: () => unknown;
 }
 
-export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
+export function TireCard({ detail, reading, onMeasure }: TireCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const [isPhotoOpen, setIsPhotoOpen] = useState(false);
-  const { position, profile } = reading;
-  const uniformity = profile?.uniformity;
+  const navigation = useAppNavigation();
+  const { report } = detail;
+  const { position, profile, alertThresholdMm } = reading;
   const name = t(`tire.positions.${position}`);
-  const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
-  const gaugeRequest = describeGaugeRequest(localizer, reading);
+  const measuringRequest = describeMeasuringRequest(localizer, reading);
 
   return (
     <Card role="group" aria-label={name}>
       <SplitRow>
-        <Row gap={spacing.cardGap}>
-          {photo && (
-            <Touchable
-              aria-label={t('tire.photo', { position: name })}
-              onPress={() => setIsPhotoOpen(true)}
-              style={styles.photo}
-            >
-              <TreadPhoto photo={photo} />
-            </Touchable>
-          )}
+        <Row wrap gap={spacing.cardGap}>
+          <TirePhotos report={report} reading={reading} />
           <Column gap={2} style={styles.name}>
             <AppText role="heading" variant="subheading">
               {name}
@@ -58,11 +49,20 @@ export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
             <StatusLabel {...describeSafety(localizer, reading)} />
           </Column>
         </Row>
-        <StatusBadge {...describeUniformity(localizer, uniformity)} />
+        {profile && <StatusBadge {...describeUniformity(localizer, profile.uniformity)} />}
       </SplitRow>
-      {profile && <TreadProfileChart depths={profile} />}
-      {uniformity && uniformity !== 'even' && (
-        <Paragraph>{t(`tire.wearCauses.${uniformity}`)}</Paragraph>
+      {profile ? (
+        <TreadProfileChart depths={profile} alertThresholdMm={alertThresholdMm} />
+      ) : (
+        <DepthResult
+          depthMm={reading.minMm}
+          marginMm={getCoinMarginMm(reading)}
+          alertThresholdMm={alertThresholdMm}
+          hasStatus={false}
+        />
+      )}
+      {profile && profile.uniformity !== 'even' && (
+        <Paragraph>{t(`tire.wearCauses.${profile.uniformity}`)}</Paragraph>
       )}
       <Divider />
       {listTireFacts(localizer, detail, reading).map(({ label, text }) => (
@@ -71,21 +71,40 @@ export function TireCard({ detail, reading, onEnterGauge }: TireCardProps) {
           <AppText variant="smallStrong">{text}</AppText>
         </SplitRow>
       ))}
-      {gaugeRequest && <Notice {...gaugeRequest} />}
-      <Button
-        label={t(gaugeRequest ? 'tire.confirmWithGauge' : 'tire.correctWithGauge')}
-        variant={gaugeRequest ? 'primary' : 'glass'}
-        size="small"
-        onPress={onEnterGauge}
-      />
-      {isPhotoOpen && photo && (
-        <PhotoSheet photo={photo} title={name} onClose={() => setIsPhotoOpen(false)} />
-      )}
+      {measuringRequest && <Notice tone="attention" text={measuringRequest} />}
+      <Row>
+        <Row fill wrap>
+          <Button
+            label={t(reading.measurementMethod === 'photo' ? 'measure.start' : 'tire.measureAgain')}
+            variant={measuringRequest ? 'primary' : 'glass'}
+            size="small"
+            onPress={onMeasure}
+            style={styles.action}
+          />
+          {reading.measurementMethod === 'gauge' && (
+            <Button
+              label={t('tire.correctValue')}
+              variant="glass"
+              size="small"
+              onPress={() =>
+                navigation.navigate('Measure', {
+                  vehicleId: report.vehicleId,
+                  positions: [position],
+                  destination: { reportId: report.id },
+                  correctedMeasurement: reading,
+                })
+              }
+              style={styles.action}
+            />
+          )}
+        </Row>
+        <RemoveTireButton report={report} position={position} />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 56, height: 56, overflow: 'hidden', borderRadius: radii.control },
   name: { flexShrink: 1 },
+  action: { flexGrow: 1 },
 });

@@ -10,7 +10,6 @@ import {
   type TreadDepths,
 } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings } from '@/hooks/useSettings';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { SAFETY_TONES, TONE_FILLS } from '@/theme/tones';
 
@@ -27,9 +26,14 @@ function getBarHeight(depthMm: number): number {
 const LIMIT_Y = CHART_HEIGHT - getBarHeight(LEGAL_LIMIT_MM);
 
 /** The three zones as bars against the legal limit. */
-export function TreadProfileChart({ depths }: { depths: TreadDepths }) {
+export function TreadProfileChart({
+  depths,
+  alertThresholdMm,
+}: {
+  depths: TreadDepths;
+  alertThresholdMm: number;
+}) {
   const { t, formatDepth, joinList } = useLocalizer();
-  const { alertThresholdMm } = useSettings();
   const zones = TREAD_ZONES.map((zone) => ({
     name: t(`tire.zones.${zone}`),
     depthMm: depths[`${zone}Mm`],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  parseCoinDiameter,
   parseDepth,
   parseName,
   parseNote,
@@ -12,6 +13,7 @@ import {
 } from './typedInput';
 import { DEPTH_UNITS, DISTANCE_UNITS, type DepthUnit, type DistanceUnit } from '../common/units';
 import { POWERTRAINS, PURPOSES } from '../garage/vehicle';
+import { GROOVE_MODES, type GrooveMode, type TreadDepths } from '../tire/tire';
 
 /** Creates the schema of a text field. Its error messages are `InputIssue` values. */
 export function createField<Value>(parse: (text: string) => ParseResult<Value>) {
@@ -56,21 +58,31 @@ export function createVehicleFormSchema(values: { odoUnit: DistanceUnit }) {
   });
 }
 
-export function createGaugeFormSchema({ depthUnit }: { depthUnit: DepthUnit }) {
-  const depthField = createField((text) => parseDepth(text, depthUnit));
+/** Gives `lowest` in the groove mode `one`, and the three zones otherwise. */
+export function createGaugeFormSchema(values: { depthUnit: DepthUnit; grooveMode: GrooveMode }) {
+  const createDepthField = (mode: GrooveMode) =>
+    createField((text) =>
+      mode === values.grooveMode ? parseDepth(text, values.depthUnit) : { value: 0 },
+    );
   return z
     .object({
       depthUnit: z.enum(DEPTH_UNITS),
-      inner: depthField,
-      center: depthField,
-      outer: depthField,
+      grooveMode: z.enum(GROOVE_MODES),
+      lowest: createDepthField('one'),
+      inner: createDepthField('three'),
+      center: createDepthField('three'),
+      outer: createDepthField('three'),
     })
-    .transform(({ inner, center, outer }) => ({
-      innerMm: inner,
-      centerMm: center,
-      outerMm: outer,
-    }));
+    .transform(
+      ({ grooveMode, lowest, inner, center, outer }): { depths: number | TreadDepths } => ({
+        depths:
+          grooveMode === 'one' ? lowest : { innerMm: inner, centerMm: center, outerMm: outer },
+      }),
+    );
 }
 
+export const coinFormSchema = z.object({ diameterMm: createField(parseCoinDiameter) });
+
+export type GaugeFormValues = z.input<ReturnType<typeof createGaugeFormSchema>>;
 export type OdometerFormValues = z.input<ReturnType<typeof createOdometerFormSchema>>;
 export type VehicleFormValues = z.input<ReturnType<typeof createVehicleFormSchema>>;

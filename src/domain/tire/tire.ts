@@ -1,3 +1,4 @@
+import { convertDepth, MM_PER_DEPTH_UNIT, type DepthUnit } from '../common/units';
 import type { OverallStatus } from '../condition/status';
 
 export const TIRE_POSITIONS = ['FL', 'FR', 'RL', 'RR', 'spare'] as const;
@@ -7,6 +8,10 @@ export type RoadPosition = (typeof ROAD_POSITIONS)[number];
 
 export const TREAD_ZONES = ['inner', 'center', 'outer'] as const;
 export type TreadZone = (typeof TREAD_ZONES)[number];
+
+/** Whether a coin or a gauge measures one groove, or one in each of `TREAD_ZONES`. */
+export const GROOVE_MODES = ['one', 'three'] as const;
+export type GrooveMode = (typeof GROOVE_MODES)[number];
 
 /** Ordered from best to worst. */
 export const TIRE_SAFETY_LEVELS = ['good', 'fair', 'replace soon', 'unsafe'] as const;
@@ -26,9 +31,11 @@ export type PhotoSide = (typeof PHOTO_SIDES)[number];
 
 export const MEASUREMENT_METHODS = ['photo', 'coin', 'gauge'] as const;
 export type MeasurementMethod = (typeof MEASUREMENT_METHODS)[number];
+export const MANUAL_METHODS = ['coin', 'gauge'] as const;
+export type ManualMethod = (typeof MANUAL_METHODS)[number];
 
 export const LEGAL_LIMIT_MM = 1.6;
-const GOOD_DEPTH_MM = 4;
+export const GOOD_DEPTH_MM = 4;
 /** A typical new passenger tire; it sets the scale of the charts. */
 export const NEW_TIRE_DEPTH_MM = 8;
 export const DEFAULT_ALERT_THRESHOLD_MM = 3;
@@ -72,6 +79,14 @@ export function toTenths(depthMm: number): number {
 
 export function roundDepth(depthMm: number): number {
   return toTenths(depthMm) / 10;
+}
+
+/** Returns true when rounding to `unit` would show `depthMm` as a limit that it is below. */
+export function roundsUpToLimit(depthMm: number, unit: DepthUnit): boolean {
+  const displayedMm = convertDepth(depthMm, unit) * MM_PER_DEPTH_UNIT[unit];
+  return [LEGAL_LIMIT_MM, GOOD_DEPTH_MM]
+    .map(toTenths)
+    .some((limit) => toTenths(depthMm) < limit && toTenths(displayedMm) >= limit);
 }
 
 export function getTireSafety(tire: { minMm: number; alertThresholdMm: number }): TireSafety {

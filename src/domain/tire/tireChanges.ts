@@ -134,3 +134,13 @@ export function isWithinPeriods(
       sequence < period.endSequence,
   );
 }
+
+/** Returns the position now of the tire that held `position` at `sequence`; null once it is off. */
+export function findCurrentPosition(
+  periods: readonly MountPeriod[],
+  position: TirePosition,
+  sequence: number,
+): TirePosition | null {
+  const { tireId } = getPeriodAt(periods, position, sequence);
+  return TIRE_POSITIONS.find((other) => getPeriodAt(periods, other).tireId === tireId) ?? null;
+}

@@ -1,9 +1,10 @@
 import { least } from 'd3-array';
 
-import type { CoinGeometry } from './coinGeometry';
+import { computeCoinDepth, type CoinGeometry } from './coinGeometry';
 import {
   assessTread,
   LEGAL_LIMIT_MM,
+  roundDepth,
   toTenths,
   createTreadProfile,
   type TreadDepths,
@@ -102,11 +103,42 @@ export function countRoadTires(readings: readonly TireReading[]): number {
   return readings.filter((reading) => reading.position !== 'spare').length;
 }
 
+/** `depths` is a number when one groove was measured. */
+function createDepths(depths: number | TreadDepths): Pick<DepthMeasurement, 'minMm' | 'profile'> {
+  if (typeof depths === 'number') return { minMm: roundDepth(depths), profile: null };
+  const profile = createTreadProfile(depths);
+  return { minMm: profile.minMm, profile };
+}
+
 export function createGaugeMeasurement(
   position: TirePosition,
-  depths: TreadDepths,
+  depths: number | TreadDepths,
+  { measuredAt, sequence }: MeasurementTime,
+): ManualMeasurement {
+  return { measuredAt, sequence, measurementMethod: 'gauge', position, ...createDepths(depths) };
+}
+
+/** `coinMarks` has one entry, or three in the order of `TREAD_ZONES`. */
+export function createCoinMeasurement(
+  position: TirePosition,
+  coinMarks: CoinMark[],
   time: MeasurementTime,
 ): ManualMeasurement {
-  const profile = createTreadProfile(depths);
-  return { ...time, measurementMethod: 'gauge', position, minMm: profile.minMm, profile };
+  const [innerMm, centerMm, outerMm] = coinMarks.map(
+    ({ geometry }) => computeCoinDepth(geometry).depthMm,
+  );
+  const depths = createDepths(coinMarks.length === 1 ? innerMm : { innerMm, centerMm, outerMm });
+  return { ...time, measurementMethod: 'coin', position, coinMarks, ...depths };
+}
+
+/** Returns the margin of the coin photo that gave the lowest depth; null for another method. */
+export function getCoinMarginMm(measurement: StoredMeasurement): number | null {
+  if (measurement.measurementMethod !== 'coin') return null;
+  const depths = measurement.coinMarks.map(({ geometry }) => computeCoinDepth(geometry));
+  return least(depths, ({ depthMm }) => depthMm)?.marginMm ?? null;
+}
+
+/** Returns true when `reading` comes from a photo that does not show that the tire is ok. */
+export function needsMeasuring(reading: TireReading): boolean {
+  return reading.measurementMethod === 'photo' && reading.status !== 'ok';
 }

@@ -1,6 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { addYears } from 'date-fns/addYears';
 
+import type { TirePosition } from './tire';
 import { getPeriodAt, type MountPeriod } from './tireChanges';
 import { assessMeasurement, type StoredMeasurement, type TireReading } from './tireReading';
 
@@ -55,13 +56,22 @@ export function getAlertThresholdMm(set: TireSet | undefined, defaultThresholdMm
   return set?.season === 'winter' ? WINTER_ALERT_THRESHOLD_MM : defaultThresholdMm;
 }
 
+/** Returns the threshold of the set that holds `position` at `sequence`; by default, now. */
+export function getThresholdAt(
+  { periods, sets }: TireHistory,
+  { position, sequence }: { position: TirePosition; sequence?: number },
+  defaultThresholdMm: number,
+): number {
+  const { setId } = getPeriodAt(periods, position, sequence);
+  const set = sets.find(({ id }) => id === setId);
+  return getAlertThresholdMm(set, defaultThresholdMm);
+}
+
 /** Judges `measurement` by the threshold of the set that was on the vehicle when it was taken. */
 export function createTireReading(
   measurement: StoredMeasurement,
-  { periods, sets }: TireHistory,
+  history: TireHistory,
   defaultThresholdMm: number,
 ): TireReading {
-  const { setId } = getPeriodAt(periods, measurement.position, measurement.sequence);
-  const set = sets.find(({ id }) => id === setId);
-  return assessMeasurement(measurement, getAlertThresholdMm(set, defaultThresholdMm));
+  return assessMeasurement(measurement, getThresholdAt(history, measurement, defaultThresholdMm));
 }

@@ -14,6 +14,7 @@ export const validationStrings = {
     depthRequired: 'Enter a depth',
     depthNotNumber: 'Enter a number, such as 4.5',
     depthOutOfRange: 'Too deep for a tire: the most is 20 mm (25/32 in)',
+    coinDiameterOutOfRange: 'Enter a diameter from 15 to 40 mm',
     amountNotNumber: 'Enter an amount, such as 14900',
     amountAmbiguous: 'That could be read two ways. Enter it without separators',
     amountOutOfRange: 'That amount is too large',

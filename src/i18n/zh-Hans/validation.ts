@@ -17,6 +17,7 @@ export const validationStrings: Translation<typeof english> = {
     depthRequired: '请填写深度',
     depthNotNumber: '请输入数字，例如 4.5',
     depthOutOfRange: '数值过大，最多 20 毫米（25/32 英寸）',
+    coinDiameterOutOfRange: '请输入 15 至 40 毫米之间的直径',
     amountNotNumber: '请输入金额，例如 14900',
     amountAmbiguous: '该金额有两种读法，请去掉分隔符再输入',
     amountOutOfRange: '金额过大',

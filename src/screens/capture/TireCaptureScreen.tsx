@@ -1,40 +1,53 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaptureGate } from '@/components/capture/CaptureGate';
 import { PhotoCapture } from '@/components/capture/PhotoCapture';
 import { IconButton } from '@/components/common/Button';
-import { GaugeSheet } from '@/components/tire/GaugeSheet';
-import { GaugeValues } from '@/components/tire/GaugeValues';
+import { FrameReading } from '@/components/tire/FrameReading';
 import { getGuideFrame, GuideFrame } from '@/components/tire/GuideFrame';
 import { PositionPicker } from '@/components/tire/PositionPicker';
-import { TreadPhoto } from '@/components/tire/TreadPhoto';
 import { findTireItems, getNextPosition } from '@/domain/capture/draft';
 import { DEFAULT_INNER_SIDES, type Photo } from '@/domain/capture/photo';
 import type { Size } from '@/domain/common/geometry';
 import type { Vehicle } from '@/domain/garage/vehicle';
-import type { TirePosition } from '@/domain/tire/tire';
-import type { ManualMeasurement } from '@/domain/tire/tireReading';
+import { ROAD_POSITIONS, type TirePosition } from '@/domain/tire/tire';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDraft } from '@/hooks/useDraft';
+import { useWindowClass } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { CaptureParams, ScreenProps } from '@/navigation/routes';
 import { getDraftKey } from '@/navigation/routes/capture';
+import { databaseApi } from '@/store/databaseApi';
 import { draftActions } from '@/store/draftsSlice';
 
 function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureParams }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { isWide } = useWindowClass();
   const key = getDraftKey(params, 'tire');
   const { draft, rejections } = useDraft(key);
   const [position, setPosition] = useState<TirePosition>(params.initialPosition ?? 'FL');
   const [innerSides, setInnerSides] = useState(DEFAULT_INNER_SIDES);
-  // While retaking, the preview is live and the old photo stays in the draft until replaced.
-  const [isRetaking, setIsRetaking] = useState(false);
-  const [isGaugeOpen, setIsGaugeOpen] = useState(false);
+  const isAmending = params.amendedReportId !== undefined;
+  const { data: amended } = databaseApi.useGetReportDetailQuery(
+    params.amendedReportId ?? skipToken,
+  );
+  const reportReadings = amended?.type === 'tire' ? amended.report.tireReadings : [];
+  // While retaking, the preview is live, and what the tire has stays until it is replaced.
+  const [isRetaking, setIsRetaking] = useState(
+    isAmending && !findTireItems(draft, position).isFilled,
+  );
 
   const { photo: storedPhoto, measurement } = findTireItems(draft, position);
-  const photo = isRetaking ? undefined : storedPhoto;
-  const isFilled = Boolean(photo ?? measurement);
+  const photo = isRetaking || (storedPhoto && rejections[storedPhoto.id]) ? undefined : storedPhoto;
+  const reportReading =
+    isRetaking || storedPhoto || measurement
+      ? undefined
+      : reportReadings.find((reading) => reading.position === position);
+  const isFilled = Boolean(photo ?? measurement ?? reportReading);
   const innerSide = photo?.innerSide ?? innerSides[position];
 
   function selectPosition(nextPosition: TirePosition) {
@@ -42,14 +55,24 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
     setIsRetaking(false);
   }
 
-  /** An imported photo stays on screen, so that the user can check its inner side. */
+  /** A retake stays on its tire. So does an import, so that the user can check its inner side. */
   function advanceAfterPhoto({ guideFrame }: Photo) {
-    selectPosition(guideFrame ? getNextPosition(draft, position) : position);
+    selectPosition(guideFrame && !isAmending ? getNextPosition(draft, position) : position);
   }
 
-  function addMeasurement(entry: ManualMeasurement) {
-    dispatch(draftActions.measurementAdded({ key, measurement: entry }));
-    selectPosition(getNextPosition(draft, position));
+  function startMeasuring() {
+    const emptyPositions = isAmending
+      ? []
+      : ROAD_POSITIONS.filter(
+          (other) => other !== position && !findTireItems(draft, other).isFilled,
+        );
+    setIsRetaking(false);
+    navigation.navigate('Measure', {
+      vehicleId: vehicle.id,
+      positions: [position, ...emptyPositions],
+      destination: { draftKey: key },
+      correctedMeasurement: measurement?.measurementMethod === 'gauge' ? measurement : undefined,
+    });
   }
 
   function flipSides() {
@@ -62,7 +85,7 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
 
   const frameActions = (
     <>
-      {!measurement && (
+      {!measurement && !reportReading && (
         <IconButton
           icon="swap-horizontal"
           variant="overlay"
@@ -70,7 +93,7 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
           onPress={flipSides}
         />
       )}
-      {photo && (
+      {(photo ?? reportReading) && (
         <IconButton
           icon="camera-reverse-outline"
           variant="overlay"
@@ -78,7 +101,7 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
           onPress={() => setIsRetaking(true)}
         />
       )}
-      {isFilled && (
+      {(storedPhoto ?? measurement) && (
         <IconButton
           icon="trash-outline"
           variant="overlay"
@@ -95,52 +118,45 @@ function TireCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePar
       <GuideFrame
         viewfinderSize={size}
         hasScrim={!cameraNotice}
-        innerSide={measurement ? 'left' : innerSide}
+        innerSide={measurement || reportReading ? null : innerSide}
+        photo={photo}
         actions={frameActions}
       >
-        {photo && <TreadPhoto photo={photo} />}
-        {measurement?.profile && <GaugeValues depths={measurement.profile} />}
+        {measurement && <FrameReading measurement={measurement} />}
+        {reportReading && (
+          <FrameReading measurement={reportReading} note={t('tireCapture.inReport')} />
+        )}
       </GuideFrame>
     );
   }
 
   return (
-    <>
-      <PhotoCapture
-        vehicle={vehicle}
-        params={params}
-        draft={draft}
-        title={t(`tireCapture.titles.${position}`)}
-        hint={t('tireCapture.hint')}
-        subject={{ type: 'tire', tirePosition: position, innerSide }}
-        remainingCount={isFilled ? 0 : 1}
-        getGuideFrame={getGuideFrame}
-        renderViewfinder={renderViewfinder}
-        subjectPicker={
-          <PositionPicker
-            draft={draft}
-            rejections={rejections}
-            position={position}
-            onChange={selectPosition}
-          />
-        }
-        secondaryAction={{
-          icon: 'create-outline',
-          caption: t('tireCapture.gauge'),
-          label: t('tireCapture.enterGauge'),
-          onPress: () => setIsGaugeOpen(true),
-        }}
-        onPhotoAdded={advanceAfterPhoto}
-      />
-      {isGaugeOpen && (
-        <GaugeSheet
+    <PhotoCapture
+      vehicle={vehicle}
+      params={params}
+      draft={draft}
+      title={t(`tireCapture.titles.${position}`)}
+      hint={t('tireCapture.hint')}
+      subject={{ type: 'tire', tirePosition: position, innerSide }}
+      remainingCount={isFilled ? 0 : 1}
+      getGuideFrame={(size) => getGuideFrame(size, isWide)}
+      renderViewfinder={renderViewfinder}
+      subjectPicker={
+        <PositionPicker
+          draft={draft}
+          rejections={rejections}
           position={position}
-          initialDepths={measurement?.profile}
-          onSave={addMeasurement}
-          onClose={() => setIsGaugeOpen(false)}
+          onChange={selectPosition}
         />
-      )}
-    </>
+      }
+      secondaryAction={{
+        icon: 'resize-outline',
+        caption: t('measure.start'),
+        label: t('tireCapture.enterGauge'),
+        onPress: startMeasuring,
+      }}
+      onPhotoAdded={advanceAfterPhoto}
+    />
   );
 }
 

@@ -6,12 +6,11 @@ import {
   ROAD_POSITIONS,
   TREAD_ZONES,
   type TirePosition,
-  type TreadZone,
 } from '@/domain/tire/tire';
 import type { TireReading } from '@/domain/tire/tireReading';
 import type { Localizer } from '@/i18n/localizer';
 import {
-  describeGaugeRequest,
+  describeMeasuringRequest,
   describeSafety,
   listTireAdvice,
   describeUniformity,
@@ -65,10 +64,10 @@ function renderDiagram(localizer: Localizer, readings: readonly TireReading[]): 
     </section>`;
 }
 
-function renderZone(
-  { localizer, alertThresholdMm }: DocumentContext,
-  zone: TreadZone,
-  depthMm: number,
+function renderDepth(
+  localizer: Localizer,
+  { label, depthMm }: { label: string; depthMm: number },
+  alertThresholdMm: number,
 ) {
   const color = TONE_FILLS[SAFETY_TONES[getTireSafety({ minMm: depthMm, alertThresholdMm })]];
   return markup`
@@ -77,7 +76,7 @@ function renderZone(
         <div style="height: ${(100 * depthMm) / NEW_TIRE_DEPTH_MM}%; background: ${color}"></div>
         <div class="limit" style="height: ${(100 * LEGAL_LIMIT_MM) / NEW_TIRE_DEPTH_MM}%"></div>
       </div>
-      <span class="muted">${localizer.t(`tire.zones.${zone}`)}</span>
+      <span class="muted">${label}</span>
       <b>${localizer.formatDepth(depthMm)}</b>
     </div>`;
 }
@@ -92,9 +91,18 @@ function renderTire(
   const { position, profile } = reading;
   const uniformity = profile?.uniformity;
   const name = t(`tire.positions.${position}`);
-  const photo = detail.report.photos.find(({ tirePosition }) => tirePosition === position);
-  const dataUri = photo && photoUris.get(photo.id);
-  const gaugeRequest = describeGaugeRequest(localizer, reading);
+  const images = [...detail.report.photos, ...detail.report.coinPhotos]
+    .filter(({ id, tirePosition }) => tirePosition === position && photoUris.has(id))
+    .map(({ id, type }) => {
+      const alternativeText = t(type === 'coin' ? 'tire.coinPhoto' : 'tire.photo', {
+        position: name,
+      });
+      return markup`<img src="${photoUris.get(id)}" width="88" alt="${alternativeText}" />`;
+    });
+  const depths = profile
+    ? TREAD_ZONES.map((zone) => ({ label: t(`tire.zones.${zone}`), depthMm: profile[`${zone}Mm`] }))
+    : [{ label: t('measure.depth'), depthMm: reading.minMm }];
+  const measuringRequest = describeMeasuringRequest(localizer, reading);
   const facts = listTireFacts(localizer, detail, reading).map(
     ({ label, text }) => markup`<p><span class="muted">${label}</span> <b>${text}</b></p>`,
   );
@@ -103,17 +111,17 @@ function renderTire(
     <section class="card">
       <div class="row">
         <h2 class="fill">${name}</h2>
-        ${renderStatus(describeUniformity(localizer, uniformity))}
+        ${uniformity && renderStatus(describeUniformity(localizer, uniformity))}
         ${renderStatus(describeSafety(localizer, reading))}
       </div>
       <div class="row">
-        ${dataUri && markup`<img src="${dataUri}" width="88" alt="${t('tire.photo', { position: name })}" />`}
-        ${profile && TREAD_ZONES.map((zone) => renderZone(context, zone, profile[`${zone}Mm`]))}
+        ${images}
+        ${depths.map((depth) => renderDepth(localizer, depth, reading.alertThresholdMm))}
         <span class="muted urgent">${t('tire.limit')}<br />${formatDepth(LEGAL_LIMIT_MM)}</span>
       </div>
       <div class="row">${facts}</div>
       ${uniformity && uniformity !== 'even' && renderParagraph(t(`tire.wearCauses.${uniformity}`))}
-      ${gaugeRequest && markup`<p class="attention">${gaugeRequest.text}</p>`}
+      ${measuringRequest && markup`<p class="attention">${measuringRequest}</p>`}
     </section>`;
 }
 

@@ -3,6 +3,7 @@ import { and, inArray, isNull } from 'drizzle-orm';
 import { getMountPeriods } from '@/domain/tire/tireChanges';
 import type { TireHistory } from '@/domain/tire/tireSets';
 
+import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
 import { tireChanges, tires, tireSets } from '../database/schema';
 
@@ -40,4 +41,8 @@ export async function selectTireHistories(
 
 export async function selectTireHistory(session: Session, vehicleId: string): Promise<TireHistory> {
   return (await selectTireHistories(session, [vehicleId]))(vehicleId);
+}
+
+export function getTireHistory({ database }: ServiceContext, vehicleId: string) {
+  return database.read((session) => selectTireHistory(session, vehicleId));
 }

@@ -61,13 +61,19 @@ describe('createRequiredOdometerFormSchema', () => {
 });
 
 describe('createGaugeFormSchema', () => {
+  const EMPTY_FIELDS = { lowest: '', inner: '', center: '', outer: '' };
+
   it('converts 32nds to millimeters', () => {
-    const values = { depthUnit: '32nds', inner: '3', center: '4', outer: '10' };
+    const zones = { inner: '3', center: '4', outer: '10' };
+    const values = { ...EMPTY_FIELDS, ...zones, depthUnit: '32nds', grooveMode: 'three' };
     expect(createGaugeFormSchema(values).parse(values)).toEqual({
-      innerMm: 2.4,
-      centerMm: 3.2,
-      outerMm: 7.9,
+      depths: { innerMm: 2.4, centerMm: 3.2, outerMm: 7.9 },
     });
+  });
+
+  it('needs only one value for one groove', () => {
+    const values = { ...EMPTY_FIELDS, lowest: '4,5', depthUnit: 'mm', grooveMode: 'one' };
+    expect(createGaugeFormSchema(values).parse(values)).toEqual({ depths: 4.5 });
   });
 });
 
