@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getSamplePath, type AppDriver } from './support/appDriver';
 import { test } from './support/fixtures';
-import { dragHandle } from './support/tireDriver';
+import { dragHandle, openTires, saveChange } from './support/tireDriver';
 
 const INNER_WEAR_DEPTHS = ['2.4', '3.1', '3.0'];
 
@@ -105,9 +105,13 @@ test('tire change: estimates follow each tire through a rotation', async ({ app,
   await app.launchWithVehicle();
   await app.runGaugeCheck({ FL: repeatDepth('5.0'), RL: repeatDepth('5.5') }, '50000');
   await app.goBack();
-  await app.tapRow('Tire changes');
+  await openTires(app);
+  await app.tapButton('Record change');
   await app.getField('Odometer at the change').fill('60000');
   await app.tapButton('Save tire change');
+  await app.tapButton('Use this reading');
+  await app.getHeading('Changes').waitFor();
+  await app.goBack();
   await app.runGaugeCheck({ FL: repeatDepth('4.9'), RL: repeatDepth('3.5') }, '60000');
 
   await expect(page.getByRole('group', { name: 'Front left' })).toContainText('About 55,000 km');
@@ -118,12 +122,68 @@ test('tire change: new tires read as not checked', async ({ app }) => {
   await app.launchWithVehicle();
   await app.runGaugeCheck({ FL: repeatDepth('1.2') });
   await app.goBack();
-  await app.tapRow('Tire changes');
+  await openTires(app);
+  await app.tapButton('Record change');
   await app.chooseOption('New tires');
-  await app.getField('Odometer at the change').fill('60000');
-  await app.tapButton('Save tire change');
+  await saveChange(app, '60000');
+  await app.goBack();
 
   await expect(app.getButton('Check tires · Not checked')).toBeVisible();
+});
+
+test('tire set: a swap recorded after two winter checks leaves the summer tires at 2 mm', async ({
+  app,
+  page,
+}) => {
+  await app.launchWithVehicle();
+  for (const depth of ['2', '7', '7']) {
+    await app.runGaugeCheck({ FL: [depth] });
+    await app.goBack();
+  }
+  await openTires(app);
+  await app.tapButton('Record change');
+  await app.chooseOption('Seasonal');
+  await page
+    .getByRole('radio', { name: /^Before .*Lowest 7\.0/ })
+    .first()
+    .click();
+  await saveChange(app, '60000');
+  await expect(app.getButton(/^Winter set · On the car/)).toBeVisible();
+  await app.tapButton('Record change');
+  await app.chooseOption('Seasonal');
+  await saveChange(app, '60100');
+
+  await expect(
+    page.getByRole('img', { name: /Front left · 2\.0\smm · Replace soon/ }),
+  ).toBeVisible();
+  await expect(app.getButton(/^Winter set · Stored since .*Lowest 7\.0/)).toBeVisible();
+});
+
+test('tire set: takes a name, season, size and DOT code', async ({ app }) => {
+  await app.launchWithVehicle();
+  await openTires(app);
+  await app.tapRow('On the car');
+  await app.getField('Name').fill('Steel rims');
+  await app.getField('Size').fill('205 55r16');
+  await app.chooseOption('Winter');
+  await app.getField('DOT code: Front left').fill('2309');
+  await app.tapButton('Same for the other tires');
+  await app.tapButton('Save');
+
+  await expect(
+    app.getButton(/^Steel rims · On the car · Winter · 205\/55 R16 · Made 2009 · Alert at 4\.0/),
+  ).toBeVisible();
+  await expect(app.getText(/years old: replace them/)).toBeVisible();
+});
+
+test('tire change: shows its odometer error above Save on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchWithVehicle();
+  await openTires(app);
+  await app.tapButton('Record change');
+  await app.tapButton('Save tire change');
+
+  await expect(app.getText('Enter the odometer reading')).toBeInViewport({ ratio: 1 });
 });
 
 test('opens a report from its point in Trends', async ({ app, page }) => {

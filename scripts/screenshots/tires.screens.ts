@@ -1,6 +1,6 @@
 import { captureScreen } from './captureScreen';
 import { test } from '../../e2e/support/fixtures';
-import { holdHandle } from '../../e2e/support/tireDriver';
+import { holdHandle, openTires, saveChange } from '../../e2e/support/tireDriver';
 
 test('measuring', async ({ app, page }) => {
   const { t } = app;
@@ -42,4 +42,39 @@ test('measuring', async ({ app, page }) => {
   await app.analyzePhotos('tire', 4);
   await app.waitForReport();
   await captureScreen(page, 'report-tire-measured');
+});
+
+test('tire sets', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchApp('garage=sample');
+  await app.tapRow('Blue hatch');
+  await openTires(app);
+  await captureScreen(page, 'tires-one-set');
+  await app.tapRow(t('tires.mounted'));
+  await app.getField(t('tireSet.size')).fill('205 55 16');
+  await app.chooseOption(t('tires.seasons.summer'));
+  await app.getField(t('tireSet.dotCode', { position: t('tire.positions.FL') })).fill('2319');
+  await captureScreen(page, 'tire-set');
+  await app.tapButton(t('tireSet.copyCode'));
+  await app.tapButton(t('common.save'));
+
+  await app.tapButton(t('tires.recordChange'));
+  await captureScreen(page, 'tire-change-rotation');
+  await app.chooseOption(t('tireChange.kinds.replacement'));
+  await captureScreen(page, 'tire-change-replacement');
+  await app.chooseOption(t('tireChange.kinds.swap'));
+  await app.tapRow(t('tireChange.date'));
+  await captureScreen(page, 'tire-change-date');
+  await app.tapButton(t('common.close'));
+  await saveChange(app, '84300');
+  await app.goBack();
+  await app.runGaugeCheck({ FL: ['6'], FR: ['3.4'], RL: ['6'], RR: ['6'] }, '85500');
+  await app.goBack();
+  await openTires(app);
+  await captureScreen(page, 'tires');
+  await app.tapRow(t('tireChange.fitted', { name: t('tires.setNames.winter') }));
+  await captureScreen(page, 'tire-change-swap');
+  await app.goBack(2);
+  await app.tapButton(t('trends.title'));
+  await captureScreen(page, 'trends-tire-change');
 });

@@ -1,12 +1,15 @@
 import type { ManualMeasurement } from '@/domain/tire/tireReading';
+import { getChangeDay } from '@/services/tires/changeDay';
 import { importCoinPhoto } from '@/services/tires/coinPhotos';
 import {
   addMeasurement,
   listRecentMeasurements,
   saveMeasurement,
 } from '@/services/tires/measurements';
-import { deleteTireChange, listTireChanges, recordTireChange } from '@/services/tires/tireChanges';
+import { deleteTireChange, recordTireChange } from '@/services/tires/tireChanges';
 import { getTireHistory } from '@/services/tires/tireHistory';
+import { getTireOverview } from '@/services/tires/tireOverview';
+import { saveTireSet } from '@/services/tires/tireSets';
 
 import { databaseApi } from './databaseApi';
 import { createDatabaseEndpointBuilders } from './databaseEndpoints';
@@ -18,7 +21,10 @@ export const tireApi = databaseApi.injectEndpoints({
     const { defineQuery, defineMutation } = createDatabaseEndpointBuilders(build);
     return {
       getTireHistory: defineQuery(getTireHistory),
-      listTireChanges: defineQuery(listTireChanges),
+      getTireOverview: defineQuery(getTireOverview),
+      saveTireSet: defineMutation(saveTireSet),
+
+      getChangeDay: defineQuery(getChangeDay),
       recordTireChange: defineMutation(recordTireChange),
       deleteTireChange: defineMutation(deleteTireChange),
 

@@ -1,5 +1,6 @@
+import { groups } from 'd3-array';
 import { line } from 'd3-shape';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Path } from 'react-native-svg';
 
@@ -12,15 +13,30 @@ import { colors } from '@/theme/tokens';
 import { createChartGeometry, type ChartGeometry } from './chartGeometry';
 import { ChartLabel } from './ChartLabel';
 import { Figure } from '../common/Figure';
+import { Icon, type IconName } from '../common/Icon';
 
 const LABEL_GAP = 8;
+const EVENT_ICON_SIZE = 16;
+export const DOTTED_PATTERN = '1 4';
 /** Above this many points, markers would merge into a band. */
 const MAX_MARKER_COUNT = 40;
 
 export interface ChartSeries {
+  id: string;
   name: string;
   color: string;
+  isDotted?: boolean;
+  /** By default a marker has the line's color. */
+  getMarkerColor?: (value: number) => string;
   points: readonly TrendPoint[];
+}
+
+/** Something that happened between two points, drawn as a vertical line under its icon. */
+export interface ChartEvent {
+  id: string;
+  name: string;
+  icon: IconName;
+  occurredAt: number;
 }
 
 export interface LineChartProps {
@@ -30,32 +46,46 @@ export interface LineChartProps {
   valueTicks: readonly { value: number; label: string }[];
   axisWidth: number;
   referenceLines?: readonly { name: string; value: number; color: string }[];
+  events?: readonly ChartEvent[];
   formatValue: (value: number) => string;
   onSelectPoint: (point: TrendPoint) => void;
 }
 
 function SeriesLine({ series, geometry }: { series: ChartSeries; geometry: ChartGeometry }) {
-  const vertices = series.points.map((point): [number, number] => [
-    geometry.getX(point.createdAt),
-    geometry.getY(point.value),
-  ]);
-  // Very short segments with round caps draw all markers as one native node.
-  const markerPath = vertices.map(([x, y]) => `M${x} ${y}h0.01`).join('');
+  const { points, color, isDotted, getMarkerColor = () => color } = series;
+  const markedPoints = points.length <= MAX_MARKER_COUNT ? points : [];
+  // Very short segments with round caps draw all markers of one color as one native node.
+  const createMarkerPath = (colorPoints: TrendPoint[]) =>
+    colorPoints.map((point) => `M${geometry.getVertex(point).join(' ')}h0.01`).join('');
   return (
-    <G fill="none" stroke={series.color} strokeLinecap="round" strokeLinejoin="round">
-      <Path d={line()(vertices) ?? ''} strokeWidth={2} />
-      {vertices.length <= MAX_MARKER_COUNT && <Path d={markerPath} strokeWidth={8} />}
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path
+        d={line()(points.map(geometry.getVertex)) ?? ''}
+        stroke={color}
+        strokeWidth={2}
+        strokeDasharray={isDotted ? DOTTED_PATTERN : undefined}
+      />
+      {groups(markedPoints, ({ value }) => getMarkerColor(value)).map(([stroke, colorPoints]) => (
+        <Path
+          key={stroke}
+          d={createMarkerPath(colorPoints)}
+          stroke={stroke}
+          strokeWidth={isDotted ? 5 : 8}
+        />
+      ))}
     </G>
   );
 }
 
 function Plot({ size, ...props }: LineChartProps & { size: Size }) {
-  const { series, valueTicks, axisWidth, referenceLines = [], onSelectPoint } = props;
+  const { series, valueTicks, axisWidth, referenceLines = [], events = [], onSelectPoint } = props;
   const { formatDate } = useLocalizer();
   const maxValue = valueTicks[valueTicks.length - 1].value;
   const points = series.flatMap((entry) => entry.points);
-  const geometry = createChartGeometry(points, { size, maxValue, axisWidth });
-  const { plot, getX, getY, timeTicks } = geometry;
+  const topInset = events.length > 0 ? EVENT_ICON_SIZE : 0;
+  const geometry = createChartGeometry(points, { size, maxValue, axisWidth, topInset });
+  const { plot, getX, getY } = geometry;
+  const timeTicks = geometry.listTimeTicks(formatDate);
 
   const getRule = (value: number) => ({
     x1: plot.left,
@@ -86,10 +116,22 @@ function Plot({ size, ...props }: LineChartProps & { size: Size }) {
               strokeDasharray="5 4"
             />
           ))}
+          {events.map(({ id, occurredAt }) => (
+            <Path
+              key={id}
+              d={`M${getX(occurredAt)} ${plot.top - LABEL_GAP / 2}V${plot.bottom}`}
+              stroke={colors.controlBorder}
+            />
+          ))}
           {series.map((entry) => (
-            <SeriesLine key={entry.name} series={entry} geometry={geometry} />
+            <SeriesLine key={entry.id} series={entry} geometry={geometry} />
           ))}
         </Svg>
+        {events.map(({ id, icon, occurredAt }) => (
+          <View key={id} style={[styles.event, { left: getX(occurredAt) - EVENT_ICON_SIZE / 2 }]}>
+            <Icon name={icon} size={EVENT_ICON_SIZE} color={colors.textSecondary} />
+          </View>
+        ))}
         {valueTicks.map(({ value, label }) => (
           <ChartLabel
             key={value}
@@ -99,12 +141,12 @@ function Plot({ size, ...props }: LineChartProps & { size: Size }) {
             y={getY(value)}
           />
         ))}
-        {timeTicks.map((timestamp, index) => {
+        {timeTicks.map(({ timestamp, label }, index) => {
           const isLast = index === timeTicks.length - 1;
           return (
             <ChartLabel
               key={index}
-              text={formatDate(timestamp, geometry.datePattern)}
+              text={label}
               align={isLast ? 'right' : 'center'}
               x={isLast ? size.width : getX(timestamp)}
               y={size.height - LABEL_GAP}
@@ -137,3 +179,7 @@ export function LineChart(props: LineChartProps) {
     </Figure>
   );
 }
+
+const styles = StyleSheet.create({
+  event: { position: 'absolute', top: 2, pointerEvents: 'none' },
+});

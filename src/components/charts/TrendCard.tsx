@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { CheckType } from '@/domain/common/check';
@@ -5,16 +6,17 @@ import { hasTrend } from '@/domain/reports/trends';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckResult } from '@/i18n/conditionText';
+import { joinDetails } from '@/i18n/localizer';
 import { CAPTURE_ROUTES } from '@/navigation/routes';
 import { conditionApi } from '@/store/conditionApi';
-import { spacing } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { EmptyChart } from './EmptyChart';
-import { LineChart, type LineChartProps } from './LineChart';
+import { DOTTED_PATTERN, LineChart, type LineChartProps } from './LineChart';
 import { AppText, Caption, Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { CHECK_ICONS } from '../common/Icon';
+import { CHECK_ICONS, Icon } from '../common/Icon';
 import { Column, Row, SplitRow } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
 
@@ -26,11 +28,11 @@ interface TrendCardProps extends Omit<LineChartProps, 'onSelectPoint'> {
 function LegendItem({
   name,
   color,
-  isDashed,
+  dashPattern,
 }: {
   name: string;
   color: string;
-  isDashed?: boolean;
+  dashPattern?: string;
 }) {
   return (
     <Row gap={spacing.xs}>
@@ -41,7 +43,8 @@ function LegendItem({
           y2={2}
           stroke={color}
           strokeWidth={3}
-          strokeDasharray={isDashed ? '5 4' : undefined}
+          strokeDasharray={dashPattern}
+          strokeLinecap={dashPattern === DOTTED_PATTERN ? 'round' : 'butt'}
         />
       </Svg>
       <Caption>{name}</Caption>
@@ -89,18 +92,33 @@ export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
       )}
       {isChartVisible && chart.referenceLines && (
         <Column gap={spacing.xs}>
-          <Row wrap gap={spacing.cardGap}>
-            {chart.series.map(({ name, color }) => (
-              <LegendItem key={name} name={name} color={color} />
+          <Row wrap gap={spacing.cardGap} style={styles.legend}>
+            {chart.series.map(({ id, name, color, isDotted }) => (
+              <LegendItem
+                key={id}
+                name={name}
+                color={color}
+                dashPattern={isDotted ? DOTTED_PATTERN : undefined}
+              />
             ))}
           </Row>
-          <Row wrap gap={spacing.cardGap}>
+          <Row wrap gap={spacing.cardGap} style={styles.legend}>
             {chart.referenceLines.map(({ name, color }) => (
-              <LegendItem key={name} name={name} color={color} isDashed />
+              <LegendItem key={name} name={name} color={color} dashPattern="5 4" />
             ))}
           </Row>
+          {chart.events?.map(({ id, name, icon, occurredAt }) => (
+            <Row key={id} gap={spacing.xs}>
+              <Icon name={icon} size={14} color={colors.textSecondary} />
+              <Caption>{joinDetails(localizer.formatRecentDate(occurredAt), name)}</Caption>
+            </Row>
+          ))}
         </Column>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { rowGap: spacing.xs },
+});

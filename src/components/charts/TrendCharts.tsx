@@ -1,14 +1,11 @@
 import { max } from 'd3-array';
 
-import { convertDepth, MM_PER_DEPTH_UNIT } from '@/domain/common/units';
 import { SEVERITIES } from '@/domain/engine/engine';
 import type { Trends } from '@/domain/reports/trends';
-import { LEGAL_LIMIT_MM, NEW_TIRE_DEPTH_MM, TIRE_POSITIONS } from '@/domain/tire/tire';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { useSettings } from '@/hooks/useSettings';
 import { describeSeverity } from '@/i18n/engineText';
 import { colors } from '@/theme/tokens';
-import { POSITION_COLORS } from '@/theme/tones';
+import { TONE_FILLS } from '@/theme/tones';
 
 import { createValueTicks } from './chartGeometry';
 import { TrendCard } from './TrendCard';
@@ -16,45 +13,6 @@ import { TrendCard } from './TrendCard';
 interface TrendProps {
   vehicleId: string;
   trends: Trends;
-}
-
-export function TireTrend({ vehicleId, trends: { tire: points } }: TrendProps) {
-  const { t, depthUnit, formatDepth } = useLocalizer();
-  const { alertThresholdMm } = useSettings();
-
-  const series = TIRE_POSITIONS.map((position) => ({
-    name: t(`tire.shortPositions.${position}`),
-    color: POSITION_COLORS[position],
-    points: points.filter((point) => point.position === position),
-  })).filter((entry) => entry.points.length > 0);
-  const maxDepthMm = Math.max(NEW_TIRE_DEPTH_MM, max(points, (point) => point.value) ?? 0);
-
-  return (
-    <TrendCard
-      type="tire"
-      vehicleId={vehicleId}
-      height={210}
-      axisWidth={depthUnit === 'mm' ? 54 : 72}
-      series={series}
-      valueTicks={createValueTicks(convertDepth(maxDepthMm, depthUnit)).map((value) => ({
-        value: value * MM_PER_DEPTH_UNIT[depthUnit],
-        label: t(`formats.depth.${depthUnit}`, { value }),
-      }))}
-      referenceLines={[
-        {
-          name: t('trends.alertLine', { depth: formatDepth(alertThresholdMm) }),
-          value: alertThresholdMm,
-          color: colors.attention,
-        },
-        {
-          name: t('trends.limitLine', { depth: formatDepth(LEGAL_LIMIT_MM) }),
-          value: LEGAL_LIMIT_MM,
-          color: colors.urgentFill,
-        },
-      ]}
-      formatValue={formatDepth}
-    />
-  );
 }
 
 export function EngineTrend({ vehicleId, trends: { engine: points } }: TrendProps) {
@@ -66,7 +24,15 @@ export function EngineTrend({ vehicleId, trends: { engine: points } }: TrendProp
       vehicleId={vehicleId}
       height={140}
       axisWidth={58}
-      series={[{ name: localizer.t('trends.charts.engine'), color: colors.attention, points }]}
+      series={[
+        {
+          id: 'engine',
+          name: localizer.t('trends.charts.engine'),
+          color: colors.textMuted,
+          getMarkerColor: (value) => TONE_FILLS[describeValue(value).tone],
+          points,
+        },
+      ]}
       valueTicks={SEVERITIES.map((_, value) => ({ value, label: describeValue(value).text }))}
       formatValue={(value) => describeValue(value).text}
     />
@@ -83,7 +49,7 @@ export function PaintTrend({ vehicleId, trends: { paint: points } }: TrendProps)
       vehicleId={vehicleId}
       height={150}
       axisWidth={30}
-      series={[{ name: t('trends.charts.paint'), color: colors.fair, points }]}
+      series={[{ id: 'paint', name: t('trends.charts.paint'), color: colors.fair, points }]}
       valueTicks={ticks.map((value) => ({ value, label: String(value) }))}
       formatValue={formatCount}
     />

@@ -1,4 +1,4 @@
-import { extent, least } from 'd3-array';
+import { extent, group, least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import type { Size } from '@/domain/common/geometry';
@@ -11,21 +11,31 @@ const MARGIN = { top: 10, right: 12, bottom: 28 };
 const POINT_INSET = 10;
 const MAX_TAP_DISTANCE = 36;
 const MIN_TICK_SPACING = 90;
+/** The distance between markers that would cover each other. It is about 0.1 mm of tread. */
+const DODGE_STEP = { x: 5, y: -2.5 };
 
 function getDatePattern(spanMs: number): DatePattern {
   if (spanMs < DAY_MS) return 'time';
   return spanMs < 180 * DAY_MS ? 'dayAndMonth' : 'shortMonthAndYear';
 }
 
+interface ChartLayout {
+  size: Size;
+  maxValue: number;
+  axisWidth: number;
+  /** Free space above the plot. */
+  topInset?: number;
+}
+
 /** Lays `points` out on a linear time axis and a value axis from 0 to `maxValue`. */
 export function createChartGeometry(
   points: readonly TrendPoint[],
-  { size, maxValue, axisWidth }: { size: Size; maxValue: number; axisWidth: number },
+  { size, maxValue, axisWidth, topInset = 0 }: ChartLayout,
 ) {
   const plot = {
     left: axisWidth,
     right: size.width - MARGIN.right,
-    top: MARGIN.top,
+    top: MARGIN.top + topInset,
     bottom: size.height - MARGIN.bottom,
   };
   const [startAt = 0, endAt = 0] = extent(points, (point) => point.createdAt);
@@ -34,6 +44,28 @@ export function createChartGeometry(
   const getY = scaleLinear([0, maxValue], [plot.bottom, plot.top]);
   const intervalCount = Math.max(1, Math.floor((plot.right - plot.left) / MIN_TICK_SPACING));
 
+  const getKey = ({ reportId, value }: TrendPoint) => `${reportId} ${value}`;
+  const equalPointsByKey = group(points, getKey);
+
+  /** Spreads the equal points of one report around their true position. */
+  function getVertex(point: TrendPoint): [number, number] {
+    const equalPoints = equalPointsByKey.get(getKey(point)) ?? [point];
+    const stepCount = equalPoints.indexOf(point) - (equalPoints.length - 1) / 2;
+    return [
+      getX(point.createdAt) + stepCount * DODGE_STEP.x,
+      getY(point.value) + stepCount * DODGE_STEP.y,
+    ];
+  }
+
+  /** Returns evenly spaced ticks, of which only the last with a given label remains. */
+  function listTimeTicks(formatDate: (timestamp: number, pattern: DatePattern) => string) {
+    const ticks = Array.from({ length: intervalCount + 1 }, (_, index) => {
+      const timestamp = startAt + ((endAt - startAt) * index) / intervalCount;
+      return { timestamp, label: formatDate(timestamp, getDatePattern(endAt - startAt)) };
+    });
+    return ticks.filter(({ label }, index) => label !== ticks.at(index + 1)?.label);
+  }
+
   function findPointNear(x: number, y: number): TrendPoint | undefined {
     const getDistance = (point: TrendPoint) =>
       Math.hypot(getX(point.createdAt) - x, getY(point.value) - y);
@@ -41,17 +73,7 @@ export function createChartGeometry(
     return least(nearbyPoints, getDistance);
   }
 
-  return {
-    plot,
-    getX,
-    getY,
-    findPointNear,
-    datePattern: getDatePattern(endAt - startAt),
-    timeTicks: Array.from(
-      { length: intervalCount + 1 },
-      (_, index) => startAt + ((endAt - startAt) * index) / intervalCount,
-    ),
-  };
+  return { plot, getX, getY, getVertex, listTimeTicks, findPointNear };
 }
 
 export type ChartGeometry = ReturnType<typeof createChartGeometry>;

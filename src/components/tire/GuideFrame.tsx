@@ -49,7 +49,11 @@ function FramedPhoto({ photo }: { photo: Photo<TireSubject> }) {
   return (
     <View style={styles.photo}>
       <View style={{ aspectRatio: guideFrame ? FRAME_SHAPE.width / FRAME_SHAPE.height : 1 }}>
-        {guideFrame ? <StoredPhoto photo={photo} crop={guideFrame} /> : <TreadPhoto photo={photo} />}
+        {guideFrame ? (
+          <StoredPhoto photo={photo} crop={guideFrame} />
+        ) : (
+          <TreadPhoto photo={photo} />
+        )}
       </View>
     </View>
   );

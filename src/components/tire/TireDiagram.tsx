@@ -4,7 +4,7 @@ import { useLocalizer } from '@/hooks/useLocalizer';
 import { joinDetails } from '@/i18n/localizer';
 import { describeSafety } from '@/i18n/tireText';
 import { spacing } from '@/theme/tokens';
-import { TONE_FILLS } from '@/theme/tones';
+import { TONE_FILLS, type StatusText } from '@/theme/tones';
 
 import { AppText, Caption } from '../common/AppText';
 import { Figure } from '../common/Figure';
@@ -12,65 +12,76 @@ import { Column, Row } from '../common/Layout';
 import { StatusLabel } from '../common/Status';
 import { CarTopView } from '../garage/CarTopView';
 
-/** The car from above, with each tire's lowest depth and safety level. */
-export function TireDiagram({
-  readings,
-  carHeight,
-}: {
-  readings: readonly TireReading[];
-  carHeight: number;
-}) {
-  const localizer = useLocalizer();
-  const { t, depthUnit, formatDepth, formatDepthValue, joinList } = localizer;
-  const findReading = (position: TirePosition) =>
-    readings.find((reading) => reading.position === position);
-  const getSafety = (position: TirePosition) => describeSafety(localizer, findReading(position));
+interface TireLabel {
+  position: TirePosition;
+  depthMm: number | null;
+  status: StatusText;
+  detail?: string | null;
+}
 
-  function describeTire(position: TirePosition): string {
-    const reading = findReading(position);
-    const depth = reading && formatDepth(reading.minMm);
-    return joinDetails(t(`tire.positions.${position}`), depth, getSafety(position).text);
+/** The car from above, with a label beside each wheel. The spare shows only when it has a depth. */
+export function TireLayout({ tires, carHeight }: { tires: TireLabel[]; carHeight: number }) {
+  const { t, depthUnit, formatDepth, formatDepthValue, joinList } = useLocalizer();
+  const findTire = (position: TirePosition) => tires.find((tire) => tire.position === position);
+  const spare = findTire('spare');
+
+  function describeTire({ position, depthMm, status, detail }: TireLabel): string {
+    const depth = depthMm !== null && formatDepth(depthMm);
+    return joinDetails(t(`tire.positions.${position}`), depth, status.text, detail);
   }
 
-  function renderSide(positions: TirePosition[], align: 'flex-start' | 'flex-end') {
+  function renderSide(positions: TirePosition[], side: 'left' | 'right') {
+    const sideTires = positions.flatMap((position) => findTire(position) ?? []);
     return (
       <Column fill gap={spacing.lg}>
-        {positions.map((position) => {
-          const reading = findReading(position);
-          return (
-            <Column key={position} gap={0} align={align}>
-              <Caption>{t(`tire.positions.${position}`)}</Caption>
-              <Row gap={spacing.xs} align="baseline">
-                <AppText variant="figure">
-                  {reading ? formatDepthValue(reading.minMm) : '–'}
-                </AppText>
-                {reading && <Caption>{t(`units.${depthUnit}`)}</Caption>}
-              </Row>
-              <StatusLabel {...getSafety(position)} isCompact />
-            </Column>
-          );
-        })}
+        {sideTires.map(({ position, depthMm, status, detail }) => (
+          <Column key={position} gap={0} align={side === 'left' ? 'flex-start' : 'flex-end'}>
+            <Caption>{t(`tire.positions.${position}`)}</Caption>
+            <Row gap={spacing.xs} align="baseline">
+              <AppText variant="figure">
+                {depthMm === null ? '–' : formatDepthValue(depthMm)}
+              </AppText>
+              {depthMm !== null && <Caption>{t(`units.${depthUnit}`)}</Caption>}
+            </Row>
+            <StatusLabel {...status} isCompact />
+            {detail ? <Caption align={side}>{detail}</Caption> : null}
+          </Column>
+        ))}
       </Column>
     );
   }
 
   return (
-    <Figure label={joinList(TIRE_POSITIONS.map(describeTire))}>
+    <Figure label={joinList(tires.map(describeTire))}>
       <Column gap={spacing.sm}>
         <Row gap={0}>
-          {renderSide(['FL', 'RL'], 'flex-start')}
+          {renderSide(['FL', 'RL'], 'left')}
           <CarTopView
             height={carHeight}
-            getWheelColor={(position) => TONE_FILLS[getSafety(position).tone]}
+            getWheelColor={(position) => TONE_FILLS[findTire(position)?.status.tone ?? 'neutral']}
           />
-          {renderSide(['FR', 'RR'], 'flex-end')}
+          {renderSide(['FR', 'RR'], 'right')}
         </Row>
-        {findReading('spare') && (
+        {spare && spare.depthMm !== null && (
           <Row justify="center">
-            <StatusLabel text={describeTire('spare')} tone={getSafety('spare').tone} isCompact />
+            <StatusLabel text={describeTire(spare)} tone={spare.status.tone} isCompact />
           </Row>
         )}
       </Column>
     </Figure>
   );
+}
+
+/** Each tire's lowest depth and safety level in one report. */
+export function TireDiagram(props: { readings: readonly TireReading[]; carHeight: number }) {
+  const localizer = useLocalizer();
+  const tires = TIRE_POSITIONS.map((position) => {
+    const reading = props.readings.find((candidate) => candidate.position === position);
+    return {
+      position,
+      depthMm: reading?.minMm ?? null,
+      status: describeSafety(localizer, reading),
+    };
+  });
+  return <TireLayout tires={tires} carHeight={props.carHeight} />;
 }

@@ -11,10 +11,10 @@ export function TiresRow({ vehicleId }: { vehicleId: string }) {
   const navigation = useAppNavigation();
   return (
     <ListRow
-      leading={<IconTile name="sync-outline" />}
-      title={t('tireChange.title')}
+      leading={<IconTile name="disc-outline" />}
+      title={t('tires.title')}
       subtitle={t('tireChange.subtitle')}
-      onPress={() => navigation.navigate('TireChange', { vehicleId })}
+      onPress={() => navigation.navigate('Tires', { vehicleId })}
     />
   );
 }

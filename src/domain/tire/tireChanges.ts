@@ -115,13 +115,6 @@ export function getMountPeriods(vehicleId: string, changes: readonly TireChange[
   return periods;
 }
 
-/** Returns the set that the next seasonal swap fits: the vehicle alternates between two. */
-export function getOtherSetId(vehicleId: string, changes: readonly TireChange[]): string {
-  const originalSetId = getOriginalSetId(vehicleId);
-  const { setId } = getPeriodAt(getMountPeriods(vehicleId, changes), 'FL');
-  return setId === originalSetId ? `${vehicleId}-second` : originalSetId;
-}
-
 /** Returns true when `measurement` was taken on the tire of one of `periods`. */
 export function isWithinPeriods(
   { position, sequence }: Sequenced & { position: TirePosition },

@@ -8,7 +8,7 @@ import { assessMeasurement, type StoredMeasurement, type TireReading } from './t
 export const TIRE_SEASONS = ['summer', 'allSeason', 'winter'] as const;
 export type TireSeason = (typeof TIRE_SEASONS)[number];
 
-const WINTER_ALERT_THRESHOLD_MM = 4;
+export const WINTER_ALERT_THRESHOLD_MM = 4;
 const AGE_LIMITS = [
   { advice: 'inspect', ageYears: 6 },
   { advice: 'replace', ageYears: 10 },
@@ -19,6 +19,11 @@ export interface TireSet {
   name: string | null;
   season: TireSeason | null;
   size: string | null;
+}
+
+export interface NumberedSet extends TireSet {
+  /** Counts from 1, and names a set that has no name or season. */
+  number: number;
 }
 
 /** The DOT date code of the tire `id`. */
@@ -40,7 +45,27 @@ export interface TireAgeLimit {
   reachedAt: number;
 }
 
-export function getManufacturedAt({ manufactureYear, manufactureWeek }: Tire): number {
+/** Returns the sets in order of their first mounting, then those whose swap has been deleted. */
+export function listSets({ periods, sets }: TireHistory): NumberedSet[] {
+  const ids = new Set([
+    ...periods.flatMap(({ setId }) => setId ?? []),
+    ...sets.map(({ id }) => id),
+  ]);
+  return [...ids].map((id, index) => {
+    const { name = null, season = null, size = null } = sets.find((set) => set.id === id) ?? {};
+    return { id, name, season, size, number: index + 1 };
+  });
+}
+
+/** The id is not random, so that two phones that record the same swap agree on its set. */
+export function createSetId(vehicleId: string, sets: readonly TireSet[]): string {
+  for (let number = 2; ; number++) {
+    const id = `${vehicleId}-set-${number}`;
+    if (sets.every((set) => set.id !== id)) return id;
+  }
+}
+
+export function getManufacturedAt({ manufactureYear, manufactureWeek }: Omit<Tire, 'id'>): number {
   return addWeeks(new Date(manufactureYear, 0, 1), manufactureWeek - 1).getTime();
 }
 

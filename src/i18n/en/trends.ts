@@ -8,6 +8,7 @@ export const trendsStrings = {
     latest: 'Latest',
     alertLine: 'Alert {{depth}}',
     limitLine: 'Limit {{depth}}',
+    replaced: 'replaced',
     hint: 'Tap a point to open its report',
     seriesSummary: '{{name}}: {{firstValue}} on {{firstDate}}, {{lastValue}} on {{lastDate}}',
   },

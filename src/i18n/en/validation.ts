@@ -15,6 +15,11 @@ export const validationStrings = {
     depthNotNumber: 'Enter a number, such as 4.5',
     depthOutOfRange: 'Too deep for a tire: the most is 20 mm (25/32 in)',
     coinDiameterOutOfRange: 'Enter a diameter from 15 to 40 mm',
+    dotCodeWithoutDate: 'The code must end in four digits. Look on the other side of the tire',
+    dotCodeThreeDigits:
+      'That is three digits. If the tire shows no more, it is from before 2000: replace it',
+    dotWeekOutOfRange: 'The first two of the four digits are a week, from 01 to 53',
+    dotDateInFuture: 'That date is in the future. The week comes first, then the year',
     amountNotNumber: 'Enter an amount, such as 14900',
     amountAmbiguous: 'That could be read two ways. Enter it without separators',
     amountOutOfRange: 'That amount is too large',

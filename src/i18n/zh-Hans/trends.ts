@@ -11,6 +11,7 @@ export const trendsStrings: Translation<typeof english> = {
     latest: '最近一次',
     alertLine: '提醒线 {{depth}}',
     limitLine: '极限 {{depth}}',
+    replaced: '已换下',
     hint: '点按数据点可查看对应报告',
     seriesSummary: '{{name}}：{{firstDate}}为 {{firstValue}}，{{lastDate}}为 {{lastValue}}',
   },

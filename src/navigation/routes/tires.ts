@@ -13,5 +13,8 @@ export interface MeasureParams {
 
 export type TireRoutes = {
   Measure: MeasureParams;
-  TireChange: { vehicleId: string };
+  Tires: { vehicleId: string };
+  TireSet: { vehicleId: string; setId: string };
+  /** Edits the change `changeId`, or else records a new one. */
+  TireChange: { vehicleId: string; changeId?: string };
 };

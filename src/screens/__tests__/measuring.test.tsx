@@ -63,9 +63,7 @@ describe('Measuring with a gauge', () => {
     await enterGaugeValue('1,5');
     await screen.findByRole('heading', { name: '1 tire is unsafe' });
 
-    expect(screen.getByRole('group', { name: 'Front left' })).toHaveTextContent(
-      /The photo suggested4\.2\smm/,
-    );
+    expect(screen.getByLabelText('Front left')).toHaveTextContent(/The photo suggested4\.2\smm/);
   });
 
   it('keeps 1.5 mm when it is reopened and saved in 32nds', async () => {

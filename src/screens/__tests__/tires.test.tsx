@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns/subDays';
+import { Path } from 'react-native-svg';
 
 import { listReports } from '@/services/reports/history';
-import { listTireChanges } from '@/services/tires/tireChanges';
+import { listTireChanges, recordTireChange } from '@/services/tires/tireChanges';
+import { colors } from '@/theme/tokens';
 
 import { createPhotoFile } from '../../../testing/fakes/imageDecoder';
 import { createTireOutput } from '../../../testing/modelOutputs/tire';
@@ -14,7 +17,7 @@ import {
   pressControl,
   renderAppAt,
 } from '../../../testing/renderApp';
-import { addTireReport } from '../../../testing/seed';
+import { addEngineReport, addTireReport } from '../../../testing/seed';
 
 async function openTireCapture(details = {}) {
   const { context, vehicleId } = await createContextWithVehicle(details);
@@ -143,20 +146,68 @@ describe('Tire report', () => {
   });
 });
 
-describe('Tire changes', () => {
-  it('undoes the latest change', async () => {
+describe('Tires', () => {
+  async function openTires(prepare = async (_context, _vehicleId) => {}) {
     const { context, vehicleId } = await createContextWithVehicle({ odometer: null });
+    await prepare(context, vehicleId);
     await renderAppAt(context, { vehicleId });
-    await pressButton(/Tire changes/);
-    await pressControl('radio', 'Seasonal');
-    await fillField(/Odometer at the change/, '90000');
-    await pressButton('Save tire change');
-    await pressButton(/Tire changes/);
-    await pressButton('Undo');
-    await screen.findByText('Undo this tire change?');
-    await pressButton('Undo');
+    await pressButton(/Sets, age, rotations/);
+    return { context, vehicleId };
+  }
+
+  function addRotation(context, vehicleId) {
+    const action = { kind: 'rotation', pattern: 'cross' };
+    return recordTireChange(context, { vehicleId, action, odometer: 90_000, odoUnit: 'km' });
+  }
+
+  it('shows a rotated tire where it is now, with its method and date', async () => {
+    await openTires(async (context, vehicleId) => {
+      await addTireReport(context, { vehicleId, gaugeDepthsMm: { FL: 2.4 } });
+      await addRotation(context, vehicleId);
+    });
+
+    expect(
+      await screen.findByLabelText(/Rear right · 2\.4\smm · Replace soon · Gauge · Today/),
+    ).toBeOnTheScreen();
+  });
+
+  it('never shows an outdated reading as good', async () => {
+    const createdAt = subDays(Date.now(), 200).getTime();
+    await openTires((context, vehicleId) =>
+      addTireReport(context, { vehicleId, createdAt, gaugeDepthsMm: { FL: 6 } }),
+    );
+
+    expect(await screen.findByLabelText(/Front left · 6\.0\smm · Check due/)).toBeOnTheScreen();
+  });
+
+  it('deletes a change', async () => {
+    const { context, vehicleId } = await openTires(addRotation);
+    await pressButton(/^Rotation: X pattern/);
+    await pressButton('Delete this change');
+    await pressButton('Delete');
+    await screen.findByText('No changes yet');
 
     expect(await listTireChanges(context, vehicleId)).toEqual([]);
+  });
+
+  it('edits the odometer of a change without moving it or comparing it with itself', async () => {
+    const { context, vehicleId } = await openTires(addRotation);
+    const [{ id, sequence }] = await listTireChanges(context, vehicleId);
+    await pressButton(/^Rotation: X pattern/);
+    await fillField(/Odometer at the change/, '9000');
+    await pressButton('Save tire change');
+    await screen.findByText(/9,000\skm/);
+
+    expect(await listTireChanges(context, vehicleId)).toMatchObject([{ id, sequence }]);
+  });
+
+  it('advises replacing tires whose DOT code is over 10 years old', async () => {
+    await openTires();
+    await pressButton(/On the car/);
+    await fillField('DOT code: Front left', 'DOT U2LL LMLR 2309');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/years old: replace them/)).toBeOnTheScreen();
   });
 });
 
@@ -185,6 +236,19 @@ describe('Trends', () => {
     await openTrends([5]);
 
     expect(screen.getAllByText('Run another check to see a trend')).toHaveLength(3);
+  });
+
+  it('marks a high engine severity in the urgent color', async () => {
+    const { context, vehicleId } = await createContextWithVehicle();
+    await addEngineReport(context, { vehicleId });
+    await addEngineReport(context, { vehicleId, probabilities: { belt: 0.95 } });
+    await renderAppAt(context, { vehicleId });
+    await pressButton('Trends');
+    await screen.findByText('Engine severity');
+    await emitLayouts();
+    const paths = screen.getByLabelText(/^Engine severity: /).findAllByType(Path);
+
+    expect(paths.map(({ props }) => props.stroke)).toContain(colors.urgentFill);
   });
 
   it('describes a chart to screen readers', async () => {

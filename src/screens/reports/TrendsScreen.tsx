@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EngineTrend, PaintTrend, TireTrend } from '@/components/charts/TrendCharts';
+import { TireTrend } from '@/components/charts/TireTrend';
+import { EngineTrend, PaintTrend } from '@/components/charts/TrendCharts';
 import { Paragraph } from '@/components/common/AppText';
 import { StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';

@@ -59,12 +59,14 @@ export async function addMeasurement(context: ServiceContext, entry: ReportEntry
     return reportId;
   }
 
-  const newReportId = await context.database.write((session) => insertPhotoReport(context, session, {
-    vehicleId,
-    inspectionId,
-    reading: { odometer: null, odoUnit },
-    content: { type: 'tire', photos, measurements: [measurement] },
-  }));
+  const newReportId = await context.database.write((session) =>
+    insertPhotoReport(context, session, {
+      vehicleId,
+      inspectionId,
+      reading: { odometer: null, odoUnit },
+      content: { type: 'tire', photos, measurements: [measurement] },
+    }),
+  );
   await analyzeReport(context, { reportId: newReportId });
   return newReportId;
 }

@@ -21,6 +21,20 @@ describe('createChartGeometry', () => {
     expect(createChartGeometry(createPoints([500, 500]), LAYOUT).getX(500)).toBe(160);
   });
 
+  it('separates the equal points of one report', () => {
+    const points = [0, 1].map(() => ({ reportId: 'report', createdAt: 0, value: 5 }));
+    const [first, second] = points.map(createChartGeometry(points, LAYOUT).getVertex);
+
+    expect(Math.abs(first[1] - second[1])).toBeGreaterThanOrEqual(2);
+  });
+
+  it('repeats no label on the time axis', () => {
+    const { listTimeTicks } = createChartGeometry(createPoints([0, 1500]), LAYOUT);
+    const formatSecond = (timestamp) => String(Math.floor(timestamp / 1000));
+
+    expect(listTimeTicks(formatSecond).map(({ label }) => label)).toEqual(['0', '1']);
+  });
+
   it('finds the point nearest to a tap', () => {
     const { findPointNear } = createChartGeometry(createPoints([0, 100, 1000]), LAYOUT);
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
+import type { PreviewGuide } from '@/domain/capture/preview';
 import type { TreadZone } from '@/domain/tire/tire';
 import { useCamera } from '@/hooks/useCamera';
 import type { CoinPhotoSource } from '@/hooks/useCoinPhotos';
 import { useServices } from '@/hooks/useServices';
-import type { PreviewGuide } from '@/domain/capture/preview';
 import type { CameraHandle } from '@/services/services';
 import { colors, spacing } from '@/theme/tokens';
 

@@ -23,7 +23,7 @@ async function getValues(type, period = 'all') {
 }
 
 describe('getTrends', () => {
-  it('lists the minimum depth of each position, oldest first', async () => {
+  it('lists the minimum depth of each tire, oldest first', async () => {
     const laterId = await addTireReport(context, {
       vehicleId,
       createdAt: 200,
@@ -35,8 +35,8 @@ describe('getTrends', () => {
       gaugeDepthsMm: { RR: 5 },
     });
     expect((await getTrends(context, { vehicleId, period: 'all' })).tire).toEqual([
-      { reportId: earlierId, createdAt: 100, position: 'RR', value: 5 },
-      { reportId: laterId, createdAt: 200, position: 'FL', value: 4 },
+      { reportId: earlierId, createdAt: 100, tireId: `${vehicleId}-original-RR`, value: 5 },
+      { reportId: laterId, createdAt: 200, tireId: `${vehicleId}-original-FL`, value: 4 },
     ]);
   });
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { type TireChangeAction } from '@/domain/tire/tireChanges';
 
 import { TireChangeDiagram } from './TireChangeDiagram';
-import { Column } from '../common/Layout';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { Column } from '../../common/Layout';
+import { SegmentedControl } from '../../common/SegmentedControl';
 
 interface TireChangePickerProps {
   /** The action that each kind starts with. */

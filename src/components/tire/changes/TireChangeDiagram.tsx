@@ -6,7 +6,7 @@ import { useWindowClass } from '@/hooks/useLayout';
 import { colors } from '@/theme/tokens';
 import { TONE_FILLS } from '@/theme/tones';
 
-import { CarTopView } from '../garage/CarTopView';
+import { CarTopView } from '../../garage/CarTopView';
 
 /** Arrow end points beside each wheel, in the coordinates of `CAR_TOP_VIEW`. */
 const ARROW_POINTS = {

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { createField } from './formSchemas';
+import { normalizeWidth, parseName, type ParseResult } from './typedInput';
+import { parseDotCode } from '../tire/dotCode';
+import { TIRE_POSITIONS } from '../tire/tire';
+import { TIRE_SEASONS } from '../tire/tireSets';
+
+/** Writes a metric size such as `205 55r16` as `205/55 R16`, and keeps any other text. */
+export function parseTireSize(text: string): ParseResult<string | null> {
+  const match = /^(\d{3})[\s/-]?(\d\d)[\s/-]*(z?r)?\s*(\d\d)$/i.exec(normalizeWidth(text));
+  if (!match) return parseName(text);
+  const [, width, aspectRatio, construction = 'R', rim] = match;
+  return { value: `${width}/${aspectRatio} ${construction.toUpperCase()}${rim}` };
+}
+
+export const tireSetFormSchema = z.object({
+  name: createField(parseName),
+  season: z.enum(TIRE_SEASONS).nullable(),
+  size: createField(parseTireSize),
+  dotCodes: z.record(
+    z.enum(TIRE_POSITIONS),
+    createField((text) => parseDotCode(text)),
+  ),
+});
+
+export type TireSetFormValues = z.input<typeof tireSetFormSchema>;
+export type TireSetFormOutput = z.output<typeof tireSetFormSchema>;
