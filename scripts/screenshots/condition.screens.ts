@@ -41,5 +41,6 @@ test('defects', async ({ app, page }) => {
   await app.tapButton(t('defect.markRepaired'));
   await captureScreen(page, 'defect-resolution');
   await app.tapButton(t('common.save'));
+  await app.getButton(t('defect.undo')).waitFor();
   await captureScreen(page, 'defect-repaired');
 });
