@@ -11,8 +11,9 @@ import { joinDetails, type Localizer } from './localizer';
 /** Counts defects, so that two photos of one scratch are one scratch. */
 export function describePaintVerdict({ t, joinList }: Localizer, report: PaintReport): string {
   const { defects, status } = assessPaintReport(report);
-  if (defects.length === 0)
+  if (defects.length === 0) {
     return t(status === 'uncertain' ? 'paint.suggestion.title' : 'paint.noDamage');
+  }
   return joinList(
     DAMAGE_KINDS.flatMap((kind) => {
       const count = defects.filter(({ subject }) => subject.kind === kind).length;

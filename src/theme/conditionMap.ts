@@ -77,7 +77,8 @@ function createPanelFills(fills: Record<'ok' | 'doubt' | 'defect' | 'unchecked',
     outdated: doubt,
     uncertain: doubt,
     attention: defect,
-    urgent: defect,
+    // No panel is urgent; the printed legend uses this fill for a wheel.
+    urgent: colors.urgentFill,
   };
 }
 
@@ -140,7 +141,7 @@ export function getMapBounds({ tires }: MapContent) {
 const LEGEND_KEYS = {
   ok: 'ok',
   attention: 'attention',
-  urgent: 'attention',
+  urgent: 'urgent',
   partial: 'uncertain',
   outdated: 'uncertain',
   uncertain: 'uncertain',

@@ -40,6 +40,7 @@ export const conditionStrings = {
     legend: {
       ok: 'Nothing found',
       attention: 'To fix',
+      urgent: 'Urgent',
       uncertain: 'Check again',
       unchecked: 'Not checked',
     },

@@ -38,7 +38,13 @@ export const conditionStrings: Translation<typeof english> = {
     checkAgain: '检测',
     continueDraft: '继续',
     map: '车况图',
-    legend: { ok: '未见问题', attention: '待处理', uncertain: '需复查', unchecked: '未检测' },
+    legend: {
+      ok: '未见问题',
+      attention: '待处理',
+      urgent: '紧急',
+      uncertain: '需复查',
+      unchecked: '未检测',
+    },
     resolved: '已修复或已排除',
   },
   defect: {

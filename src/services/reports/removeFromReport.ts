@@ -48,8 +48,9 @@ export async function removeFromReport(
   const { database, fileStorage, settings } = context;
   const { reportId } = removal;
   const report = await getReport(context, reportId);
-  if (!report || report.type === 'engine')
+  if (!report || report.type === 'engine') {
     throw new Error(`photo report ${reportId} does not exist`);
+  }
   const { photos, position, isLastItem } = splitItems(report, removal);
   if (isLastItem) {
     await deleteReport(context, reportId);
