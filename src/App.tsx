@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,11 +12,13 @@ import { Provider as StoreProvider } from 'react-redux';
 import { SheetStackProvider } from '@/components/common/SheetStack';
 import { TapLockProvider } from '@/components/common/TapLock';
 import { ToastHost } from '@/components/common/Toast';
+import { RestoreResultSheet } from '@/components/settings/RestoreResultSheet';
 import { useAppLaunch } from '@/hooks/useAppLaunch';
 import { ServicesContext } from '@/hooks/useServices';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/onboarding/CrashScreen';
 import { RecoveryScreen } from '@/screens/onboarding/RecoveryScreen';
+import type { RestoreResult } from '@/services/backup/restoreBackup';
 import { logError, logRejection, openErrorLog } from '@/services/diagnostics/errorLog';
 import type { Services } from '@/services/services';
 import { FONT_ASSETS } from '@/theme/typography';
@@ -26,6 +28,7 @@ void logRejection('keep splash screen', SplashScreen.preventAutoHideAsync());
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const { launch, retryLaunch } = useAppLaunch(services);
+  const [restoreResult, setRestoreResult] = useState<RestoreResult | null>(null);
   const isReady = (areFontsLoaded || fontError !== null) && launch.phase !== 'launching';
 
   useEffect(() => openErrorLog(services.keyValueStorage), [services]);
@@ -54,9 +57,19 @@ export function App({ services }: { services: Services }) {
                       >
                         <RootNavigator />
                       </ErrorBoundary>
+                      {restoreResult && (
+                        <RestoreResultSheet
+                          result={restoreResult}
+                          onClose={() => setRestoreResult(null)}
+                        />
+                      )}
                     </StoreProvider>
                   ) : (
-                    <RecoveryScreen errorMessage={launch.message} onRetry={retryLaunch} />
+                    <RecoveryScreen
+                      errorCode={launch.errorCode}
+                      onRetry={retryLaunch}
+                      onRestored={setRestoreResult}
+                    />
                   )}
                 </ToastHost>
               </SheetStackProvider>

@@ -4,7 +4,7 @@ import { exportBackup } from '@/services/backup/exportBackup';
 import { getTablePath, type TableName } from '@/services/backup/format';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 
-import type { TestContext, TestServices } from './createTestServices';
+import { createTestContext, type TestContext, type TestServices } from './createTestServices';
 
 export async function exportArchive(context: TestContext): Promise<Uint8Array> {
   return context.fileStorage.readBytes(await exportBackup(context, { onProgress: () => {} }));
@@ -40,4 +40,22 @@ export function replaceColumns(archive: Uint8Array, tableName: TableName, column
     JSON.stringify({ ...JSON.parse(line), ...columns }),
   );
   return replaceEntry(archive, path, content);
+}
+
+/** Restores the current data of `source` onto `target`. */
+export async function transferBackup(source: TestContext, target: TestContext) {
+  return restoreArchive(target, await exportArchive(source));
+}
+
+/** Resolves to a second phone that has the data of `source`. */
+export async function createSecondPhone(source: TestContext): Promise<TestContext> {
+  const phone = await createTestContext();
+  await transferBackup(source, phone);
+  return phone;
+}
+
+/** Makes each `Date.now()` later than the last, so that no two edits tie. */
+export function mockAdvancingClock(): void {
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => ++now);
 }

@@ -23,6 +23,14 @@ export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array
   const fileStorage = createFakeFileStorage();
   const camera = createFakeCamera(fileStorage);
   const sqlite = createSqliteDatabase(databaseFile);
+  const databasesByFileName = new Map([['tappet.db', sqlite]]);
+
+  function openSqliteConnection(fileName = 'tappet.db') {
+    const database = databasesByFileName.get(fileName) ?? createSqliteDatabase();
+    databasesByFileName.set(fileName, database);
+    return database.openConnection();
+  }
+
   return {
     audioPlayer: createFakeAudioPlayer(),
     audioRecorder: createFakeAudioRecorder(),
@@ -37,7 +45,7 @@ export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array
     modelRuntime: createFakeModelRuntime(),
     notificationScheduler: createFakeNotificationScheduler(),
     openScratchConnection: () => createSqliteDatabase().openConnection(),
-    openSqliteConnection: sqlite.openConnection,
+    openSqliteConnection,
     permissions: createFakePermissions(),
     sqlite,
     vinLookup: createFakeVinLookup(),

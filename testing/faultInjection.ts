@@ -7,7 +7,13 @@ export const FAULTS = ['error', 'full disk', 'termination'] as const;
 export type Fault = (typeof FAULTS)[number];
 
 const WRITE_PATTERN = /^(query (create|insert|update|delete)|openWriter|append|setItem)/i;
+const READ_PATTERN = /^(query select|getItem|hasFile|openReader|read|listFileNames|getFreeBytes)/i;
 const SYNCHRONOUS_METHODS = ['getDocumentUri', 'getCacheUri', 'subscribeToTaps'];
+
+/** Keeps the count of device calls, and so of runs, independent of the recording's size. */
+export function truncateFiles({ fileStorage }: TestServices): void {
+  for (const [uri, bytes] of fileStorage.files) fileStorage.files.set(uri, bytes.slice(0, 1000));
+}
 
 /** Creates a second device with the same rows, files, preferences and notifications. */
 export async function cloneServices(source: TestServices): Promise<TestServices> {
@@ -22,13 +28,30 @@ export async function cloneServices(source: TestServices): Promise<TestServices>
   return clone;
 }
 
+export function isReadCall(description: string): boolean {
+  return READ_PATTERN.test(description);
+}
+
+/**
+ * Returns the indexes of the calls at which `fault` has a distinct effect. A lasting fault that
+ * begins at a call that changes nothing leaves the same storage as one that begins at the next call.
+ */
+export function listFaultIndexes(fault: Fault, callDescriptions: readonly string[]): number[] {
+  const isDistinct = {
+    error: () => true,
+    'full disk': (description: string) => WRITE_PATTERN.test(description),
+    termination: (description: string) => !isReadCall(description),
+  }[fault];
+  return callDescriptions.flatMap((description, index) => (isDistinct(description) ? index : []));
+}
+
 /** Wraps `device` so that each SQL statement, storage call and notification call can fail. */
 export function createFaultInjector(device: TestServices) {
   let plan: { fault: Fault; callIndex: number } | null = null;
-  let callCount = 0;
+  let callDescriptions: string[] = [];
 
   async function beginCall(description: string): Promise<void> {
-    const callIndex = callCount++;
+    const callIndex = callDescriptions.push(description) - 1;
     if (!plan || callIndex < plan.callIndex) return;
     if (plan.fault === 'termination') throw new Error('the process has terminated');
     if (plan.fault === 'error' && callIndex === plan.callIndex) throw new Error('disk I/O error');
@@ -61,15 +84,16 @@ export function createFaultInjector(device: TestServices) {
     keyValueStorage: interceptCalls(device.keyValueStorage),
     modelRuntime: interceptCalls(device.modelRuntime),
     notificationScheduler: interceptCalls(device.notificationScheduler),
-    openSqliteConnection: async () => interceptCalls(await device.openSqliteConnection()),
+    openSqliteConnection: async (fileName) =>
+      interceptCalls(await device.openSqliteConnection(fileName)),
   };
 
   return {
     services,
-    getCallCount: () => callCount,
+    listCalls: () => callDescriptions,
     /** Restarts the count of calls, and makes the one at `callIndex` the first to fail. */
     scheduleFault(fault: Fault, callIndex: number) {
-      callCount = 0;
+      callDescriptions = [];
       plan = { fault, callIndex };
     },
   };

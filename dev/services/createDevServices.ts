@@ -38,7 +38,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     modelRuntime,
     notificationScheduler: createNotificationScheduler(options),
     openScratchConnection,
-    openSqliteConnection: () => openDevConnection(options),
+    openSqliteConnection: (fileName) => openDevConnection(fileName, options),
     permissions: createPermissions(options),
     vinLookup: createVpicLookup({ fetch: createVpicFetch(options) }),
   };

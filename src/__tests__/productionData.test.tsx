@@ -87,3 +87,24 @@ it.each([
 
   expect(takeFileSnapshot()).toEqual(filesBeforeLaunch);
 });
+
+it('restores a backup from the recovery screen and keeps the corrupt file', async () => {
+  app.terminateApp();
+  app.launchApp();
+  await app.openSettingsTab();
+  await pressButton(/Export backup/);
+  const archive = readFile((await waitForSharedFile()).uri);
+  app.terminateApp();
+  const corruptBytes = readFile(DATABASE_URI).fill(0xa5, 0, 100).slice();
+
+  phone.selectedUris = ['content://com.android.providers.downloads.documents/document/42'];
+  phone.files.set(phone.selectedUris[0], archive);
+  app.launchApp();
+  await pressButton('Restore backup');
+  await screen.findByText('Backup restored');
+  app.terminateApp();
+  app.launchApp();
+
+  expect(await screen.findByText('Blue hatch')).toBeOnTheScreen();
+  expect(Buffer.from(readFile(DATABASE_URI)).equals(corruptBytes)).toBe(true);
+});

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { getErrorCode, type ErrorCode } from '@/domain/common/errors';
 import { logError } from '@/services/diagnostics/errorLog';
 import type { Services } from '@/services/services';
 import type { AppStore } from '@/store/createStore';
@@ -8,7 +9,7 @@ import { launchApp } from '@/store/launchApp';
 type LaunchState =
   | { phase: 'launching' }
   | { phase: 'ready'; store: AppStore }
-  | { phase: 'failed'; message: string };
+  | { phase: 'failed'; errorCode: ErrorCode };
 
 export function useAppLaunch(services: Services) {
   const [launch, setLaunch] = useState<LaunchState>({ phase: 'launching' });
@@ -19,7 +20,7 @@ export function useAppLaunch(services: Services) {
         (store) => setLaunch({ phase: 'ready', store }),
         (error: unknown) => {
           logError('launch app', error);
-          setLaunch({ phase: 'failed', message: String(error) });
+          setLaunch({ phase: 'failed', errorCode: getErrorCode(error) });
         },
       ),
     [services],

@@ -1,6 +1,7 @@
 import type { Settings } from '@/domain/settings/settings';
 
 import { createAnalyzers, type Analyzers } from './capture/analyzers';
+import type { SqliteConnection } from './database/connection';
 import { openDatabase, type Database } from './database/openDatabase';
 import {
   createSequenceClock,
@@ -8,6 +9,7 @@ import {
   type SequenceClock,
 } from './database/sequenceClock';
 import type { Services } from './services';
+import { openCurrentDatabase } from './storage/databaseFiles';
 
 /** The device services with the state that lasts from launch to termination. */
 export interface AppResources extends Services {
@@ -21,9 +23,16 @@ export interface ServiceContext extends AppResources {
   settings: Settings;
 }
 
-export async function openAppResources(services: Services): Promise<AppResources> {
-  const database = await openDatabase(await services.openSqliteConnection());
+export async function createAppResources(
+  services: Services,
+  connection: SqliteConnection,
+): Promise<AppResources> {
+  const database = await openDatabase(connection);
   const sequenceClock = createSequenceClock();
   sequenceClock.advanceTo(await database.read(selectMaxSequence));
   return { ...services, database, sequenceClock, analyzers: createAnalyzers(services) };
+}
+
+export async function openAppResources(services: Services): Promise<AppResources> {
+  return createAppResources(services, await openCurrentDatabase(services));
 }

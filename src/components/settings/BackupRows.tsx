@@ -4,37 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/hooks/useServices';
 import { useChangeSettings } from '@/hooks/useSettings';
 import { useShareFile } from '@/hooks/useShareFile';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { RestoreResult } from '@/services/backup/restoreBackup';
+import { draftActions } from '@/store/draftsSlice';
 import { taskApi } from '@/store/taskApi';
 
+import { RestoreResultSheet } from './RestoreResultSheet';
+import { useBackupTask } from './useBackupTask';
 import { IconTile } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { ProgressOverlay } from '../common/ProgressOverlay';
-import { useShowToast } from '../common/Toast';
-
-/** `progress` is null while no task runs. */
-function useProgress() {
-  const [progress, setProgress] = useState<number | null>(null);
-
-  function trackProgress<Result>(
-    runTask: (onProgress: (fraction: number) => void) => Promise<Result>,
-  ) {
-    setProgress(0);
-    // Whole percents limit the renders to one hundred.
-    const setPercent = (fraction: number) => setProgress(Math.floor(fraction * 100) / 100);
-    return runTask(setPercent).finally(() => setProgress(null));
-  }
-
-  return { progress, trackProgress };
-}
 
 export function ExportBackupRow() {
   const { t } = useTranslation();
   const shareFile = useShareFile();
   const [exportBackup] = taskApi.useExportBackupMutation();
-  const { progress, trackProgress } = useProgress();
+  const { runTask, overlay } = useBackupTask(t('backup.exporting'));
 
   async function exportAndShare() {
-    shareFile(await trackProgress((onProgress) => exportBackup({ onProgress }).unwrap()), 'zip');
+    const uri = await runTask((control) => exportBackup(control).unwrap());
+    if (uri) shareFile(uri, 'zip');
   }
 
   return (
@@ -45,7 +33,7 @@ export function ExportBackupRow() {
         subtitle={t('backup.exportHint')}
         onPress={exportAndShare}
       />
-      {progress !== null && <ProgressOverlay title={t('backup.exporting')} fraction={progress} />}
+      {overlay}
     </>
   );
 }
@@ -53,20 +41,21 @@ export function ExportBackupRow() {
 export function RestoreBackupRow() {
   const { t } = useTranslation();
   const { filePicker } = useServices();
-  const showToast = useShowToast();
+  const dispatch = useAppDispatch();
   const changeSettings = useChangeSettings();
   const [restoreBackup] = taskApi.useRestoreBackupMutation();
-  const { progress, trackProgress } = useProgress();
+  const { runTask, overlay } = useBackupTask(t('backup.restoring'));
+  const [shownResult, setShownResult] = useState<RestoreResult | null>(null);
 
   async function pickAndRestore() {
     const archiveUri = await filePicker.pickArchive();
     if (!archiveUri) return;
-    const { vehicleCount, reportCount, settings } = await trackProgress((onProgress) =>
-      restoreBackup({ archiveUri, onProgress }).unwrap(),
-    );
-    const text = t('backup.restoredMessage', { vehicleCount, reportCount });
-    showToast({ tone: 'ok', title: t('backup.restoredTitle'), text });
-    await changeSettings(settings);
+    const result = await runTask((control) => restoreBackup({ archiveUri, ...control }).unwrap());
+    if (!result) return;
+    for (const draft of result.draftChanges.removed) dispatch(draftActions.draftSubmitted(draft));
+    dispatch(draftActions.draftsRestored(result.draftChanges.added));
+    setShownResult(result);
+    await changeSettings(result.settings);
   }
 
   return (
@@ -77,7 +66,10 @@ export function RestoreBackupRow() {
         subtitle={t('backup.restoreHint')}
         onPress={pickAndRestore}
       />
-      {progress !== null && <ProgressOverlay title={t('backup.restoring')} fraction={progress} />}
+      {overlay}
+      {shownResult && (
+        <RestoreResultSheet result={shownResult} onClose={() => setShownResult(null)} />
+      )}
     </>
   );
 }

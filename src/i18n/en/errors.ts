@@ -77,6 +77,10 @@ export const errorsStrings = {
       title: 'This backup is damaged',
       text: 'It may not have finished copying. Copy it again. Nothing was changed.',
     },
+    BACKUP_ENCRYPTED: {
+      title: 'This file is password-protected',
+      text: 'Unzip it with its password, then zip it again without one. Nothing was changed.',
+    },
     BACKUP_FOREIGN: {
       title: "This isn't a Tappet backup",
       text: 'Choose a file made with Export backup. Nothing was changed.',
@@ -93,6 +97,19 @@ export const errorsStrings = {
       title: 'Not enough storage for this backup',
       text: 'Free up some space, then try again. Nothing was changed.',
     },
+    DATABASE_DAMAGED: {
+      title: 'The file with your reports is damaged',
+      text: 'Restore a backup to get them back. The damaged file and your photos stay on this phone.',
+    },
+    DATABASE_EMPTY: {
+      title: 'The file with your reports is empty',
+      text: 'Your photos and recordings are still here. Restore a backup to get their reports back.',
+    },
+    DATABASE_NEWER_VERSION: {
+      title: 'Your data is from a newer Tappet',
+      text: 'Update the app to open it. If you restore a backup instead, Tappet shows only what is in that backup.',
+    },
+    CANCELLED: { title: 'Cancelled', text: 'Nothing was changed.' },
     UNKNOWN: {
       title: "That didn't work",
       text: 'Please try again. If it keeps happening, check that the phone has free storage.',

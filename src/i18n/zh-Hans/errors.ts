@@ -38,6 +38,10 @@ export const errorsStrings: Translation<typeof english> = {
       title: '备份文件已损坏',
       text: '文件可能没有传输完整，请重新传输。现有数据未改动。',
     },
+    BACKUP_ENCRYPTED: {
+      title: '该文件有密码保护',
+      text: '请先用密码解压，再不加密码重新压缩。现有数据未改动。',
+    },
     BACKUP_FOREIGN: {
       title: '这不是本应用的备份',
       text: '请选择通过“导出备份”生成的文件。现有数据未改动。',
@@ -54,6 +58,19 @@ export const errorsStrings: Translation<typeof english> = {
       title: '存储空间放不下该备份',
       text: '请清理存储空间后重试。现有数据未改动。',
     },
+    DATABASE_DAMAGED: {
+      title: '保存报告的文件已损坏',
+      text: '恢复备份即可找回报告。损坏的文件和照片仍会保留在本机。',
+    },
+    DATABASE_EMPTY: {
+      title: '保存报告的文件是空的',
+      text: '照片和录音都还在。恢复备份即可找回对应的报告。',
+    },
+    DATABASE_NEWER_VERSION: {
+      title: '数据来自更新的版本',
+      text: '更新应用后即可打开。如果改为恢复备份，应用只会显示该备份中的内容。',
+    },
+    CANCELLED: { title: '已取消', text: '现有数据未改动。' },
     UNKNOWN: { title: '操作未成功', text: '请重试。如仍失败，请检查手机的可用存储空间。' },
   },
   vinMakeOnly: {

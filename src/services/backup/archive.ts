@@ -56,6 +56,10 @@ async function readManifest(reader: FileReader, entry: ZipEntry): Promise<Manife
 /** Checks that `reader` holds a backup of a known version whose entries have safe names. */
 export async function openArchive(reader: FileReader): Promise<Archive> {
   const entries = await readZipDirectory(reader);
+  if (entries.some((entry) => entry.isEncrypted)) {
+    throw new CodedError('BACKUP_ENCRYPTED', 'an entry requires a password');
+  }
+
   const manifestEntry = entries.find(({ name }) => name.split('/').at(-1) === MANIFEST_PATH);
   if (!manifestEntry || manifestEntry.sizeBytes > MAX_JSON_SIZE_BYTES) {
     throw new CodedError('BACKUP_FOREIGN', `archive has no usable ${MANIFEST_PATH}`);

@@ -8,6 +8,8 @@ export const FORMAT_NAME = 'tappet-backup';
 /** The count of database migrations. */
 export const FORMAT_VERSION = 2;
 export const MANIFEST_PATH = 'manifest.json';
+/** One draft per line. A backup without drafts need not have this entry. */
+export const DRAFTS_PATH = 'drafts.jsonl';
 
 /** In insertion order: a table follows the tables that it references. */
 export const TABLE_NAMES = [

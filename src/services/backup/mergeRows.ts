@@ -1,96 +1,99 @@
-import { and, eq, lt } from 'drizzle-orm';
+import isDeepEqual from 'fast-deep-equal';
 
 import { CodedError } from '@/domain/common/errors';
 
+import { resolveDuplicateChanges } from './duplicateChanges';
 import type { Row, TableName } from './format';
+import type { MergeLog, RecordKind, RecordLabel } from './mergeLog';
+import { mergeReports } from './mergeReports';
 import type { RowReader } from './readRows';
+import { hasSameContent, mergeVersions } from './rowVersions';
+import { insertRows, selectLocalVersions, updateRow } from './tableAccess';
 import { hasSqliteMessage, type Session } from '../database/openDatabase';
-import * as schema from '../database/schema';
-import { isMediaPath } from '../storage/mediaFiles';
-import { failInterruptedReports } from '../storage/recovery';
 
-const { vehicles } = schema;
-const VEHICLE_RECORD_TABLES = [
-  'inspections',
-  'checklistAnswers',
-  'tireSets',
-  'tires',
-  'tireChanges',
-  'defectResolutions',
-  'defectNotes',
-] as const;
+/** The tables in which each row is a record of its own, in insertion order. */
+const RECORD_KINDS = {
+  vehicles: 'vehicle',
+  inspections: 'inspection',
+  checklistAnswers: 'checklistAnswer',
+  tireSets: 'tireSet',
+  tires: 'tire',
+  tireChanges: 'tireChange',
+  defectResolutions: 'defectResolution',
+  defectNotes: 'defectNote',
+} as const satisfies Partial<Record<TableName, RecordKind>>;
 
-/** Resolves to the ids of the rows that were new. */
-async function insertNewRows(session: Session, tableName: TableName, rows: Row<TableName>[]) {
-  assertMediaPaths(rows);
-  const table = schema[tableName];
-  const insertedRows = await session
-    .insert(table)
-    .values(rows)
-    .onConflictDoNothing({ target: table.id })
-    .returning({ id: table.id });
-  return insertedRows.map((row) => row.id);
+type RecordTableName = keyof typeof RECORD_KINDS;
+type RecordRow = Row<RecordTableName>;
+
+/** The optional entries, which a null in the backup never erases. */
+const PROTECTED_COLUMNS: { [Name in RecordTableName]?: (keyof Row<Name>)[] } = {
+  vehicles: [
+    'make',
+    'model',
+    'year',
+    'vin',
+    'engine',
+    'powertrain',
+    'coverPhoto',
+    'askingPrice',
+    'currency',
+  ],
+  checklistAnswers: ['note', 'photo'],
+  tireSets: ['name', 'season', 'size'],
+  defectNotes: ['repairQuote', 'sellerAnswer'],
+};
+
+function getRecordDate(row: RecordRow): number | null {
+  if ('changedAt' in row) return row.changedAt;
+  if ('resolvedAt' in row) return row.resolvedAt;
+  if ('answeredAt' in row) return row.answeredAt;
+  return 'completedAt' in row ? row.createdAt : null;
 }
 
-/** Of two versions of a vehicle, the one edited last wins. Resolves to the count of new ones. */
-async function mergeVehicles(session: Session, readRows: RowReader): Promise<number> {
-  let vehicleCount = 0;
-  await readRows('vehicles', async (rows) => {
-    vehicleCount += (await insertNewRows(session, 'vehicles', rows)).length;
-    for (const { id, ...columns } of rows) {
-      await session
-        .update(vehicles)
-        .set(columns)
-        .where(and(eq(vehicles.id, id), lt(vehicles.updatedAt, columns.updatedAt)));
+function createLabel(tableName: RecordTableName, row: RecordRow): RecordLabel {
+  const vehicleId = 'vehicleId' in row ? row.vehicleId : row.id;
+  return { kind: RECORD_KINDS[tableName], vehicleId, recordedAt: getRecordDate(row) };
+}
+
+function isTombstone(row: RecordRow): boolean {
+  return (
+    ('deletedAt' in row && row.deletedAt !== null) || ('undoneAt' in row && row.undoneAt !== null)
+  );
+}
+
+async function mergeRecords<Name extends RecordTableName>(
+  session: Session,
+  tableName: Name,
+  backupRows: Row<Name>[],
+  log: MergeLog,
+): Promise<void> {
+  const localRowsById = await selectLocalVersions(session, tableName, backupRows);
+  const newRows = [];
+  for (const backupRow of backupRows) {
+    const label = createLabel(tableName, backupRow);
+    const localRow = localRowsById.get(backupRow.id);
+    if (!localRow) {
+      newRows.push(backupRow);
+      if (!isTombstone(backupRow)) log.added.push(label);
+      continue;
     }
-  });
-  return vehicleCount;
-}
-
-function assertMediaPaths(rows: readonly Row<TableName>[]): void {
-  for (const row of rows) {
-    const file =
-      'localUri' in row ? row : 'coverPhoto' in row ? row.coverPhoto : 'photo' in row && row.photo;
-    if (file && !isMediaPath(file.localUri)) {
-      throw new CodedError(
-        'BACKUP_UNSAFE_ENTRY',
-        `${file.localUri} is outside the media directory`,
-      );
-    }
+    const row = mergeVersions<Row<Name>>(localRow, backupRow, PROTECTED_COLUMNS[tableName]);
+    if (!isDeepEqual(row, localRow)) await updateRow(session, tableName, row);
+    if (!hasSameContent(row, localRow)) log.updated.push(label);
+    if (!hasSameContent(row, backupRow)) log.skipped.push({ ...label, reason: 'localVersionKept' });
   }
+  await insertRows(session, tableName, newRows);
 }
 
-/**
- * Adds each unknown report with its media and results. A known report gains no row, because the
- * backup can hold a photo that a retake has replaced since. Resolves to the count of new reports.
- */
-async function mergeReports(session: Session, readRows: RowReader): Promise<number> {
-  const newIds = new Set<string>();
-  const knownIds = new Set<string>();
-  await readRows('reports', async (rows) => {
-    const insertedIds = await insertNewRows(session, 'reports', rows);
-    for (const { id } of rows) (insertedIds.includes(id) ? newIds : knownIds).add(id);
-    await failInterruptedReports(session, insertedIds);
-  });
-
-  for (const tableName of ['media', 'engineFindings', 'paintFindings', 'tireReadings'] as const) {
-    await readRows(tableName, async (rows) => {
-      assertMediaPaths(rows);
-      const newRows = rows.filter((row) => !knownIds.has(row.reportId));
-      if (newRows.length > 0) await session.insert(schema[tableName]).values(newRows);
-    });
-  }
-  return newIds.size;
-}
-
-/** Merges every table by id, and resolves to the counts of what was added. */
-export async function mergeRows(session: Session, readRows: RowReader) {
+/** Merges every table by id. Of two versions of a record, the one edited later wins. */
+export async function mergeRows(session: Session, readRows: RowReader, log: MergeLog) {
   try {
-    const vehicleCount = await mergeVehicles(session, readRows);
-    for (const tableName of VEHICLE_RECORD_TABLES) {
-      await readRows(tableName, (rows) => insertNewRows(session, tableName, rows));
+    const readDistinctRows = await resolveDuplicateChanges(session, readRows, log);
+    for (const tableName of Object.keys(RECORD_KINDS) as RecordTableName[]) {
+      await readDistinctRows(tableName, (rows) => mergeRecords(session, tableName, rows, log));
     }
-    return { vehicleCount, reportCount: await mergeReports(session, readRows) };
+    await mergeReports(session, readRows, log);
   } catch (cause) {
     if (!hasSqliteMessage(cause, 'constraint failed')) throw cause;
     throw new CodedError('BACKUP_DAMAGED', 'a row violates a constraint', { cause });

@@ -1,4 +1,4 @@
-import { createSelectSchema } from 'drizzle-zod';
+import { getTableColumns, type Column, type Table } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { soundProfileSchema } from '@/domain/engine/soundProfile';
@@ -15,6 +15,31 @@ import {
   timestampSchema as timestamp,
   tireChangeActionSchema,
 } from '../storage/storageSchemas';
+
+/** A JSON column has no entry, because its table must give it a schema. */
+const COLUMN_SCHEMAS: Partial<Record<string, z.ZodType>> = {
+  SQLiteText: z.string(),
+  SQLiteInteger: z.int(),
+  SQLiteReal: z.number(),
+  SQLiteBoolean: z.boolean(),
+};
+
+function createColumnSchema({ name, columnType, enumValues, notNull }: Column): z.ZodType {
+  const valueSchema = enumValues ? z.enum(enumValues) : COLUMN_SCHEMAS[columnType];
+  if (!valueSchema) throw new TypeError(`column ${name} of type ${columnType} has no schema`);
+  return notNull ? valueSchema : valueSchema.nullable();
+}
+
+/** Derives the schema of every column that `overrides` omits from the definition of `table`. */
+function createRowSchema<Definition extends Table, TableRow = Definition['$inferSelect']>(
+  table: Definition,
+  overrides: NoInfer<{ [Name in keyof TableRow]?: z.ZodType<TableRow[Name]> }> = {},
+): z.ZodType<TableRow> {
+  const derivedSchemas = Object.entries<Column>(getTableColumns(table))
+    .filter(([name]) => !(name in overrides))
+    .map(([name, column]) => [name, createColumnSchema(column)] as const);
+  return z.object({ ...Object.fromEntries(derivedSchemas), ...overrides }) as z.ZodType<TableRow>;
+}
 
 function isCompleteMedia(row: Row<'media'>): boolean {
   if (row.kind === 'audio') return true;
@@ -34,58 +59,54 @@ function isCompleteReading(row: Row<'tireReadings'>): boolean {
 
 /** The types and enumerations of the tables, with the ranges that the screens depend on. */
 export const ROW_SCHEMAS: { [Name in TableName]: z.ZodType<Row<Name>> } = {
-  vehicles: createSelectSchema(schema.vehicles).extend({
+  vehicles: createRowSchema(schema.vehicles, {
     createdAt: timestamp,
     updatedAt: timestamp,
     odometerAt: timestamp.nullable(),
     archivedAt: timestamp.nullable(),
     coverPhoto: storedImageSchema.nullable(),
   }),
-  inspections: createSelectSchema(schema.inspections).extend({
+  inspections: createRowSchema(schema.inspections, {
     createdAt: timestamp,
     completedAt: timestamp.nullable(),
     skippedChecks: z.array(z.enum(INSPECTION_STEP_TYPES)),
   }),
-  checklistAnswers: createSelectSchema(schema.checklistAnswers).extend({
+  checklistAnswers: createRowSchema(schema.checklistAnswers, {
     answeredAt: timestamp,
     photo: storedImageSchema.nullable(),
   }),
-  tireSets: createSelectSchema(schema.tireSets),
-  tires: createSelectSchema(schema.tires).extend({
+  tireSets: createRowSchema(schema.tireSets),
+  tires: createRowSchema(schema.tires, {
     manufactureYear: z.int().min(1900).max(9999),
     manufactureWeek: z.int().min(1).max(53),
   }),
-  tireChanges: createSelectSchema(schema.tireChanges).extend({
+  tireChanges: createRowSchema(schema.tireChanges, {
     action: tireChangeActionSchema,
     changedAt: timestamp,
   }),
-  defectResolutions: createSelectSchema(schema.defectResolutions).extend({
+  defectResolutions: createRowSchema(schema.defectResolutions, {
     subject: defectSubjectSchema,
     resolvedAt: timestamp,
   }),
-  defectNotes: createSelectSchema(schema.defectNotes).extend({ subject: defectSubjectSchema }),
-  reports: createSelectSchema(schema.reports).extend({ createdAt: timestamp }),
-  media: createSelectSchema(schema.media)
-    .extend({
-      capturedAt: timestamp,
-      guideFrame: boxSchema.nullable(),
-      width: z.int().positive().nullable(),
-      height: z.int().positive().nullable(),
-      // Any other URI could make the report screen send a network request.
-      spectrogramUri: z.string().startsWith('data:image/png;base64,').nullable(),
-      soundProfile: soundProfileSchema.nullable(),
-    })
-    .refine(isCompleteMedia),
-  engineFindings: createSelectSchema(schema.engineFindings).extend({
+  defectNotes: createRowSchema(schema.defectNotes, { subject: defectSubjectSchema }),
+  reports: createRowSchema(schema.reports, { createdAt: timestamp }),
+  media: createRowSchema(schema.media, {
+    capturedAt: timestamp,
+    guideFrame: boxSchema.nullable(),
+    width: z.int().positive().nullable(),
+    height: z.int().positive().nullable(),
+    // Any other URI could make the report screen send a network request.
+    spectrogramUri: z.string().startsWith('data:image/png;base64,').nullable(),
+    soundProfile: soundProfileSchema.nullable(),
+  }).refine(isCompleteMedia),
+  engineFindings: createRowSchema(schema.engineFindings, {
     probability: z.number().min(0).max(1),
   }),
-  paintFindings: createSelectSchema(schema.paintFindings).extend({ box: boxSchema }),
-  tireReadings: createSelectSchema(schema.tireReadings)
-    .extend({
-      measuredAt: timestamp,
-      minMm: z.number().min(0),
-      coinMarks: coinMarksSchema.nullable(),
-      photoEstimate: photoMeasurementSchema.nullable(),
-    })
-    .refine(isCompleteReading),
+  paintFindings: createRowSchema(schema.paintFindings, { box: boxSchema }),
+  tireReadings: createRowSchema(schema.tireReadings, {
+    measuredAt: timestamp,
+    minMm: z.number().min(0),
+    coinMarks: coinMarksSchema.nullable(),
+    photoEstimate: photoMeasurementSchema.nullable(),
+  }).refine(isCompleteReading),
 };

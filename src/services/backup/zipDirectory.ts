@@ -1,28 +1,35 @@
 /*
  * fflate reads a central directory only from an archive in memory. Its streaming reader verifies no
- * CRC, and ends an entry at any bytes that resemble a signature. Offsets follow PKWARE's APPNOTE.
+ * CRC, and ends an entry at any bytes that resemble a signature.
  */
 import { strFromU8 } from 'fflate';
 
 import { CodedError } from '@/domain/common/errors';
 
 import type { FileReader } from '../services';
+import {
+  CENTRAL_HEADER,
+  ENCRYPTED_FLAG,
+  END_RECORD,
+  EXTRA_FIELD_HEADER,
+  LOCAL_HEADER,
+  MAX_COMMENT_LENGTH,
+  SIGNATURE_OFFSET,
+  SIGNATURE_PREFIX,
+  STORED_METHOD,
+  ZIP64_END_RECORD,
+  ZIP64_FIELD_ID,
+  ZIP64_LOCATOR,
+  ZIP64_MARKER,
+  ZIP64_VALUE_LENGTH,
+  type RecordLayout,
+} from './zipRecords';
 import { yieldAfterTimeSlice } from '../storage/timeSlice';
-
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
-const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 };
-const END_RECORD = { signature: 0x06054b50, length: 22 };
-const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
-const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
-
-const MAX_COMMENT_LENGTH = 0xffff;
-/** A 32-bit field with this value has its 64-bit value in a ZIP64 record. */
-const ZIP64_MARKER = 0xffffffff;
-const ZIP64_FIELD_ID = 1;
 
 export interface ZipEntry {
   name: string;
   isCompressed: boolean;
+  isEncrypted: boolean;
   crc: number;
   sizeBytes: number;
   compressedSizeBytes: number;
@@ -41,9 +48,12 @@ async function readFields(reader: FileReader, offset: number, length: number) {
 
 type Fields = Awaited<ReturnType<typeof readFields>>;
 
-async function readRecord(reader: FileReader, offset: number, layout: typeof LOCAL_HEADER) {
+async function readRecord(reader: FileReader, offset: number, layout: RecordLayout) {
   const record = await readFields(reader, offset, layout.length);
-  if (record.bytes.length < layout.length || record.getUint32(0) !== layout.signature) {
+  if (
+    record.bytes.length < layout.length ||
+    record.getUint32(SIGNATURE_OFFSET) !== layout.signature
+  ) {
     throw new CodedError('BACKUP_DAMAGED', `no ZIP record at offset ${offset}`);
   }
   return record;
@@ -55,7 +65,9 @@ async function findEndRecordOffset(reader: FileReader): Promise<number> {
   for (let index = tail.bytes.length - END_RECORD.length; index >= 0; index--) {
     if (tail.getUint32(index) === END_RECORD.signature) return tailOffset + index;
   }
-  const isTruncated = 'PK'.startsWith(strFromU8(await reader.read(0, 2), true));
+  const isTruncated = SIGNATURE_PREFIX.startsWith(
+    await readAsciiText(reader, 0, SIGNATURE_PREFIX.length),
+  );
   throw new CodedError(isTruncated ? 'BACKUP_DAMAGED' : 'BACKUP_FOREIGN', 'no ZIP end record');
 }
 
@@ -63,26 +75,30 @@ async function locateDirectory(reader: FileReader) {
   const endOffset = await findEndRecordOffset(reader);
   const locatorOffset = Math.max(0, endOffset - ZIP64_LOCATOR.length);
   const locator = await readFields(reader, locatorOffset, ZIP64_LOCATOR.length);
-  if (locator.getUint32(0) === ZIP64_LOCATOR.signature) {
-    const zip64EndOffset = locator.getUint64(8);
+  if (locator.getUint32(SIGNATURE_OFFSET) === ZIP64_LOCATOR.signature) {
+    const zip64EndOffset = locator.getUint64(ZIP64_LOCATOR.offsets.endRecordOffset);
     const zip64End = await readRecord(reader, zip64EndOffset, ZIP64_END_RECORD);
-    return { startOffset: zip64End.getUint64(48), endOffset: zip64EndOffset };
+    return {
+      startOffset: zip64End.getUint64(ZIP64_END_RECORD.offsets.directoryOffset),
+      endOffset: zip64EndOffset,
+    };
   }
   const end = await readRecord(reader, endOffset, END_RECORD);
-  return { startOffset: end.getUint32(16), endOffset };
+  return { startOffset: end.getUint32(END_RECORD.offsets.directoryOffset), endOffset };
 }
 
 /** Reads one character per byte. Every name that the app writes is ASCII. */
-async function readName(reader: FileReader, offset: number, length: number): Promise<string> {
+async function readAsciiText(reader: FileReader, offset: number, length: number): Promise<string> {
   return strFromU8(await reader.read(offset, length), true);
 }
 
 /** No CRC covers a name, and a corrupt one would pass for a file that was missing at export. */
 async function findContentOffset(reader: FileReader, headerOffset: number, expectedName: string) {
   const { getUint16 } = await readRecord(reader, headerOffset, LOCAL_HEADER);
-  const [nameLength, extraLength] = [26, 28].map(getUint16);
+  const nameLength = getUint16(LOCAL_HEADER.offsets.nameLength);
+  const extraLength = getUint16(LOCAL_HEADER.offsets.extraLength);
   const nameOffset = headerOffset + LOCAL_HEADER.length;
-  if ((await readName(reader, nameOffset, nameLength)) !== expectedName) {
+  if ((await readAsciiText(reader, nameOffset, nameLength)) !== expectedName) {
     throw new CodedError('BACKUP_DAMAGED', `the local header of ${expectedName} has another name`);
   }
   return nameOffset + nameLength + extraLength;
@@ -90,31 +106,49 @@ async function findContentOffset(reader: FileReader, headerOffset: number, expec
 
 /** Returns the values of the ZIP64 field among `extraFields`, or none when it is absent. */
 function getZip64Values({ bytes, getUint16, getUint64 }: Fields): number[] {
-  for (let offset = 4; offset <= bytes.length; offset += 4 + getUint16(offset - 2)) {
-    if (getUint16(offset - 4) !== ZIP64_FIELD_ID) continue;
-    const length = Math.floor(Math.min(getUint16(offset - 2), bytes.length - offset) / 8);
-    return Array.from({ length }, (_, index) => getUint64(offset + 8 * index));
+  let offset = 0;
+  while (offset + EXTRA_FIELD_HEADER.length <= bytes.length) {
+    const dataOffset = offset + EXTRA_FIELD_HEADER.length;
+    const dataLength = getUint16(offset + EXTRA_FIELD_HEADER.offsets.dataLength);
+    if (getUint16(offset + EXTRA_FIELD_HEADER.offsets.id) === ZIP64_FIELD_ID) {
+      const length = Math.floor(
+        Math.min(dataLength, bytes.length - dataOffset) / ZIP64_VALUE_LENGTH,
+      );
+      return Array.from({ length }, (_, index) =>
+        getUint64(dataOffset + ZIP64_VALUE_LENGTH * index),
+      );
+    }
+    offset = dataOffset + dataLength;
   }
   return [];
 }
 
 async function readCentralHeader(reader: FileReader, offset: number) {
   const { getUint16, getUint32 } = await readRecord(reader, offset, CENTRAL_HEADER);
-  const [nameLength, extraLength, commentLength] = [28, 30, 32].map(getUint16);
+  const { offsets } = CENTRAL_HEADER;
+  const nameLength = getUint16(offsets.nameLength);
+  const extraLength = getUint16(offsets.extraLength);
+  const commentLength = getUint16(offsets.commentLength);
   const nameOffset = offset + CENTRAL_HEADER.length;
-  const name = await readName(reader, nameOffset, nameLength);
+  const name = await readAsciiText(reader, nameOffset, nameLength);
   const zip64Values = getZip64Values(
     await readFields(reader, nameOffset + nameLength, extraLength),
   );
-  const [sizeBytes, compressedSizeBytes, headerOffset] = [24, 20, 42]
+  // The ZIP64 values are in this order.
+  const [sizeBytes, compressedSizeBytes, headerOffset] = [
+    offsets.size,
+    offsets.compressedSize,
+    offsets.localHeaderOffset,
+  ]
     .map(getUint32)
     .map((value) => (value === ZIP64_MARKER ? (zip64Values.shift() ?? value) : value));
 
   const entry: ZipEntry = {
     // Windows PowerShell separates directories with backslashes.
     name: name.replace(/\\/g, '/'),
-    isCompressed: getUint16(10) !== 0,
-    crc: getUint32(16),
+    isCompressed: getUint16(offsets.compressionMethod) !== STORED_METHOD,
+    isEncrypted: (getUint16(offsets.flags) & ENCRYPTED_FLAG) !== 0,
+    crc: getUint32(offsets.crc),
     sizeBytes,
     compressedSizeBytes,
     contentOffset: await findContentOffset(reader, headerOffset, name),

@@ -7,7 +7,8 @@ export interface SqliteConnection {
 }
 
 export interface DatabaseServices {
-  openSqliteConnection: () => Promise<SqliteConnection>;
+  /** Opens or creates `fileName` in the `SQLite` subdirectory of the document directory. */
+  openSqliteConnection: (fileName: string) => Promise<SqliteConnection>;
   /** Opens an empty database that exists only until it is closed. */
   openScratchConnection: () => Promise<SqliteConnection>;
 }

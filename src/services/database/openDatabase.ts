@@ -10,6 +10,8 @@ import type { SqliteConnection, SqlValue } from './connection';
 import { logRejection } from '../diagnostics/errorLog';
 import migrations from './migrations/migrations';
 
+export const MIGRATIONS_TABLE = '__drizzle_migrations';
+
 export type Session = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 type Operation<Result> = (session: Session) => Promise<Result>;
 
@@ -67,17 +69,29 @@ export async function migrateDatabase(
   });
 }
 
-/** Migrates the database behind `connection`. On failure it closes `connection` and deletes nothing. */
-export async function openDatabase(connection: SqliteConnection): Promise<Database> {
-  try {
-    // This precedes the migration, which frees the pages of the tables that it rebuilds.
-    await connection.query('PRAGMA secure_delete = ON', []);
-    await migrateDatabase(connection);
-    await connection.query('PRAGMA foreign_keys = ON', []);
-  } catch (error) {
-    await connection.close();
-    throw error;
+/** Drizzle's migrator accepts a database that has later migrations than its own. */
+async function assertKnownFormat(connection: SqliteConnection): Promise<void> {
+  const tables = await connection.query('SELECT 1 FROM sqlite_master WHERE name = ?', [
+    MIGRATIONS_TABLE,
+  ]);
+  if (tables.length === 0) return;
+  const [[formatVersion]] = await connection.query(`SELECT count(*) FROM ${MIGRATIONS_TABLE}`, []);
+  const maxVersion = migrations.journal.entries.length;
+  if (Number(formatVersion) > maxVersion) {
+    throw new CodedError(
+      'DATABASE_NEWER_VERSION',
+      `format must be at most ${maxVersion}, received ${formatVersion}`,
+    );
   }
+}
+
+/** Migrates the database behind `connection`. A failure changes nothing. */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  await assertKnownFormat(connection);
+  // This precedes the migration, which frees the pages of the tables that it rebuilds.
+  await connection.query('PRAGMA secure_delete = ON', []);
+  await migrateDatabase(connection);
+  await connection.query('PRAGMA foreign_keys = ON', []);
 
   const session = createSession(connection);
   const enqueue = pLimit(1);

@@ -2,8 +2,6 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqliteConnection, SqlValue } from '../database/connection';
 
-const DATABASE_NAME = 'tappet.db';
-
 function createConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     async query(sql, parameters) {
@@ -20,8 +18,8 @@ function createConnection(database: SQLiteDatabase): SqliteConnection {
   };
 }
 
-export async function openSqliteConnection(): Promise<SqliteConnection> {
-  return createConnection(await openDatabaseAsync(DATABASE_NAME));
+export async function openSqliteConnection(fileName: string): Promise<SqliteConnection> {
+  return createConnection(await openDatabaseAsync(fileName));
 }
 
 export async function openScratchConnection(): Promise<SqliteConnection> {

@@ -1,6 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context';
+import { deleteUnusedDatabases } from './databaseFiles';
+import { allowEmptyGarage } from './emptyGarage';
 import { deleteMediaFiles, listMediaFiles } from './mediaFiles';
 import { selectAttachedImages } from './mediaPaths';
 import { deletePreferences } from './preferences';
@@ -69,6 +71,7 @@ export async function deleteVehicle(context: ServiceContext, vehicleId: string):
     notificationIds: [getReminderId(vehicleId), ...tireReports.map(({ id }) => getTireAlertId(id))],
     async deleteRows(session) {
       const images = await selectAttachedImages(session, vehicleId);
+      await allowEmptyGarage(session);
       await session.delete(vehicles).where(eq(vehicles.id, vehicleId));
       return images;
     },
@@ -81,7 +84,11 @@ export async function deleteAllData(context: ServiceContext): Promise<void> {
   await enqueueNotificationChange(async () => {
     await notificationScheduler.cancelAll();
     await fileStorage.clearCache();
-    await database.write((session) => session.delete(vehicles));
+    await deleteUnusedDatabases(context);
+    await database.write(async (session) => {
+      await allowEmptyGarage(session);
+      await session.delete(vehicles);
+    });
   });
   for (const { localUri } of await listMediaFiles(fileStorage)) {
     await fileStorage.deleteFile(fileStorage.getDocumentUri(localUri));

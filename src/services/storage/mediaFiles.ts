@@ -18,6 +18,10 @@ export function isMediaPath(path: string): boolean {
   return MEDIA_PATH_PATTERN.test(path);
 }
 
+export function collectPaths(files: readonly { localUri: string }[]): Set<string> {
+  return new Set(files.map((file) => file.localUri));
+}
+
 /** Lists the files in the media directory, except those at `excludedPaths`. */
 export async function listMediaFiles(
   fileStorage: FileStorage,

@@ -1,62 +1,81 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Draft } from '@/domain/capture/draft';
+import { CodedError } from '@/domain/common/errors';
 
 import type { AppResources } from '../context';
-import { deleteMediaFiles, listMediaFiles } from './mediaFiles';
+import { isEmptyGarageAllowed } from './emptyGarage';
+import { collectPaths, deleteMediaFiles, listMediaFiles } from './mediaFiles';
 import { selectMediaPaths } from './mediaPaths';
-import { loadDrafts, saveDrafts } from './preferences';
+import {
+  loadRetainedPaths,
+  readStoredDrafts,
+  retainMediaFiles,
+  retainUnreadableDrafts,
+  saveDrafts,
+} from './preferences';
 import type { Session } from '../database/openDatabase';
 import { reports, vehicles } from '../database/schema';
-import { logRejection } from '../diagnostics/errorLog';
+import { logError, logRejection } from '../diagnostics/errorLog';
 
-function collectPaths(files: readonly { localUri: string }[]): Set<string> {
-  return new Set(files.map((file) => file.localUri));
-}
+export const INTERRUPTED_COLUMNS = { status: 'failed', errorCode: 'INTERRUPTED' } as const;
 
-/** Marks the `analysing` reports as failed: those among `reportIds`, or else all of them. */
-export async function failInterruptedReports(session: Session, reportIds?: string[]) {
+/** `updatedAt` stays: this is no edit, and must not outrank a finished analysis in a backup. */
+async function failInterruptedReports(session: Session): Promise<void> {
   await session
     .update(reports)
-    .set({ status: 'failed', errorCode: 'INTERRUPTED' })
-    .where(and(eq(reports.status, 'analysing'), reportIds && inArray(reports.id, reportIds)));
+    .set({ ...INTERRUPTED_COLUMNS, updatedAt: reports.updatedAt })
+    .where(eq(reports.status, 'analysing'));
+}
+
+export function listDraftSequences({ photos, measurements }: Draft): number[] {
+  return [...photos, ...measurements].map((item) => item.sequence);
 }
 
 /**
  * Repairs what a termination can leave behind, and resolves to the drafts that are still valid.
- * Runs at launch, before any capture can write a file.
+ * Runs at launch, before any capture can write a file. Rejects with `DATABASE_EMPTY`.
  */
 export async function recoverStorage(resources: AppResources): Promise<Draft[]> {
-  const { database, fileStorage, keyValueStorage } = resources;
+  const { database, fileStorage, keyValueStorage, sequenceClock } = resources;
   // A full disk must not prevent the launch, because deleting reports is the way to free it.
-  await logRejection(
-    'fail interrupted reports',
-    database.write((session) => failInterruptedReports(session)),
-  );
-  const { vehicleRows, reportPaths } = await database.read(async (session) => ({
+  await logRejection('fail interrupted reports', database.write(failInterruptedReports));
+  const { vehicleRows, ownedPaths } = await database.read(async (session) => ({
     vehicleRows: await session.select({ id: vehicles.id }).from(vehicles),
-    reportPaths: await selectMediaPaths(session),
+    ownedPaths: await selectMediaPaths(session),
   }));
 
-  const unownedFiles = await listMediaFiles(fileStorage, reportPaths);
+  const unownedFiles = await listMediaFiles(fileStorage, ownedPaths);
+  const hasOnlyFiles = vehicleRows.length === 0 && unownedFiles.length > 0;
+  if (hasOnlyFiles && !(await database.read(isEmptyGarageAllowed))) {
+    throw new CodedError('DATABASE_EMPTY', `no vehicle owns ${unownedFiles.length} media files`);
+  }
+
   const unownedPaths = collectPaths(unownedFiles);
-  const drafts = (await loadDrafts(keyValueStorage))
+  const { drafts: storedDrafts, unreadableJson } = await readStoredDrafts(keyValueStorage);
+  const drafts = storedDrafts
     .filter((draft) => vehicleRows.some((vehicle) => vehicle.id === draft.vehicleId))
-    .filter((draft) => !draft.photos.some((photo) => reportPaths.has(photo.localUri)))
+    .filter((draft) => !draft.photos.some((photo) => ownedPaths.has(photo.localUri)))
     .map((draft) => ({
       ...draft,
       photos: draft.photos.filter((photo) => unownedPaths.has(photo.localUri)),
     }));
-  await logRejection('save drafts', saveDrafts(keyValueStorage, drafts));
-
-  for (const { sequence } of drafts.flatMap((draft) => [...draft.photos, ...draft.measurements])) {
-    resources.sequenceClock.advanceTo(sequence);
-  }
+  for (const sequence of drafts.flatMap(listDraftSequences)) sequenceClock.advanceTo(sequence);
 
   const draftPaths = collectPaths(drafts.flatMap((draft) => draft.photos));
+  const orphanFiles = unownedFiles.filter(({ localUri }) => !draftPaths.has(localUri));
+  if (unreadableJson !== null) {
+    logError('load drafts', new Error('a stored draft is invalid'));
+    // A failure here stops the launch, because the next save would erase the only record.
+    await retainMediaFiles(keyValueStorage, orphanFiles);
+    await retainUnreadableDrafts(keyValueStorage, unreadableJson);
+  }
+  await logRejection('save drafts', saveDrafts(keyValueStorage, drafts));
+
+  const retainedPaths = await loadRetainedPaths(keyValueStorage);
   await deleteMediaFiles(
     fileStorage,
-    unownedFiles.filter(({ localUri }) => !draftPaths.has(localUri)),
+    orphanFiles.filter(({ localUri }) => !retainedPaths.has(localUri)),
   );
   return drafts;
 }

@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 
 import { exportArchive } from '../../../../testing/backups';
 import { createTestContext } from '../../../../testing/createTestServices';
-import { addInspectedVehicle } from '../../../../testing/seedGarage';
+import { addCompleteVehicle } from '../../../../testing/seedGarage';
 import * as schema from '../../database/schema';
 import { exportBackup } from '../exportBackup';
 
@@ -11,7 +11,7 @@ let context;
 
 beforeEach(async () => {
   context = await createTestContext();
-  await addInspectedVehicle(context);
+  await addCompleteVehicle(context);
 });
 
 describe('exportBackup', () => {
@@ -19,6 +19,7 @@ describe('exportBackup', () => {
     const tablePaths = Object.keys(schema).map((tableName) => `tables/${tableName}.jsonl`);
     const expectedPaths = [
       'manifest.json',
+      'drafts.jsonl',
       ...tablePaths,
       ...context.fileStorage.listDocumentPaths(),
     ];
@@ -54,6 +55,13 @@ describe('exportBackup', () => {
     expect(fractions[0]).toBeLessThan(0.5);
     expect(fractions).toEqual([...fractions].sort());
     expect(fractions.at(-1)).toBe(1);
+  });
+
+  it('leaves no file when it is cancelled', async () => {
+    const controller = new AbortController();
+    const control = { onProgress: () => controller.abort(), signal: controller.signal };
+    await expect(exportBackup(context, control)).rejects.toMatchObject({ code: 'CANCELLED' });
+    expect(context.fileStorage.listCachePaths()).toEqual([]);
   });
 
   it('rejects and leaves no partial file when the media exceeds free storage', async () => {

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import { strToU8, zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 
 import {
   exportArchive,
@@ -78,6 +79,20 @@ describe('restoreBackup', () => {
     ["another app's manifest", () => zipSync({ 'manifest.json': strToU8('{"version":7}') })],
   ])('rejects %s as foreign', async (_description, createBytes) => {
     await expectRejectionWithoutChange(createBytes(), 'BACKUP_FOREIGN');
+  });
+
+  // The fixture is the format 1 backup without its media, zipped again by `zip -r -P secret`.
+  it('rejects a password-protected ZIP file as encrypted', async () => {
+    const bytes = readFileSync('testing/fixtures/encrypted-backup.zip');
+    await expectRejectionWithoutChange(bytes, 'BACKUP_ENCRYPTED');
+  });
+
+  it('rejects a cover photo outside the media directory', async () => {
+    const coverPhoto = { id: 'a', localUri: 'SQLite/tappet.db', width: 1, height: 1 };
+    await expectRejectionWithoutChange(
+      replaceColumns(archive, 'vehicles', { coverPhoto }),
+      'BACKUP_UNSAFE_ENTRY',
+    );
   });
 
   it('rejects a newer version', async () => {

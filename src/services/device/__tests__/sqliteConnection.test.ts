@@ -11,7 +11,7 @@ async function openConnection() {
   };
   jest.mocked(openDatabaseAsync).mockClear();
   jest.mocked(openDatabaseAsync).mockResolvedValue({ prepareAsync: async () => statement });
-  return { statement, connection: await openSqliteConnection() };
+  return { statement, connection: await openSqliteConnection('tappet.db') };
 }
 
 it('returns rows as arrays, which keep columns of the same name apart', async () => {

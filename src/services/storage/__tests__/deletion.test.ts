@@ -7,7 +7,7 @@ import {
   createCapture,
   getDefaultRecording,
 } from '../../../../testing/seed';
-import { addInspectedVehicle } from '../../../../testing/seedGarage';
+import { addCompleteVehicle } from '../../../../testing/seedGarage';
 import { EMPTY_SNAPSHOT, takeStorageSnapshot } from '../../../../testing/storageSnapshot';
 import { analyzeReport } from '../../capture/analyzeReport';
 import { saveCapture } from '../../capture/saveCapture';
@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 async function addVehicleWithNotifications() {
-  const { vehicleId, tireReportId: reportId } = await addInspectedVehicle(context);
+  const { vehicleId, tireReportId: reportId } = await addCompleteVehicle(context);
   await updateNotifications(context);
   return { vehicleId, reportId };
 }
@@ -67,7 +67,7 @@ describe.each(DELETIONS)('%s', (_name, runDeletion) => {
 
 describe('deleteReport', () => {
   it('removes its rows and files, and no others', async () => {
-    const { vehicleId } = await addInspectedVehicle(context);
+    const { vehicleId } = await addCompleteVehicle(context);
     const expected = await takeStorageSnapshot(context);
     await deleteReport(
       context,
@@ -85,9 +85,9 @@ describe('deleteReport', () => {
 
 describe('deleteVehicle', () => {
   it('removes its rows and files, and no others', async () => {
-    await addInspectedVehicle(context);
+    await addCompleteVehicle(context);
     const expected = await takeStorageSnapshot(context);
-    await deleteVehicle(context, (await addInspectedVehicle(context)).vehicleId);
+    await deleteVehicle(context, (await addCompleteVehicle(context)).vehicleId);
     expect(await takeStorageSnapshot(context)).toEqual(expected);
   });
 

@@ -8,12 +8,14 @@ import { listVehicleOverviews } from '../../condition/overviews';
 import { loadDrafts, loadSettings } from '../preferences';
 
 /** Users' phones hold these formats, so the files are never regenerated. */
-function readFixture(fileName) {
-  return readFileSync(`testing/fixtures/format-1/${fileName}`);
+function readFixture(fileName, formatVersion = 1) {
+  return readFileSync(`testing/fixtures/format-${formatVersion}/${fileName}`);
 }
 
-function openDatabaseFixture() {
-  return createTestContext(createTestServices({ databaseFile: readFixture('tappet.db') }));
+function openDatabaseFixture(formatVersion = 1) {
+  return createTestContext(
+    createTestServices({ databaseFile: readFixture('tappet.db', formatVersion) }),
+  );
 }
 
 describe('format 1', () => {
@@ -104,5 +106,56 @@ describe('format 1', () => {
         pendingImport: { type: 'tire', tirePosition: 'RL', innerSide: 'right' },
       },
     ]);
+  });
+});
+
+describe('format 2', () => {
+  const keyValueStorage = { getItem: async (key) => readFixture(`${key}.json`, 2).toString() };
+  const storedDrafts = JSON.parse(readFixture('drafts.json', 2));
+
+  it('opens the database with its vehicle and open defects', async () => {
+    const [{ vehicle, condition }] = await listVehicleOverviews(await openDatabaseFixture(2));
+    expect(vehicle).toMatchObject({ nickname: '小蓝 "Blue" 🚗', askingPrice: 8999.5 });
+    expect(condition.defects.map(({ subject }) => subject)).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ type: 'tire', cause: 'depth' }),
+        expect.objectContaining({ type: 'paint', kind: 'dent' }),
+      ]),
+    );
+  });
+
+  it('loads every setting', async () => {
+    expect(await loadSettings(keyValueStorage, 'en')).toMatchObject(
+      JSON.parse(readFixture('settings.json', 2)),
+    );
+  });
+
+  it('loads every field of the drafts', async () => {
+    expect(await loadDrafts(keyValueStorage)).toMatchObject(storedDrafts);
+  });
+
+  describe('backup.zip', () => {
+    let context;
+
+    beforeAll(async () => {
+      context = await createTestContext();
+      await restoreArchive(context, readFixture('backup.zip', 2));
+    });
+
+    it('restores the rows of the database', async () => {
+      expect((await takeStorageSnapshot(context)).rows).toEqual(
+        (await takeStorageSnapshot(await openDatabaseFixture(2))).rows,
+      );
+    });
+
+    it('restores the drafts, without the import that was pending', async () => {
+      expect(await loadDrafts(context.keyValueStorage)).toMatchObject(
+        storedDrafts.map((draft) => ({ ...draft, pendingImport: null })),
+      );
+    });
+
+    it('restores the 8 files of its rows and drafts', () => {
+      expect(context.fileStorage.listDocumentPaths()).toHaveLength(8);
+    });
   });
 });
