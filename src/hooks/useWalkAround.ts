@@ -7,6 +7,7 @@ import {
   findNextPanel,
   findRejectedShot,
   listAreaShots,
+  listCoveringShots,
   type Shot,
 } from '@/domain/capture/walkAround';
 import { isSameArea, PANEL_AREAS, type BodyArea } from '@/domain/paint/bodyAreas';
@@ -62,6 +63,7 @@ export function useWalkAround(draft: Draft, shots: readonly Shot[], initialArea?
     area,
     isGuided,
     nextPanel,
+    isAreaCovered: listCoveringShots(shots, area).length > 0,
     isRetaking: retakenShot !== undefined,
     replacedPhotoId: replacedShot?.photo.id ?? null,
     remainingCount: replacedShot ? 1 : countFreeSlots(shots, area),

@@ -22,8 +22,9 @@ export function describeShot(localizer: Localizer, shot: Shot): StatusText {
     case 'rejected':
       return { text: t(`errors.${result.errorCode}.title`), tone: 'attention' };
     case 'analyzed':
-      if (result.findings.length > 0)
+      if (result.findings.length > 0) {
         return { text: describeKinds(localizer, result.findings), tone };
+      }
       if (result.suggestions.length > 0) return { text: t('walkAround.results.suggestion'), tone };
       return { text: t(`walkAround.results.${photo.qualityIssue ?? 'clean'}`), tone };
   }

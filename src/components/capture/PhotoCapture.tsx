@@ -85,8 +85,8 @@ export function PhotoCapture(props: PhotoCaptureProps) {
   }
 
   function saveOdometerText(text: string) {
-    if (text !== draft.odometerText)
-      dispatch(draftActions.odometerTextChanged({ key: draft, text }));
+    if (text === draft.odometerText) return;
+    dispatch(draftActions.odometerTextChanged({ key: draft, text }));
   }
 
   const cameraNotice = camera.problem && (

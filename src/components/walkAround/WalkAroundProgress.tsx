@@ -1,11 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import {
-  findFeaturedShot,
-  listCoveredPanels,
-  listCoveringShots,
-  type Shot,
-} from '@/domain/capture/walkAround';
+import { findFeaturedShot, listCoveredPanels, type Shot } from '@/domain/capture/walkAround';
 import { PANEL_AREAS } from '@/domain/paint/bodyAreas';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowClass } from '@/hooks/useLayout';
@@ -67,10 +62,10 @@ export function WalkAroundProgress({
 
   function describeNextStep(): string {
     if (!walk.isGuided) return t('walkAround.staysOnArea');
-    if (walk.nextPanel)
+    if (walk.nextPanel) {
       return t('walkAround.next', { area: describeArea(localizer, walk.nextPanel) });
-    const isCovered = listCoveringShots(shots, walk.area).length > 0;
-    return t(isCovered ? 'walkAround.finished' : 'walkAround.lastPanel');
+    }
+    return t(walk.isAreaCovered ? 'walkAround.finished' : 'walkAround.lastPanel');
   }
 
   return (

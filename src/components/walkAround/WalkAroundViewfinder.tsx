@@ -15,6 +15,7 @@ import { ShotStrip } from './ShotStrip';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Layout';
 import { OverlayLabel } from '../common/OverlayLabel';
+import { StoredPhoto } from '../common/StoredPhoto';
 
 interface WalkAroundViewfinderProps {
   walk: WalkAround;
@@ -34,11 +35,13 @@ export function WalkAroundViewfinder(props: WalkAroundViewfinderProps) {
   const strip = <ShotStrip shots={areaShots} onOpenShot={onOpenShot} />;
 
   if (cameraNotice) {
+    const importedPhoto = areaShots.at(-1)?.photo;
+    if (!importedPhoto) return cameraNotice;
     return (
-      <>
-        {cameraNotice}
-        {areaShots.length > 0 && <Row style={styles.importedShots}>{strip}</Row>}
-      </>
+      <Column fill justify="flex-end" style={styles.overlays}>
+        <StoredPhoto photo={importedPhoto} />
+        <Row>{strip}</Row>
+      </Column>
     );
   }
 
@@ -65,8 +68,7 @@ export function WalkAroundViewfinder(props: WalkAroundViewfinderProps) {
           {strip}
           {canAddCloseUp && areaShots.length === 0 && (
             <Button
-              label={t('walkAround.closeUp')}
-              aria-label={joinDetails(t('walkAround.closeUp'), describeArea(localizer, lastPhoto))}
+              label={joinDetails(t('walkAround.closeUp'), describeArea(localizer, lastPhoto))}
               icon="add"
               variant="overlay"
               size="small"
@@ -81,5 +83,4 @@ export function WalkAroundViewfinder(props: WalkAroundViewfinderProps) {
 
 const styles = StyleSheet.create({
   overlays: { padding: spacing.lg },
-  importedShots: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

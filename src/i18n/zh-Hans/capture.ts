@@ -59,7 +59,7 @@ export const captureStrings: Translation<typeof english> = {
   walkAround: {
     framing: {
       front: '让前保险杠充满画面',
-      hood: '让引擎盖充满画面',
+      hood: '让机盖充满画面',
       frontFender: '对准前轮周围的翼子板',
       frontDoor: '让车门充满画面',
       rearDoor: '让车门充满画面',
@@ -69,7 +69,7 @@ export const captureStrings: Translation<typeof english> = {
       side: '后退几步，拍下整个侧面',
       closeUp: '拍特写请靠近到约 30 厘米',
     },
-    tip: '漆面干净干燥，在阴凉处距离约 1 米拍摄',
+    tip: '漆面干净干燥，在阴凉处距离约\u00a01\u00a0米拍摄',
     progress: '已拍 {{coveredCount}}/{{totalCount}} 个部位',
     next: '下一个：{{area}}',
     lastPanel: '这是最后一个',
@@ -78,6 +78,8 @@ export const captureStrings: Translation<typeof english> = {
     staysOnArea: '可拍摄一张或多张',
     skip: '跳过',
     skipPanel: '跳过该部位',
+    advance: '下一个',
+    advancePanel: '下一个部位',
     choosePanel: '选择部位',
     closeUp: '补特写',
     addCloseUp: '补拍特写',

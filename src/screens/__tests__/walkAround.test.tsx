@@ -19,8 +19,9 @@ beforeEach(async () => {
 });
 
 async function startWalkAround(...results) {
-  if (results.length > 0)
+  if (results.length > 0) {
     context.modelRuntime.setOutputs('paint', ...results.map(createPaintOutput));
+  }
   await renderAppAt(context, { vehicleId });
   await pressButton('Check paint');
 }

@@ -80,8 +80,8 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
           walk.isGuided
             ? {
                 icon: 'play-skip-forward-outline',
-                caption: t('walkAround.skip'),
-                label: t('walkAround.skipPanel'),
+                caption: t(walk.isAreaCovered ? 'walkAround.advance' : 'walkAround.skip'),
+                label: t(walk.isAreaCovered ? 'walkAround.advancePanel' : 'walkAround.skipPanel'),
                 disabled: !walk.nextPanel,
                 locksTaps: true,
                 onPress: walk.skipPanel,
