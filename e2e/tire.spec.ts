@@ -128,7 +128,7 @@ test('tire change: new tires read as not checked', async ({ app }) => {
   await saveChange(app, '60000');
   await app.goBack();
 
-  await expect(app.getButton('Check tires · Not checked')).toBeVisible();
+  await expect(app.getHeading('Not checked yet')).toBeVisible();
 });
 
 test('tire set: a swap recorded after two winter checks leaves the summer tires at 2 mm', async ({
@@ -204,6 +204,7 @@ test('a retake stays on its tire, and leaves the unsafe one as it is', async ({ 
   await app.startCheck('tire');
   for (let shotCount = 1; shotCount <= 4; shotCount++) await app.tapButton('Take photo');
   await app.analyzePhotos('tire', 4);
+  await app.waitForReport();
   await app.tapButton('Retake');
   await app.tapButton('Take photo');
   await app.tapButton('Take photo');

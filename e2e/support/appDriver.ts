@@ -146,13 +146,16 @@ export class AppDriver {
     await expect(this.getButton(this.t('sharing.title'))).toBeVisible();
   }
 
-  /** Goes from Vehicle Detail to a complete tire report. */
+  /** Goes from Vehicle Detail to a complete tire report, confirming an implausible `odometer`. */
   async runGaugeCheck(depthsByPosition: Partial<Record<TirePosition, string[]>>, odometer = '') {
     const entries = Object.entries(depthsByPosition) as [TirePosition, string[]][];
     await this.startCheck('tire');
     for (const [position, depths] of entries) await this.enterGaugeValues(position, depths);
     await this.getField(this.t('odometer.label')).fill(odometer);
     await this.analyzePhotos('tire', entries.length);
+    const confirmButton = this.getButton(this.t('odometer.useReading'));
+    await expect(confirmButton.or(this.getButton(this.t('sharing.title')))).toBeVisible();
+    if (await confirmButton.isVisible()) await confirmButton.click();
     await this.waitForReport();
   }
 

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { CheckType } from '@/domain/common/check';
@@ -92,7 +91,7 @@ export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
       )}
       {isChartVisible && chart.referenceLines && (
         <Column gap={spacing.xs}>
-          <Row wrap gap={spacing.cardGap} style={styles.legend}>
+          <Row wrap gap={spacing.cardGap} style={{ rowGap: spacing.xs }}>
             {chart.series.map(({ id, name, color, isDotted }) => (
               <LegendItem
                 key={id}
@@ -102,7 +101,7 @@ export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
               />
             ))}
           </Row>
-          <Row wrap gap={spacing.cardGap} style={styles.legend}>
+          <Row wrap gap={spacing.cardGap} style={{ rowGap: spacing.xs }}>
             {chart.referenceLines.map(({ name, color }) => (
               <LegendItem key={name} name={name} color={color} dashPattern="5 4" />
             ))}
@@ -118,7 +117,3 @@ export function TrendCard({ type, vehicleId, ...chart }: TrendCardProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs },
-});

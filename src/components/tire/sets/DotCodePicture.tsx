@@ -17,7 +17,7 @@ export function DotCodePicture() {
   return (
     <Figure label={t('tireSet.pictureLabel')}>
       <Row gap={0} justify="center">
-        <Svg width={100} height={88}>
+        <Svg width={100} height={88} style={styles.wheel}>
           <Circle
             cx={44}
             cy={44}
@@ -65,6 +65,7 @@ export function DotCodePicture() {
 }
 
 const styles = StyleSheet.create({
+  wheel: { flexShrink: 0 },
   example: {
     flexShrink: 1,
     padding: spacing.sm,
