@@ -43,7 +43,7 @@ export function usePlayback(localUri: string, volume = 1) {
     ...status,
     play: async () => (await getPlayback())?.play(),
     pause: async () => (await getPlayback())?.pause(),
-    async seekTo(positionS: number) {
+    seekTo: async (positionS: number) => {
       await (await getPlayback())?.seek(positionS);
       // A paused player need not report its new position.
       setStatus((current) => ({ ...current, positionS }));

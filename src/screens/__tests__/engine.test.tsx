@@ -150,7 +150,7 @@ describe('Engine Capture while recording', () => {
   });
 
   it('asks to let the engine settle well above idle', async () => {
-    await recordEngine(1500);
+    await recordEngine(1500, { durationS: 7 });
 
     expect(await screen.findByText('Let the engine settle')).toBeOnTheScreen();
   });
