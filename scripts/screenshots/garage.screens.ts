@@ -119,9 +119,11 @@ test('checklist and archive', async ({ app, page }) => {
   await app.chooseFiles(t('photoButtons.library'), getSamplePath('paint', 'scratch'));
   await app.getButton(t('photoButtons.remove')).waitFor();
   await app.chooseOption(`${t('checklistItems.rust')} · ${t('checklist.choices.fine')}`);
+  await app.getText(t('checklist.progress', { answeredCount: 2, totalCount: 12 })).waitFor();
   await captureScreen(page, 'checklist');
   await app.tapButton(t('checklist.finish'));
   await skipSteps(app, ['engine']);
+  await app.getButton(t('vehicle.startCheck.paint')).waitFor();
   await captureScreen(page, 'inspection-skipped-step');
   await app.tapRow(t('inspection.cancel'));
   await captureScreen(page, 'inspection-cancel');
@@ -129,6 +131,7 @@ test('checklist and archive', async ({ app, page }) => {
   await app.goBack();
 
   await app.tapRow(t('decisions.notBuying.title'));
+  await app.getButton(t('decisions.unarchived.title')).waitFor();
   await page.clock.setFixedTime(addDays(Date.now(), 180));
   await app.launchApp();
   await app.tapRow(t('garage.archive'));

@@ -58,13 +58,17 @@ export function PhotoButtons({ hasPhoto, onChange, children }: PhotoButtonsProps
     <>
       <Row wrap>
         {children}
-        <Button
-          label={t('photoButtons.camera')}
-          icon="camera-outline"
-          variant="glass"
-          size="small"
-          onPress={takePhoto}
-        />
+        {hasPhoto ? (
+          <IconButton label={t('photoButtons.retake')} icon="camera-outline" onPress={takePhoto} />
+        ) : (
+          <Button
+            label={t('photoButtons.camera')}
+            icon="camera-outline"
+            variant="glass"
+            size="small"
+            onPress={takePhoto}
+          />
+        )}
         <IconButton label={t('photoButtons.library')} icon="images-outline" onPress={pickPhoto} />
         {hasPhoto && (
           <IconButton

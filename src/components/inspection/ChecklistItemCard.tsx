@@ -63,30 +63,34 @@ interface ChecklistItemCardProps {
   answer: ChecklistAnswer | undefined;
 }
 
-/** Saves each choice at once. */
+/** Shows a choice at once and saves it. A failed save restores the previous choice. */
 export function ChecklistItemCard({ inspection, item, answer }: ChecklistItemCardProps) {
   const { t } = useTranslation();
   const [saveAnswer] = inspectionApi.useSaveChecklistAnswerMutation();
   const [deleteAnswer] = inspectionApi.useDeleteChecklistAnswerMutation();
-  const [isSkipped, setIsSkipped] = useState(inspection.skippedChecks.includes('checklist'));
+  const [choice, setChoice] = useState<Choice | null>(
+    answer?.outcome ?? (inspection.skippedChecks.includes('checklist') ? 'skip' : null),
+  );
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
   const key = { inspectionId: inspection.id, item };
   const name = t(`checklistItems.${item}`);
 
-  async function skipItem() {
-    if (answer) await deleteAnswer(key).unwrap();
-    setIsSkipped(true);
+  async function saveChoice(newChoice: Choice) {
+    setChoice(newChoice);
+    try {
+      if (newChoice === 'skip') await deleteAnswer(key).unwrap();
+      else
+        await saveAnswer({ ...key, vehicleId: inspection.vehicleId, outcome: newChoice }).unwrap();
+    } catch (error) {
+      setChoice(choice);
+      throw error;
+    }
     setIsConfirmingSkip(false);
   }
 
-  async function selectChoice(choice: Choice) {
-    if (choice !== 'skip') {
-      await saveAnswer({ ...key, vehicleId: inspection.vehicleId, outcome: choice }).unwrap();
-    } else if (answer?.note ?? answer?.photo) {
-      setIsConfirmingSkip(true);
-    } else {
-      await skipItem();
-    }
+  async function selectChoice(newChoice: Choice) {
+    if (newChoice === 'skip' && (answer?.note ?? answer?.photo)) setIsConfirmingSkip(true);
+    else await saveChoice(newChoice);
   }
 
   return (
@@ -97,11 +101,7 @@ export function ChecklistItemCard({ inspection, item, answer }: ChecklistItemCar
         </AppText>
         <Paragraph>{t(`checklist.hints.${item}`)}</Paragraph>
       </Column>
-      <ChoiceGroup
-        label={name}
-        value={answer?.outcome ?? (isSkipped ? 'skip' : null)}
-        onChange={selectChoice}
-      />
+      <ChoiceGroup label={name} value={choice} onChange={selectChoice} />
       {answer && <ChecklistEvidence answer={answer} />}
       {isConfirmingSkip && (
         <ConfirmSheet
@@ -109,7 +109,7 @@ export function ChecklistItemCard({ inspection, item, answer }: ChecklistItemCar
           title={t('checklist.skipTitle')}
           message={t('checklist.skipMessage')}
           confirmLabel={t('checklist.choices.skip')}
-          onConfirm={skipItem}
+          onConfirm={() => saveChoice('skip')}
           onCancel={() => setIsConfirmingSkip(false)}
         />
       )}

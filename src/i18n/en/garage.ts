@@ -77,7 +77,12 @@ export const garageStrings = {
     problemMessage: 'You entered {{entered}}, but the last reading was {{last}}.',
     useReading: 'Use this reading',
   },
-  photoButtons: { camera: 'Photo', library: 'Choose from library', remove: 'Remove photo' },
+  photoButtons: {
+    camera: 'Photo',
+    retake: 'Retake photo',
+    library: 'Choose from library',
+    remove: 'Remove photo',
+  },
   decisions: {
     bought: {
       title: 'I bought it',

@@ -77,7 +77,7 @@ export const garageStrings: Translation<typeof english> = {
     problemMessage: '本次填写的是 {{entered}}，而上次记录为 {{last}}。',
     useReading: '仍使用该里程',
   },
-  photoButtons: { camera: '拍照', library: '从相册选择', remove: '移除照片' },
+  photoButtons: { camera: '拍照', retake: '重拍照片', library: '从相册选择', remove: '移除照片' },
   decisions: {
     bought: {
       title: '我买下了',

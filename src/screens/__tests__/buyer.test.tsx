@@ -169,6 +169,15 @@ describe('Checklist', () => {
     expect(await listMediaFiles(context.fileStorage)).toEqual([{ localUri: photo.localUri }]);
   });
 
+  it('restores the previous choice when a save fails', async () => {
+    const { context } = await reportProblem();
+    await context.sqlite.query('PRAGMA query_only = ON');
+    await pressControl('radio', 'Wipers · Fine');
+
+    await screen.findByRole('alert');
+    expect(screen.getByRole('radio', { name: 'Wipers · Problem' })).toBeChecked();
+  });
+
   it('asks before Skip deletes a photo', async () => {
     await takePhoto((await reportProblem()).context);
     await pressControl('radio', 'Wipers · Skip');
