@@ -9,6 +9,7 @@ import {
   getInspectionDetail,
   getLatestInspection,
   getOdometerBeforeInspection,
+  skipInspectionStep,
   startInspection,
   updateInspection,
 } from '@/services/inspection/inspections';
@@ -24,6 +25,7 @@ export const inspectionApi = databaseApi.injectEndpoints({
       getInspectionDetail: defineQuery(getInspectionDetail),
       getOdometerBeforeInspection: defineQuery(getOdometerBeforeInspection),
       startInspection: defineMutation(startInspection),
+      skipInspectionStep: defineMutation(skipInspectionStep),
       updateInspection: defineMutation(updateInspection),
       correctInspectionOdometer: defineMutation(correctInspectionOdometer),
       cancelInspection: defineMutation(cancelInspection),

@@ -78,9 +78,11 @@ export function ChecklistItemCard({ inspection, item, answer }: ChecklistItemCar
   async function saveChoice(newChoice: Choice) {
     setChoice(newChoice);
     try {
-      if (newChoice === 'skip') await deleteAnswer(key).unwrap();
-      else
+      if (newChoice === 'skip') {
+        await deleteAnswer(key).unwrap();
+      } else {
         await saveAnswer({ ...key, vehicleId: inspection.vehicleId, outcome: newChoice }).unwrap();
+      }
     } catch (error) {
       setChoice(choice);
       throw error;

@@ -28,8 +28,7 @@ import { VehiclePicture } from '../garage/VehiclePicture';
 function StepButtons({ detail, step }: { detail: InspectionDetail; step: InspectionStep }) {
   const { t } = useLocalizer();
   const { isStepStarted, openStep } = useInspectionSteps(detail);
-  const [updateInspection] = inspectionApi.useUpdateInspectionMutation();
-  const { id, skippedChecks } = detail.inspection;
+  const [skipStep] = inspectionApi.useSkipInspectionStepMutation();
   const { type, report } = step;
   const startLabel = t(type === 'checklist' ? 'checklist.start' : `vehicle.startCheck.${type}`);
   return (
@@ -43,7 +42,7 @@ function StepButtons({ detail, step }: { detail: InspectionDetail; step: Inspect
         label={t('inspection.skip')}
         variant="outline"
         locksTaps
-        onPress={() => updateInspection({ id, skippedChecks: [...skippedChecks, type] }).unwrap()}
+        onPress={() => skipStep({ inspectionId: detail.inspection.id, type }).unwrap()}
       />
     </>
   );

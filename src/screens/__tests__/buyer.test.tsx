@@ -7,6 +7,7 @@ import { getVehicle, recordDecision } from '@/services/garage/vehicles';
 import {
   getInspectionDetail,
   getLatestInspection,
+  skipInspectionStep,
   startInspection,
   updateInspection,
 } from '@/services/inspection/inspections';
@@ -111,11 +112,12 @@ describe('Full inspection', () => {
   });
 
   it.each([
-    ['its progress', null],
-    ['its summary', 1],
-  ])('opens a skipped step from %s', async (_description, completedAt) => {
-    const { context, vehicleId, inspectionId: id } = await createInspectedVehicle();
-    await updateInspection(context, { id, skippedChecks: ['engine'], completedAt });
+    ['its progress', false],
+    ['its summary', true],
+  ])('opens a skipped step from %s', async (_description, isCompleted) => {
+    const { context, vehicleId, inspectionId } = await createInspectedVehicle();
+    await skipInspectionStep(context, { inspectionId, type: 'engine' });
+    if (isCompleted) await updateInspection(context, { id: inspectionId, completedAt: Date.now() });
     await renderAppAt(context, { vehicleId });
     await pressButton(/^(Resume|Last full) inspection/);
     await pressButton('Engine · Skipped · Do it now');

@@ -18,15 +18,12 @@ import { spacing } from '@/theme/tokens';
 function Checklist({ detail: { inspection, vehicle, condition } }: { detail: InspectionDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [updateInspection] = inspectionApi.useUpdateInspectionMutation();
+  const [skipStep] = inspectionApi.useSkipInspectionStepMutation();
   const { answers } = condition.checklist;
   const items = getChecklistItems(vehicle, answers);
 
   async function finishChecklist() {
-    const { id, skippedChecks } = inspection;
-    if (answers.length < items.length && !skippedChecks.includes('checklist')) {
-      await updateInspection({ id, skippedChecks: [...skippedChecks, 'checklist'] }).unwrap();
-    }
+    await skipStep({ inspectionId: inspection.id, type: 'checklist' }).unwrap();
     navigation.goBack();
   }
 

@@ -2,7 +2,11 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import type { OdometerReading } from '@/domain/common/units';
 import { getLatestOdometer, type DatedOdometer } from '@/domain/garage/odometer';
-import type { Inspection, InspectionDetail } from '@/domain/inspection/inspection';
+import type {
+  Inspection,
+  InspectionDetail,
+  InspectionStepType,
+} from '@/domain/inspection/inspection';
 
 import type { ServiceContext } from '../context';
 import { selectInspectionCondition } from './inspectionCondition';
@@ -34,13 +38,28 @@ export async function startInspection(
   return id;
 }
 
+/** Extends the stored list: a screen's copy of it can predate the previous skip. */
+export function skipInspectionStep(
+  { database }: ServiceContext,
+  { inspectionId, type }: { inspectionId: string; type: InspectionStepType },
+): Promise<void> {
+  const hasId = eq(inspections.id, inspectionId);
+  return database.write(async (session) => {
+    const inspection = await session.select().from(inspections).where(hasId).get();
+    if (!inspection || inspection.skippedChecks.includes(type)) return;
+    await session
+      .update(inspections)
+      .set({ skippedChecks: [...inspection.skippedChecks, type] })
+      .where(hasId);
+  });
+}
+
 export async function updateInspection(
   { database }: ServiceContext,
-  update: Pick<Inspection, 'id'> & Partial<Pick<Inspection, 'skippedChecks' | 'completedAt'>>,
+  { id, completedAt }: Pick<Inspection, 'id' | 'completedAt'>,
 ): Promise<void> {
-  const { id, ...columns } = update;
   await database.write((session) =>
-    session.update(inspections).set(columns).where(eq(inspections.id, id)),
+    session.update(inspections).set({ completedAt }).where(eq(inspections.id, id)),
   );
 }
 

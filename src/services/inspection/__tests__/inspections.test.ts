@@ -10,8 +10,8 @@ import {
   correctInspectionOdometer,
   getInspectionDetail,
   getLatestInspection,
+  skipInspectionStep,
   startInspection,
-  updateInspection,
 } from '../inspections';
 
 let context, vehicleId, inspectionId;
@@ -35,6 +35,20 @@ describe('startInspection', () => {
     expect(
       (await getInspectionDetail(context, inspectionId)).inspection.completedAt,
     ).not.toBeNull();
+  });
+});
+
+describe('skipInspectionStep', () => {
+  it('stores each of several concurrent skips once', async () => {
+    await Promise.all(
+      ['checklist', 'engine', 'engine'].map((type) =>
+        skipInspectionStep(context, { inspectionId, type }),
+      ),
+    );
+    expect((await getLatestInspection(context, vehicleId)).skippedChecks).toEqual([
+      'checklist',
+      'engine',
+    ]);
   });
 });
 
@@ -65,7 +79,7 @@ describe('cancelInspection', () => {
 
 describe('getLatestInspection', () => {
   it('returns the odometer and the skipped checks after a restart', async () => {
-    await updateInspection(context, { id: inspectionId, skippedChecks: ['engine'] });
+    await skipInspectionStep(context, { inspectionId, type: 'engine' });
     expect(await getLatestInspection(await createTestContext(context), vehicleId)).toMatchObject({
       id: inspectionId,
       odometer: 84_200,
