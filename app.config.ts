@@ -28,7 +28,6 @@ const CHINESE_USAGE_DESCRIPTIONS: typeof ENGLISH_USAGE_DESCRIPTIONS = {
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
   // From the Maven dependencies of expo-notifications: push, install referrer, launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
@@ -97,6 +96,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutPushEntitlement.ts',
     './plugins/withBackupExclusion.ts',
+    './plugins/withLegacyCameraStorage.ts',
     './plugins/withReleaseSigning.ts',
     './plugins/withTabletRotation.ts',
     ['expo-audio', { enableBackgroundPlayback: false }],

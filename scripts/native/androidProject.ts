@@ -13,6 +13,7 @@ export const ALLOWED_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED', // Restores scheduled reminders.
   'android.permission.RECORD_AUDIO',
   'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE', // The system camera, up to Android 9.
 ];
 
 const BACKUP_SECTIONS = ['cloud-backup', 'device-transfer'];

@@ -12,7 +12,7 @@ import { useAppSelector } from './useStore';
 /** Returns the unanalyzed drafts of an inspection, and the means to open its steps. */
 export function useInspectionSteps({ inspection, condition }: InspectionDetail) {
   const navigation = useAppNavigation();
-  const { id, vehicleId, odometer, odoUnit } = inspection;
+  const { id, vehicleId } = inspection;
   const drafts = useAppSelector((state) => state.drafts).filter(
     ({ target }) => target.kind === 'inspectionStep' && target.inspectionId === id,
   );
@@ -28,8 +28,7 @@ export function useInspectionSteps({ inspection, condition }: InspectionDetail) 
     if (type === 'checklist') {
       navigation.navigate('Checklist', { inspectionId: id });
     } else {
-      const params = { vehicleId, inspection: { id, reading: { odometer, odoUnit } } };
-      navigation.navigate(CAPTURE_ROUTES[type], params);
+      navigation.navigate(CAPTURE_ROUTES[type], { vehicleId, inspection: { id } });
     }
   }
 

@@ -1,14 +1,13 @@
 import type { Draft, DraftKey } from '@/domain/capture/draft';
 import type { PhotoSubject } from '@/domain/capture/photo';
 import type { PhotoCheckType } from '@/domain/common/check';
-import type { OdometerReading } from '@/domain/common/units';
 import type { BodyArea } from '@/domain/paint/bodyAreas';
 import type { TirePosition } from '@/domain/tire/tire';
 
 export interface CaptureParams {
   vehicleId: string;
   /** Set for a step of a full inspection. The report takes the odometer of its stored row. */
-  inspection?: { id: string; reading?: OdometerReading };
+  inspection?: { id: string };
   /** Set when the photos are retakes for an existing report. */
   amendedReportId?: string;
   initialArea?: BodyArea;
