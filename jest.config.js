@@ -19,8 +19,8 @@ const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
-  // Global lookups through Jest's sandbox are slow inside numeric loops.
-  sandboxInjectedGlobals: ['Math'],
+  // Global lookups through Jest's sandbox are slow, in numeric loops and in Drizzle's type checks.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
