@@ -84,17 +84,6 @@ test('sample garage', async ({ app, page }) => {
   await captureScreen(page, 'vehicle');
   await app.tapButton(t('trends.title'));
   await captureScreen(page, 'trends');
-  await app.goBack();
-  await app.tapRow(t('tireChange.title'));
-  await captureScreen(page, 'tire-change-rotation');
-  await app.chooseOption(t('tireChange.kinds.replacement'));
-  await captureScreen(page, 'tire-change-replacement');
-  await app.chooseOption(t('tireChange.kinds.swap'));
-  await app.getField(t('tireChange.odometer')).fill('84300');
-  await app.tapButton(t('tireChange.save'));
-  await app.tapRow(t('tireChange.subtitle'));
-  await app.chooseOption(t('tireChange.kinds.swap'));
-  await captureScreen(page, 'tire-change-swap');
   await app.goBack(2);
 
   await app.openTab('history');

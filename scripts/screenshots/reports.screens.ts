@@ -1,6 +1,7 @@
 import { CHECK_TYPES } from '@/domain/common/check';
 
 import { capturePdf, captureScreen } from './captureScreen';
+import { skipSteps } from '../../e2e/support/buyerFlows';
 import { test } from '../../e2e/support/fixtures';
 
 test('reports', async ({ app, page }) => {
@@ -80,6 +81,7 @@ test('full inspection', async ({ app, page }) => {
   await app.startCheck('tire');
   await app.enterGaugeValues('FL', ['2.4', '3.1', '3']);
   await app.analyzePhotos('tire', 1);
+  await skipSteps(app, ['checklist']);
   await app.tapButton(t('inspection.finish'));
   await app.getHeading(t('inspection.summaryTitle')).waitFor();
   await captureScreen(page, 'inspection-summary');

@@ -14,7 +14,7 @@ const TREND_TONES: Record<EngineTrend | PaintTrend, Tone> = {
 };
 
 export function describeChange(localizer: Localizer, change: ReportChange): StatusText {
-  const { t, formatDepth } = localizer;
+  const { t, formatDepthDifference } = localizer;
   switch (change.type) {
     case 'engine': {
       const issue = t(`engine.issues.${change.issue}.name`);
@@ -34,7 +34,7 @@ export function describeChange(localizer: Localizer, change: ReportChange): Stat
     }
     case 'tire': {
       const position = t(`tire.positions.${change.position}`);
-      const depth = formatDepth(Math.abs(change.lostMm));
+      const depth = formatDepthDifference(Math.abs(change.lostMm));
       const key = change.lostMm > 0 ? 'changes.treadLost' : 'changes.treadGained';
       return { text: t(key, { position, depth }), tone: 'fair' };
     }

@@ -65,6 +65,10 @@ export const ROW_SCHEMAS: { [Name in TableName]: z.ZodType<Row<Name>> } = {
     odometerAt: timestamp.nullable(),
     archivedAt: timestamp.nullable(),
     coverPhoto: storedImageSchema.nullable(),
+    currency: z
+      .string()
+      .regex(/^[A-Z]{3}$/)
+      .nullable(),
   }),
   inspections: createRowSchema(schema.inspections, {
     createdAt: timestamp,

@@ -8,6 +8,7 @@ import { CodedError } from '@/domain/common/errors';
 import { findLatest } from '@/domain/common/sequence';
 import type { OdometerReading } from '@/domain/common/units';
 import { findRecordingError } from '@/domain/engine/engine';
+import { isInspectionExpired } from '@/domain/inspection/inspection';
 import type { Report } from '@/domain/reports/report';
 import type { ManualMeasurement } from '@/domain/tire/tireReading';
 
@@ -28,7 +29,7 @@ export type CaptureContent = { type: 'engine'; recording: ProcessedRecording } |
 
 export interface Capture {
   vehicleId: string;
-  /** Ignored when the inspection no longer exists. */
+  /** Ignored when the inspection no longer exists or has expired. */
   inspectionId: string | null;
   /** Ignored for a step of an inspection, whose own reading applies. */
   reading: OdometerReading;
@@ -65,15 +66,26 @@ async function insertReport(session: Session, id: string, capture: DatedCapture)
   return report;
 }
 
-/** The inspection can have been corrected or canceled since the capture began. */
-async function applyInspection(session: Session, capture: Capture): Promise<Capture> {
+/** The inspection can have been corrected or canceled, or have expired, since the capture began. */
+async function applyInspection(
+  context: ServiceContext,
+  session: Session,
+  capture: Capture,
+): Promise<Capture> {
   if (capture.inspectionId === null) return capture;
-  const reading = await session
-    .select({ odometer: inspections.odometer, odoUnit: inspections.odoUnit })
+  const inspection = await session
+    .select()
     .from(inspections)
     .where(eq(inspections.id, capture.inspectionId))
     .get();
-  return reading ? { ...capture, reading } : { ...capture, inspectionId: null };
+  if (!inspection) return { ...capture, inspectionId: null };
+
+  const { createdAt } = addCaptureTime(context, capture);
+  // An imported photo can be older than its inspection, and still belongs to it.
+  if (createdAt > inspection.createdAt && isInspectionExpired(inspection, createdAt)) {
+    return { ...capture, inspectionId: null };
+  }
+  return { ...capture, reading: { odometer: inspection.odometer, odoUnit: inspection.odoUnit } };
 }
 
 export async function insertPhotoContent(
@@ -108,7 +120,10 @@ async function saveRecording(
   try {
     await writeFile(fileStorage, fileStorage.getDocumentUri(file.localUri), wav);
     await database.write(async (session) => {
-      const datedCapture = addCaptureTime(context, await applyInspection(session, capture));
+      const datedCapture = addCaptureTime(
+        context,
+        await applyInspection(context, session, capture),
+      );
       await insertReport(session, reportId, datedCapture);
       const { vehicleId, createdAt: capturedAt, sequence } = datedCapture;
       await session
@@ -139,6 +154,9 @@ export function saveCapture(context: ServiceContext, capture: Capture): Promise<
   const { content } = capture;
   if (content.type === 'engine') return saveRecording(context, capture, content.recording);
   return context.database.write(async (session) =>
-    insertPhotoReport(context, session, { ...(await applyInspection(session, capture)), content }),
+    insertPhotoReport(context, session, {
+      ...(await applyInspection(context, session, capture)),
+      content,
+    }),
   );
 }

@@ -11,6 +11,7 @@ import type {
 import type { ServiceContext } from '../context';
 import { selectInspectionCondition } from './inspectionCondition';
 import { selectAssessedReports } from '../condition/assessedReports';
+import type { Session } from '../database/openDatabase';
 import { checklistAnswers, inspections, reports } from '../database/schema';
 import { selectRecentEntries } from '../garage/odometerEntries';
 import { selectVehicle } from '../garage/vehicles';
@@ -68,10 +69,17 @@ export function correctInspectionOdometer(
   { database }: ServiceContext,
   { inspectionId, reading }: { inspectionId: string; reading: OdometerReading },
 ): Promise<void> {
-  return database.write(async (session) => {
-    await session.update(inspections).set(reading).where(eq(inspections.id, inspectionId));
-    await session.update(reports).set(reading).where(eq(reports.inspectionId, inspectionId));
-  });
+  return database.write((session) => updateInspectionOdometer(session, inspectionId, reading));
+}
+
+/** An inspection and its reports share one odometer entry. */
+export async function updateInspectionOdometer(
+  session: Session,
+  inspectionId: string,
+  reading: OdometerReading,
+): Promise<void> {
+  await session.update(inspections).set(reading).where(eq(inspections.id, inspectionId));
+  await session.update(reports).set(reading).where(eq(reports.inspectionId, inspectionId));
 }
 
 /** Deletes the inspection and its checklist. Its reports remain, as separate checks. */

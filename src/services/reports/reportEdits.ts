@@ -4,7 +4,8 @@ import type { OdometerReading } from '@/domain/common/units';
 
 import type { ServiceContext } from '../context';
 import { selectReport } from './reportQueries';
-import { inspections, reports } from '../database/schema';
+import { reports } from '../database/schema';
+import { updateInspectionOdometer } from '../inspection/inspections';
 
 export async function saveNote(
   { database }: ServiceContext,
@@ -25,8 +26,7 @@ export function correctOdometer(
     if (!report) return;
     const { inspectionId } = report;
     if (inspectionId) {
-      await session.update(inspections).set(reading).where(eq(inspections.id, inspectionId));
-      await session.update(reports).set(reading).where(eq(reports.inspectionId, inspectionId));
+      await updateInspectionOdometer(session, inspectionId, reading);
     } else {
       await session.update(reports).set(reading).where(eq(reports.id, reportId));
     }

@@ -53,6 +53,7 @@ describe('restoreBackup', () => {
     ['a row that is not JSON', () => replaceEntry(archive, 'tables/tireReadings.jsonl', '{\n')],
     ['an unterminated row', () => replaceEntry(archive, 'tables/tireReadings.jsonl', '{')],
     ['an unknown check type', () => replaceColumns(archive, 'reports', { type: 'brakes' })],
+    ['an invalid currency', () => replaceColumns(archive, 'vehicles', { currency: '$' })],
     ['an invalid date', () => replaceColumns(archive, 'reports', { createdAt: 9e15 })],
     ['a probability above 1', () => replaceColumns(archive, 'engineFindings', { probability: 2 })],
     ['a minimum above the depths', () => replaceColumns(archive, 'tireReadings', { minMm: 8 })],

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { createTestContext } from '../../../../testing/createTestServices';
 import { loadReport } from '../../../../testing/loadReport';
 import {
@@ -92,6 +94,17 @@ describe('saveCapture for a step of an inspection', () => {
     const reading = { odometer: 52_000, odoUnit: 'mi' };
     const inspectionId = await startInspection(context, { vehicleId, reading });
     expect(await saveStep(inspectionId)).toMatchObject({ inspectionId, ...reading });
+  });
+
+  it('does not give the odometer of an expired inspection to a later check', async () => {
+    const reading = { odometer: 52_000, odoUnit: 'km' };
+    const inspectionId = await startInspection(context, { vehicleId, reading });
+    const createdAt = addDays(Date.now(), 8).getTime();
+    const options = { vehicleId, inspectionId, createdAt, gaugeDepthsMm: { FL: 5 } };
+    expect(await loadReport(context, await addTireReport(context, options))).toMatchObject({
+      inspectionId: null,
+      odometer: null,
+    });
   });
 
   it('makes a report of its own when the inspection no longer exists', async () => {
