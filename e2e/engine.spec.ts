@@ -98,6 +98,14 @@ test('sends the recording as a WAV file', async ({ app }) => {
   expect(download.suggestedFilename()).toMatch(/^Tappet-Engine-sound-Blue-hatch-.+\.wav$/);
 });
 
+test('says during the recording that mains hum is no engine', async ({ app }) => {
+  await app.launchWithVehicle('sound=hum');
+  await app.startCheck('engine');
+  await app.tapButton('Start recording');
+
+  await expect(app.getText("We can't hear an engine")).toBeVisible();
+});
+
 for (const viewport of [
   { width: 320, height: 568 },
   { width: 390, height: 844 },

@@ -36,3 +36,11 @@ test('engine speed and then and now', async ({ app, page }) => {
   await app.tapButton(t('engine.comparison.choose'));
   await captureScreen(page, 'report-engine-compare-with');
 });
+
+test('no engine while recording', async ({ app, page }) => {
+  await app.launchWithVehicle('sound=hum');
+  await app.startCheck('engine');
+  await app.tapButton(app.t('engineCapture.start'));
+  await app.getText(app.t('engineCapture.liveProblems.engineAbsent.title')).waitFor();
+  await captureScreen(page, 'engine-absent');
+});

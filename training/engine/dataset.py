@@ -8,6 +8,7 @@ import numpy as np
 import pandas as pd
 import tensorflow as tf
 
+from training.engine.cache import compute_cache_key, list_module_paths
 from training.engine.model_input import INPUT_LENGTH, read_input_batches
 from training.engine.sound_statistics import compute_statistics
 
@@ -15,6 +16,7 @@ ORIGINS = ("recorded", "augmented", "simulated", "synthesized")
 REAL_ORIGINS = ("recorded", "augmented")
 # A label with this many groups has its real windows weighted by half, in favor of simulated ones.
 HALF_WEIGHT_GROUP_COUNT = 10
+STATISTICS_MODULES = ("model_input", "order_tracking", "signal_ops", "sound_statistics")
 
 
 @dataclass(frozen=True)
@@ -28,7 +30,20 @@ class Dataset:
         return Dataset(self.rows[mask], self.statistics[mask.to_numpy()])
 
 
-def load_statistics(records_path: Path, cache_path: Path) -> np.ndarray:
+@dataclass(frozen=True)
+class SamplingWeights:
+    """Relative frequencies with which training draws windows."""
+
+    # A label that is absent is never drawn.
+    by_label: Mapping[str, float]
+    by_origin: Mapping[str, float]
+    # At 0 the groups of a label are drawn equally often, and at 1 its sources are.
+    source_balance: float
+
+
+def load_statistics(records_path: Path, cache_directory: Path) -> np.ndarray:
+    cache_key = compute_cache_key([records_path, *list_module_paths(*STATISTICS_MODULES)])
+    cache_path = cache_directory / f"{records_path.stem}-{cache_key}.npy"
     if not cache_path.exists():
         input_spec = tf.TensorSpec((None, INPUT_LENGTH))
         compute_batch = tf.function(compute_statistics, input_signature=[input_spec])
@@ -48,25 +63,23 @@ def load_dataset(
         ignore_index=True,
     )
     statistics = [
-        load_statistics(dataset_directory / f"{origin}.bin", cache_directory / f"{origin}.npy")
-        for origin in ORIGINS
+        load_statistics(dataset_directory / f"{origin}.bin", cache_directory) for origin in ORIGINS
     ]
     is_permitted = rows.licence_tier.isin(licence_tiers) | (rows.origin == "synthesized")
     return Dataset(rows, np.concatenate(statistics)).select_rows(is_permitted)
 
 
-def compute_sampling_probabilities(
-    rows: pd.DataFrame, label_weights: Mapping[str, float], origin_weights: Mapping[str, float]
-) -> np.ndarray:
-    """Balance labels, then origins within a label, then groups within an origin."""
-    weights = 1 / rows.groupby(["origin", "label", "group_id"], dropna=False).label.transform(
-        "size"
-    )
+def compute_sampling_probabilities(rows: pd.DataFrame, sampling: SamplingWeights) -> np.ndarray:
+    """Balance labels, then origins within a label, then sources and groups within an origin."""
+    by_group = rows.groupby(["origin", "label", "group_id"], dropna=False)
+    by_source = rows.groupby(["origin", "label", "source"], dropna=False)
+    weights = 1 / by_group.label.transform("size")
+    weights /= by_source.group_id.transform("nunique").clip(lower=1) ** sampling.source_balance
     weights /= weights.groupby([rows.origin, rows.label]).transform("sum")
-    weights *= rows.origin.map(origin_weights)
-    group_counts = rows.groupby("label").group_id.transform("nunique")
-    real_weights = group_counts / (group_counts + HALF_WEIGHT_GROUP_COUNT)
-    weights *= real_weights.where(rows.origin.isin(REAL_ORIGINS), 1)
+    weights *= rows.origin.map(sampling.by_origin)
+    is_real = rows.origin.isin(REAL_ORIGINS)
+    group_counts = rows.group_id.where(is_real).groupby(rows.label).transform("nunique")
+    weights *= (group_counts / (group_counts + HALF_WEIGHT_GROUP_COUNT)).where(is_real, 1)
     weights /= weights.groupby(rows.label).transform("sum")
-    weights *= rows.label.map(label_weights).fillna(0)
+    weights *= rows.label.map(sampling.by_label).fillna(0)
     return (weights / weights.sum()).to_numpy()

@@ -1,22 +1,22 @@
 """The trainable networks: an engine detector and a fault classifier over window statistics."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import keras
 import numpy as np
+import pandas as pd
 import tensorflow as tf
 
-from training.engine.dataset import Dataset, compute_sampling_probabilities
+from training.engine.dataset import Dataset, SamplingWeights, compute_sampling_probabilities
 
-# The faults are in the order of ENGINE_ISSUES in src/domain/engine/engine.ts.
-CONDITIONS = ("healthy", "knock", "belt", "bearing", "valve", "misfire")
+# In the order of ENGINE_ISSUES in src/domain/engine/engine.ts.
+FAULTS = ("knock", "belt", "bearing", "valve", "misfire")
 
 HIDDEN_UNIT_COUNT = 64
 MAX_STANDARD_SCORE = 5.0
-DROPOUT_RATE = 0.2
+HIDDEN_DROPOUT_RATE = 0.2
 BATCH_SIZE = 128
-STEP_COUNT = 800
 LEARNING_RATE = 3e-3
 WEIGHT_DECAY = 1.0
 MAX_MIXUP_FRACTION = 0.5
@@ -25,44 +25,63 @@ MAX_MIXUP_FRACTION = 0.5
 @dataclass(frozen=True)
 class Task:
     name: str
-    encode_label: Callable[[str], list[bool]]
-    # Relative sampling frequencies. A label that is absent is never drawn.
-    label_weights: Mapping[str, float]
-    origin_weights: Mapping[str, float]
+    # Maps rows to one column per independent yes-or-no output.
+    encode_targets: Callable[[pd.DataFrame], np.ndarray]
+    sampling: SamplingWeights
+    input_dropout_rate: float
+    step_count: int
+
+
+def encode_engine_presence(rows: pd.DataFrame) -> np.ndarray:
+    return (rows.label != "not_engine").to_numpy()[:, None]
+
+
+def encode_faults(rows: pd.DataFrame) -> np.ndarray:
+    return np.stack([(rows.label == fault) | (rows.second_label == fault) for fault in FAULTS], 1)
 
 
 ENGINE_DETECTION = Task(
     name="detector",
-    encode_label=lambda label: [label == "not_engine", label != "not_engine"],
-    # Faulty engines weigh most: they sound least like an engine, and a rejection hides the fault.
-    label_weights={
-        "healthy": 3,
-        "knock": 1.5,
-        "belt": 2,
-        "bearing": 2,
-        "valve": 0.3,
-        "misfire": 0.5,
-        "other_fault": 2,
-        "not_engine": 6,
-    },
-    origin_weights={"recorded": 0.1, "augmented": 0.9, "simulated": 0.1, "synthesized": 0.15},
+    encode_targets=encode_engine_presence,
+    sampling=SamplingWeights(
+        # Faulty engines weigh most: they sound least like an engine, and a rejection hides a fault.
+        by_label={
+            "healthy": 3,
+            "knock": 1.5,
+            "belt": 2,
+            "bearing": 2,
+            "valve": 0.3,
+            "misfire": 0.5,
+            "other_fault": 2,
+            "not_engine": 6,
+        },
+        by_origin={"recorded": 0.1, "augmented": 0.9, "simulated": 0.1, "synthesized": 0.3},
+        source_balance=0,
+    ),
+    input_dropout_rate=0.2,
+    step_count=600,
 )
 FAULT_CLASSIFICATION = Task(
     name="classifier",
-    encode_label=lambda label: [label == condition for condition in CONDITIONS],
-    label_weights={
-        "healthy": 3,
-        "knock": 1.5,
-        "belt": 1,
-        "bearing": 0.8,
-        "valve": 0.4,
-        "misfire": 0.4,
-    },
-    origin_weights={"recorded": 0.3, "augmented": 0.7, "simulated": 0.2, "synthesized": 0.04},
+    encode_targets=encode_faults,
+    sampling=SamplingWeights(
+        by_label={
+            "healthy": 3,
+            "knock": 1.5,
+            "belt": 1,
+            "bearing": 0.8,
+            "valve": 0.4,
+            "misfire": 0.6,
+        },
+        by_origin={"recorded": 0.1, "augmented": 0.9, "simulated": 0.5, "synthesized": 0.04},
+        source_balance=0.5,
+    ),
+    input_dropout_rate=0.35,
+    step_count=1200,
 )
 
 
-def build_network(engine_statistics: np.ndarray, class_count: int) -> keras.Model:
+def build_network(engine_statistics: np.ndarray, output_count: int, task: Task) -> keras.Model:
     """Return a network from statistics to logits, standardized on `engine_statistics`."""
     return keras.Sequential(
         [
@@ -74,27 +93,24 @@ def build_network(engine_statistics: np.ndarray, class_count: int) -> keras.Mode
             ),
             keras.layers.Activation("hard_tanh"),
             keras.layers.Rescaling(MAX_STANDARD_SCORE),
-            keras.layers.Dropout(DROPOUT_RATE),
+            keras.layers.Dropout(task.input_dropout_rate),
             keras.layers.Dense(HIDDEN_UNIT_COUNT, activation="relu"),
-            keras.layers.Dropout(DROPOUT_RATE),
-            keras.layers.Dense(class_count),
+            keras.layers.Dropout(HIDDEN_DROPOUT_RATE),
+            keras.layers.Dense(output_count),
         ]
     )
 
 
 def create_batches(dataset: Dataset, task: Task, seed: int) -> tf.data.Dataset:
     """Return weighted random batches, with each example blended toward another (mixup)."""
-    probabilities = compute_sampling_probabilities(
-        dataset.rows, task.label_weights, task.origin_weights
-    )
+    probabilities = compute_sampling_probabilities(dataset.rows, task.sampling)
     generator = np.random.default_rng(seed)
-    row_indices = generator.choice(len(probabilities), (STEP_COUNT, BATCH_SIZE), p=probabilities)
-    fractions = MAX_MIXUP_FRACTION * generator.random((STEP_COUNT, BATCH_SIZE, 1), np.float32)
+    shape = (task.step_count, BATCH_SIZE)
+    row_indices = generator.choice(len(probabilities), shape, p=probabilities)
+    fractions = MAX_MIXUP_FRACTION * generator.random((*shape, 1), np.float32)
     # As variables, the arrays are not copied into the graph of the input pipeline.
     statistics = tf.Variable(dataset.statistics)
-    targets = tf.Variable(
-        np.array([task.encode_label(label) for label in dataset.rows.label], np.float32)
-    )
+    targets = tf.Variable(task.encode_targets(dataset.rows).astype(np.float32))
 
     def create_batch(indices: tf.Tensor, fraction: tf.Tensor) -> tuple[tf.Tensor, ...]:
         batch = (tf.gather(statistics, indices), tf.gather(targets, indices))
@@ -106,11 +122,11 @@ def create_batches(dataset: Dataset, task: Task, seed: int) -> tf.data.Dataset:
 def train_network(dataset: Dataset, task: Task, seed: int) -> keras.Model:
     keras.utils.set_random_seed(seed)
     engines = dataset.select_rows(dataset.rows.label != "not_engine")
-    network = build_network(engines.statistics, len(task.encode_label("healthy")))
-    learning_rate = keras.optimizers.schedules.CosineDecay(LEARNING_RATE, STEP_COUNT)
+    network = build_network(engines.statistics, task.encode_targets(dataset.rows).shape[1], task)
+    learning_rate = keras.optimizers.schedules.CosineDecay(LEARNING_RATE, task.step_count)
     network.compile(
         keras.optimizers.AdamW(learning_rate, weight_decay=WEIGHT_DECAY, beta_2=0.99),
-        keras.losses.CategoricalCrossentropy(from_logits=True),
+        keras.losses.BinaryCrossentropy(from_logits=True),
         steps_per_execution=100,
     )
     network.fit(create_batches(dataset, task, seed), shuffle=False, verbose=0)

@@ -12,6 +12,7 @@ from scipy.signal.windows import hann, tukey
 
 from training.engine import signal_ops as ops
 from training.engine.model_input import BIN_COUNT, SAMPLE_COUNT, split_input
+from training.engine.order_tracking import sample_half_orders, score_speeds
 
 # Power is floored 55 dB below the window's mean, which hides quantization noise. The scales keep
 # every constant in the normal range of float16, in which the exported model stores it.
@@ -137,15 +138,12 @@ def compute_periodicity(spectrum: tf.Tensor, lag_edges: Sequence[int]) -> tf.Ten
     )
 
 
-def describe_modulation(short_levels: tf.Tensor) -> list[tf.Tensor]:
+def describe_modulation(short_levels: tf.Tensor, wide_spectrum: tf.Tensor) -> list[tf.Tensor]:
     """Return the rhythm of twelve narrow bands coarsely, and of four wide bands finely."""
     envelopes = compute_envelopes(short_levels, SHORT_BAND_EDGES)
     spectrum = compute_modulation_spectrum(envelopes)
     prominence = spectrum / (ops.smooth_triangular(spectrum, 25) + ops.MIN_VARIANCE)
     shared_prominence = tf.reduce_mean(prominence[:, 2:], 1, keepdims=True)
-    wide_spectrum = compute_modulation_spectrum(
-        compute_envelopes(short_levels, SHORT_BAND_EDGES[::3])
-    )
     return [
         *describe_impulsiveness(envelopes),
         ops.compress_log(ops.pool_mean(spectrum, COARSE_MODULATION_EDGES)),
@@ -158,15 +156,41 @@ def describe_modulation(short_levels: tf.Tensor) -> list[tf.Tensor]:
     ]
 
 
-def describe_rumble(low_passed_samples: tf.Tensor) -> list[tf.Tensor]:
-    """Return the strength and spacing of the engine orders below 140 Hz."""
+def compute_rumble_levels(low_passed_samples: tf.Tensor) -> tf.Tensor:
+    """Return the waveform's spectrum below 140 Hz, relative to its mean."""
     power = compute_modulation_spectrum(low_passed_samples)
-    levels = ops.compress_log(power / (tf.reduce_mean(power, -1, keepdims=True) + ops.MIN_VARIANCE))
+    return ops.compress_log(power / (tf.reduce_mean(power, -1, keepdims=True) + ops.MIN_VARIANCE))
+
+
+def describe_rumble(levels: tf.Tensor) -> list[tf.Tensor]:
+    """Return the strength and spacing of the engine orders in the waveform."""
     prominence = levels - ops.smooth_triangular(levels, 25)
     return [
         ops.pool_mean(levels, RUMBLE_BIN_EDGES),
         ops.pool_max(prominence, RUMBLE_BIN_EDGES),
         compute_periodicity(tf.exp(prominence / 2), COARSE_LAG_EDGES),
+    ]
+
+
+def compute_prominence(levels: tf.Tensor) -> tf.Tensor:
+    """Return how far each line stands above its neighbors, with the dips flattened."""
+    return tf.math.log(1 + tf.exp(levels - ops.smooth_triangular(levels, 15)) / 2)
+
+
+def describe_orders(wide_spectrum: tf.Tensor, rumble_levels: tf.Tensor) -> list[tf.Tensor]:
+    """Return the strength of each half order in four wide bands and in the waveform."""
+    levels = tf.concat([ops.compress_log(wide_spectrum), rumble_levels], 1)
+    prominence = compute_prominence(levels)
+    shared_prominence = compute_prominence(
+        ops.compress_log(tf.reduce_mean(wide_spectrum, 1, keepdims=True))
+    )
+    speed_scores = score_speeds(shared_prominence, compute_prominence(rumble_levels))
+    order_levels = sample_half_orders(levels, speed_scores)
+    return [
+        tf.reduce_max(speed_scores, -1),
+        order_levels,
+        ops.subtract_mean(order_levels),
+        sample_half_orders(prominence, speed_scores),
     ]
 
 
@@ -178,11 +202,18 @@ def compute_statistics(inputs: tf.Tensor) -> tf.Tensor:
     frames = tf.concat([hops[:, :ENVELOPE_LENGTH], hops[:, 1 : ENVELOPE_LENGTH + 1]], -1)
     window = hann(2 * SHORT_HOP_SIZE, sym=False)
     short_levels = normalize_level(ops.compute_power_spectrum(frames, window, SHORT_BIN_COUNT))
+    wide_spectrum = compute_modulation_spectrum(
+        compute_envelopes(short_levels, SHORT_BAND_EDGES[::3])
+    )
+    rumble_levels = compute_rumble_levels(
+        ops.swap_last_axes(ops.apply_matrix(frames, window[:, None]))
+    )
     statistics = [
         *describe_log_mel(normalize_decibels(log_mel_db)),
         *describe_tonality(normalize_decibels(linear_spectrum_db)),
-        *describe_modulation(short_levels),
-        *describe_rumble(ops.swap_last_axes(ops.apply_matrix(frames, window[:, None]))),
+        *describe_modulation(short_levels, wide_spectrum),
+        *describe_rumble(rumble_levels),
+        *describe_orders(wide_spectrum, rumble_levels),
     ]
     return tf.concat(
         [tf.reshape(part, (-1, part.shape[1:].num_elements())) for part in statistics], 1

@@ -1,65 +1,65 @@
 """Train the engine model on the output of scripts/engine/exportFeatures.ts.
 
-Writes engine.tflite, trained on every row. For evaluation it also writes one model without each
-fold (engine-fold-<n>.tflite) and one without each source (engine-source-<name>.tflite). A run
-resumes from the files in the output directory.
+Writes engine.tflite, which averages the networks that each left out one fold. For evaluation it
+also writes a model of the networks without each fold (engine-fold-<n>.tflite) and without each set
+of sources (engine-source-<a>.<b>.tflite), calibrated on the other rows.
+A run resumes from the checkpoints of an earlier one with the same data, tiers, seed and code.
 """
 
 import zlib
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from pathlib import Path
 
 import keras
 import numpy as np
+import pandas as pd
 
 from training.common.arguments import create_argument_parser
 from training.common.export import export_tflite
+from training.engine.cache import compute_cache_key, list_module_paths
 from training.engine.calibration import Calibration, calibrate_classifier, calibrate_detector
 from training.engine.dataset import Dataset, load_dataset
+from training.engine.holdouts import Holdout, split_by_fold, split_by_source
 from training.engine.model_input import INPUT_LENGTH
 from training.engine.networks import ENGINE_DETECTION, FAULT_CLASSIFICATION, Task, train_network
 from training.engine.sound_statistics import compute_statistics
 
+NETWORK_MODULES = ("dataset", "holdouts", "networks")
+
+# Each network, by the split of the rows that it was trained without.
+Ensemble = dict[Holdout, keras.Model]
+
 
 @dataclass(frozen=True)
-class Holdout:
-    """The rows that a model must not see, in training or in calibration."""
+class HeldOutPredictions:
+    """The logits of the recorded windows: without their fold, and without their source."""
 
-    folds: tuple[int, ...] = ()
-    sources: tuple[str, ...] = ()
+    rows: pd.DataFrame
+    detector_logits: np.ndarray
+    classifier_logits: np.ndarray
 
-    def format_file_stem(self, prefix: str) -> str:
-        source_names = [f"source-{source}" for source in self.sources]
-        return "-".join([prefix, *source_names, *(f"fold-{fold}" for fold in sorted(self.folds))])
-
-    def remove_rows(self, dataset: Dataset) -> Dataset:
-        rows = dataset.rows
-        has_source = rows.source.isin(self.sources) | rows.background_source.isin(self.sources)
-        return dataset.select_rows(~(rows.fold.isin(self.folds) | has_source))
+    def remove_rows(self, holdout: Holdout) -> "HeldOutPredictions":
+        is_kept = ~holdout.match_rows(self.rows).to_numpy()
+        return HeldOutPredictions(
+            self.rows[is_kept], self.detector_logits[is_kept], self.classifier_logits[is_kept]
+        )
 
 
-def list_folds(dataset: Dataset) -> list[int]:
-    return sorted(int(fold) for fold in dataset.rows.fold.dropna().unique())
-
-
-def predict_out_of_fold(networks_by_fold: dict[int, keras.Model], dataset: Dataset) -> np.ndarray:
-    """Return the logits of each row from the network that left out the row's fold."""
-    folds = dataset.rows.fold.to_numpy()[:, None]
+def predict_held_out(ensemble: Ensemble, dataset: Dataset) -> np.ndarray:
+    """Return the logits of each row from the network that was trained without it."""
     return np.select(
-        [folds == fold for fold in networks_by_fold],
-        [network(dataset.statistics).numpy() for network in networks_by_fold.values()],
+        [split.match_rows(dataset.rows).to_numpy()[:, None] for split in ensemble],
+        [network(dataset.statistics).numpy() for network in ensemble.values()],
     )
 
 
 def apply_ensemble(
-    statistics: keras.KerasTensor,
-    networks_by_fold: dict[int, keras.Model],
-    calibration: Calibration,
+    statistics: keras.KerasTensor, ensemble: Ensemble, calibration: Calibration
 ) -> keras.KerasTensor:
-    """Return the probability of each class except the first, which is the negative class."""
-    logits = keras.layers.Average()([network(statistics) for network in networks_by_fold.values()])
-    offsets = np.array(calibration.get_offsets(logits.shape[1]), np.float32)
-    return keras.ops.softmax(calibration.scale * logits + offsets)[:, 1:]
+    logits = sum(network(statistics) for network in ensemble.values()) / len(ensemble)
+    # TensorFlow Lite has no softplus operator.
+    softplus = keras.ops.log(1 + keras.ops.exp(logits))
+    return keras.ops.sigmoid(calibration.combine_terms(logits, softplus))
 
 
 @dataclass(frozen=True)
@@ -81,31 +81,39 @@ class TrainingRun:
             partial_path.rename(checkpoint_path)
         return keras.saving.load_model(checkpoint_path, compile=False)
 
-    def train_ensemble(self, task: Task, holdout: Holdout) -> dict[int, keras.Model]:
-        """Return one network per remaining fold, trained without that fold."""
-        return {
-            fold: self.load_or_train_network(task, replace(holdout, folds=(*holdout.folds, fold)))
-            for fold in list_folds(holdout.remove_rows(self.dataset))
-        }
+    def train_ensemble(self, task: Task, splits: list[Holdout]) -> Ensemble:
+        return {split: self.load_or_train_network(task, split) for split in splits}
 
-    def train_model(self, holdout: Holdout) -> keras.Model:
-        """Return a model from one window to the probabilities of an engine and of each fault."""
-        detectors = self.train_ensemble(ENGINE_DETECTION, holdout)
-        classifiers = self.train_ensemble(FAULT_CLASSIFICATION, holdout)
-
-        recorded = holdout.remove_rows(
-            self.dataset.select_rows(self.dataset.rows.origin == "recorded")
-        )
-        detector_logits = predict_out_of_fold(detectors, recorded)
-        detector_calibration = calibrate_detector(recorded.rows, detector_logits)
-        classifier_calibration = calibrate_classifier(
+    def predict_recorded(self) -> HeldOutPredictions:
+        rows = self.dataset.rows
+        recorded = self.dataset.select_rows(rows.origin == "recorded")
+        detectors = self.train_ensemble(ENGINE_DETECTION, split_by_fold(rows))
+        # Every user is a new source, so a fold of a known source would overstate the confidence.
+        classifiers = self.train_ensemble(FAULT_CLASSIFICATION, split_by_source(rows))
+        return HeldOutPredictions(
             recorded.rows,
-            predict_out_of_fold(classifiers, recorded),
-            detector_calibration.compute_probabilities(detector_logits)[:, 1],
+            predict_held_out(detectors, recorded),
+            predict_held_out(classifiers, recorded),
         )
+
+    def build_model(self, splits: list[Holdout], predictions: HeldOutPredictions) -> keras.Model:
+        """Return a model from one window to the probabilities of an engine and of each fault.
+
+        It averages one detector and one classifier per split, and is calibrated on `predictions`.
+        """
+        detector_calibration = calibrate_detector(predictions.rows, predictions.detector_logits)
+        classifier_calibration = calibrate_classifier(
+            predictions.rows,
+            predictions.classifier_logits,
+            detector_calibration.compute_probabilities(predictions.detector_logits)[:, 0],
+        )
+        print(f"Detector {detector_calibration}, classifier {classifier_calibration}")
 
         inputs = keras.Input((INPUT_LENGTH,))
-        statistics = keras.layers.Lambda(compute_statistics, recorded.statistics.shape[1:])(inputs)
+        statistics_shape = self.dataset.statistics.shape[1:]
+        statistics = keras.layers.Lambda(compute_statistics, statistics_shape)(inputs)
+        detectors = self.train_ensemble(ENGINE_DETECTION, splits)
+        classifiers = self.train_ensemble(FAULT_CLASSIFICATION, splits)
         outputs = [
             apply_ensemble(statistics, detectors, detector_calibration),
             apply_ensemble(statistics, classifiers, classifier_calibration),
@@ -113,25 +121,40 @@ class TrainingRun:
         return keras.Model(inputs, keras.layers.Concatenate()(outputs))
 
 
+def write_model(model: keras.Model, model_path: Path) -> None:
+    export_tflite(model, model_path, float16_weights=True)
+    keras.backend.clear_session()
+    print(f"Wrote {model_path}", flush=True)
+
+
+def compute_checkpoint_key(dataset: Dataset, seed: int) -> str:
+    """Return a digest of the training code, `seed`, and the rows that the licence tiers permit."""
+    row_checksum = zlib.crc32(pd.util.hash_pandas_object(dataset.rows).to_numpy().tobytes())
+    statistics_checksum = zlib.crc32(dataset.statistics.tobytes())
+    module_paths = list_module_paths(*NETWORK_MODULES)
+    return compute_cache_key(module_paths, row_checksum, statistics_checksum, seed)
+
+
 def main() -> None:
     arguments = create_argument_parser(__doc__).parse_args()
-    checkpoint_directory = arguments.output_directory / "checkpoints"
-    checkpoint_directory.mkdir(parents=True, exist_ok=True)
-    dataset = load_dataset(
-        arguments.dataset_directory, checkpoint_directory, arguments.licence_tiers
-    )
+    cache_directory = arguments.output_directory / "cache"
+    cache_directory.mkdir(parents=True, exist_ok=True)
+    dataset = load_dataset(arguments.dataset_directory, cache_directory, arguments.licence_tiers)
+    checkpoint_directory = cache_directory / compute_checkpoint_key(dataset, arguments.seed)
+    checkpoint_directory.mkdir(exist_ok=True)
+    # Evaluation would read the models of an earlier run whose holdouts had other names.
+    for stale_path in arguments.output_directory.glob("engine*.tflite"):
+        stale_path.unlink()
+
     run = TrainingRun(dataset, checkpoint_directory, arguments.seed)
-    holdouts = [
-        Holdout(),
-        *(Holdout(folds=(fold,)) for fold in list_folds(dataset)),
-        *(Holdout(sources=(source,)) for source in dataset.rows.source.dropna().unique()),
-    ]
-    for holdout in holdouts:
-        model_path = arguments.output_directory / f"{holdout.format_file_stem('engine')}.tflite"
-        if not model_path.exists():
-            export_tflite(run.train_model(holdout), model_path, float16_weights=True)
-            keras.backend.clear_session()
-            print(f"Wrote {model_path}", flush=True)
+    predictions = run.predict_recorded()
+    folds = split_by_fold(dataset.rows)
+    write_model(run.build_model(folds, predictions), arguments.output_directory / "engine.tflite")
+    for holdout in [*folds, *split_by_source(dataset.rows)]:
+        write_model(
+            run.build_model([holdout], predictions.remove_rows(holdout)),
+            arguments.output_directory / f"{holdout.format_file_stem('engine')}.tflite",
+        )
 
 
 if __name__ == "__main__":

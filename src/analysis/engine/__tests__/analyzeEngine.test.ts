@@ -1,6 +1,10 @@
+import { range } from 'd3-array';
+
 import { ENGINE_ISSUES, getDetectedFaults } from '@/domain/engine/engine';
 
-import { convertDbToGain, scaleSignal } from '../../../../dev/simulation/signals';
+import { addFault } from '../../../../dev/simulation/addFault';
+import { createRandom } from '../../../../dev/simulation/random';
+import { addSignals, convertDbToGain, scaleSignal } from '../../../../dev/simulation/signals';
 import { synthesizeSound, type SimulatedSound } from '../../../../dev/simulation/synthesizeSound';
 import { loadModel } from '../../../../scripts/common/loadModel';
 import { processAudio } from '../../../../scripts/engine/processAudio';
@@ -46,6 +50,7 @@ describe('analyzeEngine with the shipped model', () => {
     it.each([
       ['speech', 'ENGINE_NOT_FOUND'],
       ['noise', 'ENGINE_NOT_FOUND'],
+      ['hum', 'ENGINE_NOT_FOUND'],
       ['silence', 'RECORDING_SILENT'],
     ] as const)('rejects %s with %s', async (sound, code) => {
       await expect(analyzeEngine(recordSound(sound, durationS), model)).rejects.toMatchObject({
@@ -67,6 +72,29 @@ describe('analyzeEngine with the shipped model', () => {
     await expect(analyzeEngine(processAudio({ samples }), model)).rejects.toMatchObject({
       code: 'ENGINE_NOT_FOUND',
     });
+  });
+
+  it.each([50, 60])('rejects %d Hz hum with harmonics over room noise', async (mainsHz) => {
+    const harmonics = range(1, 13).map((harmonic) =>
+      createSine({ frequencyHz: harmonic * mainsHz, amplitude: 0.1 / harmonic, durationS: 3 }),
+    );
+    const roomNoise = scaleSignal(recordSound('noise', 3).samples, 0.3);
+    const recording = processAudio({ samples: addSignals(roomNoise, ...harmonics) });
+
+    await expect(analyzeEngine(recording, model)).rejects.toMatchObject({
+      code: 'ENGINE_NOT_FOUND',
+    });
+  });
+
+  it('finds two faults at once', async () => {
+    const engine = recordSound('knock', 5).samples;
+    const context = { sampleCount: engine.length, sampleRateHz: 44_100, random: createRandom(1) };
+    const samples = addFault('belt', { ...context, engine, rpm: 718, intensity: 0.7 });
+
+    const { findings } = await analyzeEngine(processAudio({ samples }), model);
+
+    const issues = getDetectedFaults(findings).map(({ issue }) => issue);
+    expect(issues.sort()).toEqual(['belt', 'knock']);
   });
 
   it('finds a fault that follows 3 s of digital silence', async () => {
