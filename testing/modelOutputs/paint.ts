@@ -1,9 +1,9 @@
-import { MIN_SUGGESTION_SCORE } from '@/analysis/paint/candidates';
+import { getMinSuggestionScore } from '@/analysis/paint/candidates';
 import type { Box } from '@/domain/common/geometry';
 import { DAMAGE_KINDS, type DamageKind } from '@/domain/paint/paint';
 
-const FINDING_SCORE = 0.95;
-const SUGGESTION_SCORE = MIN_SUGGESTION_SCORE + 0.01;
+const getFindingScore = () => 0.95;
+const getSuggestionScore = (kind: DamageKind) => getMinSuggestionScore(kind) + 0.01;
 
 interface Detection {
   kind: DamageKind;
@@ -16,10 +16,14 @@ interface PaintOutputOptions {
   suggestions?: Detection[];
 }
 
-function encodeCandidates(detections: Detection[], score: number, defaultY: number): number[] {
+function encodeCandidates(
+  detections: Detection[],
+  getScore: (kind: DamageKind) => number,
+  defaultY: number,
+): number[] {
   return detections.flatMap(({ kind, box }, index) => {
     const { x, y, w, h } = box ?? { x: 0.05 + index * 0.18, y: defaultY, w: 0.15, h: 0.2 };
-    return [DAMAGE_KINDS.indexOf(kind), score, x, y, x + w, y + h];
+    return [DAMAGE_KINDS.indexOf(kind), getScore(kind), x, y, x + w, y + h];
   });
 }
 
@@ -31,7 +35,7 @@ export function createPaintOutput({
 }: PaintOutputOptions = {}): Float32Array {
   return Float32Array.of(
     carProbability,
-    ...encodeCandidates(findings, FINDING_SCORE, 0.4),
-    ...encodeCandidates(suggestions, SUGGESTION_SCORE, 0.7),
+    ...encodeCandidates(findings, getFindingScore, 0.4),
+    ...encodeCandidates(suggestions, getSuggestionScore, 0.7),
   );
 }

@@ -135,12 +135,14 @@ def build_backbone(
     return keras.Model(images, outputs, name="backbone")
 
 
-def calibrate_normalization(backbone: keras.Model, images: np.ndarray) -> None:
-    """Makes the batch normalization of a new `backbone` the identity on `images` in [-1, 1]."""
-    layers = [
-        layer for layer in backbone.layers if isinstance(layer, keras.layers.BatchNormalization)
-    ]
-    feature_maps = keras.Model(backbone.input, [layer.input for layer in layers])(images)
+def calibrate_normalization(model: keras.Model, images: np.ndarray) -> None:
+    """Gives each batch normalization of a new `model` the statistics of `images` in [-1, 1].
+
+    Each keeps its function, `gamma * input + beta`. The layers of a nested model are not affected.
+    """
+    layers = [layer for layer in model.layers if isinstance(layer, keras.layers.BatchNormalization)]
+    feature_maps = keras.Model(model.input, [layer.input for layer in layers])(images)
     for layer, feature_map in zip(layers, feature_maps, strict=True):
         mean, variance = tf.nn.moments(feature_map, axes=[0, 1, 2])
-        layer.set_weights([tf.sqrt(variance + layer.epsilon), mean, mean, variance])
+        gamma = layer.gamma * tf.sqrt(variance + layer.epsilon)
+        layer.set_weights([gamma, layer.beta + layer.gamma * mean, mean, variance])

@@ -11,6 +11,8 @@ from training.paint.dataset import Damage, Photo
 
 # A box that keeps less of its area inside the crop is ignored by the loss.
 MIN_VISIBLE_FRACTION = 0.3
+# Upright, sideways, upside down and sideways: an imported photo may lack its orientation tag.
+ORIENTATION_PROBABILITIES = (0.64, 0.16, 0.04, 0.16)
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114], np.float32)
 
 
@@ -20,15 +22,21 @@ def draw_log_uniform(rng: Generator, low: float, high: float) -> float:
 
 def transform_damage(damage: Damage, matrix: np.ndarray, size: int) -> Damage | None:
     """Maps `damage` by the affine `matrix`; returns None if it leaves the `size` px square."""
-    center = matrix @ np.append((damage.box[:2] + damage.box[2:]) / 2, 1)
-    # The inscribed ellipse is transformed, because rotated corners overstate the extent.
-    radii = np.linalg.norm(matrix[:, :2] * (damage.box[2:] - damage.box[:2]) / 2, axis=1)
-    box = np.concatenate([center - radii, center + radii]).clip(0, size)
+    polygons = [polygon @ matrix[:, :2].T + matrix[:, 2] for polygon in damage.polygons]
+    if polygons:
+        vertices = np.concatenate(polygons)
+        full_box = np.concatenate([vertices.min(axis=0), vertices.max(axis=0)])
+    else:
+        # The inscribed ellipse is transformed, because rotated corners overstate the extent.
+        center = matrix @ np.append((damage.box[:2] + damage.box[2:]) / 2, 1)
+        radii = np.linalg.norm(matrix[:, :2] * (damage.box[2:] - damage.box[:2]) / 2, axis=1)
+        full_box = np.concatenate([center - radii, center + radii])
+    box = full_box.clip(0, size)
     visible_area = np.prod(box[2:] - box[:2])
     if visible_area <= 0:
         return None
-    is_recognizable = visible_area >= MIN_VISIBLE_FRACTION * np.prod(2 * radii)
-    return Damage(damage.kind if is_recognizable else "other_damage", box)
+    is_recognizable = visible_area >= MIN_VISIBLE_FRACTION * np.prod(full_box[2:] - full_box[:2])
+    return Damage(damage.kind if is_recognizable else "other_damage", box, polygons)
 
 
 def crop_photo(photo: Photo, center: np.ndarray, extent: float, size: int, rng: Generator) -> Photo:
@@ -44,7 +52,7 @@ def crop_photo(photo: Photo, center: np.ndarray, extent: float, size: int, rng: 
     scaled_size = np.round(size / extents).astype(int)
     scale = scaled_size / (width, height)
 
-    angle_degrees = rng.normal(0, 7) + (90 * rng.integers(1, 4) if rng.random() < 0.15 else 0)
+    angle_degrees = rng.normal(0, 5) + rng.choice([0, 90, 180, 270], p=ORIENTATION_PROBABILITIES)
     linear = cv2.getRotationMatrix2D((0, 0), angle_degrees, 1)[:, :2] * [rng.choice([-1, 1]), 1]
     offset = size / 2 - linear @ (center.clip(0.5 - slack, 0.5 + slack) * scaled_size)
     matrix = np.column_stack([linear * scale, offset])

@@ -36,10 +36,10 @@ DEFECTS = {
 }
 
 
-def find_paint_mask(photo: Photo) -> np.ndarray:
-    """Returns 1 where `photo` is smooth, undamaged and of its main color, at `MASK_STRIDE`."""
+def find_paint_mask(pixels: np.ndarray, excluded_damages: list[Damage]) -> np.ndarray:
+    """Returns 1 where `pixels` are smooth and of their main color, at `MASK_STRIDE`."""
     scale = 1 / MASK_STRIDE
-    thumbnail = cv2.resize(photo.pixels, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    thumbnail = cv2.resize(pixels, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
     lab = cv2.cvtColor(thumbnail, cv2.COLOR_RGB2Lab)
     gradient = cv2.morphologyEx(lab[..., 0], cv2.MORPH_GRADIENT, np.ones((3, 3)))
     is_paint = gradient < MAX_PAINT_GRADIENT
@@ -51,7 +51,7 @@ def find_paint_mask(photo: Photo) -> np.ndarray:
     color_distance = np.linalg.norm((lab - paint_color) * LAB_WEIGHTS, axis=2)
     is_paint &= color_distance < MAX_PAINT_COLOR_DISTANCE
     mask = cv2.medianBlur(is_paint.astype(np.float32), 5)
-    for damage in photo.damages:
+    for damage in excluded_damages:
         left, top, right, bottom = (damage.box / MASK_STRIDE).astype(int)
         mask[top : bottom + 1, left : right + 1] = 0
     return cv2.blur(mask, (3, 3))
@@ -75,7 +75,7 @@ def choose_patch(mask: np.ndarray, defect: Defect, rng: Generator) -> np.ndarray
 
 def composite_defect(photo: Photo, defect: Defect, rng: Generator) -> Photo | None:
     """Returns the square `photo` with `defect` and its box added, or None if no panel fits it."""
-    mask = find_paint_mask(photo)
+    mask = find_paint_mask(photo.pixels, photo.damages)
     patch_box = choose_patch(mask, defect, rng)
     if patch_box is None:
         return None

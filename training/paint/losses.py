@@ -8,6 +8,8 @@ Tensors = dict[str, tf.Tensor]
 
 HEATMAP_LOSS_WEIGHT = 2.0
 BOX_LOSS_WEIGHT = 2.0
+SIZE_LOSS_WEIGHT = 0.5
+MASK_LOSS_WEIGHT = 0.005
 MIN_SIDE_CELLS = 0.25
 EPSILON = 1e-6
 
@@ -21,7 +23,7 @@ def compute_log_sides(distances: tf.Tensor) -> tf.Tensor:
     return tf.math.log(tf.maximum(distances[..., :2] + distances[..., 2:], MIN_SIDE_CELLS))
 
 
-def compute_loss(targets: Tensors, outputs: Tensors, size_loss_weight: float) -> tf.Tensor:
+def compute_loss(targets: Tensors, outputs: Tensors) -> tf.Tensor:
     """Returns the mean loss per image."""
     cross_entropy = tf.nn.sigmoid_cross_entropy_with_logits
 
@@ -44,6 +46,10 @@ def compute_loss(targets: Tensors, outputs: Tensors, size_loss_weight: float) ->
         tf.abs(compute_log_sides(expected) - compute_log_sides(predicted)), -1
     )
 
-    box_loss = BOX_LOSS_WEIGHT * (1 - generalized_iou) + size_loss_weight * size_loss + quality_loss
-    total_box_loss = tf.reduce_sum(targets["box_weights"] * box_loss)
-    return (HEATMAP_LOSS_WEIGHT * tf.reduce_sum(heatmap_loss) + total_box_loss) / len(iou)
+    box_loss = BOX_LOSS_WEIGHT * (1 - generalized_iou) + SIZE_LOSS_WEIGHT * size_loss + quality_loss
+    mask_loss = cross_entropy(targets["masks"], outputs["mask_logits"])
+    return (
+        HEATMAP_LOSS_WEIGHT * tf.reduce_sum(heatmap_loss)
+        + tf.reduce_sum(targets["box_weights"] * box_loss)
+        + MASK_LOSS_WEIGHT * tf.reduce_sum(targets["mask_weights"] * mask_loss)
+    ) / len(iou)

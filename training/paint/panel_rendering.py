@@ -40,7 +40,7 @@ def generate_environment(rng: Generator) -> np.ndarray:
     blend_layer(radiance, foliage, fill_inside(elevation - tree_line, 0.02))
     pavement = (0.6 + 0.04 * generate_noise(shape, 300, rng) + 0.85 * elevation).clip(0.05)
     blend_layer(radiance, pavement[..., None], fill_inside(elevation + 0.12, 0.03))
-    return cv2.GaussianBlur(radiance, (0, 0), 9)
+    return cv2.GaussianBlur(radiance, (0, 0), 2.5)
 
 
 def shade_surface(

@@ -14,11 +14,15 @@ from training.paint.augmentation import (
 )
 from training.paint.compositing import DEFECTS, composite_defect
 from training.paint.dataset import DAMAGE_KINDS, NON_CAR_SOURCE, Photo
+from training.paint.reflections import add_reflection
 from training.paint.schedule import Stage
 
-DAMAGED_SHARE = 0.72
-DAMAGED_DEFECT_PROBABILITY = 0.1
-CLOSE_UP_DEFECT_PROBABILITY = 0.6
+DAMAGED_SHARE = 0.78
+DAMAGED_DEFECT_PROBABILITY = 0.04
+CLOSE_UP_DEFECT_PROBABILITY = 0.5
+DAMAGED_REFLECTION_PROBABILITY = 0.06
+CLOSE_UP_REFLECTION_PROBABILITY = 0.35
+CAPTION_PROBABILITY = 0.08
 MIN_VISIBLE_SIDE = 24
 # All photos of this source show one gray test panel.
 MACRO_SOURCE = "paint_panel"
@@ -49,6 +53,12 @@ def crop_close_up(photo: Photo, size: int, rng: Generator) -> Photo:
     return crop_photo(photo, body_point, draw_log_uniform(rng, 0.2, 0.5), size, rng)
 
 
+def add_random_reflection(photo: Photo, probability: float, rng: Generator) -> Photo:
+    if rng.random() >= probability:
+        return photo
+    return replace(photo, pixels=add_reflection(photo.pixels, rng))
+
+
 def add_random_defect(photo: Photo, probability: float, rng: Generator) -> Photo:
     if rng.random() >= probability:
         return photo
@@ -76,26 +86,28 @@ class ExampleSampler:
         )
         may_show_rust = any(damage.kind == "aging" for damage in photo.damages)
         pixels = vary_color(photo.pixels, rng, keeps_hue=may_show_rust)
-        if stage.caption_probability > 0 and rng.random() < stage.caption_probability:
+        if rng.random() < CAPTION_PROBABILITY:
             add_caption(pixels, rng)
         return replace(photo, pixels=vary_quality(pixels, rng))
 
     def draw_damaged(self, stage: Stage, rng: Generator) -> Photo:
         photo = choose_photo(self.photos, self.damaged_weights, rng)
         box = photo.damages[rng.integers(len(photo.damages))].box
-        extent = draw_log_uniform(rng, 0.5, 1.2)
+        extent = draw_log_uniform(rng, *stage.extent_range)
         box_fraction = max((box[2:] - box[:2]) / photo.pixels.shape[1::-1])
         box_side = box_fraction * stage.crop_size / extent
         if box_side < stage.min_box_side:
-            extent = max(extent * box_side / stage.min_box_side, rng.uniform(0.45, 0.65))
+            extent = max(extent * box_side / stage.min_box_side, rng.uniform(0.4, 0.6))
         box_center = (box[:2] + box[2:]) / 2 / photo.pixels.shape[1::-1]
         center = box_center + rng.uniform(-0.35, 0.35, 2) * extent
         photo = crop_photo(photo, center, extent, stage.crop_size, rng)
-        return add_random_defect(photo, DAMAGED_DEFECT_PROBABILITY, rng)
+        photo = add_random_defect(photo, DAMAGED_DEFECT_PROBABILITY, rng)
+        return add_random_reflection(photo, DAMAGED_REFLECTION_PROBABILITY, rng)
 
     def draw_undamaged(self, size: int, rng: Generator) -> Photo:
         photo = choose_photo(self.photos, self.undamaged_weights, rng)
-        if rng.random() < 0.25:
+        if rng.random() < 0.3:
             return crop_photo(photo, rng.random(2), draw_log_uniform(rng, 0.5, 1.2), size, rng)
         photo = crop_close_up(photo, size, rng)
-        return add_random_defect(photo, CLOSE_UP_DEFECT_PROBABILITY, rng)
+        photo = add_random_defect(photo, CLOSE_UP_DEFECT_PROBABILITY, rng)
+        return add_random_reflection(photo, CLOSE_UP_REFLECTION_PROBABILITY, rng)

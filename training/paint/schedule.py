@@ -1,43 +1,48 @@
 """The stages and the learning rate of the detector's training."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
 
-STEP_COUNT = 7000
-WARMUP_STEP_COUNT = 100
-COARSE_STEP_COUNT = 2000
-DECAY_START_STEP = 4600
-# The last weights overfit the few labelled photos; the mean over these steps generalizes better.
-# Each must be a multiple of the trainer's `CHECKPOINT_INTERVAL_STEPS`.
-AVERAGED_STEPS = (COARSE_STEP_COUNT, 3400, STEP_COUNT)
+WARMUP_STEP_COUNT = 60
+COARSE_STEP_COUNT = 1200
+FINAL_LEARNING_RATE_FACTOR = 0.02
 
 
 @dataclass(frozen=True)
 class Stage:
     crop_size: int
+    # Bounds of a crop's side, in fractions of a damaged photo.
+    extent_range: tuple[float, float]
     # Crops magnify a smaller box toward this side, in pixels.
-    min_box_side: int = 0
-    size_loss_weight: float = 0.0
-    caption_probability: float = 0.0
-    # A partly labelled photo counts as labelled within this many half-sides of a box's center.
-    surroundings_radius: float = 2.0
+    min_box_side: int
 
 
-# Small crops are cheap and teach large damage. Larger, magnified ones then teach small marks, how
-# tightly to box them, and that lettering is not one.
-COARSE_STAGE = Stage(crop_size=192)
-FINE_STAGE = Stage(crop_size=256, min_box_side=32, size_loss_weight=1.0, caption_probability=0.12)
-# Handles, seams and fuel doors near real damage are the hardest negatives, so they come last.
-DECAY_STAGE = replace(FINE_STAGE, surroundings_radius=4.0)
+# Small crops are cheap and teach what damage looks like. The last ones match the app's input.
+COARSE_STAGE = Stage(crop_size=192, extent_range=(0.45, 1.05), min_box_side=20)
+FINE_STAGE = Stage(crop_size=256, extent_range=(0.5, 1.05), min_box_side=24)
+DECAY_STAGE = Stage(crop_size=320, extent_range=(0.6, 1.1), min_box_side=24)
 
 
-def get_stage(step: int) -> Stage:
-    if step <= COARSE_STEP_COUNT:
-        return COARSE_STAGE
-    return FINE_STAGE if step <= DECAY_START_STEP else DECAY_STAGE
+@dataclass(frozen=True)
+class Schedule:
+    """A constant learning rate, then a linear decay.
 
+    No constant step depends on either count, so a longer run resumes from a shorter one.
+    """
 
-def get_learning_rate_factor(step: int) -> float:
-    steps = [0, WARMUP_STEP_COUNT, DECAY_START_STEP, STEP_COUNT]
-    return float(np.interp(step, steps, [0, 1, 1, 0.05]))
+    constant_step_count: int = 1200
+    decay_step_count: int = 600
+
+    @property
+    def step_count(self) -> int:
+        return self.constant_step_count + self.decay_step_count
+
+    def get_stage(self, step: int) -> Stage:
+        if step > self.constant_step_count:
+            return DECAY_STAGE
+        return COARSE_STAGE if step <= COARSE_STEP_COUNT else FINE_STAGE
+
+    def get_learning_rate_factor(self, step: int) -> float:
+        steps = [0, WARMUP_STEP_COUNT, self.constant_step_count, self.step_count]
+        return float(np.interp(step, steps, [0, 1, 1, FINAL_LEARNING_RATE_FACTOR]))

@@ -1,5 +1,6 @@
 """Converts a photo's boxes to the per-cell targets and weights of the loss."""
 
+import cv2
 import numpy as np
 
 from training.paint.dataset import DAMAGE_KINDS, Damage, Photo
@@ -13,9 +14,11 @@ MIN_BOX_SIDE = 11
 GAUSSIAN_SIGMA = 0.5
 # A labeller who drew a box saw its surroundings, which are therefore probable negatives.
 SURROUNDINGS_WEIGHT = 0.5
+# The extent of those surroundings, in half-sides from the center of the box.
+SURROUNDINGS_RADIUS = 4.0
 # A Gaussian with a smaller sum is weighted up, so that large boxes do not dominate.
 REFERENCE_GAUSSIAN_SUM = 25.0
-MAX_SMALL_BOX_WEIGHT = 3.0
+MAX_SMALL_BOX_WEIGHT = 4.0
 
 
 def is_learnable(damage: Damage) -> bool:
@@ -28,15 +31,13 @@ def compute_offsets(cell_centers: np.ndarray, box: np.ndarray) -> np.ndarray:
     return np.abs(cell_centers - (box[:2] + box[2:]) / 2) / half_sides
 
 
-def compute_label_mask(
-    photo: Photo, cell_centers: np.ndarray, surroundings_radius: float
-) -> np.ndarray:
+def compute_label_mask(photo: Photo, cell_centers: np.ndarray) -> np.ndarray:
     """Returns, per cell and heatmap, how far the absence of a box means absence of damage."""
     is_exhaustive = [kind in photo.exhaustive_kinds for kind in DAMAGE_KINDS]
     is_exhaustive.append({"scratch", "dent"} <= set(photo.exhaustive_kinds))
     mask = np.full((*cell_centers.shape[:2], HEATMAP_COUNT), is_exhaustive, np.float32)
     for damage in filter(is_learnable, photo.damages):
-        is_near = compute_offsets(cell_centers, damage.box).max(axis=2) <= surroundings_radius
+        is_near = compute_offsets(cell_centers, damage.box).max(axis=2) <= SURROUNDINGS_RADIUS
         mask[is_near] = np.maximum(mask[is_near], SURROUNDINGS_WEIGHT)
     for damage in photo.damages:
         if not is_learnable(damage):
@@ -44,13 +45,40 @@ def compute_label_mask(
     return mask
 
 
-def build_targets(photo: Photo, surroundings_radius: float) -> dict[str, np.ndarray]:
+def compute_coverage(polygons: list[np.ndarray], grid_size: int) -> np.ndarray:
+    """Returns the fraction (0-1) of each cell that lies inside `polygons`."""
+    mask = np.zeros((grid_size * OUTPUT_STRIDE,) * 2, np.uint8)
+    cv2.fillPoly(mask, [np.round(polygon).astype(np.int32) for polygon in polygons], 255)
+    return cv2.resize(mask, (grid_size, grid_size), interpolation=cv2.INTER_AREA) / 255
+
+
+def build_mask_targets(
+    photo: Photo, cell_centers: np.ndarray, label_mask: np.ndarray
+) -> dict[str, np.ndarray]:
+    """Returns each kind's outlined area. The inside of a box without an outline has no weight."""
+    masks = np.zeros_like(label_mask)
+    mask_weights = label_mask.copy()
+    for damage in filter(is_learnable, photo.damages):
+        is_inside = compute_offsets(cell_centers, damage.box).max(axis=2) <= 1
+        if not damage.polygons:
+            mask_weights[is_inside] = 0
+            continue
+        # The square root keeps a scratch that is narrower than a cell from vanishing.
+        coverage = np.sqrt(compute_coverage(damage.polygons, len(masks)))
+        for channel in (DAMAGE_KINDS.index(damage.kind), -1):
+            masks[..., channel] = np.maximum(masks[..., channel], coverage)
+            mask_weights[is_inside, channel] = 1
+    return {"masks": masks, "mask_weights": mask_weights}
+
+
+def build_targets(photo: Photo) -> dict[str, np.ndarray]:
     """Returns the float32 targets of the square `photo`. Distances are in cells."""
     grid_size = len(photo.pixels) // OUTPUT_STRIDE
     coordinates = (np.arange(grid_size) + 0.5) * OUTPUT_STRIDE
     cell_centers = np.stack(np.meshgrid(coordinates, coordinates), axis=2)
     heatmaps = np.zeros((grid_size, grid_size, HEATMAP_COUNT), np.float32)
-    heatmap_weights = compute_label_mask(photo, cell_centers, surroundings_radius)
+    label_mask = compute_label_mask(photo, cell_centers)
+    heatmap_weights = label_mask.copy()
     distances = np.ones((grid_size, grid_size, 4), np.float32)
     box_weights = np.zeros((grid_size, grid_size), np.float32)
 
@@ -74,4 +102,5 @@ def build_targets(photo: Photo, surroundings_radius: float) -> dict[str, np.ndar
         "heatmap_weights": heatmap_weights,
         "distances": distances,
         "box_weights": box_weights,
+        **build_mask_targets(photo, cell_centers, label_mask),
     }

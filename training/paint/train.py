@@ -1,5 +1,7 @@
 """Trains the paint model, resuming from the last checkpoint, and exports paint.tflite."""
 
+from pathlib import Path
+
 import cv2
 import keras
 import tensorflow as tf
@@ -9,13 +11,30 @@ from training.common.export import export_tflite
 from training.paint.car_classifier import train_car_classifier
 from training.paint.dataset import load_photos
 from training.paint.inference import build_inference_model
+from training.paint.initial_weights import load_initial_weights
 from training.paint.network import build_detector
+from training.paint.schedule import Schedule
 from training.paint.trainer import SHARD_COUNT, DetectorTrainer
 
 
 def main() -> None:
     parser = create_argument_parser(__doc__)
     add_backbone_argument(parser)
+    parser.add_argument(
+        "--initial-model", type=Path, help="the paint-1.1 model, instead of starting from COCO"
+    )
+    parser.add_argument(
+        "--constant-step-count",
+        type=int,
+        default=Schedule.constant_step_count,
+        help="steps before the learning rate decays; raise it to extend (default: %(default)s)",
+    )
+    parser.add_argument(
+        "--decay-step-count",
+        type=int,
+        default=Schedule.decay_step_count,
+        help="steps of the decay (default: %(default)s)",
+    )
     arguments = parser.parse_args()
 
     cv2.setNumThreads(1)
@@ -25,7 +44,10 @@ def main() -> None:
     photos = load_photos(arguments.dataset_directory, "train", arguments.licence_tiers)
 
     detector = build_detector(arguments.backbone_directory)
-    DetectorTrainer(detector, photos, arguments.seed).run_training(
+    if arguments.initial_model:
+        load_initial_weights(detector, arguments.initial_model)
+    schedule = Schedule(arguments.constant_step_count, arguments.decay_step_count)
+    DetectorTrainer(detector, photos, schedule, arguments.seed).run_training(
         arguments.output_directory / "checkpoints"
     )
     car_classifier = train_car_classifier(arguments.backbone_directory, photos, arguments.seed)

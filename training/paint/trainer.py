@@ -1,6 +1,7 @@
 """The detector's training loop."""
 
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
 
@@ -11,49 +12,78 @@ import tensorflow as tf
 from training.common.backbone import calibrate_normalization
 from training.paint.dataset import Photo
 from training.paint.losses import Tensors, compute_loss
+from training.paint.muon import Muon
 from training.paint.sampling import ExampleSampler
-from training.paint.schedule import AVERAGED_STEPS, STEP_COUNT, get_learning_rate_factor, get_stage
+from training.paint.schedule import Schedule
 from training.paint.targets import build_targets
 
 # Each shard of a batch is drawn and differentiated on its own thread.
 SHARD_COUNT = 2
-SHARD_SIZE = 8
-BACKBONE_LEARNING_RATE = 3e-4
+SHARD_SIZE = 12
+BACKBONE_LEARNING_RATE = 1e-3
 HEAD_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
-WEIGHT_AVERAGE_MOMENTUM = 0.998
-CHECKPOINT_INTERVAL_STEPS = 200
-STATISTICS_SHARD_COUNT = 100
+WEIGHT_AVERAGE_MOMENTUM = 0.995
+CHECKPOINT_INTERVAL_STEPS = 100
+CALIBRATION_SHARD_COUNT = 3
+STATISTICS_SHARD_COUNT = 40
+# Depthwise kernels and the output layers have fewer output channels, and train with AdamW.
+MIN_MUON_CHANNEL_COUNT = 16
 
 
-def create_optimizer(variables: list[keras.Variable]) -> keras.Optimizer:
-    optimizer = keras.optimizers.AdamW(
-        weight_decay=WEIGHT_DECAY,
-        beta_2=0.99,
-        use_ema=True,
-        ema_momentum=WEIGHT_AVERAGE_MOMENTUM,
-    )
-    optimizer.build(variables)
-    return optimizer
+@dataclass(frozen=True)
+class VariableGroup:
+    variables: list[keras.Variable]
+    optimizer: keras.Optimizer
+    learning_rate: float
+
+
+def is_muon_kernel(variable: keras.Variable) -> bool:
+    return variable.ndim == 4 and variable.shape[-1] >= MIN_MUON_CHANNEL_COUNT
+
+
+def create_groups(variables: list[keras.Variable], learning_rate: float) -> list[VariableGroup]:
+    """Divides `variables` between Muon and AdamW. Both keep a moving average of the weights."""
+    options = {
+        "learning_rate": learning_rate,
+        "weight_decay": WEIGHT_DECAY,
+        "use_ema": True,
+        "ema_momentum": WEIGHT_AVERAGE_MOMENTUM,
+    }
+    kernels = [variable for variable in variables if is_muon_kernel(variable)]
+    others = [variable for variable in variables if not is_muon_kernel(variable)]
+    groups = [
+        VariableGroup(kernels, Muon(**options), learning_rate),
+        VariableGroup(others, keras.optimizers.AdamW(beta_2=0.99, **options), learning_rate),
+    ]
+    for group in groups:
+        group.optimizer.build(group.variables)
+    return groups
 
 
 class DetectorTrainer:
-    """Trains `detector` on `photos`, with one optimizer for its backbone and one for its head."""
+    """Trains `detector` on `photos`, its backbone at a lower learning rate than its head."""
 
-    def __init__(self, detector: keras.Model, photos: list[Photo], seed: int) -> None:
+    def __init__(
+        self, detector: keras.Model, photos: list[Photo], schedule: Schedule, seed: int
+    ) -> None:
         self.detector = detector
         self.sampler = ExampleSampler(photos)
+        self.schedule = schedule
         self.seed = seed
         backbone = detector.get_layer("backbone")
-        calibration_images = [self.draw_shard(0, shard_index)[0] for shard_index in range(6)]
-        calibrate_normalization(backbone, np.concatenate(calibration_images))
+        images = [self.draw_shard(0, index)[0] for index in range(CALIBRATION_SHARD_COUNT)]
+        for model in (backbone, detector):
+            calibrate_normalization(model, np.concatenate(images))
         head_layers = [layer for layer in detector.layers if layer is not backbone]
-        self.variable_groups = [
-            backbone.trainable_variables,
-            [variable for layer in head_layers for variable in layer.trainable_variables],
+        head_variables = [
+            variable for layer in head_layers for variable in layer.trainable_variables
         ]
-        self.optimizers = [create_optimizer(variables) for variables in self.variable_groups]
-        owners = [detector, *self.optimizers]
+        self.groups = [
+            *create_groups(backbone.trainable_variables, BACKBONE_LEARNING_RATE),
+            *create_groups(head_variables, HEAD_LEARNING_RATE),
+        ]
+        owners = [detector, *(group.optimizer for group in self.groups)]
         self.checkpoint = tf.train.Checkpoint(
             variables=[variable.value for owner in owners for variable in owner.variables]
         )
@@ -61,64 +91,63 @@ class DetectorTrainer:
     def draw_shard(self, step: int, shard_index: int) -> tuple[np.ndarray, Tensors]:
         """Returns images and targets that a resumed run draws identically."""
         rng = np.random.default_rng([self.seed, step, shard_index])
-        stage = get_stage(step)
+        stage = self.schedule.get_stage(step)
         photos = [self.sampler.draw_example(stage, rng) for _ in range(SHARD_SIZE)]
-        targets = [build_targets(photo, stage.surroundings_radius) for photo in photos]
+        targets = [build_targets(photo) for photo in photos]
         images = np.stack([photo.pixels for photo in photos]).astype(np.float32) / 127.5 - 1
         return images, {name: np.stack([target[name] for target in targets]) for name in targets[0]}
 
     @tf.function
     def compute_gradients(
-        self, images: tf.Tensor, targets: Tensors, size_loss_weight: float, shard_index: int
+        self, images: tf.Tensor, targets: Tensors, shard_index: int
     ) -> tuple[tf.Tensor, list]:
         # Graphs that run concurrently must not share the names of their temporary variables.
         with tf.name_scope(f"shard_{shard_index}"):
             with tf.GradientTape() as tape:
-                loss = compute_loss(targets, self.detector(images, training=True), size_loss_weight)
-            return loss, tape.gradient(loss, self.variable_groups)
+                loss = compute_loss(targets, self.detector(images, training=True))
+            return loss, tape.gradient(loss, [group.variables for group in self.groups])
 
     def process_shard(self, step: int, shard_index: int) -> tuple[tf.Tensor, list]:
-        images, targets = self.draw_shard(step, shard_index)
-        return self.compute_gradients(
-            images, targets, get_stage(step).size_loss_weight, shard_index
-        )
+        return self.compute_gradients(*self.draw_shard(step, shard_index), shard_index)
 
     @tf.function
     def apply_gradients(self, shard_gradients: tuple[list], rate_factor: tf.Tensor) -> None:
         gradient_groups = tf.nest.map_structure(lambda *parts: tf.add_n(parts), *shard_gradients)
-        rates = (BACKBONE_LEARNING_RATE, HEAD_LEARNING_RATE)
-        for optimizer, gradients, rate in zip(self.optimizers, gradient_groups, rates, strict=True):
-            optimizer.learning_rate.assign(rate * rate_factor)
-            optimizer.apply(gradients)
+        for group, gradients in zip(self.groups, gradient_groups, strict=True):
+            group.optimizer.learning_rate.assign(group.learning_rate * rate_factor)
+            group.optimizer.apply(gradients)
 
-    def load_averaged_weights(self, checkpoint_directory: Path) -> None:
-        """Loads the mean of the moving averages at `AVERAGED_STEPS` and renormalizes it."""
-        snapshots = []
-        for step in AVERAGED_STEPS:
-            self.checkpoint.restore(str(checkpoint_directory / f"ckpt-{step}"))
-            for optimizer, variables in zip(self.optimizers, self.variable_groups, strict=True):
-                optimizer.finalize_variable_values(variables)
-            snapshots.append(self.detector.get_weights())
-        self.detector.set_weights([np.mean(values, 0) for values in zip(*snapshots, strict=True)])
-        update_statistics = tf.function(lambda images: self.detector(images, training=True))
-        for shard_index in range(STATISTICS_SHARD_COUNT):
-            update_statistics(self.draw_shard(STEP_COUNT, shard_index)[0])
-
-    def run_training(self, checkpoint_directory: Path) -> None:
-        """Trains from the last checkpoint in `checkpoint_directory` up to `STEP_COUNT`."""
-        manager = tf.train.CheckpointManager(
-            self.checkpoint, checkpoint_directory, max_to_keep=None
-        )
-        manager.restore_or_initialize()
+    def train_until(self, last_step: int, checkpoint_directory: Path) -> None:
+        """Trains up to `last_step`, from the latest checkpoint that does not exceed it."""
+        saved_steps = [int(path.stem) for path in checkpoint_directory.glob("*.index")]
+        resumable_steps = [step for step in saved_steps if step <= last_step]
+        if resumable_steps:
+            self.checkpoint.read(str(checkpoint_directory / str(max(resumable_steps))))
         losses: list[tf.Tensor] = []
         with ThreadPoolExecutor(SHARD_COUNT) as executor:
-            for step in range(int(self.optimizers[0].iterations) + 1, STEP_COUNT + 1):
+            for step in range(int(self.groups[0].optimizer.iterations) + 1, last_step + 1):
                 results = executor.map(partial(self.process_shard, step), range(SHARD_COUNT))
                 shard_losses, shard_gradients = zip(*results, strict=True)
-                self.apply_gradients(shard_gradients, tf.constant(get_learning_rate_factor(step)))
+                rate_factor = self.schedule.get_learning_rate_factor(step)
+                self.apply_gradients(shard_gradients, tf.constant(rate_factor))
                 losses.extend(shard_losses)
-                if step % CHECKPOINT_INTERVAL_STEPS == 0:
-                    manager.save(step)
-                    print(f"step={step}/{STEP_COUNT} loss={np.mean(losses):.3f}", flush=True)
+                if step % CHECKPOINT_INTERVAL_STEPS == 0 or step == last_step:
+                    self.checkpoint.write(str(checkpoint_directory / str(step)))
+                    print(f"step={step}/{last_step} loss={np.mean(losses):.3f}", flush=True)
                     losses.clear()
-        self.load_averaged_weights(checkpoint_directory)
+
+    def load_averaged_weights(self) -> None:
+        """Loads the moving average of the weights and recomputes the normalization for it."""
+        for group in self.groups:
+            group.optimizer.finalize_variable_values(group.variables)
+        update_statistics = tf.function(lambda images: self.detector(images, training=True))
+        for shard_index in range(STATISTICS_SHARD_COUNT):
+            update_statistics(self.draw_shard(self.schedule.step_count, shard_index)[0])
+
+    def run_training(self, checkpoint_directory: Path) -> None:
+        """Runs `schedule`. Schedules share the constant steps' checkpoints, but not the decay's."""
+        constant_step_count = self.schedule.constant_step_count
+        decay_name = f"decay-{constant_step_count}-{self.schedule.step_count}"
+        self.train_until(constant_step_count, checkpoint_directory / "constant")
+        self.train_until(self.schedule.step_count, checkpoint_directory / decay_name)
+        self.load_averaged_weights()

@@ -12,7 +12,7 @@ const MAX_AGING_SCORE = 100;
 /** Aged paint over this fraction of a photo scores `MAX_AGING_SCORE`. */
 const FULL_AGING_COVERAGE = 0.6;
 /** Nine in ten undamaged validation photos have no aging candidate above this score. */
-const CLEAN_PAINT_SCORE = 0.31;
+const CLEAN_PAINT_SCORE = 0.2;
 
 function isAging({ kind }: Candidate): boolean {
   return kind === 'aging';

@@ -7,17 +7,21 @@ import type { Candidate } from './modelOutput';
 
 /** Chosen on the validation split. */
 export const MIN_SCORE_BY_KIND: Record<DamageKind, number> = {
-  scratch: 0.52,
-  dent: 0.47,
-  chip: 0.51,
-  aging: 0.52,
+  scratch: 0.4,
+  dent: 0.41,
+  chip: 0.28,
+  aging: 0.38,
 };
-/** A weaker candidate is not worth the user's attention. Chosen on the validation split. */
-export const MIN_SUGGESTION_SCORE = 0.42;
+/** A suggestion's threshold, as a fraction of a finding's. Chosen on the validation split. */
+const SUGGESTION_THRESHOLD_RATIO = 0.79;
 export const MAX_FINDINGS_PER_PHOTO = 10;
 export const MAX_SUGGESTIONS_PER_PHOTO = 2;
 const MAX_SAME_KIND_CONTAINMENT = 0.5;
 const MAX_OTHER_KIND_IOU = 0.7;
+
+export function getMinSuggestionScore(kind: DamageKind): number {
+  return SUGGESTION_THRESHOLD_RATIO * MIN_SCORE_BY_KIND[kind];
+}
 
 function isSameDamage(first: Candidate, second: Candidate): boolean {
   if (first.kind === second.kind) {
@@ -71,7 +75,8 @@ export function selectSuggestions(
     const isOnMarkedArea = [...selected, ...suggestions].some(({ box }) =>
       hasOverlap(box, candidate.box),
     );
-    if (candidate.score >= MIN_SUGGESTION_SCORE && !isOnMarkedArea) suggestions.push(candidate);
+    const isStrongEnough = candidate.score >= getMinSuggestionScore(candidate.kind);
+    if (isStrongEnough && !isOnMarkedArea) suggestions.push(candidate);
   }
   return suggestions.slice(0, MAX_SUGGESTIONS_PER_PHOTO);
 }

@@ -1,14 +1,15 @@
 import { DAMAGE_KINDS } from '@/domain/paint/paint';
 
 import {
+  getMinSuggestionScore,
   MAX_FINDINGS_PER_PHOTO,
   MIN_SCORE_BY_KIND,
-  MIN_SUGGESTION_SCORE,
   selectCandidates,
   selectSuggestions,
 } from '../candidates';
 import { createCandidate } from './builders';
 
+const MIN_SUGGESTION_SCORE = getMinSuggestionScore('scratch');
 const INNER_BOX = { x: 0.15, y: 0.15, w: 0.1, h: 0.1 };
 
 describe('selectCandidates', () => {
@@ -59,11 +60,11 @@ describe('selectCandidates', () => {
 describe('selectSuggestions', () => {
   const weakCandidate = createCandidate({ score: MIN_SUGGESTION_SCORE });
 
-  it('keeps a candidate at MIN_SUGGESTION_SCORE', () => {
+  it('keeps a candidate at the suggestion threshold', () => {
     expect(selectSuggestions([weakCandidate], [])).toEqual([weakCandidate]);
   });
 
-  it('drops a candidate below MIN_SUGGESTION_SCORE', () => {
+  it('drops a candidate below the suggestion threshold', () => {
     const candidate = createCandidate({ score: MIN_SUGGESTION_SCORE - 0.01 });
     expect(selectSuggestions([candidate], [])).toEqual([]);
   });
