@@ -21,6 +21,7 @@ NO_FOLD = -1
 UNKNOWN_DEPTH_RANGE_MM = (-math.inf, math.inf)
 DEPTH_RANGE_MM_BY_WEAR_CLASS = {
     "new": (6.0, math.inf),
+    "good": (4.5, math.inf),
     "worn": (1.0, 4.0),
     "bald": (-math.inf, 1.2),
 }
@@ -30,7 +31,9 @@ DEPTH_RANGE_MM_BY_WEAR_CLASS = {
 LOW_READING_MAX_MM = 4.3
 LOW_READING_SCALE = 0.55
 RENDER_SIZE_PX = 336
-RENDERED_TREAD_COUNT = 1800
+# The fraction of the tread's width that a render spans: from a close-up to a wide view.
+RENDERED_VIEW_FRACTION_RANGE = (0.5, 1.9)
+RENDERED_TREAD_COUNT = 1200
 RENDERED_GROUND_COUNT = 200
 RENDERED_PAVING_COUNT = 250
 RENDERED_WALL_COUNT = 120
@@ -46,11 +49,16 @@ class Category(IntEnum):
     OTHER_SURFACE = 4
     # Only the linear probe trains on these: paving and blank walls, which resemble worn treads.
     HARD_NEGATIVE = 5
-    # Blur makes worn rubber look as smooth as new rubber, so the linear probe learns to reject it.
-    BLURRED_TREAD = 6
+    # The few raw photos of car treads, often oblique. A stratum of their own oversamples them.
+    WEB_TREAD = 6
 
 
-TREAD_CATEGORIES = (Category.NORMALIZED_TREAD, Category.RAW_TREAD, Category.RENDERED_TREAD)
+TREAD_CATEGORIES = (
+    Category.NORMALIZED_TREAD,
+    Category.RAW_TREAD,
+    Category.RENDERED_TREAD,
+    Category.WEB_TREAD,
+)
 
 
 @dataclass(frozen=True)
@@ -64,11 +72,19 @@ class Example:
     zone_offsets_mm: Sequence[float] = (0.0, 0.0, 0.0)
     measured_min_mm: float = math.nan
     is_low_reading: bool = False
+    is_blurred: bool = False
 
 
 def read_photo(path: Path) -> NDArray[np.uint8]:
     """Return the photo at `path` in grayscale."""
     return cv2.imdecode(np.fromfile(path, np.uint8), cv2.IMREAD_GRAYSCALE)
+
+
+def get_tread_category(source: str, is_normalized: bool) -> Category:
+    """Return the stratum of a tread photo from the manifest's `source`."""
+    if is_normalized:
+        return Category.NORMALIZED_TREAD
+    return Category.WEB_TREAD if source.startswith("web_") else Category.RAW_TREAD
 
 
 def load_tire_examples(dataset_directory: Path, licence_tiers: Sequence[str]) -> Iterator[Example]:
@@ -81,7 +97,7 @@ def load_tire_examples(dataset_directory: Path, licence_tiers: Sequence[str]) ->
         if row.view != "tread":
             yield Example(photo, Category.SIDEWALL, row.fold)
             continue
-        category = Category.NORMALIZED_TREAD if row.normalized else Category.RAW_TREAD
+        category = get_tread_category(row.source, row.normalized)
         if math.isnan(row.depth_mm):
             range_mm = DEPTH_RANGE_MM_BY_WEAR_CLASS.get(row.wear_class, UNKNOWN_DEPTH_RANGE_MM)
             yield Example(photo, category, row.fold, range_mm)
@@ -117,8 +133,9 @@ def render_examples(rng: np.random.Generator) -> Iterator[Example]:
     for _ in range(RENDERED_TREAD_COUNT):
         depths_mm = draw_zone_depths(rng)
         mean_mm = float(np.mean(depths_mm))
+        view_fraction = rng.uniform(*RENDERED_VIEW_FRACTION_RANGE)
         yield Example(
-            render_tread(rng, depths_mm, RENDER_SIZE_PX, RENDER_SIZE_PX, rng.uniform(0.55, 1.5)),
+            render_tread(rng, depths_mm, RENDER_SIZE_PX, RENDER_SIZE_PX, view_fraction),
             Category.RENDERED_TREAD,
             depth_range_mm=(mean_mm, mean_mm),
             zone_offsets_mm=[depth_mm - mean_mm for depth_mm in depths_mm],

@@ -11,7 +11,7 @@ import tensorflow as tf
 from training.common.export import export_tflite
 from training.tire.augmentation import Photo, prepare_image
 from training.tire.calibration import fit_calibration
-from training.tire.examples import TREAD_CATEGORIES, Category, Example
+from training.tire.examples import Category, Example
 from training.tire.inference import TreadEstimator, build_app_model
 from training.tire.normalization import PHOTO_SIZE_PX
 
@@ -33,12 +33,10 @@ def predict_out_of_fold(
     for example in examples:
         is_normalized = example.category == Category.NORMALIZED_TREAD
         image = prepare_image(crop_center_square(example.photo), is_normalized)
-        tread_logits, depths_mm = functions[example.fold](image[None, ..., None])
+        _, _, depths_mm = functions[example.fold](image[None, ..., None])
         rows.append(
             {
                 "fold": example.fold,
-                "is_tread": example.category in TREAD_CATEGORIES,
-                "tread_logit": float(tread_logits[0]),
                 "estimate_mm": float(np.min(depths_mm)),
                 "measured_mm": example.measured_min_mm,
             }
@@ -53,7 +51,8 @@ def export_models(
     output_directory: Path,
 ) -> None:
     """Export each fold's model, calibrated on the other folds, and `ensemble`, on all folds."""
-    predictions = predict_out_of_fold(fold_estimators, examples)
+    measured = [example for example in examples if not np.isnan(example.measured_min_mm)]
+    predictions = predict_out_of_fold(fold_estimators, measured)
     predictions.to_csv(output_directory / "out-of-fold.csv", index=False)
     for fold, estimator in enumerate(fold_estimators):
         model = build_app_model(estimator, fit_calibration(predictions[predictions.fold != fold]))

@@ -12,17 +12,18 @@ from training.tire.loss import compute_loss
 from training.tire.network import BranchOutputs
 from training.tire.views import Views
 
-STEP_COUNT = 1400
+STEP_COUNT = 800
 WARMUP_STEP_COUNT = 40
 CHECKPOINT_INTERVAL_STEPS = 100
-BACKBONE_LEARNING_RATE = 6e-4
+BACKBONE_LEARNING_RATE = 8e-4
 HEAD_LEARNING_RATE = 2e-3
 MAX_GRADIENT_NORM = 5.0
 BATCH_COUNT_BY_CATEGORY = {
     Category.NORMALIZED_TREAD: 13,
     Category.RAW_TREAD: 3,
+    Category.WEB_TREAD: 1,
     Category.RENDERED_TREAD: 3,
-    Category.SIDEWALL: 3,
+    Category.SIDEWALL: 2,
     Category.OTHER_SURFACE: 2,
 }
 

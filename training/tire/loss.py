@@ -6,7 +6,6 @@ from training.tire.examples import TREAD_CATEGORIES, Category
 from training.tire.network import DEPTH_STEP_MM, DEPTH_THRESHOLDS_MM, BranchOutputs
 from training.tire.views import Views
 
-OVERESTIMATE_WEIGHT = 1.25
 GAUGE_NOISE_MM = 0.2
 SMOOTH_L1_RADIUS_MM = 0.3
 TREAD_WEIGHT = 2.0
@@ -27,7 +26,7 @@ def compute_ordinal_loss(logits: tf.Tensor, min_mm: tf.Tensor, max_mm: tf.Tensor
     is_exceeded = tf.sigmoid((min_mm - DEPTH_THRESHOLDS_MM) / GAUGE_NOISE_MM)
     is_unreached = tf.sigmoid((DEPTH_THRESHOLDS_MM - max_mm) / GAUGE_NOISE_MM)
     underestimate_loss = is_exceeded * tf.nn.softplus(-logits)
-    overestimate_loss = OVERESTIMATE_WEIGHT * is_unreached * tf.nn.softplus(logits)
+    overestimate_loss = is_unreached * tf.nn.softplus(logits)
     return DEPTH_STEP_MM * tf.reduce_sum(underestimate_loss + overestimate_loss, axis=1)
 
 

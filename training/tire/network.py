@@ -11,10 +11,10 @@ from numpy.typing import NDArray
 from training.common.backbone import Weights, apply_block
 from training.tire.normalization import IMAGE_SIZE_PX
 
-STEM_BLOCK_COUNT = 4
-STEM_OUTPUT_SHAPE = (IMAGE_SIZE_PX // 8, IMAGE_SIZE_PX // 8, 32)
-FEATURE_BLOCK_INDICES = (6, 9, 12)
 CELLS_PER_SIDE = IMAGE_SIZE_PX // 16
+STEM_BLOCK_COUNT = 7
+STEM_OUTPUT_SHAPE = (CELLS_PER_SIDE, CELLS_PER_SIDE, 64)
+FEATURE_BLOCK_INDICES = (9, 12)
 CELL_CHANNEL_COUNT = 128
 
 DEPTH_STEP_MM = 0.5
@@ -37,7 +37,7 @@ class BranchOutputs(NamedTuple):
 
 
 def build_stem(weights: Weights) -> keras.Model:
-    """Return the frozen model from a normalized image in [0, 1] to stride-8 features."""
+    """Return the frozen model from a normalized image in [0, 1] to stride-16 features."""
     images = keras.Input((IMAGE_SIZE_PX, IMAGE_SIZE_PX, 1))
     features = ops.concatenate([images * 2 - 1] * 3, axis=-1)
     for block_index in range(STEM_BLOCK_COUNT):
@@ -80,7 +80,7 @@ def build_branch(weights: Weights) -> keras.Model:
     """Return the trainable model from the stem's features to the list of `BranchOutputs`."""
     stem_features = keras.Input(STEM_OUTPUT_SHAPE)
     features = stem_features
-    feature_maps = []
+    feature_maps = [stem_features]
     for block_index in range(STEM_BLOCK_COUNT, max(FEATURE_BLOCK_INDICES) + 1):
         features = apply_block(
             features, weights, block_index, is_trainable=True, is_normalized=False

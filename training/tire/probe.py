@@ -1,4 +1,4 @@
-"""Linear classifiers on the frozen backbone's mean activations, for tread and for blur."""
+"""Linear models on the frozen backbone's mean activations, for tread, blur and depth."""
 
 from typing import NamedTuple
 
@@ -7,16 +7,17 @@ import numpy as np
 import tensorflow as tf
 from keras import layers
 from numpy.typing import NDArray
-from sklearn.linear_model import LogisticRegression
+from sklearn.linear_model import LogisticRegression, Ridge
 from sklearn.utils.class_weight import compute_sample_weight
 
 from training.common.backbone import FoldedConvolution, Weights, apply_block
-from training.tire.examples import TREAD_CATEGORIES, Category
+from training.tire.examples import LOW_READING_SCALE, TREAD_CATEGORIES
 from training.tire.network import STEM_BLOCK_COUNT, STEM_OUTPUT_SHAPE
 from training.tire.views import Views
 
 LAST_BLOCK_INDEX = 11
 LOGISTIC_PENALTY = 30.0
+RIDGE_PENALTY = 10_000.0
 # Keeps standardization from amplifying channels that are almost constant.
 DEVIATION_FLOOR = 0.02
 
@@ -26,6 +27,7 @@ class ProbeOutputs(NamedTuple):
 
     tread_logits: tf.Tensor
     blur_logits: tf.Tensor
+    mean_depths_mm: tf.Tensor
 
 
 def build_probe_backbone(weights: Weights) -> keras.Model:
@@ -57,19 +59,22 @@ def fit_probe(
 
     is_included = views.folds != excluded_fold
     is_tread = np.isin(views.categories, TREAD_CATEGORIES)
-    is_blurred = views.categories == Category.BLURRED_TREAD
+    min_mm, max_mm = views.depth_ranges_mm.T
+    readings_mm = np.where(views.is_low_reading, LOW_READING_SCALE * min_mm, min_mm)
+    is_measured = is_included & (min_mm == max_mm) & ~views.is_blurred
 
     def fit_classifier(labels: NDArray[np.bool_], mask: NDArray[np.bool_]) -> LogisticRegression:
         category_weights = compute_sample_weight("balanced", views.categories[mask])
         classifier = LogisticRegression(C=1 / LOGISTIC_PENALTY, tol=2e-4, max_iter=300)
         return classifier.fit(inputs[mask], labels[mask], category_weights)
 
-    classifiers = (
-        fit_classifier(is_tread, is_included & ~is_blurred),
-        fit_classifier(is_blurred, is_included & (is_tread | is_blurred)),
+    models = (
+        fit_classifier(is_tread, is_included),
+        fit_classifier(views.is_blurred, is_included & is_tread),
+        Ridge(RIDGE_PENALTY).fit(inputs[is_measured], readings_mm[is_measured]),
     )
-    head = layers.Dense(len(classifiers))
+    head = layers.Dense(len(models))
     outputs = head((backbone.output - means) / deviations)
-    kernel = np.vstack([classifier.coef_ for classifier in classifiers]).T
-    head.set_weights([kernel, np.hstack([classifier.intercept_ for classifier in classifiers])])
+    kernel = np.vstack([model.coef_ for model in models]).T
+    head.set_weights([kernel, np.hstack([model.intercept_ for model in models])])
     return keras.Model(backbone.input, outputs)

@@ -11,10 +11,9 @@ from numpy.typing import NDArray
 
 from training.common.arguments import add_backbone_argument, create_argument_parser
 from training.common.backbone import load_coco_weights
+from training.tire.cache import create_cache_directory
 from training.tire.examples import (
     FOLD_COUNT,
-    TREAD_CATEGORIES,
-    Category,
     Example,
     load_paint_examples,
     load_tire_examples,
@@ -40,20 +39,16 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def load_views(
-    arguments: argparse.Namespace, tire_examples: Sequence[Example], stem: keras.Model
+    cache_path: Path,
+    arguments: argparse.Namespace,
+    tire_examples: Sequence[Example],
+    stem: keras.Model,
 ) -> Views:
-    """Return the views cached in `output_directory`, creating them on the first run."""
-    cache_path = arguments.output_directory / "views.npz"
+    """Return the augmented views of all examples, creating `cache_path` on the first run."""
     if not cache_path.exists():
         rng = np.random.default_rng(arguments.seed)
         paint_examples = load_paint_examples(arguments.paint_directory, arguments.licence_tiers)
-        blurred_examples = (
-            Example(example.photo, Category.BLURRED_TREAD, example.fold)
-            for example in tire_examples
-            if example.category in TREAD_CATEGORIES
-        )
-        examples = chain(tire_examples, paint_examples, render_examples(rng), blurred_examples)
-        cache_path.parent.mkdir(parents=True, exist_ok=True)
+        examples = chain(tire_examples, paint_examples, render_examples(rng))
         np.savez(cache_path, **create_views(rng, examples, stem)._asdict())
     return Views(**np.load(cache_path))
 
@@ -70,16 +65,17 @@ def train_models(arguments: argparse.Namespace) -> None:
     weights = load_coco_weights(arguments.backbone_directory)
     stem = build_stem(weights)
     tire_examples = list(load_tire_examples(arguments.dataset_directory, arguments.licence_tiers))
-    views = load_views(arguments, tire_examples, stem)
+    cache_directory = create_cache_directory(arguments)
+    views = load_views(cache_directory / "views.npz", arguments, tire_examples, stem)
     branches = []
     for fold in range(FOLD_COUNT):
         keras.utils.set_random_seed(arguments.seed + fold)
         branch = build_branch(weights)
-        fit_branch(branch, views, fold, arguments.seed, arguments.output_directory / f"fold-{fold}")
+        fit_branch(branch, views, fold, arguments.seed, cache_directory / f"fold-{fold}")
         branches.append(branch)
 
     backbone = build_probe_backbone(weights)
-    activations = load_activations(arguments.output_directory / "activations.npy", backbone, views)
+    activations = load_activations(cache_directory / "activations.npy", backbone, views)
     fold_estimators = [
         TreadEstimator(stem, [branch], fit_probe(backbone, activations, views, excluded_fold=fold))
         for fold, branch in enumerate(branches)

@@ -12,13 +12,13 @@ from training.tire.examples import Category, Example
 from training.tire.features import extract_features
 
 VIEW_COUNT_BY_CATEGORY = {
-    Category.NORMALIZED_TREAD: 20,
-    Category.RAW_TREAD: 8,
-    Category.RENDERED_TREAD: 3,
-    Category.SIDEWALL: 5,
+    Category.NORMALIZED_TREAD: 14,
+    Category.RAW_TREAD: 5,
+    Category.RENDERED_TREAD: 2,
+    Category.SIDEWALL: 4,
     Category.OTHER_SURFACE: 1,
     Category.HARD_NEGATIVE: 2,
-    Category.BLURRED_TREAD: 1,
+    Category.WEB_TREAD: 20,
 }
 
 
@@ -31,6 +31,7 @@ class Views(NamedTuple):
     depth_ranges_mm: NDArray[np.float32]
     zone_offsets_mm: NDArray[np.float32]
     is_low_reading: NDArray[np.bool_]
+    is_blurred: NDArray[np.bool_]
 
 
 def create_views(rng: np.random.Generator, examples: Iterable[Example], stem: keras.Model) -> Views:
@@ -49,4 +50,5 @@ def create_views(rng: np.random.Generator, examples: Iterable[Example], stem: ke
         depth_ranges_mm=np.array([view.depth_range_mm for view in views], np.float32),
         zone_offsets_mm=np.array([view.zone_offsets_mm for view in views], np.float32),
         is_low_reading=np.array([view.is_low_reading for view in views]),
+        is_blurred=np.array([view.is_blurred for view in views]),
     )

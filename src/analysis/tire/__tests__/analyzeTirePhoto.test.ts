@@ -1,3 +1,6 @@
+import { createTreadProfile, orientDepths } from '@/domain/tire/tire';
+
+import { createTireOutput } from '../../../../testing/modelOutputs/tire';
 import { analyzeTirePhoto, getTireDecodeOptions } from '../analyzeTirePhoto';
 
 const IMAGE = { width: 1, height: 1, data: Uint8Array.of(10, 20, 30, 255) };
@@ -36,6 +39,17 @@ describe('analyzeTirePhoto', () => {
       lowerBoundMm: 1,
       upperBoundMm: 3.5,
     });
+  });
+
+  it('shows 0.5 mm lost when the estimate falls from 5.5 to 5.0 mm', async () => {
+    const [before, after] = await Promise.all(
+      [5.5, 5].map(async (leftMm) => {
+        const model = { run: jest.fn().mockResolvedValue(createTireOutput({ leftMm })) };
+        return createTreadProfile(orientDepths(await analyzeTirePhoto(IMAGE, model), 'left'));
+      }),
+    );
+
+    expect(before.minMm - after.minMm).toBe(0.5);
   });
 
   it('rejects with TREAD_NOT_FOUND when the tread probability is low', async () => {
