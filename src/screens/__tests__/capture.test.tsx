@@ -202,7 +202,7 @@ describe('an import', () => {
     await pressButton('Check paint');
     await screen.findByText('0 of 12 panels');
 
-    expect(await listMediaFiles(fileStorage)).toEqual([]);
+    await waitFor(async () => expect(await listMediaFiles(fileStorage)).toEqual([]));
   });
 
   it('continues after a restart during the pick', async () => {
