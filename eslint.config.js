@@ -12,6 +12,11 @@ const entryOnlyImports = {
   group: ['**/dev/**', '@/services/device/**'],
   message: 'Only an entry imports device adapters or stand-ins; use the Services interface.',
 };
+const brokenHermesImports = {
+  group: ['d3-array'],
+  importNames: ['median', 'quantile'],
+  message: 'It returns undefined under Hermes; use quantileSorted or computeMedian.',
+};
 const platformImports = {
   group: ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'],
   message: 'This layer runs unchanged on the phone, in Node and in Hermes.',
@@ -22,7 +27,7 @@ function createLayerConfig(layer, index) {
     group: [`@/${higherLayer}/**`],
     message: `${layer}/ must not import ${higherLayer}/.`,
   }));
-  const patterns = [entryOnlyImports, ...higherLayerImports];
+  const patterns = [entryOnlyImports, brokenHermesImports, ...higherLayerImports];
   if (PORTABLE_LAYERS.includes(layer)) patterns.push(platformImports);
   return {
     files: [`src/${layer}/**`],

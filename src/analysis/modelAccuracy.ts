@@ -17,6 +17,6 @@ export const MODEL_ACCURACY = {
   tire: [
     { name: 'depthError', metric: tire.metrics.mae_mm },
     { name: 'unsafeRecall', metric: tire.metrics.unsafe_recall },
-    { name: 'wornAsGoodRate', metric: tire.metrics.worn_as_good_rate },
+    { name: 'wornAsOkRate', metric: tire.metrics.worn_as_ok_rate },
   ],
 } as const;

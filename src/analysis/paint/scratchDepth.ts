@@ -1,4 +1,4 @@
-import { quantile } from 'd3-array';
+import { quantileSorted, sort } from 'd3-array';
 
 import { BYTES_PER_PIXEL } from '@/analysis/image/types';
 import { toPixelRectangle, type Box } from '@/domain/common/geometry';
@@ -85,7 +85,7 @@ export function classifyScratchDepth(crop: ScratchCrop, box: Box): DepthClass {
     ...measureCrossings(crop, horizontal, vertical),
     ...measureCrossings(crop, vertical, horizontal),
   ];
-  const opacity = quantile(opacities, DEPTH_QUANTILE) ?? 0;
+  const opacity = quantileSorted(sort(opacities), DEPTH_QUANTILE) ?? 0;
   if (opacity >= MIN_PRIMER_OPACITY) return 'primer/metal';
   return opacity >= MIN_BASE_COAT_OPACITY ? 'base-coat' : 'clear-coat';
 }

@@ -5,7 +5,7 @@ export const aboutStrings = {
     version: 'Version {{version}}',
     accuracyTitle: 'How accurate is it?',
     method:
-      'We tested each check on public recordings and photos that it had not learned from. Your phone, car and light can give different results.',
+      'The paint figures come from public photos that the app had not learned from. For the engine and tires, we tested trial versions that learned from only part of the public data; the app learned from all of it. Your phone, car and light can give different results.',
     figures: {
       faultRecall: 'Faulty engines whose fault it names',
       unseenSourceFaultRecall: 'The same, on recordings from an unfamiliar source',
@@ -15,7 +15,7 @@ export const aboutStrings = {
       cleanFalsePositiveRate: 'Undamaged photos with a false mark',
       depthError: 'Average error in tread depth',
       unsafeRecall: 'Unsafe tires that it says to replace',
-      wornAsGoodRate: 'Worn tires wrongly called good',
+      wornAsOkRate: 'Worn tires wrongly shown as OK',
     },
     figureDetail: '{{sampleCount}} tested · 95% confidence range {{range}}',
     limits: {
@@ -23,7 +23,7 @@ export const aboutStrings = {
         'For your phone, the lower figure is the safer guide; knocking in particular was missed in unfamiliar recordings. No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
       paint:
         'Small scratches and shallow dents are often missed. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
-      tire: 'To be on the safe side, many deep treads are shown as only fair. The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. When it matters, measure by hand.',
+      tire: 'To be on the safe side, a photo often asks you to measure, even when the tread is deep. The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. The coin measurement has been scored only on computer-drawn pictures. When it matters, use a gauge.',
     },
     creditsTitle: 'Credits',
     credits: {
@@ -33,7 +33,7 @@ export const aboutStrings = {
       },
       paint: {
         title: 'Paint photos',
-        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
+        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Humans in the Loop (CC0); NCAT12-DET by Gyimah and others; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
       },
       tire: {
         title: 'Tire photos',

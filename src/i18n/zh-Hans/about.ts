@@ -8,7 +8,7 @@ export const aboutStrings: Translation<typeof english> = {
     version: '版本 {{version}}',
     accuracyTitle: '准确度如何？',
     method:
-      '每项检测都用未参与训练的公开录音和照片做过测试。手机、车型和光线不同，结果可能有差异。',
+      '车漆的数据来自未参与训练的公开照片。发动机和轮胎测试的是只用部分公开数据训练的试验版本，应用内的版本则用全部数据训练。手机、车型和光线不同，结果可能有差异。',
     figures: {
       faultRecall: '故障发动机被正确指出故障',
       unseenSourceFaultRecall: '同上，但录音来自陌生来源',
@@ -18,7 +18,7 @@ export const aboutStrings: Translation<typeof english> = {
       cleanFalsePositiveRate: '无损伤的照片被误报',
       depthError: '胎纹深度的平均误差',
       unsafeRecall: '不安全的轮胎被提示更换',
-      wornAsGoodRate: '已磨损的轮胎被误判为良好',
+      wornAsOkRate: '已磨损的轮胎被误显示为正常',
     },
     figureDetail: '测试 {{sampleCount}} 例 · 95% 置信区间 {{range}}',
     limits: {
@@ -26,7 +26,7 @@ export const aboutStrings: Translation<typeof english> = {
         '用你的手机录音时，请以较低的检出率为参考，敲缸在陌生来源的录音中尤其容易漏检。无法确定测试录音中的故障是否经技师确认。气门异响和缺缸的录音太少，还不能判断这两项的准确度。',
       paint:
         '细小划痕和浅凹陷常会漏检。反光可能被误判为损伤。掉漆、划痕深度和老化评分基本只用模拟损伤验证过。',
-      tire: '为安全起见，不少较深的胎纹只会显示为“一般”。带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。拿不准时请实际测量。',
+      tire: '为安全起见，即使胎纹较深，拍照检测也常会请你再测量一次。带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。硬币测量只用电脑绘制的图片评估过。拿不准时请用胎纹尺测量。',
     },
     creditsTitle: '致谢',
     credits: {
@@ -36,7 +36,7 @@ export const aboutStrings: Translation<typeof english> = {
       },
       paint: {
         title: '车漆照片',
-        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
+        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；Humans in the Loop（CC0）；Gyimah 等人的 NCAT12-DET；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
       },
       tire: {
         title: '轮胎照片',
