@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Settings } from '@/domain/settings/settings';
 import { openAppResources } from '@/services/context';
 
@@ -17,6 +15,13 @@ import { createFakeNotificationScheduler } from './fakes/notificationScheduler';
 import { createFakePermissions } from './fakes/permissions';
 import { createSqliteDatabase } from './fakes/sqlite';
 import { createFakeVinLookup } from './fakes/vinLookup';
+
+let idCount = 0;
+
+/** Ids are sequential, so that an order by id or by file name is the same in every run. */
+function generateId(): string {
+  return `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
+}
 
 /** Creates the `Services` of one device. Launching the app on them again simulates a restart. */
 export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array } = {}) {
@@ -39,7 +44,7 @@ export function createTestServices({ databaseFile }: { databaseFile?: Uint8Array
     exporter: createFakeExporter(fileStorage),
     filePicker: createFakeFilePicker(),
     fileStorage,
-    generateId: (): string => randomUUID(),
+    generateId,
     imageDecoder: createFakeImageDecoder(fileStorage),
     keyValueStorage: createFakeKeyValueStorage(),
     modelRuntime: createFakeModelRuntime(),

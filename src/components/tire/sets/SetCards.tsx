@@ -125,7 +125,8 @@ export function StoredSetCard({ vehicle, overview }: SetCardProps) {
   const navigation = useAppNavigation();
   const { set, tires, storedAt } = overview;
   const lowestTire = least(tires, ({ reading }) => reading?.minMm);
-  const place = storedAt === null ? '' : t('tires.stored', { date: formatRecentDate(storedAt) });
+  const storageText =
+    storedAt === null ? '' : t('tires.stored', { date: formatRecentDate(storedAt) });
   const details = joinDetails(
     lowestTire?.reading
       ? t('tires.lowest', { depth: formatDepth(lowestTire.reading.minMm) })
@@ -142,14 +143,14 @@ export function StoredSetCard({ vehicle, overview }: SetCardProps) {
     <TouchableCard
       aria-label={joinDetails(
         getSetName(localizer, set),
-        place,
+        storageText,
         details,
         ...warnings.map(({ text }) => text),
       )}
       onPress={() => navigation.navigate('TireSet', { vehicleId: vehicle.id, setId: set.id })}
       style={{ gap: spacing.sm }}
     >
-      <SetHeading set={set} place={place} placeColor={colors.textMuted} details={details} />
+      <SetHeading set={set} place={storageText} placeColor={colors.textMuted} details={details} />
       {warnings.map((warning) => (
         <StatusLabel key={warning.text} {...warning} />
       ))}

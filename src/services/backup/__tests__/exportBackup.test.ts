@@ -44,7 +44,7 @@ describe('exportBackup', () => {
     const { fileStorage } = context;
     await fileStorage.deleteFile(fileStorage.getDocumentUri(fileStorage.listDocumentPaths()[0]));
     const paths = Object.keys(unzipSync(await exportArchive(context)));
-    expect(paths.filter((path) => path.startsWith('media/'))).toEqual(
+    expect(paths.filter((path) => path.startsWith('media/')).sort()).toEqual(
       fileStorage.listDocumentPaths(),
     );
   });
