@@ -22,7 +22,7 @@ export const aboutStrings = {
       engine:
         'For your phone, the lower figure is the safer guide; knocking in particular was missed in unfamiliar recordings. No mechanic is known to have confirmed the faults in the test recordings. There were too few with valve tapping or a misfire to say how well those are heard.',
       paint:
-        'Small scratches and shallow dents are often missed. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
+        'Small scratches and shallow dents are often missed. Stone chips are often missed or shown as another kind of damage. A reflection can be taken for damage. Chips, scratch depth and the aging score have been checked almost only on simulated damage.',
       tire: 'To be on the safe side, a photo often asks you to measure, even when the tread is deep. The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. The coin measurement has been scored only on computer-drawn pictures. When it matters, use a gauge.',
     },
     creditsTitle: 'Credits',
@@ -33,7 +33,7 @@ export const aboutStrings = {
       },
       paint: {
         title: 'Paint photos',
-        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Humans in the Loop (CC0); NCAT12-DET by Gyimah and others; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
+        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Roboflow sets by het-m73ej, agni-4nqn3, cardetecion and others; Humans in the Loop (CC0); NCAT12-DET by Gyimah and others; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
       },
       tire: {
         title: 'Tire photos',

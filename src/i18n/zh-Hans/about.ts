@@ -25,7 +25,7 @@ export const aboutStrings: Translation<typeof english> = {
       engine:
         '用你的手机录音时，请以较低的检出率为参考，敲缸在陌生来源的录音中尤其容易漏检。无法确定测试录音中的故障是否经技师确认。气门异响和缺缸的录音太少，还不能判断这两项的准确度。',
       paint:
-        '细小划痕和浅凹陷常会漏检。反光可能被误判为损伤。掉漆、划痕深度和老化评分基本只用模拟损伤验证过。',
+        '细小划痕和浅凹陷常会漏检。石子崩掉的漆点常会漏检，或被显示为其他损伤。反光可能被误判为损伤。掉漆、划痕深度和老化评分基本只用模拟损伤验证过。',
       tire: '为安全起见，即使胎纹较深，拍照检测也常会请你再测量一次。带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。硬币测量只用电脑绘制的图片评估过。拿不准时请用胎纹尺测量。',
     },
     creditsTitle: '致谢',
@@ -36,7 +36,7 @@ export const aboutStrings: Translation<typeof english> = {
       },
       paint: {
         title: '车漆照片',
-        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；Humans in the Loop（CC0）；Gyimah 等人的 NCAT12-DET；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
+        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；het-m73ej、agni-4nqn3、cardetecion 等人的 Roboflow 数据集；Humans in the Loop（CC0）；Gyimah 等人的 NCAT12-DET；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
       },
       tire: {
         title: '轮胎照片',

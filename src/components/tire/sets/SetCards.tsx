@@ -53,8 +53,8 @@ export function SetDiagram({ tires }: { tires: readonly TireState[] }) {
 
 function SetHeading(props: {
   set: NumberedSet;
-  place: string;
-  placeColor: string;
+  locationText: string;
+  locationColor: string;
   details: string;
 }) {
   const localizer = useLocalizer();
@@ -67,8 +67,8 @@ function SetHeading(props: {
             <Icon size={22} {...(season ? SEASON_ICONS[season] : { name: 'disc-outline' })} />
             <AppText variant="subheading">{getSetName(localizer, props.set)}</AppText>
           </Row>
-          <AppText variant="captionStrong" color={props.placeColor}>
-            {props.place}
+          <AppText variant="captionStrong" color={props.locationColor}>
+            {props.locationText}
           </AppText>
         </SplitRow>
         <Caption>{props.details}</Caption>
@@ -101,8 +101,8 @@ export function MountedSetCard({ vehicle, overview, spare }: SetCardProps & { sp
       >
         <SetHeading
           set={set}
-          place={t('tires.mounted')}
-          placeColor={colors.accent}
+          locationText={t('tires.mounted')}
+          locationColor={colors.accent}
           details={details}
         />
       </Touchable>
@@ -150,7 +150,12 @@ export function StoredSetCard({ vehicle, overview }: SetCardProps) {
       onPress={() => navigation.navigate('TireSet', { vehicleId: vehicle.id, setId: set.id })}
       style={{ gap: spacing.sm }}
     >
-      <SetHeading set={set} place={storageText} placeColor={colors.textMuted} details={details} />
+      <SetHeading
+        set={set}
+        locationText={storageText}
+        locationColor={colors.textMuted}
+        details={details}
+      />
       {warnings.map((warning) => (
         <StatusLabel key={warning.text} {...warning} />
       ))}
