@@ -68,7 +68,8 @@ test('acceptance 11: Simplified Chinese covers labels and finding names', async 
     await expect(page.getByRole('list')).toContainText(name);
   }
   const latinTexts = await app.getText(/[a-z]/i).allTextContents();
-  expect(latinTexts.filter((text) => !/Hz$|^Blue hatch/.test(text))).toEqual([]);
+  const unitsAndNicknames = /k?Hz|Blue hatch|Red Mazda|Dealer Golf/g;
+  expect(latinTexts.join().replace(unitsAndNicknames, '')).not.toMatch(/[a-z]/i);
 });
 
 test('backup: export, Delete all data and restore bring back the report and its photo', async ({
@@ -86,7 +87,7 @@ test('backup: export, Delete all data and restore bring back the report and its 
   await app.tapButton('Done');
   expect(await app.listMediaFiles()).toEqual(mediaFiles);
   await app.openTab('history');
-  await expect(app.getButton(/^1 tire looks good Blue hatch/)).toBeVisible();
+  await expect(app.getButton(/^1 tire looks good · Blue hatch/)).toBeVisible();
 });
 
 test('backup: the recovery screen restores a format 1 backup', async ({ app }) => {
