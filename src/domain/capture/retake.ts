@@ -19,6 +19,8 @@ export function canJoinReport(
   tireChanges: readonly Sequenced[],
 ): boolean {
   if (!canAmendReport(report, getItemTime(item).measuredAt)) return false;
+  // A restore tells an added item from a removed one by its later sequence.
+  if (item.sequence < report.sequence) return false;
   if (report.type === 'paint') return true;
 
   const reading = report.tireReadings.find(({ position }) => position === findItemPosition(item));

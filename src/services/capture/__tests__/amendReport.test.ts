@@ -114,6 +114,13 @@ describe('amendReport of paint', () => {
     expect(photos).toHaveLength(2);
   });
 
+  it('makes a new report of a photo that is older than the report', async () => {
+    const photos = [await addPhoto(context, { zone: 'front' })];
+    const reportId = await addPaintReport(context, { vehicleId, photos: [NO_CAR] });
+    const content = { type: 'paint', photos, measurements: [] };
+    expect(await amendReport(context, { vehicleId, reportId, content })).not.toBe(reportId);
+  });
+
   it('completes a failed report', async () => {
     const reportId = await addPaintReport(context, { vehicleId, photos: [NO_CAR] });
     expect(await retakePhoto(reportId, { zone: 'front' }, createPaintOutput())).toMatchObject({
