@@ -31,7 +31,7 @@ def create_argument_parser(description: str | None) -> argparse.ArgumentParser:
 
 
 def add_backbone_argument(parser: argparse.ArgumentParser) -> None:
-    """Add `backbone_directory` to `parser`."""
+    """Add `backbone_path` to `parser`."""
     parser.add_argument(
-        "--backbone-directory", type=Path, required=True, help="COCO SSDLite, TensorFlow.js export"
+        "--backbone-path", type=Path, required=True, help="EfficientNet-Lite0 weights, as .npz"
     )

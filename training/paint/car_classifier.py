@@ -1,4 +1,4 @@
-"""Tells cars from other photos with logistic regression on frozen COCO features.
+"""Tells cars from other photos with logistic regression on frozen ImageNet features.
 
 The detector's own features do not serve: fine-tuning on cars forgets every other object.
 """
@@ -10,14 +10,15 @@ import numpy as np
 from numpy.random import Generator
 from sklearn.linear_model import LogisticRegression
 
-from training.common.backbone import build_backbone
 from training.paint.augmentation import crop_photo, draw_log_uniform, vary_color, vary_quality
+from training.paint.backbone import build_backbone
 from training.paint.dataset import NON_CAR_SOURCE, Photo
 from training.paint.sampling import ExampleSampler
 from training.paint.schedule import COARSE_STAGE
 from training.paint.textures import generate_abstract_image
 
 CLASSIFIER_INPUT_SIZE = COARSE_STAGE.crop_size
+FEATURE_BLOCK_INDEX = 14
 CAR_EXAMPLE_COUNT = 2000
 NON_CAR_EXAMPLE_COUNT = 500
 ABSTRACT_IMAGE_SHARE = 0.2
@@ -35,7 +36,7 @@ def draw_non_car(non_car_photos: list[Photo], rng: Generator) -> np.ndarray:
     return vary_quality(vary_color(pixels, rng, keeps_hue=False), rng)
 
 
-def train_car_classifier(backbone_directory: Path, photos: list[Photo], seed: int) -> keras.Model:
+def train_car_classifier(backbone_path: Path, photos: list[Photo], seed: int) -> keras.Model:
     """Returns a model from RGB images in [-1, 1] to the probability that they show a car."""
     rng = np.random.default_rng(seed)
     sampler = ExampleSampler(photos)
@@ -43,7 +44,7 @@ def train_car_classifier(backbone_directory: Path, photos: list[Photo], seed: in
     cars = [sampler.draw_example(COARSE_STAGE, rng).pixels for _ in range(CAR_EXAMPLE_COUNT)]
     non_cars = [draw_non_car(non_car_photos, rng) for _ in range(NON_CAR_EXAMPLE_COUNT)]
 
-    backbone = build_backbone(backbone_directory, [16])
+    backbone = build_backbone(backbone_path, [FEATURE_BLOCK_INDEX], FEATURE_BLOCK_INDEX + 1)
     extractor = keras.Model(backbone.input, keras.ops.mean(backbone.outputs[0], axis=(1, 2)))
     batches = np.array_split(np.stack(cars + non_cars), BATCH_COUNT)
     features = np.concatenate([extractor.predict_on_batch(batch / 127.5 - 1) for batch in batches])

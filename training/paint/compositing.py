@@ -83,7 +83,8 @@ def composite_defect(photo: Photo, defect: Defect, rng: Generator) -> Photo | No
     patch = photo.pixels[top:bottom, left:right].astype(np.float32)
     patch_mask = cv2.resize(mask, photo.pixels.shape[:2])[top:bottom, left:right]
     alpha = defect.draw(patch, rng) * patch_mask
-    x, y, width, height = cv2.boundingRect((alpha > 0.3).astype(np.uint8))
+    mask_points = cv2.findNonZero((alpha > 0.3).astype(np.uint8))
+    x, y, width, height = cv2.boundingRect(mask_points)
     if max(width, height) < MIN_DEFECT_SIDE:
         return None
 
@@ -93,4 +94,7 @@ def composite_defect(photo: Photo, defect: Defect, rng: Generator) -> Photo | No
     change = cv2.GaussianBlur(patch - original, (3, 3), rng.uniform(0.3, 0.75))
     original[:] = (original + change * patch_mask[..., None]).clip(0, 255)
     box = np.array([left + x, top + y, left + x + width, top + y + height], np.float32)
-    return replace(photo, pixels=pixels, damages=[*photo.damages, Damage(defect.kind, box)])
+    # Without an outline, the mask head would learn nothing of a kind that is mostly simulated.
+    outline = cv2.convexHull(mask_points)[:, 0] + np.array([left, top], np.float32)
+    damage = Damage(defect.kind, box, [outline])
+    return replace(photo, pixels=pixels, damages=[*photo.damages, damage])

@@ -1,14 +1,14 @@
-"""The detector: MobileNetV2, a light feature pyramid and a dense stride-8 head."""
+"""The detector: EfficientNet-Lite0, a light feature pyramid and a dense stride-8 head."""
 
 from pathlib import Path
 
 import keras
 from keras import layers, ops
 
-from training.common.backbone import NORMALIZATION_MOMENTUM, build_backbone
+from training.paint.backbone import NORMALIZATION_MOMENTUM, build_backbone
 from training.paint.targets import HEATMAP_COUNT
 
-FROZEN_BLOCK_COUNT = 7
+FROZEN_BLOCK_COUNT = 6
 PYRAMID_CHANNEL_COUNT = 96
 HEAD_CHANNEL_COUNT = 48
 DROPOUT_RATE = 0.1
@@ -44,7 +44,7 @@ def upsample_features(inputs: keras.KerasTensor) -> keras.KerasTensor:
     return layers.UpSampling2D(interpolation="bilinear")(inputs)
 
 
-def build_detector(backbone_directory: Path) -> keras.Model:
+def build_detector(backbone_path: Path) -> keras.Model:
     """Returns a model of RGB images in [-1, 1] whose sides are multiples of 32 px.
 
     Each cell predicts `heatmap_logits`, the `distances` in cells to the left, top, right and bottom
@@ -52,9 +52,7 @@ def build_detector(backbone_directory: Path) -> keras.Model:
     lies inside the outline of each kind of damage.
     """
     images = keras.Input((None, None, 3))
-    backbone = build_backbone(
-        backbone_directory, [2, 5, 9, 12, 15], FROZEN_BLOCK_COUNT, is_normalized=True
-    )
+    backbone = build_backbone(backbone_path, [2, 4, 7, 10, 14], FROZEN_BLOCK_COUNT)
     detail, fine, early_middle, late_middle, coarse = backbone(images)
     middle = layers.SpatialDropout2D(DROPOUT_RATE)(ops.concatenate([early_middle, late_middle], -1))
     coarse = layers.SpatialDropout2D(DROPOUT_RATE)(coarse)

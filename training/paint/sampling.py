@@ -63,7 +63,7 @@ def add_random_defect(photo: Photo, probability: float, rng: Generator) -> Photo
     if rng.random() >= probability:
         return photo
     # Fading is drawn most often because it fits the fewest panels.
-    name = rng.choice(["scratch", "chips", "fading", "peeling"], p=[0.2, 0.25, 0.35, 0.2])
+    name = rng.choice(["scratch", "chips", "fading", "peeling"], p=[0.2, 0.3, 0.3, 0.2])
     return composite_defect(photo, DEFECTS[name], rng) or photo
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 WARMUP_STEP_COUNT = 60
-COARSE_STEP_COUNT = 1200
+COARSE_STEP_COUNT = 2500
 FINAL_LEARNING_RATE_FACTOR = 0.02
 
 
@@ -31,8 +31,8 @@ class Schedule:
     No constant step depends on either count, so a longer run resumes from a shorter one.
     """
 
-    constant_step_count: int = 1200
-    decay_step_count: int = 600
+    constant_step_count: int = 5500
+    decay_step_count: int = 1500
 
     @property
     def step_count(self) -> int:

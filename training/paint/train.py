@@ -1,7 +1,5 @@
 """Trains the paint model, resuming from the last checkpoint, and exports paint.tflite."""
 
-from pathlib import Path
-
 import cv2
 import keras
 import tensorflow as tf
@@ -11,7 +9,6 @@ from training.common.export import export_tflite
 from training.paint.car_classifier import train_car_classifier
 from training.paint.dataset import load_photos
 from training.paint.inference import build_inference_model
-from training.paint.initial_weights import load_initial_weights
 from training.paint.network import build_detector
 from training.paint.schedule import Schedule
 from training.paint.trainer import SHARD_COUNT, DetectorTrainer
@@ -20,9 +17,6 @@ from training.paint.trainer import SHARD_COUNT, DetectorTrainer
 def main() -> None:
     parser = create_argument_parser(__doc__)
     add_backbone_argument(parser)
-    parser.add_argument(
-        "--initial-model", type=Path, help="the paint-1.1 model, instead of starting from COCO"
-    )
     parser.add_argument(
         "--constant-step-count",
         type=int,
@@ -43,14 +37,12 @@ def main() -> None:
     keras.utils.set_random_seed(arguments.seed)
     photos = load_photos(arguments.dataset_directory, "train", arguments.licence_tiers)
 
-    detector = build_detector(arguments.backbone_directory)
-    if arguments.initial_model:
-        load_initial_weights(detector, arguments.initial_model)
+    detector = build_detector(arguments.backbone_path)
     schedule = Schedule(arguments.constant_step_count, arguments.decay_step_count)
     DetectorTrainer(detector, photos, schedule, arguments.seed).run_training(
         arguments.output_directory / "checkpoints"
     )
-    car_classifier = train_car_classifier(arguments.backbone_directory, photos, arguments.seed)
+    car_classifier = train_car_classifier(arguments.backbone_path, photos, arguments.seed)
     model = build_inference_model(detector, car_classifier)
     export_tflite(model, arguments.output_directory / "paint.tflite", float16_weights=True)
 

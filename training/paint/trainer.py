@@ -9,7 +9,7 @@ import keras
 import numpy as np
 import tensorflow as tf
 
-from training.common.backbone import calibrate_normalization
+from training.paint.backbone import calibrate_normalization
 from training.paint.dataset import Photo
 from training.paint.losses import Tensors, compute_loss
 from training.paint.muon import Muon
@@ -18,15 +18,15 @@ from training.paint.schedule import Schedule
 from training.paint.targets import build_targets
 
 # Each shard of a batch is drawn and differentiated on its own thread.
-SHARD_COUNT = 2
-SHARD_SIZE = 12
-BACKBONE_LEARNING_RATE = 1e-3
-HEAD_LEARNING_RATE = 2e-3
+SHARD_COUNT = 4
+SHARD_SIZE = 8
+BACKBONE_LEARNING_RATE = 4e-4
+HEAD_LEARNING_RATE = 1.5e-3
 WEIGHT_DECAY = 0.05
-WEIGHT_AVERAGE_MOMENTUM = 0.995
+WEIGHT_AVERAGE_MOMENTUM = 0.997
 CHECKPOINT_INTERVAL_STEPS = 100
-CALIBRATION_SHARD_COUNT = 3
-STATISTICS_SHARD_COUNT = 40
+CALIBRATION_SHARD_COUNT = 5
+STATISTICS_SHARD_COUNT = 80
 # Depthwise kernels and the output layers have fewer output channels, and train with AdamW.
 MIN_MUON_CHANNEL_COUNT = 16
 

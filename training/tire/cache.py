@@ -16,9 +16,10 @@ def list_input_files(arguments: argparse.Namespace) -> list[Path]:
     return [
         *(path for path in source_paths if path.stem not in POST_TRAINING_MODULE_NAMES),
         PACKAGE_DIRECTORY.parent / "common" / "backbone.py",
+        PACKAGE_DIRECTORY.parent / "common" / "convolution.py",
         arguments.dataset_directory / "manifest.csv",
         *sorted(arguments.paint_directory.glob("*.json")),
-        *sorted(path for path in arguments.backbone_directory.iterdir() if path.is_file()),
+        arguments.backbone_path,
     ]
 
 

@@ -6,7 +6,7 @@ import keras
 import numpy as np
 import tensorflow as tf
 
-from training.common.backbone import FoldedConvolution
+from training.common.convolution import FoldedConvolution
 from training.tire.examples import Category
 from training.tire.loss import compute_loss
 from training.tire.network import BranchOutputs

@@ -20,7 +20,8 @@ TREAD_LOGIT_OFFSET_BY_DEPTH = Curve(inputs_mm=[1.6, 3.0], outputs=[1.6, 0.0])
 # The branches fit familiar photo sessions better, and the linear probe unfamiliar ones.
 PROBE_DEPTH_WEIGHT = 0.5
 # On real treads, small estimated differences between zones do not correlate with measured ones.
-OFFSET_GAIN_BY_SPREAD = Curve(inputs_mm=[0.8, 1.8], outputs=[0.4, 1.0])
+# On renders, half of the treads with an estimated spread of 1.1-1.5 mm are even, and few beyond.
+OFFSET_GAIN_BY_SPREAD = Curve(inputs_mm=[1.4, 2.0], outputs=[0.4, 1.0])
 MIN_BOUND_DISTANCE_MM = 0.1
 # A normalized photo of a real tire deviates from its mean by more than twice this value.
 MIN_MEAN_DEVIATION = 0.01

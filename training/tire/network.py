@@ -1,4 +1,4 @@
-"""The network: a frozen MobileNetV2 stem, and a trainable branch that ends in the output heads."""
+"""The network: a frozen EfficientNet-Lite0 stem, and a trainable branch with the output heads."""
 
 from typing import NamedTuple
 
@@ -12,9 +12,9 @@ from training.common.backbone import Weights, apply_block
 from training.tire.normalization import IMAGE_SIZE_PX
 
 CELLS_PER_SIDE = IMAGE_SIZE_PX // 16
-STEM_BLOCK_COUNT = 7
-STEM_OUTPUT_SHAPE = (CELLS_PER_SIDE, CELLS_PER_SIDE, 64)
-FEATURE_BLOCK_INDICES = (9, 12)
+STEM_BLOCK_COUNT = 6
+STEM_OUTPUT_SHAPE = (CELLS_PER_SIDE, CELLS_PER_SIDE, 80)
+FEATURE_BLOCK_INDICES = (7, 9)
 CELL_CHANNEL_COUNT = 128
 
 DEPTH_STEP_MM = 0.5
@@ -41,9 +41,7 @@ def build_stem(weights: Weights) -> keras.Model:
     images = keras.Input((IMAGE_SIZE_PX, IMAGE_SIZE_PX, 1))
     features = ops.concatenate([images * 2 - 1] * 3, axis=-1)
     for block_index in range(STEM_BLOCK_COUNT):
-        features = apply_block(
-            features, weights, block_index, is_trainable=False, is_normalized=False
-        )
+        features = apply_block(features, weights, block_index, is_trainable=False)
     return keras.Model(images, features)
 
 
@@ -82,9 +80,7 @@ def build_branch(weights: Weights) -> keras.Model:
     features = stem_features
     feature_maps = [stem_features]
     for block_index in range(STEM_BLOCK_COUNT, max(FEATURE_BLOCK_INDICES) + 1):
-        features = apply_block(
-            features, weights, block_index, is_trainable=True, is_normalized=False
-        )
+        features = apply_block(features, weights, block_index, is_trainable=True)
         if block_index in FEATURE_BLOCK_INDICES:
             feature_maps.append(features)
     return keras.Model(stem_features, list(apply_heads(layers.Concatenate()(feature_maps))))

@@ -10,12 +10,13 @@ from numpy.typing import NDArray
 from sklearn.linear_model import LogisticRegression, Ridge
 from sklearn.utils.class_weight import compute_sample_weight
 
-from training.common.backbone import FoldedConvolution, Weights, apply_block
+from training.common.backbone import Weights, apply_block
+from training.common.convolution import FoldedConvolution
 from training.tire.examples import LOW_READING_SCALE, TREAD_CATEGORIES
 from training.tire.network import STEM_BLOCK_COUNT, STEM_OUTPUT_SHAPE
 from training.tire.views import Views
 
-LAST_BLOCK_INDEX = 11
+LAST_BLOCK_INDEX = 10
 LOGISTIC_PENALTY = 30.0
 RIDGE_PENALTY = 10_000.0
 # Keeps standardization from amplifying channels that are almost constant.
@@ -35,9 +36,7 @@ def build_probe_backbone(weights: Weights) -> keras.Model:
     stem_features = keras.Input(STEM_OUTPUT_SHAPE)
     features = stem_features
     for block_index in range(STEM_BLOCK_COUNT, LAST_BLOCK_INDEX + 1):
-        features = apply_block(
-            features, weights, block_index, is_trainable=False, is_normalized=False
-        )
+        features = apply_block(features, weights, block_index, is_trainable=False)
     means = [
         layers.GlobalAveragePooling2D()(layer.output)
         for layer in keras.Model(stem_features, features).layers

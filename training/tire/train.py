@@ -10,7 +10,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from training.common.arguments import add_backbone_argument, create_argument_parser
-from training.common.backbone import load_coco_weights
+from training.common.backbone import load_weights
 from training.tire.cache import create_cache_directory
 from training.tire.examples import (
     FOLD_COUNT,
@@ -29,7 +29,7 @@ from training.tire.views import Views, create_views
 
 
 def parse_arguments() -> argparse.Namespace:
-    """Return the shared arguments, `paint_directory` and `backbone_directory`."""
+    """Return the shared arguments, `paint_directory` and `backbone_path`."""
     parser = create_argument_parser(__doc__)
     parser.add_argument(
         "--paint-directory", type=Path, required=True, help="paint dataset: photos without a tread"
@@ -62,7 +62,7 @@ def load_activations(cache_path: Path, backbone: keras.Model, views: Views) -> N
 
 def train_models(arguments: argparse.Namespace) -> None:
     """Train and export all models, resuming from the files in `output_directory`."""
-    weights = load_coco_weights(arguments.backbone_directory)
+    weights = load_weights(arguments.backbone_path)
     stem = build_stem(weights)
     tire_examples = list(load_tire_examples(arguments.dataset_directory, arguments.licence_tiers))
     cache_directory = create_cache_directory(arguments)

@@ -5,7 +5,7 @@ import { CodedError } from '@/domain/common/errors';
 import { FULL_BOX, type Box, type Size } from '@/domain/common/geometry';
 import type { TreadEstimate } from '@/domain/tire/tire';
 
-export const TIRE_MODEL_VERSION = 'tire-2.0';
+export const TIRE_MODEL_VERSION = 'tire-2.1';
 
 const INPUT_SIZE: Size = { width: 448, height: 448 };
 const MIN_TREAD_PROBABILITY = 0.5;
