@@ -26,27 +26,13 @@ export const aboutStrings = {
       tire: 'To be on the safe side, a photo often asks you to measure, even when the tread is deep. The measured test photos were published with enhanced contrast. Depth from an ordinary photo, and which side is worn, have not been checked against a gauge. The coin measurement has been scored only on computer-drawn pictures. When it matters, use a gauge.',
     },
     creditsTitle: 'Credits',
-    credits: {
-      engine: {
-        title: 'Engine recordings',
-        text: 'Public collections on GitHub by AwaisSabit, santifonttt, KaroDievas (MIT) and others, many with no stated licence; ESC-50 by Karol Piczak, and Freesound contributors (CC0, CC BY).',
-      },
-      paint: {
-        title: 'Paint photos',
-        text: 'Public collections on GitHub by heliyahasani and Hacksutates (CC BY 4.0), dsmlr and others, some with no stated licence; Roboflow sets by het-m73ej, agni-4nqn3, cardetecion and others; Humans in the Loop (CC0); NCAT12-DET by Gyimah and others; Open Images and COCO photographers (CC BY, CC BY-SA 2.0).',
-      },
-      tire: {
-        title: 'Tire photos',
-        text: 'Smart Tire Analyzer by Markes10 (MIT). TyreNet by Pathmanaban P, Abishek C, Kousik Muthayala Sai, Karthick S and Aakash S (CC BY 4.0).',
-      },
-      models: {
-        title: 'Models',
-        text: 'The photo models start from SSDLite MobileNetV2 by Google (Apache 2.0).',
-      },
-      software: {
-        title: 'Software and fonts',
-        text: 'React Native, Expo and Ionicons (MIT); LiteRT (Apache 2.0); Raleway and DM Sans (SIL Open Font License).',
-      },
+    unstatedLicence: 'No licence stated',
+    creditTopics: {
+      engine: 'Engine recordings',
+      paint: 'Paint photos',
+      tire: 'Tire photos',
+      models: 'Starting point of the photo models',
+      software: 'Software and fonts',
     },
   },
 };

@@ -29,27 +29,13 @@ export const aboutStrings: Translation<typeof english> = {
       tire: '为安全起见，即使胎纹较深，拍照检测也常会请你再测量一次。带实测深度的测试照片都经过了对比度增强。普通照片估算的深度以及偏磨的方向，尚未用胎纹尺核对过。硬币测量只用电脑绘制的图片评估过。拿不准时请用胎纹尺测量。',
     },
     creditsTitle: '致谢',
-    credits: {
-      engine: {
-        title: '发动机录音',
-        text: 'AwaisSabit、santifonttt、KaroDievas（MIT）等人在 GitHub 上公开的数据集，其中多数未声明许可；Karol Piczak 的 ESC-50 以及 Freesound 贡献者（CC0、CC BY）。',
-      },
-      paint: {
-        title: '车漆照片',
-        text: 'heliyahasani 和 Hacksutates（CC BY 4.0）、dsmlr 等人在 GitHub 上公开的数据集，其中部分未声明许可；het-m73ej、agni-4nqn3、cardetecion 等人的 Roboflow 数据集；Humans in the Loop（CC0）；Gyimah 等人的 NCAT12-DET；Open Images 和 COCO 的摄影者（CC BY、CC BY-SA 2.0）。',
-      },
-      tire: {
-        title: '轮胎照片',
-        text: 'Markes10 的 Smart Tire Analyzer（MIT）。Pathmanaban P、Abishek C、Kousik Muthayala Sai、Karthick S 和 Aakash S 的 TyreNet（CC BY 4.0）。',
-      },
-      models: {
-        title: '模型',
-        text: '图像模型基于 Google 的 SSDLite MobileNetV2（Apache 2.0）训练。',
-      },
-      software: {
-        title: '软件与字体',
-        text: 'React Native、Expo 和 Ionicons（MIT）；LiteRT（Apache 2.0）；Raleway 和 DM Sans（SIL Open Font License）。',
-      },
+    unstatedLicence: '未声明许可',
+    creditTopics: {
+      engine: '发动机录音',
+      paint: '车漆照片',
+      tire: '轮胎照片',
+      models: '图像模型的初始权重',
+      software: '软件与字体',
     },
   },
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Caption, Paragraph } from '@/components/common/AppText';
+import { Caption, Paragraph } from '@/components/common/AppText';
 import { Card, CardTitle } from '@/components/common/Card';
 import { DisclaimerBar } from '@/components/common/DisclaimerBar';
 import { SectionHeader, StackHeader } from '@/components/common/Headers';
@@ -9,13 +9,12 @@ import { Column, Divider, Grid } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { AccuracyFigures } from '@/components/settings/AccuracyFigures';
+import { CreditsCard } from '@/components/settings/CreditsCard';
 import { ShareErrorLogButton } from '@/components/settings/ShareErrorLogButton';
 import { CHECK_TYPES } from '@/domain/common/check';
 import { colors, spacing } from '@/theme/tokens';
 
 import { version } from '../../../package.json';
-
-const CREDITS = ['engine', 'paint', 'tire', 'models', 'software'] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -36,15 +35,7 @@ export function AboutScreen() {
             <Paragraph>{t(`about.limits.${type}`)}</Paragraph>
           </Card>
         ))}
-        <Card>
-          <CardTitle icon="heart-outline" title={t('about.creditsTitle')} />
-          {CREDITS.map((credit) => (
-            <Column key={credit} gap={2}>
-              <AppText variant="smallStrong">{t(`about.credits.${credit}.title`)}</AppText>
-              <Caption>{t(`about.credits.${credit}.text`)}</Caption>
-            </Column>
-          ))}
-        </Card>
+        <CreditsCard />
         <Card>
           <CardTitle icon="bug-outline" title={t('errorLog.title')} />
           <Paragraph>{t('errorLog.description')}</Paragraph>
