@@ -17,6 +17,10 @@ const brokenHermesImports = {
   importNames: ['median', 'quantile'],
   message: 'It returns undefined under Hermes; use quantileSorted or computeMedian.',
 };
+const barrelImports = {
+  regex: '^(date-fns|zod)$',
+  message: 'Metro would bundle all of it; import from date-fns/<function> or zod/v3.',
+};
 const platformImports = {
   group: ['react', 'react-*', 'expo', 'expo-*', '@expo/*', 'node:*'],
   message: 'This layer runs unchanged on the phone, in Node and in Hermes.',
@@ -27,7 +31,7 @@ function createLayerConfig(layer, index) {
     group: [`@/${higherLayer}/**`],
     message: `${layer}/ must not import ${higherLayer}/.`,
   }));
-  const patterns = [entryOnlyImports, brokenHermesImports, ...higherLayerImports];
+  const patterns = [entryOnlyImports, brokenHermesImports, barrelImports, ...higherLayerImports];
   if (PORTABLE_LAYERS.includes(layer)) patterns.push(platformImports);
   return {
     files: [`src/${layer}/**`],
@@ -74,7 +78,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [entryOnlyImports] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [entryOnlyImports, barrelImports] }] },
   },
   {
     // VIN lookup is the app's only network request.

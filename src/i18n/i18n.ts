@@ -1,10 +1,8 @@
-// Hermes has no Intl.PluralRules, which i18next needs from its first call.
-import 'intl-pluralrules';
-
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { english } from './en/resources';
+import { PluralRules } from './pluralRules';
 import { simplifiedChinese } from './zh-Hans/resources';
 
 declare module 'i18next' {
@@ -12,6 +10,9 @@ declare module 'i18next' {
     resources: { translation: typeof english };
   }
 }
+
+// Hermes has no Intl.PluralRules, which i18next needs from its first call.
+if (!Intl.PluralRules) Object.assign(Intl, { PluralRules });
 
 export const i18n = createInstance();
 

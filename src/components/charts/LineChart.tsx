@@ -1,5 +1,4 @@
 import { groups } from 'd3-array';
-import { line } from 'd3-shape';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Line, Path } from 'react-native-svg';
@@ -60,7 +59,9 @@ function SeriesLine({ series, geometry }: { series: ChartSeries; geometry: Chart
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path
-        d={line()(points.map(geometry.getVertex)) ?? ''}
+        d={points
+          .map((point, index) => `${index ? 'L' : 'M'}${geometry.getVertex(point).join()}`)
+          .join('')}
         stroke={color}
         strokeWidth={2}
         strokeDasharray={isDotted ? DOTTED_PATTERN : undefined}

@@ -1,5 +1,4 @@
-import { extent, group, least } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
+import { extent, group, least, nice, ticks } from 'd3-array';
 
 import type { Size } from '@/domain/common/geometry';
 import type { TrendPoint } from '@/domain/reports/trends';
@@ -17,6 +16,14 @@ const DODGE_STEP = { x: 5, y: -2.5 };
 function getDatePattern(spanMs: number): DatePattern {
   if (spanMs < DAY_MS) return 'time';
   return spanMs < 180 * DAY_MS ? 'dayAndMonth' : 'shortMonthAndYear';
+}
+
+type Interval = [start: number, end: number];
+
+/** A domain of zero length maps to the middle of the range: `NaN` in a path would crash the app. */
+function createLinearScale([from, to]: Interval, [start, end]: Interval) {
+  return (value: number) =>
+    start + (end - start) * (to === from ? 0.5 : (value - from) / (to - from));
 }
 
 interface ChartLayout {
@@ -39,9 +46,8 @@ export function createChartGeometry(
     bottom: size.height - MARGIN.bottom,
   };
   const [startAt = 0, endAt = 0] = extent(points, (point) => point.createdAt);
-  // d3 maps a domain of zero length to the middle of the range, never to NaN.
-  const getX = scaleLinear([startAt, endAt], [plot.left + POINT_INSET, plot.right]);
-  const getY = scaleLinear([0, maxValue], [plot.bottom, plot.top]);
+  const getX = createLinearScale([startAt, endAt], [plot.left + POINT_INSET, plot.right]);
+  const getY = createLinearScale([0, maxValue], [plot.bottom, plot.top]);
   const intervalCount = Math.max(1, Math.floor((plot.right - plot.left) / MIN_TICK_SPACING));
 
   const getKey = ({ reportId, value }: TrendPoint) => `${reportId} ${value}`;
@@ -59,11 +65,11 @@ export function createChartGeometry(
 
   /** Returns evenly spaced ticks, of which only the last with a given label remains. */
   function listTimeTicks(formatDate: (timestamp: number, pattern: DatePattern) => string) {
-    const ticks = Array.from({ length: intervalCount + 1 }, (_, index) => {
+    const timeTicks = Array.from({ length: intervalCount + 1 }, (_, index) => {
       const timestamp = startAt + ((endAt - startAt) * index) / intervalCount;
       return { timestamp, label: formatDate(timestamp, getDatePattern(endAt - startAt)) };
     });
-    return ticks.filter(({ label }, index) => label !== ticks.at(index + 1)?.label);
+    return timeTicks.filter(({ label }, index) => label !== timeTicks.at(index + 1)?.label);
   }
 
   function findPointNear(x: number, y: number): TrendPoint | undefined {
@@ -81,7 +87,5 @@ export type ChartGeometry = ReturnType<typeof createChartGeometry>;
 /** Returns round integer ticks from 0 to at least `maxValue`. */
 export function createValueTicks(maxValue: number): number[] {
   const tickCount = 4;
-  return scaleLinear([0, Math.max(maxValue, tickCount)], [0, 1])
-    .nice(tickCount)
-    .ticks(tickCount);
+  return ticks(...nice(0, Math.max(maxValue, tickCount), tickCount), tickCount);
 }

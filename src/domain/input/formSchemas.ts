@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   parseCoinDiameter,
@@ -20,13 +20,13 @@ export function createField<Value>(parse: (text: string) => ParseResult<Value>) 
   return z.string().transform((text, context) => {
     const result = parse(text);
     if ('value' in result) return result.value;
-    context.addIssue(result.issue);
+    context.addIssue({ code: 'custom', message: result.issue });
     return z.NEVER;
   });
 }
 
 export const requiredVinSchema = createField(parseVin).pipe(
-  z.string('vinLength' satisfies InputIssue),
+  z.string({ message: 'vinLength' satisfies InputIssue }),
 );
 
 export const noteFormSchema = z.object({ note: createField(parseNote) });
@@ -41,13 +41,17 @@ export function createOdometerFormSchema({ odoUnit }: { odoUnit: DistanceUnit })
 export function createRequiredOdometerFormSchema(values: { odoUnit: DistanceUnit }) {
   const schema = createOdometerFormSchema(values);
   return schema.extend({
-    odometer: schema.shape.odometer.pipe(z.number('odometerRequired' satisfies InputIssue)),
+    odometer: schema.shape.odometer.pipe(
+      z.number({ message: 'odometerRequired' satisfies InputIssue }),
+    ),
   });
 }
 
 export function createVehicleFormSchema(values: { odoUnit: DistanceUnit }) {
   return createOdometerFormSchema(values).extend({
-    nickname: createField(parseName).pipe(z.string('nicknameRequired' satisfies InputIssue)),
+    nickname: createField(parseName).pipe(
+      z.string({ message: 'nicknameRequired' satisfies InputIssue }),
+    ),
     make: createField(parseName),
     model: createField(parseName),
     year: createField(parseYear),

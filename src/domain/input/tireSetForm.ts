@@ -1,9 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createField } from './formSchemas';
 import { normalizeWidth, parseName, type ParseResult } from './typedInput';
 import { parseDotCode } from '../tire/dotCode';
-import { TIRE_POSITIONS } from '../tire/tire';
 import { TIRE_SEASONS } from '../tire/tireSets';
 
 /** Writes a metric size such as `205 55r16` as `205/55 R16`, and keeps any other text. */
@@ -14,14 +13,19 @@ export function parseTireSize(text: string): ParseResult<string | null> {
   return { value: `${width}/${aspectRatio} ${construction.toUpperCase()}${rim}` };
 }
 
+const dotCodeField = createField((text) => parseDotCode(text));
+
 export const tireSetFormSchema = z.object({
   name: createField(parseName),
   season: z.enum(TIRE_SEASONS).nullable(),
   size: createField(parseTireSize),
-  dotCodes: z.record(
-    z.enum(TIRE_POSITIONS),
-    createField((text) => parseDotCode(text)),
-  ),
+  dotCodes: z.object({
+    FL: dotCodeField,
+    FR: dotCodeField,
+    RL: dotCodeField,
+    RR: dotCodeField,
+    spare: dotCodeField,
+  }),
 });
 
 export type TireSetFormValues = z.input<typeof tireSetFormSchema>;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseAmount } from './parseAmount';
 import { createField } from '../input/formSchemas';

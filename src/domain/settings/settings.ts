@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEPTH_UNITS } from '../common/units';
 import { DEFAULT_ALERT_THRESHOLD_MM } from '../tire/tire';
+import { numberSchema } from '../common/numberSchemas';
 
 const LANGUAGES = ['en', 'zh-Hans'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -20,7 +21,7 @@ export function createSettingsSchema(defaultLanguage: Language) {
       .max(MAX_ALERT_THRESHOLD_MM)
       .catch(DEFAULT_ALERT_THRESHOLD_MM),
     remindersOn: z.boolean().catch(true),
-    disclaimerAcceptedAt: z.number().nullable().catch(null),
+    disclaimerAcceptedAt: numberSchema.nullable().catch(null),
   });
 }
 

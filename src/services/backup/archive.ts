@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { concatenateBytes } from '@/analysis/binary/bytes';
 import { CodedError, type ErrorCode } from '@/domain/common/errors';
@@ -29,7 +29,7 @@ export interface Archive {
 
 export function parseJson<Value>(
   bytes: Uint8Array,
-  schema: z.ZodType<Value>,
+  schema: z.ZodType<Value, z.ZodTypeDef, unknown>,
   errorCode: ErrorCode = 'BACKUP_DAMAGED',
 ): Value {
   try {

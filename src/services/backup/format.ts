@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createSettingsSchema } from '@/domain/settings/settings';
 
 import type * as schema from '../database/schema';
+import { integerSchema } from '@/domain/common/numberSchemas';
 
 export const FORMAT_NAME = 'tappet-backup';
 /** The count of database migrations. */
@@ -37,7 +38,10 @@ export function getTablePath(tableName: string): string {
 }
 
 /** The fields that every version of the manifest has. */
-export const versionSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+export const versionSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: integerSchema.min(1),
+});
 
 /** The language and the accepted disclaimer belong to the device. */
 export const manifestSchema = versionSchema.extend({

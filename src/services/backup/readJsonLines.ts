@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { concatenateBytes } from '@/analysis/binary/bytes';
 import { CodedError } from '@/domain/common/errors';

@@ -1,5 +1,5 @@
 import { getTableColumns, type Column, type Table } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { soundProfileSchema } from '@/domain/engine/soundProfile';
 import { INSPECTION_STEP_TYPES } from '@/domain/inspection/inspection';
@@ -15,17 +15,20 @@ import {
   timestampSchema as timestamp,
   tireChangeActionSchema,
 } from '../storage/storageSchemas';
+import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 
 /** A JSON column has no entry, because its table must give it a schema. */
 const COLUMN_SCHEMAS: Partial<Record<string, z.ZodType>> = {
   SQLiteText: z.string(),
-  SQLiteInteger: z.int(),
-  SQLiteReal: z.number(),
+  SQLiteInteger: integerSchema,
+  SQLiteReal: numberSchema,
   SQLiteBoolean: z.boolean(),
 };
 
 function createColumnSchema({ name, columnType, enumValues, notNull }: Column): z.ZodType {
-  const valueSchema = enumValues ? z.enum(enumValues) : COLUMN_SCHEMAS[columnType];
+  const valueSchema = enumValues
+    ? z.enum(enumValues as [string, ...string[]])
+    : COLUMN_SCHEMAS[columnType];
   if (!valueSchema) throw new TypeError(`column ${name} of type ${columnType} has no schema`);
   return notNull ? valueSchema : valueSchema.nullable();
 }
@@ -38,7 +41,8 @@ function createRowSchema<Definition extends Table, TableRow = Definition['$infer
   const derivedSchemas = Object.entries<Column>(getTableColumns(table))
     .filter(([name]) => !(name in overrides))
     .map(([name, column]) => [name, createColumnSchema(column)] as const);
-  return z.object({ ...Object.fromEntries(derivedSchemas), ...overrides }) as z.ZodType<TableRow>;
+  const rowSchema: z.ZodType = z.object({ ...Object.fromEntries(derivedSchemas), ...overrides });
+  return rowSchema as z.ZodType<TableRow>;
 }
 
 function isCompleteMedia(row: Row<'media'>): boolean {
@@ -81,8 +85,8 @@ export const ROW_SCHEMAS: { [Name in TableName]: z.ZodType<Row<Name>> } = {
   }),
   tireSets: createRowSchema(schema.tireSets),
   tires: createRowSchema(schema.tires, {
-    manufactureYear: z.int().min(1900).max(9999),
-    manufactureWeek: z.int().min(1).max(53),
+    manufactureYear: integerSchema.min(1900).max(9999),
+    manufactureWeek: integerSchema.min(1).max(53),
   }),
   tireChanges: createRowSchema(schema.tireChanges, {
     action: tireChangeActionSchema,
@@ -97,19 +101,19 @@ export const ROW_SCHEMAS: { [Name in TableName]: z.ZodType<Row<Name>> } = {
   media: createRowSchema(schema.media, {
     capturedAt: timestamp,
     guideFrame: boxSchema.nullable(),
-    width: z.int().positive().nullable(),
-    height: z.int().positive().nullable(),
+    width: integerSchema.positive().nullable(),
+    height: integerSchema.positive().nullable(),
     // Any other URI could make the report screen send a network request.
     spectrogramUri: z.string().startsWith('data:image/png;base64,').nullable(),
     soundProfile: soundProfileSchema.nullable(),
   }).refine(isCompleteMedia),
   engineFindings: createRowSchema(schema.engineFindings, {
-    probability: z.number().min(0).max(1),
+    probability: numberSchema.min(0).max(1),
   }),
   paintFindings: createRowSchema(schema.paintFindings, { box: boxSchema }),
   tireReadings: createRowSchema(schema.tireReadings, {
     measuredAt: timestamp,
-    minMm: z.number().min(0),
+    minMm: numberSchema.min(0),
     coinMarks: coinMarksSchema.nullable(),
     photoEstimate: photoMeasurementSchema.nullable(),
   }).refine(isCompleteReading),

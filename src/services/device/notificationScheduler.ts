@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { NotificationScheduler } from '../services';
 

@@ -1,8 +1,9 @@
-import { isValid, parse } from 'date-fns';
-
 /** Parses an EXIF date, which is in local time. Returns null for a missing or blank one. */
 export function parseExifDate(value: unknown): number | null {
-  if (typeof value !== 'string') return null;
-  const date = parse(value, 'yyyy:MM:dd HH:mm:ss', 0);
-  return isValid(date) ? date.getTime() : null;
+  const match = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/.exec(String(value));
+  if (!match) return null;
+  const [, year, month, day, time] = match;
+  // An ISO date and time without an offset is local.
+  const timestamp = Date.parse(`${year}-${month}-${day}T${time}`);
+  return Number.isNaN(timestamp) ? null : timestamp;
 }

@@ -1,25 +1,28 @@
 import { max } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { TIRE_POSITIONS } from '@/domain/tire/tire';
 import { createGaugeMeasurement } from '@/domain/tire/tireReading';
 
 import { draftSchema } from './storageSchemas';
+import { numberSchema } from '@/domain/common/numberSchemas';
 
 /** Describes only what the migration changes. `draftSchema` validates the result. */
-const format1Shape = z.looseObject({
-  type: z.string(),
-  photos: z.array(z.looseObject({ capturedAt: z.number() })),
-  gaugeEntries: z.array(
-    z.object({
-      position: z.enum(TIRE_POSITIONS),
-      innerMm: z.number(),
-      centerMm: z.number(),
-      outerMm: z.number(),
-    }),
-  ),
-  pendingImport: z.looseObject({}).nullable(),
-});
+const format1Shape = z
+  .object({
+    type: z.string(),
+    photos: z.array(z.object({ capturedAt: numberSchema }).passthrough()),
+    gaugeEntries: z.array(
+      z.object({
+        position: z.enum(TIRE_POSITIONS),
+        innerMm: numberSchema,
+        centerMm: numberSchema,
+        outerMm: numberSchema,
+      }),
+    ),
+    pendingImport: z.object({}).passthrough().nullable(),
+  })
+  .passthrough();
 
 function migrateDraft(draft: z.infer<typeof format1Shape>): unknown {
   const subjectAdditions = { type: draft.type, panel: null };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Draft } from '@/domain/capture/draft';
 import { createSettingsSchema, type Language, type Settings } from '@/domain/settings/settings';

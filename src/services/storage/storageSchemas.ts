@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Draft } from '@/domain/capture/draft';
 import { PHOTO_QUALITY_ISSUES } from '@/domain/capture/photo';
@@ -11,20 +11,26 @@ import { DAMAGE_KINDS } from '@/domain/paint/paint';
 import { PHOTO_SIDES, TIRE_POSITIONS, TREAD_ZONES, UNIFORMITIES } from '@/domain/tire/tire';
 import { ROTATION_PATTERNS, type TireChangeAction } from '@/domain/tire/tireChanges';
 import type { CoinMark, ManualMeasurement, PhotoMeasurement } from '@/domain/tire/tireReading';
+import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 
 /** The largest value that `Date` accepts. */
 const MAX_TIMESTAMP = 8.64e15;
 
-export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
-export const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
+export const timestampSchema = integerSchema.min(0).max(MAX_TIMESTAMP);
+export const boxSchema = z.object({
+  x: numberSchema,
+  y: numberSchema,
+  w: numberSchema,
+  h: numberSchema,
+});
 export const storedImageSchema = z.object({
   id: z.string(),
   localUri: z.string(),
-  width: z.int().positive(),
-  height: z.int().positive(),
+  width: integerSchema.positive(),
+  height: integerSchema.positive(),
 });
 
-const pointSchema = z.object({ x: z.number(), y: z.number() });
+const pointSchema = z.object({ x: numberSchema, y: numberSchema });
 const positionSchema = z.enum(TIRE_POSITIONS);
 const qualityIssueSchema = z.enum(PHOTO_QUALITY_ISSUES).nullable();
 const areaShape = { zone: z.enum(BODY_ZONES), panel: z.enum(BODY_PANELS).nullable() };
@@ -43,18 +49,18 @@ export const tireChangeActionSchema: z.ZodType<TireChangeAction> = z.discriminat
 ]);
 
 const profileSchema = z.object({
-  innerMm: z.number(),
-  centerMm: z.number(),
-  outerMm: z.number(),
-  minMm: z.number(),
+  innerMm: numberSchema,
+  centerMm: numberSchema,
+  outerMm: numberSchema,
+  minMm: numberSchema,
   uniformity: z.enum(UNIFORMITIES),
 });
 
 const depthShape = {
   position: positionSchema,
   measuredAt: timestampSchema,
-  sequence: z.number(),
-  minMm: z.number().min(0),
+  sequence: numberSchema,
+  minMm: numberSchema.min(0),
   profile: profileSchema.nullable(),
 };
 
@@ -63,12 +69,12 @@ export const coinMarksSchema: z.ZodType<CoinMark[]> = z.array(
     mediaId: z.string(),
     zone: z.enum(TREAD_ZONES).nullable(),
     geometry: z.object({
-      diameterMm: z.number().positive(),
+      diameterMm: numberSchema.positive(),
       rim: z.object({
         center: pointSchema,
-        radiusX: z.number(),
-        radiusY: z.number(),
-        rotationRad: z.number(),
+        radiusX: numberSchema,
+        radiusY: numberSchema,
+        rotationRad: numberSchema,
       }),
       edge: z.tuple([pointSchema, pointSchema]),
     }),
@@ -80,8 +86,8 @@ export const photoMeasurementSchema: z.ZodType<PhotoMeasurement> = z.object({
   measurementMethod: z.literal('photo'),
   profile: profileSchema,
   mediaId: z.string(),
-  lowerBoundMm: z.number(),
-  upperBoundMm: z.number(),
+  lowerBoundMm: numberSchema,
+  upperBoundMm: numberSchema,
   qualityIssue: qualityIssueSchema,
 });
 
@@ -106,7 +112,7 @@ const subjectSchema = z.discriminatedUnion('type', [
 const photoSchema = storedImageSchema
   .extend({
     capturedAt: timestampSchema,
-    sequence: z.number(),
+    sequence: numberSchema,
     guideFrame: boxSchema.nullable(),
     qualityIssue: qualityIssueSchema,
     contentHash: z.string().nullable(),

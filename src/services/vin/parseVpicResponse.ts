@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CodedError } from '@/domain/common/errors';
 import type { Powertrain } from '@/domain/garage/vehicle';
