@@ -64,8 +64,8 @@ export async function createTestContext(
   services = createTestServices(),
   settings: Partial<Settings> = {},
 ) {
-  const { database, analyzers, sequenceClock } = await openAppResources(services);
-  return { ...services, database, analyzers, sequenceClock, settings: createSettings(settings) };
+  const resources = await openAppResources(services);
+  return { ...services, ...resources, settings: createSettings(settings) };
 }
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;

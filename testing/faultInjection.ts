@@ -6,7 +6,8 @@ import { createTestServices, type TestServices } from './createTestServices';
 export const FAULTS = ['error', 'full disk', 'termination'] as const;
 export type Fault = (typeof FAULTS)[number];
 
-const WRITE_PATTERN = /^(query (create|insert|update|delete)|openWriter|append|setItem)/i;
+/** expo-sqlite is built with `SQLITE_TEMP_STORE=2`, which keeps temporary objects in memory. */
+const WRITE_PATTERN = /^(query (create (?!temp)|insert|update|delete)|openWriter|append|setItem)/i;
 const READ_PATTERN = /^(query select|getItem|hasFile|openReader|read|listFileNames|getFreeBytes)/i;
 const SYNCHRONOUS_METHODS = ['getDocumentUri', 'getCacheUri', 'subscribeToTaps'];
 

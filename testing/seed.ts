@@ -78,7 +78,7 @@ export async function addPhoto(
     : { type: 'paint', zone, panel };
   const sourceUri = createPhotoFile(context.fileStorage);
   const { photo } = await importPhoto(context, { sourceUri, subject, guide: null });
-  await Promise.allSettled([context.analyzers[subject.type](photo)]);
+  await Promise.allSettled([context.analyzers.analyzePhoto(photo)]);
   return photo;
 }
 

@@ -1,6 +1,7 @@
 import type { Settings } from '@/domain/settings/settings';
 
 import { createAnalyzers, type Analyzers } from './capture/analyzers';
+import type { OverviewCache } from './condition/overviews';
 import type { SqliteConnection } from './database/connection';
 import { openDatabase, type Database } from './database/openDatabase';
 import {
@@ -16,6 +17,7 @@ export interface AppResources extends Services {
   database: Database;
   analyzers: Analyzers;
   sequenceClock: SequenceClock;
+  overviewCache: OverviewCache;
 }
 
 /** The first argument of every service function. `settings` are those at the time of the call. */
@@ -30,7 +32,8 @@ export async function createAppResources(
   const database = await openDatabase(connection);
   const sequenceClock = createSequenceClock();
   sequenceClock.advanceTo(await database.read(selectMaxSequence));
-  return { ...services, database, sequenceClock, analyzers: createAnalyzers(services) };
+  const analyzers = createAnalyzers(services);
+  return { ...services, database, sequenceClock, analyzers, overviewCache: new Map() };
 }
 
 export async function openAppResources(services: Services): Promise<AppResources> {

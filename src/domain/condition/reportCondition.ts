@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import type { PaintDefect } from './defect';
 import { computeEngineCondition } from './engineCondition';
 import { collectEvidence } from './history';
@@ -17,9 +19,14 @@ import { countRoadTires } from '../tire/tireReading';
 /** Judges results as they were on the day of the check. */
 export const UNAGED_CONTEXT: AgeContext = { now: 0, odometerEntries: [] };
 
-export function assessPaintReport(report: PaintReport, context = UNAGED_CONTEXT): PaintCondition {
+function computeReportCondition(report: PaintReport, context: AgeContext): PaintCondition {
   return computePaintCondition({ ...collectEvidence([report]), resolutions: [] }, context);
 }
+
+/** Memoized, because each part of a report's screen asks, and a report can have 480 findings. */
+export const assessPaintReport = weakMapMemoize((report: PaintReport) =>
+  computeReportCondition(report, UNAGED_CONTEXT),
+);
 
 function assessTireReport({ tireReadings }: TireReport, context: AgeContext): CheckCondition {
   const parts = tireReadings.map((reading) => assessPart(reading.status, reading, context));
@@ -38,7 +45,9 @@ export function assessReport(report: Report, context = UNAGED_CONTEXT): CheckCon
     case 'engine':
       return computeEngineCondition({ ...collectEvidence([report]), resolutions: [] }, context);
     case 'paint':
-      return assessPaintReport(report, context);
+      return context === UNAGED_CONTEXT
+        ? assessPaintReport(report)
+        : computeReportCondition(report, context);
     case 'tire':
       return assessTireReport(report, context);
   }

@@ -61,7 +61,7 @@ async function assertReplacementsSucceed(context: ServiceContext, retake: Retake
   if (report?.type !== 'tire') return;
   for (const photo of listTirePhotos(retake.content.photos)) {
     const hasReading = report.tireReadings.some(({ position }) => position === photo.tirePosition);
-    if (hasReading) await context.analyzers.tire(photo);
+    if (hasReading) await context.analyzers.analyzeTire(photo);
   }
 }
 

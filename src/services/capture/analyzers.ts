@@ -30,8 +30,10 @@ export type PhotoAnalyzer<Result> = (photo: ModelPhoto, image?: RgbaImage) => Pr
 /** Caches models and per-photo results, so that work done during capture is not repeated. */
 export interface Analyzers {
   getModel: (modelName: ModelName) => Promise<Model>;
-  paint: PhotoAnalyzer<PaintAnalysis>;
-  tire: PhotoAnalyzer<TreadEstimate>;
+  analyzePaint: PhotoAnalyzer<PaintAnalysis>;
+  analyzeTire: PhotoAnalyzer<TreadEstimate>;
+  /** Calls the analyzer for the photo's type. */
+  analyzePhoto: PhotoAnalyzer<unknown>;
 }
 
 export function getDecodeOptions(photo: ModelPhoto): DecodeOptions {
@@ -92,9 +94,13 @@ export function createAnalyzers(services: Services): Analyzers {
     };
   }
 
+  const analyzePaint = createPhotoAnalyzer('paint', analyzePaintPhoto);
+  const analyzeTire = createPhotoAnalyzer('tire', (image, model) => analyzeTirePhoto(image, model));
   return {
     getModel,
-    paint: createPhotoAnalyzer('paint', analyzePaintPhoto),
-    tire: createPhotoAnalyzer('tire', (image, model) => analyzeTirePhoto(image, model)),
+    analyzePaint,
+    analyzeTire,
+    analyzePhoto: (photo, image) =>
+      photo.type === 'paint' ? analyzePaint(photo, image) : analyzeTire(photo, image),
   };
 }

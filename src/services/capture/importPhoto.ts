@@ -90,7 +90,7 @@ export async function importPhoto(
     if (photo.type === 'coin') return { photo, qualityIssue: null };
     const image = await decodePhoto(context, photo);
     const qualityIssue = await findPhotoQualityIssue(image);
-    const analysis = context.analyzers[photo.type](photo, image);
+    const analysis = context.analyzers.analyzePhoto(photo, image);
     if (request.isReplacement) await analysis;
     return { photo: { ...photo, qualityIssue }, qualityIssue };
   } catch (error) {
@@ -109,7 +109,7 @@ export async function findPhotoRejections(
   const rejections: PhotoRejections = {};
   for (const photo of photos) {
     if (photo.type === 'coin') continue;
-    await analyzers[photo.type](photo).catch((error: unknown) => {
+    await analyzers.analyzePhoto(photo).catch((error: unknown) => {
       const errorCode = getErrorCode(error);
       if (requiresNewCapture(errorCode)) rejections[photo.id] = errorCode;
     });

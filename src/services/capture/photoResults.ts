@@ -24,7 +24,7 @@ async function computePaintResult(
   context: ServiceContext,
   photo: Photo<PaintSubject>,
 ): Promise<ResultWriter> {
-  const analysis = await context.analyzers.paint(photo);
+  const analysis = await context.analyzers.analyzePaint(photo);
   return async (session, report) => {
     await updatePhoto(session, photo, { errorCode: null, agingScore: analysis.agingScore });
     await insertPaintFindings(session, report, photo, analysis);
@@ -36,7 +36,7 @@ async function computeTireResult(
   context: ServiceContext,
   photo: Photo<TireSubject>,
 ): Promise<ResultWriter> {
-  const estimate = await context.analyzers.tire(photo);
+  const estimate = await context.analyzers.analyzeTire(photo);
   const profile = createTreadProfile(orientDepths(estimate, photo.innerSide));
   return async (session, report) => {
     await updatePhoto(session, photo, { errorCode: null });

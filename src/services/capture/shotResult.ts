@@ -10,7 +10,7 @@ export async function getShotResult(
   photo: Photo<PaintSubject>,
 ): Promise<ShotResult> {
   try {
-    const { findings, suggestions } = await analyzers.paint(photo);
+    const { findings, suggestions } = await analyzers.analyzePaint(photo);
     return { state: 'analyzed', findings, suggestions };
   } catch (error) {
     const errorCode = getErrorCode(error);

@@ -39,11 +39,12 @@ function matchReports(
 }
 
 export function getDefectDetail(
-  { database, settings }: ServiceContext,
+  context: ServiceContext,
   { vehicleId, subject }: DefectKey,
 ): Promise<DefectDetail | null> {
+  const { database, settings } = context;
   return database.read(async (session) => {
-    const overview = await selectOverview(session, settings, vehicleId);
+    const overview = await selectOverview(context, session, vehicleId);
     if (!overview) return null;
     const { periods } = await selectTireHistory(session, vehicleId);
     const isOfVehicle = eq(reports.vehicleId, vehicleId);

@@ -7,6 +7,7 @@ import { DAMAGE_KINDS } from '@/domain/paint/paint';
 
 import { getSequenceLimit, type EvidenceScope } from './evidenceScope';
 import { media, paintFindings } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 import { selectPhotos } from '../reports/photoRows';
 import { IS_ACTIVE_FINDING } from '../reports/reportQueries';
 
@@ -76,6 +77,6 @@ export async function selectPaintEvidence(scope: EvidenceScope): Promise<PaintEv
   const photos = await selectPhotos(session, matchRows(media));
   return {
     paintPhotos: photos.filter((photo) => photo.type === 'paint'),
-    paintFindings: await session.select().from(paintFindings).where(matchRows(paintFindings)),
+    paintFindings: await selectRows(session, paintFindings, matchRows(paintFindings)),
   };
 }

@@ -9,6 +9,7 @@ import { CodedError } from '@/domain/common/errors';
 import type { SqliteConnection, SqlValue } from './connection';
 import { logRejection } from '../diagnostics/errorLog';
 import migrations from './migrations/migrations';
+import { trackVehicleRevisions } from './vehicleRevisions';
 
 export const MIGRATIONS_TABLE = '__drizzle_migrations';
 
@@ -92,6 +93,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   await connection.query('PRAGMA secure_delete = ON', []);
   await migrateDatabase(connection);
   await connection.query('PRAGMA foreign_keys = ON', []);
+  await trackVehicleRevisions(connection);
 
   const session = createSession(connection);
   const enqueue = pLimit(1);

@@ -1,10 +1,12 @@
-import { asc, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 import type { CoinSubject, Photo } from '@/domain/capture/photo';
+import { sortBySequence } from '@/domain/common/sequence';
 import type { ReportPhoto } from '@/domain/reports/report';
 
 import type { Session } from '../database/openDatabase';
 import { media } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 
 export type StoredPhoto = (ReportPhoto | Photo<CoinSubject>) & { reportId: string };
 
@@ -26,6 +28,5 @@ export async function selectPhotos(
   session: Session,
   condition: SQL | undefined,
 ): Promise<StoredPhoto[]> {
-  const rows = await session.select().from(media).where(condition).orderBy(asc(media.sequence));
-  return rows.map(toPhoto);
+  return sortBySequence(await selectRows(session, media, condition)).map(toPhoto);
 }

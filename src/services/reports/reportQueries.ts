@@ -12,6 +12,7 @@ import { toMeasurement } from './tireReadings';
 import type { ServiceContext } from '../context';
 import type { Session } from '../database/openDatabase';
 import { engineFindings, media, paintFindings, reports, tireReadings } from '../database/schema';
+import { selectRows } from '../database/selectRows';
 import { selectTireHistories } from '../tires/tireHistory';
 
 /** The SQL form of `getActiveFindings`. */
@@ -68,10 +69,10 @@ export async function selectReports(
     session.select().from(engineFindings).where(inArray(engineFindings.reportId, ids)),
   );
   const getPaintFindings = await selectChildRows(rows, ['paint'], (ids) =>
-    session.select().from(paintFindings).where(inArray(paintFindings.reportId, ids)),
+    selectRows(session, paintFindings, inArray(paintFindings.reportId, ids)),
   );
   const getReadingRows = await selectChildRows(rows, ['tire'], (ids) =>
-    session.select().from(tireReadings).where(inArray(tireReadings.reportId, ids)),
+    selectRows(session, tireReadings, inArray(tireReadings.reportId, ids)),
   );
   const getTireHistory = await selectTireHistories(
     session,
