@@ -10,6 +10,15 @@ import { addVehicle } from './seed';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+afterEach(() => jest.useRealTimers());
+
+/** Longer than the handover between two sheets. */
+const FLUSH_DURATION_MS = 40;
+/** Tests set the date themselves, and the timers also run while a test awaits a service. */
+const FAKE_TIMER_OPTIONS = {
+  advanceTimers: true,
+  doNotFake: ['Date', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+};
 const LAYOUT_EVENT = {
   nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 400 } },
   persist: () => {},
@@ -17,11 +26,12 @@ const LAYOUT_EVENT = {
 
 /** Lets pending queries and their renders finish. */
 function flushUpdates() {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve, 40)));
+  return act(() => jest.advanceTimersByTimeAsync(FLUSH_DURATION_MS));
 }
 
 export async function renderApp(context: TestContext) {
   await saveSettings(context.keyValueStorage, { ...context.settings, disclaimerAcceptedAt: 1 });
+  jest.useFakeTimers(FAKE_TIMER_OPTIONS);
   render(<App services={context} />);
   await screen.findByRole('heading', { name: 'Garage' });
   await flushUpdates();

@@ -1,6 +1,7 @@
 import { loadLiteRt } from '@litertjs/core';
 import { Asset } from 'expo-asset';
 
+import type { Model } from '@/analysis/model';
 import type { ModelName } from '@/analysis/modelNames';
 import { MODEL_ASSETS } from '@/services/device/modelAssets';
 import type { ModelRuntime } from '@/services/services';
@@ -10,11 +11,15 @@ import type { DevOptions } from '../options';
 import { fetchBlob } from './fetchBlob';
 import { waitForTimeout } from './waitForTimeout';
 
-const SLOW_LOAD_DURATION_MS = 30_000;
+const SLOW_RUN_DURATION_MS = 20_000;
 const CORRUPT_MODEL_SIZE_BYTES = 64;
 
 function fetchModel(modelName: ModelName): Promise<Blob> {
   return fetchBlob(Asset.fromModule(MODEL_ASSETS[modelName]).uri);
+}
+
+function delayRuns(model: Model): Model {
+  return { run: (input) => waitForTimeout(SLOW_RUN_DURATION_MS).then(() => model.run(input)) };
 }
 
 /**
@@ -34,12 +39,12 @@ export async function createModelRuntime({ model }: DevOptions): Promise<ModelRu
 
   return {
     async loadModel(modelName) {
-      if (model === 'slow') await waitForTimeout(SLOW_LOAD_DURATION_MS);
       const file =
         model === 'corrupt'
           ? files[modelName].slice(0, CORRUPT_MODEL_SIZE_BYTES)
           : files[modelName];
-      return compileModel(new Uint8Array(await file.arrayBuffer()));
+      const compiledModel = await compileModel(new Uint8Array(await file.arrayBuffer()));
+      return model === 'slow' ? delayRuns(compiledModel) : compiledModel;
     },
   };
 }

@@ -144,6 +144,19 @@ test('import questions', async ({ app, page }) => {
   await captureScreen(page, 'walk-around-imported');
 });
 
+test('paint analysis in progress', async ({ app, page }) => {
+  const photoPaths = ['scratch', 'clean', 'chips', 'aging'].map((name) =>
+    getSamplePath('paint', name),
+  );
+  await app.launchWithVehicle('model=slow');
+  await app.startCheck('paint');
+  await app.chooseFiles(app.t('capture.importPhoto'), photoPaths);
+  await app.analyzePhotos('paint', photoPaths.length);
+  await captureScreen(page, 'paint-analysing');
+  await app.getHeading(app.t('paint.progress', { finishedCount: 1, count: 4 })).waitFor();
+  await captureScreen(page, 'paint-first-results');
+});
+
 test('failed paint analysis', async ({ app, page }) => {
   await app.launchWithVehicle('model=corrupt');
   await app.startCheck('paint');

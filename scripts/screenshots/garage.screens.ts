@@ -164,6 +164,15 @@ test('load error', async ({ app, page }) => {
   await captureScreen(page, 'history-load-error');
 });
 
+test('crash', async ({ app, page }) => {
+  await app.launchToGarage('garage=sample');
+  await app.getButton(app.t('compare.title')).waitFor();
+  // Rendering a tread depth now throws.
+  await page.evaluate(() => Reflect.deleteProperty(Number.prototype, 'toFixed'));
+  await app.tapButton(app.t('compare.title'));
+  await captureScreen(page, 'crash');
+});
+
 test('recovery', async ({ app, page }) => {
   await app.launchApp('database=corrupt');
   await captureScreen(page, 'recovery');

@@ -1,14 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Draft } from '@/domain/capture/draft';
+import type { Photo } from '@/domain/capture/photo';
 import type { Shot, ShotResult } from '@/domain/capture/walkAround';
 import { logRejection } from '@/services/diagnostics/errorLog';
 import { taskApi } from '@/store/taskApi';
 
 import { useAppDispatch } from './useStore';
 
-/** Returns the paint photos of `draft`, each with its result from the moment that it has one. */
-export function useShots({ photos }: Draft): Shot[] {
+/** Returns the paint photos among `photos`, each with its result from the moment that it has one. */
+export function useShots(photos: readonly Photo[]): Shot[] {
   const dispatch = useAppDispatch();
   const [resultsById, setResultsById] = useState<Partial<Record<string, ShotResult>>>({});
   const requestedIds = useRef(new Set<string>());

@@ -1,6 +1,6 @@
 import { PHOTO_QUALITY_ISSUES } from '@/domain/capture/photo';
 import { assessPaintReport } from '@/domain/condition/reportCondition';
-import { DAMAGE_KINDS, getAgingLevel, type PaintFinding } from '@/domain/paint/paint';
+import { countMarks, DAMAGE_KINDS, getAgingLevel, type PaintFinding } from '@/domain/paint/paint';
 import type { PaintPhoto, PaintReport, PhotoReport } from '@/domain/reports/report';
 import type { PaintReportDetail } from '@/domain/reports/reportDetail';
 import { getAgingTone, type StatusText } from '@/theme/tones';
@@ -8,7 +8,6 @@ import { getAgingTone, type StatusText } from '@/theme/tones';
 import { describeArea, listUncheckedAreas } from './areaText';
 import { joinDetails, type Localizer } from './localizer';
 
-/** Counts defects, so that two photos of one scratch are one scratch. */
 export function describePaintVerdict({ t, joinList }: Localizer, report: PaintReport): string {
   const { defects, status } = assessPaintReport(report);
   if (defects.length === 0) {
@@ -16,7 +15,7 @@ export function describePaintVerdict({ t, joinList }: Localizer, report: PaintRe
   }
   return joinList(
     DAMAGE_KINDS.flatMap((kind) => {
-      const count = defects.filter(({ subject }) => subject.kind === kind).length;
+      const count = countMarks(report.paintFindings, kind);
       return count > 0 ? [t(`paint.counts.${kind}`, { count })] : [];
     }),
   );

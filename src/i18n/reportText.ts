@@ -16,7 +16,9 @@ export function describeVerdict(localizer: Localizer, report: Report): string {
   if (report.status === 'failed') return t(`errors.${report.errorCode ?? 'UNKNOWN'}.title`);
   switch (report.type) {
     case 'engine':
-      return describeEngineVerdict(localizer, report.engineFindings);
+      return assessReport(report).status === 'uncertain'
+        ? t('engine.verdicts.distorted')
+        : describeEngineVerdict(localizer, report.engineFindings);
     case 'paint':
       return describePaintVerdict(localizer, report);
     case 'tire':

@@ -14,6 +14,7 @@ import { DIAGRAM_FONT_SCALE, MaxFontScaleContext } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Column, Row } from '../common/Layout';
+import { SheetPresence } from '../common/SheetPresence';
 import { OdometerField } from '../garage/OdometerField';
 
 interface AnalyzeBarProps {
@@ -64,7 +65,7 @@ export function AnalyzeBar(props: AnalyzeBarProps) {
           />
         </Column>
       </Row>
-      {confirmation && <ConfirmSheet {...confirmation} />}
+      <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
     </MaxFontScaleContext>
   );
 }

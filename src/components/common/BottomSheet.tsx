@@ -38,7 +38,7 @@ function SheetModal({ title, onClose, footer, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isLocked } = useTapLock();
-  const { dismissSheet, isDismissing, dragGesture, handleLayout, sheetStyle, scrimStyle } =
+  const { dismissSheet, isSlidingOut, dragGesture, handleLayout, sheetStyle, scrimStyle } =
     useSheetMotion(onClose);
   const [errorCode, setErrorCode] = useState<ErrorCode | null>(null);
   const paddingBottom = insets.bottom + spacing.screen;
@@ -67,9 +67,10 @@ function SheetModal({ title, onClose, footer, children }: BottomSheetProps) {
             onPress={dismissSheet}
           />
           <Animated.View
+            aria-hidden={isSlidingOut}
             onAccessibilityEscape={dismissSheet}
             onLayout={handleLayout}
-            style={[styles.sheet, isDismissing && styles.inert, sheetStyle]}
+            style={[styles.sheet, isSlidingOut && styles.inert, sheetStyle]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors } from '@/theme/tokens';
@@ -44,17 +44,27 @@ function QueryFallback({ query }: { query: Query<unknown> }) {
   );
 }
 
+/**
+ * Defers new data, so that React renders it in slices between which the app handles input. Until
+ * then it renders with the old data again, which costs nothing where the content is a `memo`.
+ */
+function useDeferredQuery<Data>(query: Query<Data>): Query<Data> {
+  return { ...query, data: useDeferredValue(query.data) };
+}
+
 /** Shows the loading, error or deleted state until `query` has current data. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query: latestQuery, children }: QueryViewProps<Data>) {
+  const query = useDeferredQuery(latestQuery);
   return query.data && !query.isError ? children(query.data) : <QueryFallback query={query} />;
 }
 
 /** Like `QueryView`, for `children` that render a whole screen. */
 export function QueryScreen<Data>({
-  query,
+  query: latestQuery,
   title,
   children,
 }: QueryViewProps<Data> & { title: string }) {
+  const query = useDeferredQuery(latestQuery);
   if (query.data && !query.isError) return children(query.data);
   return (
     <Screen header={<StackHeader title={title} />}>

@@ -9,6 +9,7 @@ import { TouchableCard } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { OptionList, type OptionListProps } from './OptionList';
+import { SheetPresence } from './SheetPresence';
 
 /** Looks like a `TextField` and opens its options in a sheet. */
 export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & { icon: IconName }) {
@@ -34,11 +35,13 @@ export function SelectField<Value>({ icon, ...list }: OptionListProps<Value> & {
         </Column>
         <Icon name="chevron-down" color={colors.textMuted} />
       </TouchableCard>
-      {isOpen && (
-        <BottomSheet title={list.label} onClose={() => setIsOpen(false)}>
-          <OptionList {...list} onChange={selectOption} />
-        </BottomSheet>
-      )}
+      <SheetPresence>
+        {isOpen && (
+          <BottomSheet title={list.label} onClose={() => setIsOpen(false)}>
+            <OptionList {...list} onChange={selectOption} />
+          </BottomSheet>
+        )}
+      </SheetPresence>
     </>
   );
 }

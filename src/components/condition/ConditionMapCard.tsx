@@ -10,6 +10,7 @@ import { DefectList } from './DefectList';
 import { MapLegend } from './MapLegend';
 import { BottomSheet } from '../common/BottomSheet';
 import { Card } from '../common/Card';
+import { SheetPresence } from '../common/SheetPresence';
 
 interface ConditionMapCardProps {
   vehicleId: string;
@@ -37,19 +38,21 @@ export function ConditionMapCard({
     <Card>
       <ConditionMap content={content} pins={pins} onSelectPin={selectPin} />
       <MapLegend content={content} />
-      {openPin && (
-        <BottomSheet
-          title={describeArea(localizer, openPin.defects[0].subject)}
-          onClose={closeSheet}
-        >
-          <DefectList
-            vehicleId={vehicleId}
-            defects={openPin.defects}
-            pins={[openPin]}
-            onOpen={closeSheet}
-          />
-        </BottomSheet>
-      )}
+      <SheetPresence>
+        {openPin && (
+          <BottomSheet
+            title={describeArea(localizer, openPin.defects[0].subject)}
+            onClose={closeSheet}
+          >
+            <DefectList
+              vehicleId={vehicleId}
+              defects={openPin.defects}
+              pins={[openPin]}
+              onOpen={closeSheet}
+            />
+          </BottomSheet>
+        )}
+      </SheetPresence>
     </Card>
   );
 }

@@ -18,6 +18,7 @@ import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { SheetPresence } from '../common/SheetPresence';
 
 interface ThenAndNowProps {
   recording: Recording;
@@ -94,14 +95,16 @@ export function ThenAndNow({ recording, createdAt, candidates }: ThenAndNowProps
       {(earlier.isUnreadable || current.isUnreadable) && (
         <Caption>{t('engine.comparison.unreadable')}</Caption>
       )}
-      {isChoosing && (
-        <EarlierRecordingSheet
-          candidates={candidates}
-          reportId={chosen.reportId}
-          onChoose={setChosenReportId}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
+      <SheetPresence>
+        {isChoosing && (
+          <EarlierRecordingSheet
+            candidates={candidates}
+            reportId={chosen.reportId}
+            onChoose={setChosenReportId}
+            onClose={() => setIsChoosing(false)}
+          />
+        )}
+      </SheetPresence>
     </Card>
   );
 }

@@ -50,7 +50,8 @@ function TileResult({ overview: { condition }, type }: CheckTileProps) {
   );
   if (!source) return <Column style={styles.result}>{content}</Column>;
 
-  const status = describeCheckStatus(localizer, type, check).text;
+  // The text of a partial check already says its status.
+  const status = check.status !== 'partial' && describeCheckStatus(localizer, type, check).text;
   const title = t('condition.openResult', { check: t(`checks.${type}`) });
   return (
     <Touchable

@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getDefectImage, getSubjectKey, type Defect } from '@/domain/condition/defect';
 import type { QuestionEntry } from '@/domain/condition/sellerQuestions';
-import { findDefectNote, type OverviewWithNotes } from '@/domain/price/cost';
+import type { OverviewWithNotes } from '@/domain/price/cost';
 import { useLocalizer } from '@/hooks/useLocalizer';
-import { formatAmount } from '@/i18n/amountText';
 import { describeDefect } from '@/i18n/defectText';
 import { colors, spacing } from '@/theme/tokens';
 import { TONE_ICONS } from '@/theme/tones';
 
-import { DefectNoteSheet } from './DefectNoteSheet';
+import { useDefectNoteEditor } from './useDefectNoteEditor';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -26,11 +24,7 @@ function AnswerRow({
   defect: Defect;
 }) {
   const localizer = useLocalizer();
-  const [isEditing, setIsEditing] = useState(false);
-  const note = findDefectNote(notes, defect.subject);
-  const repairQuote = note?.repairQuote ?? null;
-  const amount =
-    repairQuote === null ? undefined : formatAmount(localizer, repairQuote, vehicle.currency);
+  const { amount, sellerAnswer, startEditing, sheet } = useDefectNoteEditor(vehicle, defect, notes);
   return (
     <>
       <Divider />
@@ -40,20 +34,13 @@ function AnswerRow({
         }
         title={describeDefect(localizer, defect).title}
         subtitle={
-          note?.sellerAnswer ?? localizer.t(amount ? 'seller.addAnswer' : 'seller.addAnswerOrQuote')
+          sellerAnswer ?? localizer.t(amount ? 'seller.addAnswer' : 'seller.addAnswerOrQuote')
         }
         trailing={amount && <AppText variant="smallStrong">{amount}</AppText>}
         trailingLabel={amount}
-        onPress={() => setIsEditing(true)}
+        onPress={startEditing}
       />
-      {isEditing && (
-        <DefectNoteSheet
-          vehicle={vehicle}
-          defect={defect}
-          note={note}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {sheet}
     </>
   );
 }

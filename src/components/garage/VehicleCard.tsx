@@ -1,8 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoredImage } from '@/domain/capture/photo';
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
+import type { Vehicle } from '@/domain/garage/vehicle';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeCheckStatus } from '@/i18n/conditionText';
@@ -91,13 +94,16 @@ function CheckResults({ overview: { condition } }: { overview: VehicleOverview }
 
 interface VehicleCardProps {
   overview: VehicleOverview;
-  onPress: () => void;
-  onShowActions: () => void;
+  onShowActions: (vehicle: Vehicle) => void;
 }
 
-export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardProps) {
+export const VehicleCard = memo(function VehicleCard({
+  overview,
+  onShowActions,
+}: VehicleCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const navigation = useAppNavigation();
   const { vehicle, condition } = overview;
   const leadPhoto = vehicle.purpose === 'owned' ? vehicle.coverPhoto : null;
   const checkLabels = condition.applicableChecks.map((type) => {
@@ -116,7 +122,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
           describeAskingPrice(localizer, vehicle),
           ...checkLabels,
         )}
-        onPress={onPress}
+        onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
         style={styles.card}
       >
         {leadPhoto ? (
@@ -128,7 +134,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
       </TouchableCard>
       <Touchable
         aria-label={t('garage.actionsFor', { nickname: vehicle.nickname })}
-        onPress={onShowActions}
+        onPress={() => onShowActions(vehicle)}
         style={styles.actions}
       >
         <View style={leadPhoto && styles.actionsBackground}>
@@ -137,7 +143,7 @@ export function VehicleCard({ overview, onPress, onShowActions }: VehicleCardPro
       </Touchable>
     </FadeInView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },

@@ -7,6 +7,7 @@ import type { VehicleForm } from '@/hooks/useVinLookup';
 
 import { OdometerField } from './OdometerField';
 import { UnitChangeSheet, type UnitChange } from './UnitChangeSheet';
+import { SheetPresence } from '../common/SheetPresence';
 
 interface VehicleOdometerFieldProps {
   form: VehicleForm;
@@ -52,13 +53,15 @@ export function VehicleOdometerField({
         label={t('odometer.label')}
         onUnitRequest={requestUnit}
       />
-      {question && (
-        <UnitChangeSheet
-          {...question}
-          onChoose={(change) => applyChange(question.newUnit, change)}
-          onClose={() => setQuestion(null)}
-        />
-      )}
+      <SheetPresence>
+        {question && (
+          <UnitChangeSheet
+            {...question}
+            onChoose={(change) => applyChange(question.newUnit, change)}
+            onClose={() => setQuestion(null)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

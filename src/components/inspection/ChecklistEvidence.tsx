@@ -6,12 +6,13 @@ import type { ChecklistAnswer } from '@/domain/inspection/checklist';
 import { inspectionApi } from '@/store/inspectionApi';
 import { radii } from '@/theme/tokens';
 
-import { ChecklistNoteSheet } from './ChecklistNoteSheet';
 import { Paragraph } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Figure } from '../common/Figure';
+import { SheetPresence } from '../common/SheetPresence';
 import { StoredPhoto } from '../common/StoredPhoto';
 import { PhotoButtons } from '../garage/PhotoButtons';
+import { NoteSheet } from '../reports/NoteSheet';
 
 /** The optional note and photo of an answer. */
 export function ChecklistEvidence({ answer }: { answer: ChecklistAnswer }) {
@@ -42,9 +43,18 @@ export function ChecklistEvidence({ answer }: { answer: ChecklistAnswer }) {
           onPress={() => setIsEditingNote(true)}
         />
       </PhotoButtons>
-      {isEditingNote && (
-        <ChecklistNoteSheet answer={answer} onClose={() => setIsEditingNote(false)} />
-      )}
+      <SheetPresence>
+        {isEditingNote && (
+          <NoteSheet
+            title={t(`checklistItems.${item}`)}
+            label={t('checklist.note')}
+            placeholder={t('checklist.noteHint')}
+            note={answer.note}
+            onSave={(note) => updateAnswer({ inspectionId, item, note }).unwrap()}
+            onClose={() => setIsEditingNote(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

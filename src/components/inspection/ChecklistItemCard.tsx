@@ -15,6 +15,7 @@ import { Card } from '../common/Card';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
+import { SheetPresence } from '../common/SheetPresence';
 import { Touchable } from '../common/Touchable';
 
 const CHOICES = [
@@ -105,16 +106,18 @@ export function ChecklistItemCard({ inspection, item, answer }: ChecklistItemCar
       </Column>
       <ChoiceGroup label={name} value={choice} onChange={selectChoice} />
       {answer && <ChecklistEvidence answer={answer} />}
-      {isConfirmingSkip && (
-        <ConfirmSheet
-          isDestructive
-          title={t('checklist.skipTitle')}
-          message={t('checklist.skipMessage')}
-          confirmLabel={t('checklist.choices.skip')}
-          onConfirm={() => saveChoice('skip')}
-          onCancel={() => setIsConfirmingSkip(false)}
-        />
-      )}
+      <SheetPresence>
+        {isConfirmingSkip && (
+          <ConfirmSheet
+            isDestructive
+            title={t('checklist.skipTitle')}
+            message={t('checklist.skipMessage')}
+            confirmLabel={t('checklist.choices.skip')}
+            onConfirm={() => saveChoice('skip')}
+            onCancel={() => setIsConfirmingSkip(false)}
+          />
+        )}
+      </SheetPresence>
     </Card>
   );
 }

@@ -6,14 +6,17 @@ import { inspectionApi } from '@/store/inspectionApi';
 import { colors } from '@/theme/tokens';
 
 import { CancelInspectionSheet } from './CancelInspectionSheet';
-import { InspectionOdometerSheet } from './InspectionOdometerSheet';
+import { Paragraph } from '../common/AppText';
 import { ListCard } from '../common/Card';
 import { IconTile } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { SheetPresence } from '../common/SheetPresence';
+import { OdometerSheet } from '../reports/OdometerSheet';
 
 /** Corrects the inspection's odometer, or cancels it. */
 export function InspectionActions({ detail }: { detail: InspectionDetail }) {
   const { t, formatOdometer } = useLocalizer();
+  const [correctOdometer] = inspectionApi.useCorrectInspectionOdometerMutation();
   const [openSheet, setOpenSheet] = useState<'odometer' | 'cancel' | null>(null);
   const { inspection } = detail;
   const { vehicleId, sequence, odoUnit } = inspection;
@@ -43,16 +46,23 @@ export function InspectionActions({ detail }: { detail: InspectionDetail }) {
           onPress={() => setOpenSheet('cancel')}
         />
       </ListCard>
-      {openSheet === 'odometer' && previousOdometer && (
-        <InspectionOdometerSheet
-          inspection={inspection}
-          previousOdometer={previousOdometer}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'cancel' && (
-        <CancelInspectionSheet detail={detail} title={cancelTitle} onClose={closeSheet} />
-      )}
+      <SheetPresence>
+        {openSheet === 'odometer' && previousOdometer && (
+          <OdometerSheet
+            title={t('inspection.correctOdometer')}
+            instructions={<Paragraph>{t('inspection.correctOdometerHint')}</Paragraph>}
+            entry={inspection}
+            previousOdometer={previousOdometer}
+            onSave={(reading) => correctOdometer({ inspectionId: inspection.id, reading }).unwrap()}
+            onClose={closeSheet}
+          />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {openSheet === 'cancel' && (
+          <CancelInspectionSheet detail={detail} title={cancelTitle} onClose={closeSheet} />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -16,6 +16,7 @@ import { IconButton } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { Column, Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
+import { SheetPresence } from '../common/SheetPresence';
 import { Touchable } from '../common/Touchable';
 import { DefectThumbnail } from '../condition/DefectThumbnail';
 
@@ -73,9 +74,11 @@ export function FindingList({ report, findings, onSelect }: FindingListProps) {
           )}
         </ListCard>
       )}
-      {editedFinding && (
-        <FindingSheet finding={editedFinding} onClose={() => setEditedFinding(null)} />
-      )}
+      <SheetPresence>
+        {editedFinding && (
+          <FindingSheet finding={editedFinding} onClose={() => setEditedFinding(null)} />
+        )}
+      </SheetPresence>
     </>
   );
 }

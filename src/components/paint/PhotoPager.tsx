@@ -21,6 +21,7 @@ import { Button, IconButton } from '../common/Button';
 import { Figure } from '../common/Figure';
 import { Column, Row } from '../common/Layout';
 import { OverlayLabel } from '../common/OverlayLabel';
+import { SheetPresence } from '../common/SheetPresence';
 import { StoredPhoto } from '../common/StoredPhoto';
 
 export interface PagerView {
@@ -117,9 +118,15 @@ export function PhotoPager({ report, findings, view, onViewChange }: PhotoPagerP
     <Column gap={spacing.sm}>
       <PhotoFrame photoSize={photo}>{renderPhoto}</PhotoFrame>
       <PhotoThumbnails report={report} selectedIndex={photoIndex} onSelect={selectPhoto} />
-      {isRemoving && (
-        <RemovePhotoSheet report={report} photoId={photo.id} onClose={() => setIsRemoving(false)} />
-      )}
+      <SheetPresence>
+        {isRemoving && (
+          <RemovePhotoSheet
+            report={report}
+            photoId={photo.id}
+            onClose={() => setIsRemoving(false)}
+          />
+        )}
+      </SheetPresence>
     </Column>
   );
 }

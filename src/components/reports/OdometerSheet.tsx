@@ -1,38 +1,46 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { OdometerReading } from '@/domain/common/units';
+import type { DatedOdometer } from '@/domain/garage/odometer';
 import { createOdometerFormSchema } from '@/domain/input/formSchemas';
-import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useOdometerConfirmation } from '@/hooks/useOdometerConfirmation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { databaseApi } from '@/store/databaseApi';
 
 import { FormSheet } from '../common/FormSheet';
 import { OdometerField } from '../garage/OdometerField';
 
-export function OdometerSheet({ detail, onClose }: { detail: ReportDetail; onClose: () => void }) {
+interface OdometerSheetProps {
+  title: string;
+  instructions?: ReactNode;
+  /** The report or inspection whose reading is corrected. */
+  entry: OdometerReading & { createdAt: number };
+  previousOdometer: DatedOdometer;
+  onSave: (reading: OdometerReading) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function OdometerSheet({ entry, previousOdometer, onSave, ...sheet }: OdometerSheetProps) {
   const { t } = useTranslation();
-  const { report, previousOdometer } = detail;
-  const [correctOdometer] = databaseApi.useCorrectOdometerMutation();
   const form = useSchemaForm(createOdometerFormSchema, {
-    odometer: report.odometer?.toString() ?? '',
-    odoUnit: report.odoUnit,
+    odometer: entry.odometer?.toString() ?? '',
+    odoUnit: entry.odoUnit,
   });
   const { submitReading, confirmation } = useOdometerConfirmation(
     previousOdometer,
     async (reading) => {
-      await correctOdometer({ reportId: report.id, reading }).unwrap();
-      onClose();
+      await onSave(reading);
+      sheet.onClose();
     },
-    report.createdAt,
+    entry.createdAt,
   );
 
   return (
     <FormSheet
-      title={t('odometer.atCheck')}
+      {...sheet}
       isDirty={form.formState.isDirty}
       confirmation={confirmation}
-      onSave={form.formState.isDirty ? form.handleSubmit(submitReading) : onClose}
-      onClose={onClose}
+      onSave={form.formState.isDirty ? form.handleSubmit(submitReading) : sheet.onClose}
     >
       <OdometerField
         control={form.control}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReportDetail } from '@/domain/reports/reportDetail';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
+import { databaseApi } from '@/store/databaseApi';
 import { colors } from '@/theme/tokens';
 
 import { ChangeCard } from './ChangeCard';
@@ -13,15 +14,19 @@ import { Paragraph } from '../common/AppText';
 import { Card, CardTitle, ListCard } from '../common/Card';
 import { IconTile } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { SheetPresence } from '../common/SheetPresence';
 
 /** What every complete report ends with: changes, the note and the actions. */
 export function ReportFooter({ detail }: { detail: ReportDetail }) {
   const { t, formatOdometer } = useLocalizer();
   const navigation = useAppNavigation();
+  const [saveNote] = databaseApi.useSaveNoteMutation();
+  const [correctOdometer] = databaseApi.useCorrectOdometerMutation();
   const [openSheet, setOpenSheet] = useState<'note' | 'odometer' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const { report, changeSummary } = detail;
   const { inspectionId } = report;
+  const noteTitle = t(report.note ? 'report.editNote' : 'report.addNote');
 
   return (
     <>
@@ -35,7 +40,7 @@ export function ReportFooter({ detail }: { detail: ReportDetail }) {
       <ListCard>
         <ListRow
           leading={<IconTile name="create-outline" />}
-          title={t(report.note ? 'report.editNote' : 'report.addNote')}
+          title={noteTitle}
           onPress={() => setOpenSheet('note')}
         />
         <ListRow
@@ -58,9 +63,32 @@ export function ReportFooter({ detail }: { detail: ReportDetail }) {
           onPress={() => setOpenSheet('delete')}
         />
       </ListCard>
-      {openSheet === 'note' && <NoteSheet report={report} onClose={closeSheet} />}
-      {openSheet === 'odometer' && <OdometerSheet detail={detail} onClose={closeSheet} />}
-      {openSheet === 'delete' && <DeleteReportSheet reportId={report.id} onClose={closeSheet} />}
+      <SheetPresence>
+        {openSheet === 'note' && (
+          <NoteSheet
+            title={noteTitle}
+            label={t('report.note')}
+            placeholder={t('report.noteHint')}
+            note={report.note}
+            onSave={(note) => saveNote({ reportId: report.id, note }).unwrap()}
+            onClose={closeSheet}
+          />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {openSheet === 'odometer' && (
+          <OdometerSheet
+            title={t('odometer.atCheck')}
+            entry={report}
+            previousOdometer={detail.previousOdometer}
+            onSave={(reading) => correctOdometer({ reportId: report.id, reading }).unwrap()}
+            onClose={closeSheet}
+          />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {openSheet === 'delete' && <DeleteReportSheet reportId={report.id} onClose={closeSheet} />}
+      </SheetPresence>
     </>
   );
 }

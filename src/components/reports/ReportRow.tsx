@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { AssessedReport } from '@/domain/reports/report';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLocalizer } from '@/hooks/useLocalizer';
@@ -7,7 +9,13 @@ import { CHECK_ICONS, IconTile } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { StatusBadge } from '../common/Status';
 
-export function ReportRow({ report, subtitle }: { report: AssessedReport; subtitle: string }) {
+export const ReportRow = memo(function ReportRow({
+  report,
+  subtitle,
+}: {
+  report: AssessedReport;
+  subtitle: string;
+}) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   return (
@@ -20,4 +28,4 @@ export function ReportRow({ report, subtitle }: { report: AssessedReport; subtit
       onPress={() => navigation.navigate('Report', { reportId: report.id })}
     />
   );
-}
+});

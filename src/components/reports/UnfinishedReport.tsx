@@ -15,6 +15,9 @@ import { DeleteReportSheet } from './DeleteReportSheet';
 import { Button } from '../common/Button';
 import { CHECK_ICONS } from '../common/Icon';
 import { MessageIcon, MessageView } from '../common/MessageView';
+import { SheetPresence } from '../common/SheetPresence';
+import { Notice } from '../common/Status';
+import { PaintProgress } from '../paint/PaintProgress';
 
 const STILL_ANALYZING_DELAY_MS = 10_000;
 
@@ -24,9 +27,11 @@ function DeleteReportButton({ reportId }: { reportId: string }) {
   return (
     <>
       <Button label={t('report.delete')} variant="outline" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <DeleteReportSheet reportId={reportId} onClose={() => setIsConfirming(false)} />
-      )}
+      <SheetPresence>
+        {isConfirming && (
+          <DeleteReportSheet reportId={reportId} onClose={() => setIsConfirming(false)} />
+        )}
+      </SheetPresence>
     </>
   );
 }
@@ -55,6 +60,21 @@ export function AnalyzingReport({ report }: { report: Report }) {
     return () => clearTimeout(timeout);
   }, []);
 
+  if (report.type === 'paint') {
+    return (
+      <PaintProgress report={report}>
+        {isSlow && (
+          <Notice
+            tone="neutral"
+            title={t('report.stillAnalyzingTitle')}
+            text={t('report.stillAnalyzingMessage')}
+          >
+            <DeleteReportButton reportId={report.id} />
+          </Notice>
+        )}
+      </PaintProgress>
+    );
+  }
   return (
     <MessageView
       illustration={<ActivityIndicator size="large" color={colors.accent} />}

@@ -8,6 +8,7 @@ import { databaseApi } from '@/store/databaseApi';
 
 import { IconButton } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { SheetPresence } from '../common/SheetPresence';
 
 export function RemoveTireButton({
   report,
@@ -37,16 +38,18 @@ export function RemoveTireButton({
         label={t('tire.remove', { position: t(`tire.positions.${position}`) })}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('tire.removeTitle')}
-          message={t(isOnlyTire ? 'tire.removeLastMessage' : 'tire.removeMessage')}
-          confirmLabel={t('tire.removeConfirm')}
-          onConfirm={removeTire}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <SheetPresence>
+        {isConfirming && (
+          <ConfirmSheet
+            isDestructive
+            title={t('tire.removeTitle')}
+            message={t(isOnlyTire ? 'tire.removeLastMessage' : 'tire.removeMessage')}
+            confirmLabel={t('tire.removeConfirm')}
+            onConfirm={removeTire}
+            onCancel={() => setIsConfirming(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -1,23 +1,18 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { countFreeSlots, type Shot } from '@/domain/capture/walkAround';
 import type { BodyArea } from '@/domain/paint/bodyAreas';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeArea } from '@/i18n/areaText';
 import { describeError } from '@/i18n/errorText';
-import { joinDetails } from '@/i18n/localizer';
 import { describeShot } from '@/i18n/walkAroundText';
 
 import { AreaSheet } from './AreaSheet';
+import { ShotPhoto } from './ShotPhoto';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
-import { Figure } from '../common/Figure';
 import { Row } from '../common/Layout';
 import { Notice, StatusLabel } from '../common/Status';
-import { StoredPhoto } from '../common/StoredPhoto';
-import { FindingBoxes } from '../paint/FindingBoxes';
-import { PhotoFrame } from '../paint/PhotoFrame';
 
 interface ShotSheetProps {
   shot: Shot;
@@ -59,7 +54,6 @@ export function ShotSheet({ shot, shots, onClose, ...actions }: ShotSheetProps) 
   const [isMoving, setIsMoving] = useState(false);
   const { photo, result } = shot;
   const title = describeArea(localizer, photo);
-  const detections = result.state === 'analyzed' ? [...result.findings, ...result.suggestions] : [];
   const isRejected = result.state === 'rejected';
   const closeAfter = (action: () => void) => () => {
     action();
@@ -100,16 +94,7 @@ export function ShotSheet({ shot, shots, onClose, ...actions }: ShotSheetProps) 
       onClose={onClose}
       footer={isRejected ? <Button {...retakeProps} /> : closeUpButton}
     >
-      <Figure label={joinDetails(title, describeShot(localizer, shot).text)}>
-        <PhotoFrame photoSize={photo}>
-          {(size) => (
-            <View style={size}>
-              <StoredPhoto photo={photo} />
-              <FindingBoxes findings={detections} size={size} />
-            </View>
-          )}
-        </PhotoFrame>
-      </Figure>
+      <ShotPhoto shot={shot} />
       <ShotVerdict shot={shot} />
       <Row wrap>
         {!isRejected && <Button {...retakeProps} variant="glass" size="small" />}

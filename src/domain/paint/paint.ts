@@ -1,3 +1,5 @@
+import { groups, max, sum } from 'd3-array';
+
 import type { BodyArea } from './bodyAreas';
 import type { Box } from '../common/geometry';
 import type { Sequenced } from '../common/sequence';
@@ -48,6 +50,17 @@ export function isOpenSuggestion(finding: PaintFinding): boolean {
 /** Returns the findings that count as damage: neither dismissed nor an open suggestion. */
 export function getActiveFindings(findings: readonly PaintFinding[]): PaintFinding[] {
   return findings.filter((finding) => finding.dismissedAt === null && !isOpenSuggestion(finding));
+}
+
+/** Counts each area's photo with the most marks of `kind`: two views of one scratch are one scratch. */
+export function countMarks(findings: readonly PaintFinding[], kind: DamageKind): number {
+  const marks = getActiveFindings(findings).filter((finding) => finding.kind === kind);
+  const photosByArea = groups(
+    marks,
+    ({ zone, panel }) => `${zone}/${panel}`,
+    ({ mediaId }) => mediaId,
+  );
+  return sum(photosByArea, ([, photos]) => max(photos, ([, photoMarks]) => photoMarks.length));
 }
 
 /** Orders findings of one kind: a deeper scratch or severe aging ranks higher. */

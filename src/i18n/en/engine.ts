@@ -2,6 +2,7 @@ export const engineStrings = {
   engine: {
     verdicts: {
       none: 'No fault heard',
+      distorted: 'Too distorted to judge',
       low: '{{issue}} possible',
       medium: '{{issue}} likely',
       high: '{{issue}} very likely',

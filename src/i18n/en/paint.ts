@@ -67,6 +67,8 @@ export const paintStrings = {
     aging: 'Paint aging',
     agingScore: '{{score}} of 100',
     agingLevels: { slight: 'Little or none', moderate: 'Showing age', severe: 'Badly aged' },
+    progress_one: 'Analysing the photo',
+    progress_other: '{{finishedCount}} of {{count}} photos analysed',
     photoNumber: '{{number}} of {{total}}',
     zoomOut: 'Show the whole photo',
     photos: 'Photos',

@@ -5,6 +5,7 @@ export const engineStrings: Translation<typeof english> = {
   engine: {
     verdicts: {
       none: '未听到异常',
+      distorted: '录音失真，无法判断',
       low: '可能有{{issue}}',
       medium: '疑似{{issue}}',
       high: '高度疑似{{issue}}',

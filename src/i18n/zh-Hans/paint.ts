@@ -50,6 +50,7 @@ export const paintStrings: Translation<typeof english> = {
     aging: '漆面老化',
     agingScore: '{{score}}/100',
     agingLevels: { slight: '不明显', moderate: '已有老化', severe: '老化严重' },
+    progress_other: '已分析 {{finishedCount}}/{{count}} 张照片',
     photoNumber: '第 {{number}}/{{total}} 张',
     zoomOut: '查看完整照片',
     photos: '照片',

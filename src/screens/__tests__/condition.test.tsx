@@ -155,7 +155,9 @@ describe('a shared image', () => {
     await pressButton('Share report');
 
     expect(
-      within(await screen.findByLabelText('Preview of the summary image')).getByText(/distorted/),
+      within(await screen.findByLabelText('Preview of the summary image')).getByText(
+        /This recording is distorted/,
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -11,6 +11,7 @@ import { StackHeader } from '@/components/common/Headers';
 import { Column, TwoColumns } from '@/components/common/Layout';
 import { MessageIcon, MessageView } from '@/components/common/MessageView';
 import { Screen } from '@/components/common/Screen';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { Notice } from '@/components/common/Status';
 import { LevelMeter } from '@/components/engine/LevelMeter';
 import { RecordingNotices } from '@/components/engine/RecordingNotices';
@@ -146,16 +147,18 @@ function EngineCapture({ vehicle, params }: { vehicle: Vehicle; params: CaptureP
           </>
         }
       />
-      {leaveGuard.isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('engineCapture.leaveTitle')}
-          message={t('engineCapture.leaveMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <SheetPresence>
+        {leaveGuard.isConfirming && (
+          <ConfirmSheet
+            isDestructive
+            title={t('engineCapture.leaveTitle')}
+            message={t('engineCapture.leaveMessage')}
+            confirmLabel={t('common.discard')}
+            onConfirm={leaveGuard.confirmLeave}
+            onCancel={leaveGuard.cancelLeave}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

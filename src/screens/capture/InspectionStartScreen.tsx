@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/common/Headers';
 import { Column, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { CoverPhotoField } from '@/components/garage/CoverPhotoField';
 import { OdometerField } from '@/components/garage/OdometerField';
 import { PendingStepRow } from '@/components/inspection/StepRows';
@@ -77,7 +78,7 @@ function InspectionStart({ vehicle }: { vehicle: Vehicle }) {
           </>
         }
       />
-      {confirmation && <ConfirmSheet {...confirmation} />}
+      <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
     </Screen>
   );
 }

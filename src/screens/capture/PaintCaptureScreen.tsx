@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { CaptureGate } from '@/components/capture/CaptureGate';
 import { PhotoCapture } from '@/components/capture/PhotoCapture';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { AreaSheet } from '@/components/walkAround/AreaSheet';
 import { EarlierPhotoOverlay, EarlierPhotoToggle } from '@/components/walkAround/EarlierPhoto';
 import { ShotSheet } from '@/components/walkAround/ShotSheet';
@@ -27,7 +28,7 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
   const dispatch = useAppDispatch();
   const key = getDraftKey(params, 'paint');
   const { draft } = useDraft(key);
-  const shots = useShots(draft);
+  const shots = useShots(draft.photos);
   const walk = useWalkAround(draft, shots, params.initialArea);
   const { data: overview } = conditionApi.useGetVehicleOverviewQuery(vehicle.id);
   const [isOverlaid, setIsOverlaid] = useState(false);
@@ -90,28 +91,34 @@ function PaintCapture({ vehicle, params }: { vehicle: Vehicle; params: CapturePa
         }
         onPhotoAdded={walk.handlePhotoAdded}
       />
-      {isChoosingPanel && (
-        <AreaSheet
-          title={t('walkAround.choosePanel')}
-          shots={shots}
-          selectedArea={walk.area}
-          onSelect={walk.selectArea}
-          onClose={() => setIsChoosingPanel(false)}
-        />
-      )}
-      {openShot && (
-        <ShotSheet
-          shot={openShot}
-          shots={shots}
-          onAddCloseUp={() => walk.selectArea(openShot.photo)}
-          onRetake={() => walk.retakeShot(openShot)}
-          onMove={(area) =>
-            dispatch(draftActions.photoMoved({ key, photoId: openShot.photo.id, area }))
-          }
-          onDelete={() => dispatch(draftActions.photoRemoved({ key, photoId: openShot.photo.id }))}
-          onClose={() => setOpenPhotoId(null)}
-        />
-      )}
+      <SheetPresence>
+        {isChoosingPanel && (
+          <AreaSheet
+            title={t('walkAround.choosePanel')}
+            shots={shots}
+            selectedArea={walk.area}
+            onSelect={walk.selectArea}
+            onClose={() => setIsChoosingPanel(false)}
+          />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {openShot && (
+          <ShotSheet
+            shot={openShot}
+            shots={shots}
+            onAddCloseUp={() => walk.selectArea(openShot.photo)}
+            onRetake={() => walk.retakeShot(openShot)}
+            onMove={(area) =>
+              dispatch(draftActions.photoMoved({ key, photoId: openShot.photo.id, area }))
+            }
+            onDelete={() =>
+              dispatch(draftActions.photoRemoved({ key, photoId: openShot.photo.id }))
+            }
+            onClose={() => setOpenPhotoId(null)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { StackHeader } from '@/components/common/Headers';
 import { Column, Row, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { Notice } from '@/components/common/Status';
 import { DefectTimeline } from '@/components/condition/DefectTimeline';
 import { MarkedPhoto } from '@/components/condition/MarkedPhoto';
@@ -151,14 +152,16 @@ function DefectContent({ detail }: { detail: DefectDetail }) {
         }
         second={<DefectTimeline detail={detail} />}
       />
-      {outcome && (
-        <ResolutionSheet
-          vehicleId={vehicle.id}
-          subject={subject}
-          outcome={outcome}
-          onClose={() => setOutcome(null)}
-        />
-      )}
+      <SheetPresence>
+        {outcome && (
+          <ResolutionSheet
+            vehicleId={vehicle.id}
+            subject={subject}
+            outcome={outcome}
+            onClose={() => setOutcome(null)}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/common/Button';
@@ -8,6 +8,7 @@ import { Grid } from '@/components/common/Layout';
 import { MessageView } from '@/components/common/MessageView';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { ArchivedVehicles } from '@/components/garage/ArchivedVehicles';
 import { CarSideView } from '@/components/garage/CarSideView';
 import { VehicleActionsSheet } from '@/components/garage/VehicleActionsSheet';
@@ -46,7 +47,11 @@ function EmptyGarage({ hasArchive }: { hasArchive: boolean }) {
   );
 }
 
-function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] }) {
+const VehicleSections = memo(function VehicleSections({
+  overviews,
+}: {
+  overviews: readonly VehicleOverview[];
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [selectedVehicle, setSelectedVehicle] = useState<Vehicle | null>(null);
@@ -80,10 +85,7 @@ function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] 
               <VehicleCard
                 key={overview.vehicle.id}
                 overview={overview}
-                onPress={() =>
-                  navigation.navigate('VehicleDetail', { vehicleId: overview.vehicle.id })
-                }
-                onShowActions={() => setSelectedVehicle(overview.vehicle)}
+                onShowActions={setSelectedVehicle}
               />
             ))}
           </Grid>
@@ -94,12 +96,14 @@ function VehicleSections({ overviews }: { overviews: readonly VehicleOverview[] 
         overviews={overviews.filter(({ vehicle }) => isArchived(vehicle))}
         onShowActions={setSelectedVehicle}
       />
-      {selectedVehicle && (
-        <VehicleActionsSheet vehicle={selectedVehicle} onClose={() => setSelectedVehicle(null)} />
-      )}
+      <SheetPresence>
+        {selectedVehicle && (
+          <VehicleActionsSheet vehicle={selectedVehicle} onClose={() => setSelectedVehicle(null)} />
+        )}
+      </SheetPresence>
     </>
   );
-}
+});
 
 export function GarageScreen() {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Paragraph } from '@/components/common/AppText';
@@ -57,7 +58,7 @@ function VehicleSummary({ overview }: { overview: VehicleOverview }) {
   );
 }
 
-function VehicleDetail({ overview }: { overview: VehicleOverview }) {
+const VehicleDetail = memo(function VehicleDetail({ overview }: { overview: VehicleOverview }) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const { vehicle, condition } = overview;
@@ -108,7 +109,7 @@ function VehicleDetail({ overview }: { overview: VehicleOverview }) {
       />
     </Screen>
   );
-}
+});
 
 export function VehicleDetailScreen({ route }: ScreenProps<'VehicleDetail'>) {
   const query = conditionApi.useGetVehicleOverviewQuery(route.params.vehicleId);

@@ -9,6 +9,7 @@ import { TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { TextField } from '@/components/common/TextField';
 import { CoverPhotoField } from '@/components/garage/CoverPhotoField';
 import { CurrencyField } from '@/components/garage/CurrencyField';
@@ -190,14 +191,16 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
           </>
         }
       />
-      {confirmation && <ConfirmSheet {...confirmation} />}
-      {leaveGuard.isConfirming && (
-        <ConfirmSheet
-          {...discardText}
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
+      <SheetPresence>
+        {leaveGuard.isConfirming && (
+          <ConfirmSheet
+            {...discardText}
+            onConfirm={leaveGuard.confirmLeave}
+            onCancel={leaveGuard.cancelLeave}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

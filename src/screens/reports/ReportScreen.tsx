@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -21,7 +21,7 @@ import { summarizeReport } from '@/i18n/reportText';
 import type { ScreenProps } from '@/navigation/routes';
 import { databaseApi } from '@/store/databaseApi';
 
-function CompleteReport({ detail }: { detail: ReportDetail }) {
+const CompleteReport = memo(function CompleteReport({ detail }: { detail: ReportDetail }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const isMotionReduced = useReducedMotion();
@@ -50,7 +50,7 @@ function CompleteReport({ detail }: { detail: ReportDetail }) {
       {isSharing && <ShareSheet detail={detail} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
-}
+});
 
 function UnfinishedReport({ detail }: { detail: ReportDetail }) {
   const localizer = useLocalizer();

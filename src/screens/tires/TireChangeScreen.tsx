@@ -7,6 +7,7 @@ import { Column, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollIntoView } from '@/components/common/ScrollIntoView';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { useShowToast } from '@/components/common/Toast';
 import { OdometerField } from '@/components/garage/OdometerField';
 import { ChangeTimeFields } from '@/components/tire/changes/ChangeTimeFields';
@@ -132,14 +133,16 @@ function TireChangeForm(props: { overview: TireOverview; changeId?: string }) {
           </>
         }
       />
-      {confirmation && <ConfirmSheet {...confirmation} />}
-      {leaveGuard.isConfirming && (
-        <ConfirmSheet
-          {...discardText}
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
+      <SheetPresence>
+        {leaveGuard.isConfirming && (
+          <ConfirmSheet
+            {...discardText}
+            onConfirm={leaveGuard.confirmLeave}
+            onCancel={leaveGuard.cancelLeave}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SheetPresence } from '@/components/common/SheetPresence';
 import { TextField } from '@/components/common/TextField';
 import { DotCodeFields } from '@/components/tire/sets/DotCodeFields';
 import { SeasonPicker } from '@/components/tire/sets/SeasonPicker';
@@ -97,13 +98,15 @@ function TireSetForm({ vehicleId, overview, spare }: TireSetFormProps) {
         }
         second={<DotCodeFields form={form} positions={tires.map(({ position }) => position)} />}
       />
-      {leaveGuard.isConfirming && (
-        <ConfirmSheet
-          {...discardText}
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <SheetPresence>
+        {leaveGuard.isConfirming && (
+          <ConfirmSheet
+            {...discardText}
+            onConfirm={leaveGuard.confirmLeave}
+            onCancel={leaveGuard.cancelLeave}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { ListCard } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { OptionList } from '../../common/OptionList';
+import { SheetPresence } from '../../common/SheetPresence';
 import { Notice } from '../../common/Status';
 
 /** The date of a change and, on a day with tire checks, which of them it preceded. */
@@ -63,17 +64,19 @@ export function ChangeTimeFields({ changeTime }: { changeTime: ChangeTime }) {
           />
         </>
       )}
-      {isCalendarOpen && (
-        <CalendarSheet
-          title={t('tireChange.date')}
-          dayStart={dayStart}
-          onSelect={(selectedDayStart) => {
-            changeTime.selectDay(selectedDayStart);
-            setIsCalendarOpen(false);
-          }}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
+      <SheetPresence>
+        {isCalendarOpen && (
+          <CalendarSheet
+            title={t('tireChange.date')}
+            dayStart={dayStart}
+            onSelect={(selectedDayStart) => {
+              changeTime.selectDay(selectedDayStart);
+              setIsCalendarOpen(false);
+            }}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { tireApi } from '@/store/tireApi';
 
 import { IconButton } from '../../common/Button';
 import { ConfirmSheet } from '../../common/ConfirmSheet';
+import { SheetPresence } from '../../common/SheetPresence';
 
 export function DeleteChangeButton(props: { changeId: string; onDeleted: () => void }) {
   const { t } = useTranslation();
@@ -24,16 +25,18 @@ export function DeleteChangeButton(props: { changeId: string; onDeleted: () => v
         label={t('tireChange.delete')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('tireChange.deleteTitle')}
-          message={t('tireChange.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={deleteChange}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <SheetPresence>
+        {isConfirming && (
+          <ConfirmSheet
+            isDestructive
+            title={t('tireChange.deleteTitle')}
+            message={t('tireChange.deleteMessage')}
+            confirmLabel={t('common.delete')}
+            onConfirm={deleteChange}
+            onCancel={() => setIsConfirming(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

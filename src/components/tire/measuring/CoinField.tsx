@@ -14,6 +14,7 @@ import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { OptionList } from '../../common/OptionList';
 import { SegmentedControl } from '../../common/SegmentedControl';
+import { SheetPresence } from '../../common/SheetPresence';
 import { TextField } from '../../common/TextField';
 
 interface CoinFieldProps {
@@ -91,7 +92,9 @@ export function CoinField({ coin, onChange }: CoinFieldProps) {
           onPress={() => setIsOpen(true)}
         />
       </ListCard>
-      {isOpen && <CoinSheet coin={coin} onChange={selectCoin} onClose={() => setIsOpen(false)} />}
+      <SheetPresence>
+        {isOpen && <CoinSheet coin={coin} onChange={selectCoin} onClose={() => setIsOpen(false)} />}
+      </SheetPresence>
     </>
   );
 }

@@ -13,6 +13,7 @@ import { IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { StackHeader } from '../../common/Headers';
 import { Column, Row } from '../../common/Layout';
+import { SheetPresence } from '../../common/SheetPresence';
 
 const STEPS = ['groove', 'tool', 'result'] as const;
 
@@ -41,25 +42,27 @@ export function MeasuringHeader({
           />
         }
       />
-      {isHelpOpen && (
-        <BottomSheet title={t('measure.help')} onClose={() => setIsHelpOpen(false)}>
-          <Card>
-            <Column align="center">
-              <MeasuringIllustration method={method} width={240} />
-            </Column>
-          </Card>
-          {STEPS.map((step, index) => (
-            <Row key={step} align="flex-start" gap={spacing.cardGap}>
-              <AppText variant="bodyStrong" color={colors.accent} style={styles.number}>
-                {index + 1}
-              </AppText>
-              <Column fill>
-                <Paragraph variant="body">{t(`measure.steps.${method}.${step}`)}</Paragraph>
+      <SheetPresence>
+        {isHelpOpen && (
+          <BottomSheet title={t('measure.help')} onClose={() => setIsHelpOpen(false)}>
+            <Card>
+              <Column align="center">
+                <MeasuringIllustration method={method} width={240} />
               </Column>
-            </Row>
-          ))}
-        </BottomSheet>
-      )}
+            </Card>
+            {STEPS.map((step, index) => (
+              <Row key={step} align="flex-start" gap={spacing.cardGap}>
+                <AppText variant="bodyStrong" color={colors.accent} style={styles.number}>
+                  {index + 1}
+                </AppText>
+                <Column fill>
+                  <Paragraph variant="body">{t(`measure.steps.${method}.${step}`)}</Paragraph>
+                </Column>
+              </Row>
+            ))}
+          </BottomSheet>
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -28,6 +28,7 @@ import { MeasuringHeader } from './MeasuringHeader';
 import { DatePromptSheet } from '../../capture/DatePromptSheet';
 import { ConfirmSheet, useDiscardChangesText } from '../../common/ConfirmSheet';
 import { SegmentedControl } from '../../common/SegmentedControl';
+import { SheetPresence } from '../../common/SheetPresence';
 import { Notice } from '../../common/Status';
 
 /** The choices that carry over from one tire to the next. */
@@ -149,16 +150,20 @@ export function TireMeasuring(props: TireMeasuringProps) {
   return (
     <>
       {renderStep()}
-      {coinPhotos.oldPhoto && (
-        <DatePromptSheet photos={[coinPhotos.oldPhoto]} onAnswer={coinPhotos.answerDatePrompt} />
-      )}
-      {leaveGuard.isConfirming && (
-        <ConfirmSheet
-          {...discardText}
-          onConfirm={leaveGuard.confirmLeave}
-          onCancel={leaveGuard.cancelLeave}
-        />
-      )}
+      <SheetPresence>
+        {coinPhotos.oldPhoto && (
+          <DatePromptSheet photos={[coinPhotos.oldPhoto]} onAnswer={coinPhotos.answerDatePrompt} />
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {leaveGuard.isConfirming && (
+          <ConfirmSheet
+            {...discardText}
+            onConfirm={leaveGuard.confirmLeave}
+            onCancel={leaveGuard.cancelLeave}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }
