@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -37,16 +37,29 @@ export function exportBundles(outputDirectory: string): void {
   runExpoExecutable('cli', commandArguments);
 }
 
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+function readMetadata(outputDirectory: string, platform: Platform) {
+  const metadata = metadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));
+  return metadata.fileMetadata[platform];
+}
+
+/** Exports the bundles to `outputDirectory`, and returns the size of the iOS one in 10⁶ bytes. */
+export function measureBundleMb(outputDirectory: string): number {
+  exportBundles(outputDirectory);
+  const { bundle } = readMetadata(outputDirectory, 'ios');
+  return statSync(path.join(outputDirectory, bundle)).size / 1e6;
+}
+
 function hashFile(filePath: string): string {
   return createHash('sha256').update(readFileSync(filePath)).digest('hex');
 }
 
 export function readBundle(outputDirectory: string, platform: Platform): Bundle {
-  const readJson = (relativePath: string): unknown =>
-    JSON.parse(readFileSync(path.join(outputDirectory, relativePath), 'utf8'));
-
-  const { bundle, assets } = metadataSchema.parse(readJson('metadata.json')).fileMetadata[platform];
-  const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`));
+  const { bundle, assets } = readMetadata(outputDirectory, platform);
+  const { sources } = sourceMapSchema.parse(readJson(path.join(outputDirectory, `${bundle}.map`)));
   const assetHashes = assets.map((asset) => hashFile(path.join(outputDirectory, asset.path)));
   return {
     sourcePaths: sources.map((source) => source.replaceAll('\\', '/')),
