@@ -16,7 +16,7 @@ export async function openDevConnection(
     ...connection,
     async query(sql, parameters) {
       if (isCorrupt) throw new Error('file is not a database');
-      if (database === 'unreadable' && sql.includes('from "reports"')) {
+      if (database === 'unreadable' && sql.includes('order by "reports"')) {
         throw new Error('database disk image is malformed');
       }
       return connection.query(sql, parameters);

@@ -1,7 +1,11 @@
+import { test as baseTest } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+
+import { getLanguageForLocale } from '@/domain/settings/settings';
 
 import { captureBusyScreen, captureScreen } from './captureScreen';
-import { getSamplePath } from '../../e2e/support/appDriver';
+import { AppDriver, getSamplePath } from '../../e2e/support/appDriver';
 import { addCandidate, openChecklist, skipSteps } from '../../e2e/support/buyerFlows';
 import { test } from '../../e2e/support/fixtures';
 
@@ -95,6 +99,28 @@ test('sample garage', async ({ app, page }) => {
   await captureScreen(page, 'history-no-match');
 });
 
+test('seven months later', async ({ app, page }) => {
+  const { t } = app;
+  await app.launchApp('garage=sample');
+  await app.getButton(t('compare.title')).waitFor();
+  await page.clock.setSystemTime(addMonths(Date.now(), 7));
+  await app.launchApp();
+  await captureScreen(page, 'later-garage');
+  await app.tapButton(t('compare.title'));
+  await captureScreen(page, 'later-compare');
+  await app.goBack();
+  await app.tapRow('Dealer Golf');
+  await captureScreen(page, 'later-candidate');
+  await app.goBack();
+  await app.tapRow('Blue hatch');
+  await captureScreen(page, 'later-vehicle');
+  await app.runGaugeCheck({ FL: ['7.9'], FR: ['7.8'] }, '91000');
+  await captureScreen(page, 'later-tire-report');
+  await app.goBack(2);
+  await app.openTab('history');
+  await captureScreen(page, 'later-history');
+});
+
 test('checklist and archive', async ({ app, page }) => {
   const { t } = app;
   await app.launchToGarage();
@@ -164,12 +190,19 @@ test('load error', async ({ app, page }) => {
   await captureScreen(page, 'history-load-error');
 });
 
-test('crash', async ({ app, page }) => {
-  await app.launchToGarage('garage=sample');
+// The `app` fixture would fail on the error that this screen needs.
+baseTest('crash', async ({ page, locale }) => {
+  const app = new AppDriver(page, getLanguageForLocale(locale ?? 'en'));
+  await app.launchApp('garage=sample');
   await app.getButton(app.t('compare.title')).waitFor();
-  // Rendering a tread depth now throws.
-  await page.evaluate(() => Reflect.deleteProperty(Number.prototype, 'toFixed'));
+  await page.evaluate(() => {
+    const throwError = () => {
+      throw new Error('formatting an odometer fails');
+    };
+    Reflect.set(Number.prototype, 'toLocaleString', throwError);
+  });
   await app.tapButton(app.t('compare.title'));
+  await app.getButton(app.t('errorLog.share')).waitFor();
   await captureScreen(page, 'crash');
 });
 

@@ -6,6 +6,7 @@ import numpy as np
 
 WARMUP_STEP_COUNT = 60
 COARSE_STEP_COUNT = 2500
+FINAL_STEP_COUNT = 400
 FINAL_LEARNING_RATE_FACTOR = 0.02
 
 
@@ -22,6 +23,7 @@ class Stage:
 COARSE_STAGE = Stage(crop_size=192, extent_range=(0.45, 1.05), min_box_side=20)
 FINE_STAGE = Stage(crop_size=256, extent_range=(0.5, 1.05), min_box_side=24)
 DECAY_STAGE = Stage(crop_size=320, extent_range=(0.6, 1.1), min_box_side=24)
+FINAL_STAGE = Stage(crop_size=384, extent_range=(0.7, 1.1), min_box_side=24)
 
 
 @dataclass(frozen=True)
@@ -31,8 +33,8 @@ class Schedule:
     No constant step depends on either count, so a longer run resumes from a shorter one.
     """
 
-    constant_step_count: int = 5500
-    decay_step_count: int = 1500
+    constant_step_count: int = 4400
+    decay_step_count: int = 1100
 
     @property
     def step_count(self) -> int:
@@ -40,7 +42,7 @@ class Schedule:
 
     def get_stage(self, step: int) -> Stage:
         if step > self.constant_step_count:
-            return DECAY_STAGE
+            return FINAL_STAGE if step > self.step_count - FINAL_STEP_COUNT else DECAY_STAGE
         return COARSE_STAGE if step <= COARSE_STEP_COUNT else FINE_STAGE
 
     def get_learning_rate_factor(self, step: int) -> float:

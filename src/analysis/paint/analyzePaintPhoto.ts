@@ -14,10 +14,10 @@ import { mapBoxFromRegion } from './regions';
 import { decodeScratchCrop } from './scratchCrop';
 import { classifyScratchDepth } from './scratchDepth';
 
-export const PAINT_MODEL_VERSION = 'paint-1.2';
+export const PAINT_MODEL_VERSION = 'paint-2.0';
 
 const MODEL_INPUT_SIZE: Size = { width: 384, height: 384 };
-/** Rejects about 1% of the cars in the validation split. */
+/** Rejects under 1% of the cars in the validation split. */
 const MIN_CAR_PROBABILITY = 0.25;
 
 export interface PaintAnalysis {

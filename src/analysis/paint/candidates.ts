@@ -7,13 +7,13 @@ import type { Candidate } from './modelOutput';
 
 /** Chosen on the validation split. */
 export const MIN_SCORE_BY_KIND: Record<DamageKind, number> = {
-  scratch: 0.4,
-  dent: 0.41,
-  chip: 0.28,
-  aging: 0.38,
+  scratch: 0.43,
+  dent: 0.43,
+  chip: 0.44,
+  aging: 0.42,
 };
 /** A suggestion's threshold, as a fraction of a finding's. Chosen on the validation split. */
-const SUGGESTION_THRESHOLD_RATIO = 0.79;
+const SUGGESTION_THRESHOLD_RATIO = 0.68;
 export const MAX_FINDINGS_PER_PHOTO = 10;
 export const MAX_SUGGESTIONS_PER_PHOTO = 2;
 const MAX_SAME_KIND_CONTAINMENT = 0.5;

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { VehicleOverview } from '@/domain/condition/computeCondition';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useWindowClass } from '@/hooks/useLayout';
 import { useLocalizer } from '@/hooks/useLocalizer';
 import { describeStatus } from '@/i18n/conditionText';
 import { joinDetails } from '@/i18n/localizer';
@@ -24,6 +25,7 @@ interface CandidateCardProps {
 export function CandidateCard({ overview, isLeader, isInteractive }: CandidateCardProps) {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
+  const { isNarrow } = useWindowClass();
   const { vehicle, condition } = overview;
   const model = describeModel(vehicle);
   const style = [styles.card, isLeader && styles.leader];
@@ -33,7 +35,7 @@ export function CandidateCard({ overview, isLeader, isInteractive }: CandidateCa
         overview={overview}
         style={[styles.picture, !vehicle.coverPhoto && styles.drawing]}
       />
-      <Column gap={0} style={styles.name}>
+      <Column gap={0} style={[styles.name, isNarrow && styles.narrowName]}>
         <AppText variant="smallStrong" numberOfLines={3}>
           {vehicle.nickname}
         </AppText>
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   picture: { width: '100%', borderRadius: 0 },
   drawing: { paddingHorizontal: spacing.sm },
   name: { paddingHorizontal: 10, paddingVertical: spacing.sm },
+  narrowName: { paddingHorizontal: spacing.xs },
 });

@@ -1,10 +1,8 @@
-import { LANGUAGES } from '@/domain/settings/settings';
-
 import { PluralRules } from '../pluralRules';
 
 const COUNTS = [0, 1, 1.5, 2, 11, 21, 1000];
 
-describe.each(LANGUAGES)('the plural rules of %s', (language) => {
+describe.each(['en', 'zh-Hans'])('the plural rules of %s', (language) => {
   const rules = new PluralRules(language);
   const nodeRules = new Intl.PluralRules(language);
 

@@ -50,7 +50,7 @@ export const errorsStrings = {
     },
     MODEL_FAILED: {
       title: "The analysis didn't finish",
-      text: 'What you captured is saved. Try again, or restart Tappet if it keeps happening.',
+      text: 'What was already saved is safe. Try again, or restart Tappet if it keeps happening.',
     },
     MICROPHONE_UNAVAILABLE: {
       title: 'The microphone is busy',
