@@ -59,7 +59,7 @@ export const CREDITS: Record<CreditTopic, Credit[]> = {
         'Comprehensive Car Damage',
         'iLujaina/car-damage',
         'Insolite-Solutions-SL/Damaged-Car-Parts-Recognition-System',
-        'jiyuan312986471/Car_Damage_Mask_RCNN',
+        'Car Damage Mask RCNN (jiyuan312986471)',
         'skolchin/car-damage',
       ],
     },
