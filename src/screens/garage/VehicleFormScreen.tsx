@@ -3,7 +3,8 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet, useDiscardChangesText } from '@/components/common/ConfirmSheet';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardChangesSheet } from '@/components/common/DiscardChangesSheet';
 import { SectionHeader, StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
@@ -69,7 +70,6 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
       coverPhoto?.id !== storedPhoto?.id,
     ].includes(true),
   );
-  const discardText = useDiscardChangesText();
 
   const [isUnitCorrected, setIsUnitCorrected] = useState(false);
 
@@ -192,15 +192,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
         }
       />
       <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
-      <SheetPresence>
-        {leaveGuard.isConfirming && (
-          <ConfirmSheet
-            {...discardText}
-            onConfirm={leaveGuard.confirmLeave}
-            onCancel={leaveGuard.cancelLeave}
-          />
-        )}
-      </SheetPresence>
+      <DiscardChangesSheet guard={leaveGuard} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmSheet, useDiscardChangesText } from '@/components/common/ConfirmSheet';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DiscardChangesSheet } from '@/components/common/DiscardChangesSheet';
 import { StackHeader } from '@/components/common/Headers';
 import { Column, TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
@@ -35,7 +36,6 @@ function TireChangeForm(props: { overview: TireOverview; changeId?: string }) {
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const discardText = useDiscardChangesText();
   const [recordTireChange, { isSuccess: isSaved }] = tireApi.useRecordTireChangeMutation();
   // The form keeps what it opened with, also while its screen closes after a save or a deletion.
   const [{ vehicle, history, changes }] = useState(props.overview);
@@ -134,15 +134,7 @@ function TireChangeForm(props: { overview: TireOverview; changeId?: string }) {
         }
       />
       <SheetPresence>{confirmation && <ConfirmSheet {...confirmation} />}</SheetPresence>
-      <SheetPresence>
-        {leaveGuard.isConfirming && (
-          <ConfirmSheet
-            {...discardText}
-            onConfirm={leaveGuard.confirmLeave}
-            onCancel={leaveGuard.cancelLeave}
-          />
-        )}
-      </SheetPresence>
+      <DiscardChangesSheet guard={leaveGuard} />
     </Screen>
   );
 }

@@ -2,12 +2,11 @@ import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { ConfirmSheet, useDiscardChangesText } from '@/components/common/ConfirmSheet';
+import { DiscardChangesSheet } from '@/components/common/DiscardChangesSheet';
 import { StackHeader } from '@/components/common/Headers';
 import { TwoColumns } from '@/components/common/Layout';
 import { QueryScreen } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
-import { SheetPresence } from '@/components/common/SheetPresence';
 import { TextField } from '@/components/common/TextField';
 import { DotCodeFields } from '@/components/tire/sets/DotCodeFields';
 import { SeasonPicker } from '@/components/tire/sets/SeasonPicker';
@@ -33,7 +32,6 @@ function TireSetForm({ vehicleId, overview, spare }: TireSetFormProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useAppNavigation();
-  const discardText = useDiscardChangesText();
   const [saveTireSet, { isSuccess: isSaved }] = tireApi.useSaveTireSetMutation();
   const { set } = overview;
   const isStored = overview.storedAt !== null;
@@ -98,15 +96,7 @@ function TireSetForm({ vehicleId, overview, spare }: TireSetFormProps) {
         }
         second={<DotCodeFields form={form} positions={tires.map(({ position }) => position)} />}
       />
-      <SheetPresence>
-        {leaveGuard.isConfirming && (
-          <ConfirmSheet
-            {...discardText}
-            onConfirm={leaveGuard.confirmLeave}
-            onCancel={leaveGuard.cancelLeave}
-          />
-        )}
-      </SheetPresence>
+      <DiscardChangesSheet guard={leaveGuard} />
     </Screen>
   );
 }

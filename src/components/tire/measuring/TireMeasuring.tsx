@@ -26,7 +26,7 @@ import { CoinReview } from './CoinReview';
 import { GaugeEntry } from './GaugeEntry';
 import { MeasuringHeader } from './MeasuringHeader';
 import { DatePromptSheet } from '../../capture/DatePromptSheet';
-import { ConfirmSheet, useDiscardChangesText } from '../../common/ConfirmSheet';
+import { DiscardChangesSheet } from '../../common/DiscardChangesSheet';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { SheetPresence } from '../../common/SheetPresence';
 import { Notice } from '../../common/Status';
@@ -56,7 +56,6 @@ export function TireMeasuring(props: TireMeasuringProps) {
   const { method, coin, grooveMode } = options;
   const { t } = useTranslation();
   const getMeasurementTime = useMeasurementTime();
-  const discardText = useDiscardChangesText();
   const gaugeForm = useGaugeForm(options, correctedMeasurement);
   const coinPhotos = useCoinPhotos(position);
   const { confirmedPhotos, reviewedPhoto } = coinPhotos;
@@ -155,15 +154,7 @@ export function TireMeasuring(props: TireMeasuringProps) {
           <DatePromptSheet photos={[coinPhotos.oldPhoto]} onAnswer={coinPhotos.answerDatePrompt} />
         )}
       </SheetPresence>
-      <SheetPresence>
-        {leaveGuard.isConfirming && (
-          <ConfirmSheet
-            {...discardText}
-            onConfirm={leaveGuard.confirmLeave}
-            onCancel={leaveGuard.cancelLeave}
-          />
-        )}
-      </SheetPresence>
+      <DiscardChangesSheet guard={leaveGuard} />
     </>
   );
 }
