@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+
 import { numberSchema } from '../common/numberSchemas';
 
 /** 44.1 kHz over a 2048-point transform. Stored profiles depend on this value. */

@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
+import { numberSchema } from '../common/numberSchemas';
 import { DEPTH_UNITS } from '../common/units';
 import { DEFAULT_ALERT_THRESHOLD_MM } from '../tire/tire';
-import { numberSchema } from '../common/numberSchemas';
 
 const LANGUAGES = ['en', 'zh-Hans'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
+import { integerSchema } from '@/domain/common/numberSchemas';
 import { createSettingsSchema } from '@/domain/settings/settings';
 
 import type * as schema from '../database/schema';
-import { integerSchema } from '@/domain/common/numberSchemas';
 
 export const FORMAT_NAME = 'tappet-backup';
 /** The count of database migrations. */

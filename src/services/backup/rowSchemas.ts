@@ -1,6 +1,7 @@
 import { getTableColumns, type Column, type Table } from 'drizzle-orm';
 import { z } from 'zod/v3';
 
+import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 import { soundProfileSchema } from '@/domain/engine/soundProfile';
 import { INSPECTION_STEP_TYPES } from '@/domain/inspection/inspection';
 
@@ -15,7 +16,6 @@ import {
   timestampSchema as timestamp,
   tireChangeActionSchema,
 } from '../storage/storageSchemas';
-import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 
 /** A JSON column has no entry, because its table must give it a schema. */
 const COLUMN_SCHEMAS: Partial<Record<string, z.ZodType>> = {

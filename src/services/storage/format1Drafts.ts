@@ -1,11 +1,11 @@
 import { max } from 'd3-array';
 import { z } from 'zod/v3';
 
+import { numberSchema } from '@/domain/common/numberSchemas';
 import { TIRE_POSITIONS } from '@/domain/tire/tire';
 import { createGaugeMeasurement } from '@/domain/tire/tireReading';
 
 import { draftSchema } from './storageSchemas';
-import { numberSchema } from '@/domain/common/numberSchemas';
 
 /** Describes only what the migration changes. `draftSchema` validates the result. */
 const format1Shape = z

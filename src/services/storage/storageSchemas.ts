@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import type { Draft } from '@/domain/capture/draft';
 import { PHOTO_QUALITY_ISSUES } from '@/domain/capture/photo';
 import { CHECK_TYPES } from '@/domain/common/check';
+import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 import { TIRE_DEFECT_CAUSES, type DefectSubject } from '@/domain/condition/defect';
 import { ENGINE_ISSUES } from '@/domain/engine/engine';
 import { CHECKLIST_ITEMS } from '@/domain/inspection/checklist';
@@ -11,7 +12,6 @@ import { DAMAGE_KINDS } from '@/domain/paint/paint';
 import { PHOTO_SIDES, TIRE_POSITIONS, TREAD_ZONES, UNIFORMITIES } from '@/domain/tire/tire';
 import { ROTATION_PATTERNS, type TireChangeAction } from '@/domain/tire/tireChanges';
 import type { CoinMark, ManualMeasurement, PhotoMeasurement } from '@/domain/tire/tireReading';
-import { integerSchema, numberSchema } from '@/domain/common/numberSchemas';
 
 /** The largest value that `Date` accepts. */
 const MAX_TIMESTAMP = 8.64e15;
