@@ -24,7 +24,10 @@ export const errorsStrings: Translation<typeof english> = {
     MEDIA_MISSING: { title: '文件已丢失', text: '本机上找不到这张照片或这段录音，请重新采集。' },
     PHOTO_TOO_LARGE: { title: '照片太大', text: '请选择不超过 2.5 亿像素的照片。' },
     PHOTO_DUPLICATE: { title: '照片重复', text: '这张照片已经用过，请换一张。' },
-    MODEL_FAILED: { title: '分析未完成', text: '已保存的内容不受影响。请重试，如仍失败请重启应用。' },
+    MODEL_FAILED: {
+      title: '分析未完成',
+      text: '已保存的内容不受影响。请重试，如仍失败请重启应用。',
+    },
     MICROPHONE_UNAVAILABLE: { title: '麦克风被占用', text: '请先结束通话或其他录音，然后重试。' },
     LOW_STORAGE: {
       title: '存储空间不足',
