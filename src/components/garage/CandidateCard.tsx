@@ -39,7 +39,7 @@ export function CandidateCard({ overview, isLeader, isInteractive }: CandidateCa
         <AppText variant="smallStrong" numberOfLines={3}>
           {vehicle.nickname}
         </AppText>
-        {model ? <Caption numberOfLines={2}>{model}</Caption> : null}
+        {model ? <Caption numberOfLines={isNarrow ? 1 : 2}>{model}</Caption> : null}
       </Column>
     </>
   );
