@@ -45,6 +45,7 @@ it('returns at most maxCount photos when the picker ignores the limit', async ()
 it.each([
   ['2021:06:05 14:30:00', new Date(2021, 5, 5, 14, 30).getTime()],
   ['0000:00:00 00:00:00', null],
+  ['0000:01:01 00:00:00', null],
   ['    :  :     :  :  ', null],
   [undefined, null],
 ])('returns the file name and the EXIF date "%s"', async (DateTimeOriginal, takenAt) => {
