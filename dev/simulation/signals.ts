@@ -69,6 +69,19 @@ export function filterLowPass(
   return filtered;
 }
 
+/** Attenuates by `filterOrder` times 6 dB per octave below `cutoffHz`. */
+export function filterHighPass(
+  context: SignalContext,
+  signal: Float32Array,
+  { cutoffHz, filterOrder }: { cutoffHz: number; filterOrder: number },
+): Float32Array {
+  let filtered = signal;
+  for (let stageIndex = 0; stageIndex < filterOrder; stageIndex++) {
+    filtered = addSignals(filtered, scaleSignal(filterLowPass(context, filtered, cutoffHz), -1));
+  }
+  return filtered;
+}
+
 export function createWhiteNoise(context: SignalContext): Float32Array {
   const random = context.random.fork();
   const noise = new Float32Array(context.sampleCount);

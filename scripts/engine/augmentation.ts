@@ -18,6 +18,7 @@ import {
   convertDbToGain,
   createRandomCurve,
   filterBand,
+  filterHighPass,
   filterLowPass,
   multiplySignals,
   scaleSignal,
@@ -41,36 +42,70 @@ const AMBIENCE_SYNTHESIZERS = [
   synthesizeTraffic,
 ];
 
+interface PeakRanges {
+  peakCount: number;
+  centerHz: [min: number, max: number];
+  qualityFactor: [min: number, max: number];
+  maxGainDb: number;
+}
+
+const MICROPHONE_PEAKS: PeakRanges = {
+  peakCount: 3,
+  centerHz: [100, 8000],
+  qualityFactor: [0.5, 2.5],
+  maxGainDb: 6,
+};
+const LOUDSPEAKER_PEAKS: PeakRanges = {
+  peakCount: 6,
+  centerHz: [400, 7000],
+  qualityFactor: [2, 12],
+  maxGainDb: 10,
+};
+const LATE_REFLECTION_COUNT = 120;
+
 type Augmentation = (context: SignalContext, signal: Float32Array) => Float32Array;
 
 export function mixBackground(signal: Float32Array, background: Float32Array, relativeDb: number) {
   return addSignals(signal, scaleToLevel(background, computeLevelDbfs(signal) + relativeDb));
 }
 
-const equalizeSpectrum: Augmentation = (context, signal) => {
-  const { random } = context;
-  const drawBoost = (maxDb: number) => convertDbToGain(random.drawUniform(-maxDb, maxDb)) - 1;
-  const lowShelf = filterLowPass(context, signal, random.drawLogUniform(150, 2500));
-  let equalized = addSignals(signal, scaleSignal(lowShelf, drawBoost(9)));
-  for (let peakIndex = 0; peakIndex < 3; peakIndex++) {
+/** Returns the gain at which a band, added to its signal, changes by up to `maxGainDb`. */
+function drawBoost({ random }: SignalContext, maxGainDb: number): number {
+  return convertDbToGain(random.drawUniform(-maxGainDb, maxGainDb)) - 1;
+}
+
+function applyRandomPeaks(context: SignalContext, signal: Float32Array, peaks: PeakRanges) {
+  let equalized = signal;
+  for (let peakIndex = 0; peakIndex < peaks.peakCount; peakIndex++) {
     const peak = filterBand(context, equalized, {
-      centerHz: random.drawLogUniform(100, 8000),
-      qualityFactor: random.drawLogUniform(0.5, 2.5),
+      centerHz: context.random.drawLogUniform(...peaks.centerHz),
+      qualityFactor: context.random.drawLogUniform(...peaks.qualityFactor),
     });
-    equalized = addSignals(equalized, scaleSignal(peak, drawBoost(6)));
+    equalized = addSignals(equalized, scaleSignal(peak, drawBoost(context, peaks.maxGainDb)));
   }
   return equalized;
+}
+
+const equalizeSpectrum: Augmentation = (context, signal) => {
+  const lowShelf = filterLowPass(context, signal, context.random.drawLogUniform(150, 2500));
+  const shelved = addSignals(signal, scaleSignal(lowShelf, drawBoost(context, 9)));
+  return applyRandomPeaks(context, shelved, MICROPHONE_PEAKS);
 };
 
 /** Phones differ most in how much bass they remove: from 6 to 24 dB per octave below the cutoff. */
-const attenuateBass: Augmentation = (context, signal) => {
-  const cutoffHz = context.random.drawLogUniform(30, 300);
-  const filterOrder = context.random.drawItem([1, 2, 3, 4]);
-  let filtered = signal;
-  for (let stageIndex = 0; stageIndex < filterOrder; stageIndex++) {
-    filtered = addSignals(filtered, scaleSignal(filterLowPass(context, filtered, cutoffHz), -1));
-  }
-  return filtered;
+const attenuateBass: Augmentation = (context, signal) =>
+  filterHighPass(context, signal, {
+    cutoffHz: context.random.drawLogUniform(30, 300),
+    filterOrder: context.random.drawItem([1, 2, 3, 4]),
+  });
+
+/** Imitates a replay through a small loudspeaker, which has no bass and narrow resonances. */
+const simulateLoudspeaker: Augmentation = (context, signal) => {
+  const filtered = filterHighPass(context, signal, {
+    cutoffHz: context.random.drawLogUniform(250, 900),
+    filterOrder: context.random.drawItem([2, 3, 4]),
+  });
+  return applyRandomPeaks(context, filtered, LOUDSPEAKER_PEAKS);
 };
 
 const addReflections: Augmentation = ({ random, sampleRateHz }, signal) => {
@@ -80,6 +115,28 @@ const addReflections: Augmentation = ({ random, sampleRateHz }, signal) => {
     addPulse(reverberant, signal, delay, random.drawUniform(-0.3, 0.3));
   }
   return reverberant;
+};
+
+const addReverberation: Augmentation = ({ random, sampleRateHz }, signal) => {
+  const decayS = random.drawLogUniform(0.01, 0.1);
+  const tail = new Float32Array(signal.length);
+  for (let reflectionIndex = 0; reflectionIndex < LATE_REFLECTION_COUNT; reflectionIndex++) {
+    const delayS = random.drawUniform(0.002, 3 * decayS);
+    const gain = random.drawItem([-1, 1]) * Math.exp(-delayS / decayS);
+    addPulse(tail, signal, Math.round(delayS * sampleRateHz), gain);
+  }
+  return mixBackground(signal, tail, random.drawUniform(-12, 3));
+};
+
+/** Crossfades between two colorations. Most fault recordings are handheld, and few healthy ones. */
+const moveMicrophone: Augmentation = (context, signal) => {
+  const moved = addReflections(context, equalizeSpectrum(context, signal));
+  const rateHz = context.random.drawLogUniform(0.7, 4);
+  const fraction = createRandomCurve(context, { rateHz, min: 0, max: 1 });
+  return addSignals(
+    multiplySignals(signal, fraction),
+    multiplySignals(moved, scaleSignal(fraction, -1, 1)),
+  );
 };
 
 const addAmbientSound: Augmentation = (context, signal) => {
@@ -132,6 +189,9 @@ const simulateCodec: Augmentation = ({ random, sampleRateHz }, signal) => {
 /** In the order in which sound meets them. Constant gain is absent: the model is invariant to it. */
 const AUGMENTATIONS: { apply: Augmentation; probability: number }[] = [
   { apply: addReflections, probability: 0.3 },
+  { apply: moveMicrophone, probability: 0.25 },
+  { apply: addReverberation, probability: 0.2 },
+  { apply: simulateLoudspeaker, probability: 0.15 },
   { apply: addAmbientSound, probability: 0.35 },
   { apply: equalizeSpectrum, probability: 0.9 },
   { apply: attenuateBass, probability: 0.6 },

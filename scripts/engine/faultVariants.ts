@@ -13,7 +13,13 @@ import {
   scaleToLevel,
 } from '../../dev/simulation/signals';
 
-const VARIANT_PROBABILITY = 0.6;
+const VARIANT_PROBABILITY = 0.7;
+/** Whether each cylinder knocks, in firing order. */
+const KNOCKING_CYLINDER_PATTERNS = [
+  [true, false, false, false],
+  [true, false, true, false],
+  [true, true, true, true],
+];
 
 type FaultSimulator = (context: FaultContext) => Float32Array;
 
@@ -64,18 +70,20 @@ const addCylinderCutout: FaultSimulator = (context) => {
   return addSignals(applyDip(lowBand, 0.6), applyDip(highBand, 0.2), rocking);
 };
 
-/** A knock whose impacts strike once per revolution or per cycle, and ring over a wide band. */
+/** A knock of one, two or all of four cylinders, whose impacts ring over a wide band. */
 const addRingingKnock: FaultSimulator = (context) => {
   const { random, rpm, engine, intensity } = context;
   const impacts = createPulseTrain(context, {
-    pulse: createDecayPulse(context, random.drawLogUniform(0.003, 0.025)),
-    rateHz: rpm / 60,
-    gainJitter: random.drawUniform(0.1, 0.7),
+    pulse: createDecayPulse(context, random.drawLogUniform(0.002, 0.02)),
+    rateHz: rpm / 30,
+    gainJitter: random.drawUniform(0.1, 0.8),
     periodJitter: random.drawLogUniform(0.005, 0.08),
-    gainPattern: [1, random.drawUniform(0, 1)],
+    gainPattern: random
+      .drawItem(KNOCKING_CYLINDER_PATTERNS)
+      .map((isKnocking) => (isKnocking ? random.drawUniform(0.5, 1) : random.drawUniform(0, 0.3))),
   });
   const noise = createWhiteNoise(context);
-  const centerHz = random.drawLogUniform(500, 3000);
+  const centerHz = random.drawLogUniform(600, 3500);
   const modes = Array.from({ length: 5 }, () => {
     const band = {
       centerHz: centerHz * random.drawLogUniform(0.5, 2),
@@ -85,7 +93,7 @@ const addRingingKnock: FaultSimulator = (context) => {
   });
   const engineDbfs = computeLevelDbfs(filterBand(context, engine, { centerHz, qualityFactor: 1 }));
   const knock = multiplySignals(addSignals(modes[0], ...modes.slice(1)), impacts);
-  return addSignals(engine, scaleToLevel(knock, engineDbfs - 5 + 12 * intensity));
+  return addSignals(engine, scaleToLevel(knock, engineDbfs - 7 + 14 * intensity));
 };
 
 const VARIANTS_BY_ISSUE: Partial<Record<EngineIssue, FaultSimulator>> = {
