@@ -11,19 +11,14 @@ import {
 import { createSpectrumExtractor } from '@/analysis/engine/spectrumExtractor';
 import { encodePcm } from '@/analysis/engine/wav';
 
-import { readClips } from './dataset';
-import {
-  EXAMPLE_GENERATORS_BY_ORIGIN,
-  loadRecording,
-  type Recording,
-  type TrainingExample,
-} from './trainingExamples';
+import { EXAMPLE_GENERATORS_BY_ORIGIN, type TrainingExample } from './trainingExamples';
+import { readAmbientSounds, readRecordings } from './trainingSounds';
 import { createRandom } from '../../dev/simulation/random';
 import { scaleSignal } from '../../dev/simulation/signals';
 
 const USAGE =
   'Usage: tsx scripts/engine/exportFeatures.ts --dataset-directory <path> ' +
-  '--output-directory <path> [--seed <integer>] [--origin <name>]...';
+  '--ambient-directory <path> --output-directory <path> [--seed <integer>] [--origin <name>]...';
 const INDEX_HEADER = 'label,second_label,file,group_id,fold,source,licence_tier,background_source';
 const STEPS_PER_DB = 100;
 
@@ -68,6 +63,7 @@ async function exportFeatures(): Promise<void> {
   const { values } = parseArgs({
     options: {
       'dataset-directory': { type: 'string' },
+      'ambient-directory': { type: 'string' },
       'output-directory': { type: 'string' },
       seed: { type: 'string', default: '0' },
       origin: {
@@ -77,15 +73,17 @@ async function exportFeatures(): Promise<void> {
       },
     },
   });
-  const { 'dataset-directory': datasetDirectory, 'output-directory': outputDirectory } = values;
-  if (!datasetDirectory || !outputDirectory) throw new Error(USAGE);
+  const {
+    'dataset-directory': datasetDirectory,
+    'ambient-directory': ambientDirectory,
+    'output-directory': outputDirectory,
+  } = values;
+  if (!datasetDirectory || !ambientDirectory || !outputDirectory) throw new Error(USAGE);
 
-  const recordings: Recording[] = [];
-  for (const clip of readClips(datasetDirectory)) {
-    if (clip.licence_tier === 'noncommercial') continue;
-    const recording = await loadRecording(clip);
-    if (recording.samples.length >= WINDOW_SAMPLE_COUNT) recordings.push(recording);
-  }
+  const sounds = {
+    recordings: await readRecordings(datasetDirectory),
+    ambientSounds: await readAmbientSounds(ambientDirectory),
+  };
   mkdirSync(outputDirectory, { recursive: true });
   const random = createRandom(Number(values.seed));
   for (const [origin, generateExamples] of Object.entries(EXAMPLE_GENERATORS_BY_ORIGIN)) {
@@ -96,7 +94,7 @@ async function exportFeatures(): Promise<void> {
     };
     // Each origin has its own generator, so its examples do not depend on which others are exported.
     if (!values.origin.includes(origin)) continue;
-    writeExamples(generateExamples(context, recordings), path.join(outputDirectory, origin));
+    writeExamples(generateExamples(context, sounds), path.join(outputDirectory, origin));
   }
 }
 

@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
 
-import { MAX_SAMPLE_COUNT, SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
+import { SAMPLE_RATE_HZ } from '@/analysis/engine/audioFormat';
 import { WINDOW_SAMPLE_COUNT } from '@/analysis/engine/modelInput';
 import { createResampler } from '@/analysis/engine/resampler';
 import { ENGINE_ISSUES, type EngineIssue } from '@/domain/engine/engine';
@@ -10,6 +10,7 @@ import type { Clip } from './dataset';
 import { addFaultVariant } from './faultVariants';
 import { processAudio } from './processAudio';
 import { estimateSimulationRpm } from './simulatedFault';
+import type { Recording, TrainingSounds } from './trainingSounds';
 import {
   synthesizeAirConditioner,
   synthesizeFan,
@@ -27,26 +28,31 @@ import type { SignalContext } from '../../dev/simulation/signals';
 import { drawEngineParameters, synthesizeEngine } from '../../dev/simulation/synthesizeEngine';
 
 const AUGMENTED_COUNT_PER_GROUP: Record<string, number> = {
-  healthy: 16,
-  knock: 24,
-  belt: 28,
-  bearing: 60,
-  valve: 40,
-  misfire: 60,
-  other_fault: 6,
-  not_engine: 16,
+  healthy: 24,
+  knock: 36,
+  belt: 40,
+  bearing: 80,
+  valve: 60,
+  misfire: 80,
+  low_oil: 30,
+  power_steering: 20,
+  other_fault: 16,
+  not_engine: 32,
 };
 /** A group of n clips gives √n times as many augmented examples, up to this factor. */
 const MAX_GROUP_SIZE_FACTOR = 3;
 const HEALTHY_BACKGROUND_PROBABILITY = 0.3;
+const AMBIENT_BACKGROUND_PROBABILITY = 0.15;
 const SECOND_FAULT_PROBABILITY = 0.15;
 const SIMULATED_COUNT_PER_GROUP: Record<EngineIssue, number> = {
-  knock: 5,
-  belt: 3,
-  bearing: 3,
-  valve: 3,
-  misfire: 6,
+  knock: 14,
+  belt: 6,
+  bearing: 5,
+  valve: 5,
+  misfire: 10,
 };
+const AMBIENT_COUNT_PER_WINDOW = 4;
+const MAX_AMBIENT_COUNT_PER_SOUND = 20;
 const SYNTHESIZED_ENGINE_COUNT = 80;
 const NON_ENGINE_SYNTHESIZERS = [
   { synthesize: synthesizeHum, exampleCount: 400 },
@@ -72,16 +78,6 @@ export interface TrainingExample {
   backgroundClip?: Clip;
 }
 
-export interface Recording {
-  clip: Clip;
-  samples: Float32Array;
-}
-
-export async function loadRecording(clip: Clip): Promise<Recording> {
-  const { samples } = await clip.readAudio();
-  return { clip, samples: samples.slice(0, MAX_SAMPLE_COUNT) };
-}
-
 function groupRecordings(recordings: Recording[]): Recording[][] {
   return groups(
     recordings,
@@ -102,7 +98,7 @@ function drawExcerpt({ random }: SignalContext, samples: Float32Array) {
   return { excerpt, speed };
 }
 
-function* generateRecordedExamples(_: SignalContext, recordings: Recording[]) {
+function* generateRecordedExamples(_: SignalContext, { recordings }: TrainingSounds) {
   for (const { clip, samples } of recordings) yield { samples, label: clip.label, clip };
 }
 
@@ -138,8 +134,9 @@ function createBackgroundSampler({ random }: SignalContext, clip: Clip, recordin
   };
 }
 
-function* generateAugmentedExamples(context: SignalContext, recordings: Recording[]) {
+function* generateAugmentedExamples(context: SignalContext, sounds: TrainingSounds) {
   const { random } = context;
+  const { recordings, ambientSounds } = sounds;
   for (const group of groupRecordings(recordings)) {
     const { label } = group[0].clip;
     const drawBackground = createBackgroundSampler(context, group[0].clip, recordings);
@@ -159,6 +156,10 @@ function* generateAugmentedExamples(context: SignalContext, recordings: Recordin
           relativeDb,
         );
       }
+      if (random.drawBoolean(AMBIENT_BACKGROUND_PROBABILITY)) {
+        const ambience = drawExcerpt(context, random.drawItem(ambientSounds)).excerpt;
+        excerpt = mixBackground(excerpt, ambience, random.drawUniform(-18, -3));
+      }
       yield {
         samples: augmentSignal(context, excerpt),
         label,
@@ -170,7 +171,7 @@ function* generateAugmentedExamples(context: SignalContext, recordings: Recordin
   }
 }
 
-function* generateSimulatedExamples(context: SignalContext, recordings: Recording[]) {
+function* generateSimulatedExamples(context: SignalContext, { recordings }: TrainingSounds) {
   const { random } = context;
   for (const group of groupRecordings(recordings.filter(({ clip }) => clip.label === 'healthy'))) {
     const engines = group.map((recording) => ({
@@ -206,33 +207,49 @@ function* generateSimulatedExamples(context: SignalContext, recordings: Recordin
   }
 }
 
+function augmentOrKeep(context: SignalContext, signal: Float32Array): Float32Array {
+  return context.random.drawBoolean(0.7) ? augmentSignal(context, signal) : signal;
+}
+
+function* generateAmbientExamples(context: SignalContext, { ambientSounds }: TrainingSounds) {
+  for (const samples of ambientSounds) {
+    const exampleCount = Math.min(
+      MAX_AMBIENT_COUNT_PER_SOUND,
+      (AMBIENT_COUNT_PER_WINDOW * samples.length) / WINDOW_SAMPLE_COUNT,
+    );
+    for (let index = 0; index < exampleCount; index++) {
+      const { excerpt } = drawExcerpt(context, samples);
+      yield { samples: augmentOrKeep(context, excerpt), label: 'not_engine' };
+    }
+  }
+}
+
 function* generateSynthesizedExamples(context: SignalContext) {
   const { random } = context;
-  const augmentMost = (signal: Float32Array) =>
-    random.drawBoolean(0.7) ? augmentSignal(context, signal) : signal;
   for (let index = 0; index < SYNTHESIZED_ENGINE_COUNT; index++) {
     for (const issue of ENGINE_ISSUES) {
       const parameters = drawEngineParameters(context);
       const engine = synthesizeEngine(context, parameters);
       const intensity = random.drawUniform(0.2, 1);
       const faulty = addFaultVariant(issue, { ...context, engine, rpm: parameters.rpm, intensity });
-      yield { samples: augmentMost(engine), label: 'healthy' };
-      yield { samples: augmentMost(faulty), label: issue };
+      yield { samples: augmentOrKeep(context, engine), label: 'healthy' };
+      yield { samples: augmentOrKeep(context, faulty), label: issue };
     }
   }
   for (const { synthesize, exampleCount } of NON_ENGINE_SYNTHESIZERS) {
     for (let index = 0; index < exampleCount; index++) {
-      yield { samples: augmentMost(synthesize(context)), label: 'not_engine' };
+      yield { samples: augmentOrKeep(context, synthesize(context)), label: 'not_engine' };
     }
   }
 }
 
 export const EXAMPLE_GENERATORS_BY_ORIGIN: Record<
   string,
-  (context: SignalContext, recordings: Recording[]) => Iterable<TrainingExample>
+  (context: SignalContext, sounds: TrainingSounds) => Iterable<TrainingExample>
 > = {
   recorded: generateRecordedExamples,
   augmented: generateAugmentedExamples,
   simulated: generateSimulatedExamples,
   synthesized: generateSynthesizedExamples,
+  ambient: generateAmbientExamples,
 };

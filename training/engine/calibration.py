@@ -12,12 +12,14 @@ import pandas as pd
 from scipy.optimize import brentq, minimize
 from scipy.special import expit
 
-from training.engine.networks import FAULT_CLASSIFICATION, FAULTS
+from training.engine.networks import FAULTS, encode_faults
 
 # MIN_ENGINE_PROBABILITY in analyzeEngine.ts.
 MIN_ENGINE_PROBABILITY = 0.5
-# With the clips that are silent or too short, the total stays below 5%.
+# With the clips that are silent or too short, the total is about 5%.
 TARGET_ENGINE_REJECTION_RATE = 0.03
+# The assumed share of healthy engines among those that users check.
+HEALTHY_PRIOR = 0.55
 # Keeps the logarithm of a likelihood finite.
 MIN_LIKELIHOOD = 1e-6
 
@@ -61,8 +63,8 @@ def calibrate_classifier(
 ) -> Calibration:
     """Return the calibration that maximizes the likelihood of the labels.
 
-    The faults share it, because most of them have too few sources for their own. Healthy and faulty
-    engines weigh the same in total, since their ratio in the dataset is arbitrary.
+    The faults share it, because most of them have too few sources for their own. Healthy engines
+    weigh `HEALTHY_PRIOR` of the total, since their share of the dataset is arbitrary.
     """
     is_labelled = rows.label.isin(("healthy", *FAULTS)).to_numpy()
     rows, logits = rows[is_labelled], logits[is_labelled]
@@ -70,8 +72,10 @@ def calibrate_classifier(
     weights /= weights.groupby("file").transform("sum")
     clips = rows.groupby("file").first()
     clip_weights = 1 / clips.groupby(["group_id", "label"]).label.transform("size")
-    clip_weights /= clip_weights.groupby(clips.label == "healthy").transform("sum")
-    has_fault = FAULT_CLASSIFICATION.encode_targets(clips)
+    is_healthy = clips.label == "healthy"
+    clip_weights /= clip_weights.groupby(is_healthy).transform("sum")
+    clip_weights *= np.where(is_healthy, HEALTHY_PRIOR, 1 - HEALTHY_PRIOR)
+    has_fault = encode_faults(clips)
 
     def compute_loss(parameters: np.ndarray) -> float:
         window_probabilities = Calibration(*parameters).compute_probabilities(logits)

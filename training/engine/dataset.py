@@ -12,8 +12,10 @@ from training.engine.cache import compute_cache_key, list_module_paths
 from training.engine.model_input import INPUT_LENGTH, read_input_batches
 from training.engine.sound_statistics import compute_statistics
 
-ORIGINS = ("recorded", "augmented", "simulated", "synthesized")
+ORIGINS = ("recorded", "augmented", "simulated", "synthesized", "ambient")
 REAL_ORIGINS = ("recorded", "augmented")
+# These windows derive from no clip of the dataset, so they have no licence tier.
+EXTERNAL_ORIGINS = ("synthesized", "ambient")
 # A label with this many groups has its real windows weighted by half, in favor of simulated ones.
 HALF_WEIGHT_GROUP_COUNT = 10
 STATISTICS_MODULES = ("model_input", "order_tracking", "signal_ops", "sound_statistics")
@@ -34,7 +36,7 @@ class Dataset:
 class SamplingWeights:
     """Relative frequencies with which training draws windows."""
 
-    # A label that is absent is never drawn.
+    # A label or origin that is absent is never drawn.
     by_label: Mapping[str, float]
     by_origin: Mapping[str, float]
     # At 0 the groups of a label are drawn equally often, and at 1 its sources are.
@@ -65,7 +67,7 @@ def load_dataset(
     statistics = [
         load_statistics(dataset_directory / f"{origin}.bin", cache_directory) for origin in ORIGINS
     ]
-    is_permitted = rows.licence_tier.isin(licence_tiers) | (rows.origin == "synthesized")
+    is_permitted = rows.licence_tier.isin(licence_tiers) | rows.origin.isin(EXTERNAL_ORIGINS)
     return Dataset(rows, np.concatenate(statistics)).select_rows(is_permitted)
 
 
@@ -76,7 +78,7 @@ def compute_sampling_probabilities(rows: pd.DataFrame, sampling: SamplingWeights
     weights = 1 / by_group.label.transform("size")
     weights /= by_source.group_id.transform("nunique").clip(lower=1) ** sampling.source_balance
     weights /= weights.groupby([rows.origin, rows.label]).transform("sum")
-    weights *= rows.origin.map(sampling.by_origin)
+    weights *= rows.origin.map(sampling.by_origin).fillna(0)
     is_real = rows.origin.isin(REAL_ORIGINS)
     group_counts = rows.group_id.where(is_real).groupby(rows.label).transform("nunique")
     weights *= (group_counts / (group_counts + HALF_WEIGHT_GROUP_COUNT)).where(is_real, 1)

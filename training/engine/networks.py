@@ -12,13 +12,15 @@ from training.engine.dataset import Dataset, SamplingWeights, compute_sampling_p
 
 # In the order of ENGINE_ISSUES in src/domain/engine/engine.ts.
 FAULTS = ("knock", "belt", "bearing", "valve", "misfire")
+# Labels that usually sound like one of the faults, with that fault and the target of its output.
+RELATED_FAULT_TARGETS = {"low_oil": ("knock", 0.8), "power_steering": ("bearing", 0.6)}
 
-HIDDEN_UNIT_COUNT = 64
 MAX_STANDARD_SCORE = 5.0
 HIDDEN_DROPOUT_RATE = 0.2
 BATCH_SIZE = 128
+STEP_COUNT = 3000
 LEARNING_RATE = 3e-3
-WEIGHT_DECAY = 1.0
+WEIGHT_DECAY = 0.4
 MAX_MIXUP_FRACTION = 0.5
 
 
@@ -28,8 +30,8 @@ class Task:
     # Maps rows to one column per independent yes-or-no output.
     encode_targets: Callable[[pd.DataFrame], np.ndarray]
     sampling: SamplingWeights
+    hidden_unit_count: int
     input_dropout_rate: float
-    step_count: int
 
 
 def encode_engine_presence(rows: pd.DataFrame) -> np.ndarray:
@@ -40,30 +42,45 @@ def encode_faults(rows: pd.DataFrame) -> np.ndarray:
     return np.stack([(rows.label == fault) | (rows.second_label == fault) for fault in FAULTS], 1)
 
 
+def encode_fault_targets(rows: pd.DataFrame) -> np.ndarray:
+    targets = encode_faults(rows).astype(np.float32)
+    for label, (fault, target) in RELATED_FAULT_TARGETS.items():
+        targets[(rows.label == label).to_numpy(), FAULTS.index(fault)] = target
+    return targets
+
+
 ENGINE_DETECTION = Task(
     name="detector",
     encode_targets=encode_engine_presence,
     sampling=SamplingWeights(
         # Faulty engines weigh most: they sound least like an engine, and a rejection hides a fault.
         by_label={
-            "healthy": 3,
+            "healthy": 4,
             "knock": 1.5,
-            "belt": 2,
-            "bearing": 2,
+            "belt": 3,
+            "bearing": 4,
             "valve": 0.3,
             "misfire": 0.5,
-            "other_fault": 2,
-            "not_engine": 6,
+            "low_oil": 0.9,
+            "power_steering": 1.2,
+            "other_fault": 0.9,
+            "not_engine": 7,
         },
-        by_origin={"recorded": 0.1, "augmented": 0.9, "simulated": 0.1, "synthesized": 0.3},
+        by_origin={
+            "recorded": 0.4,
+            "augmented": 0.9,
+            "simulated": 0.3,
+            "synthesized": 0.8,
+            "ambient": 0.6,
+        },
         source_balance=0,
     ),
+    hidden_unit_count=64,
     input_dropout_rate=0.2,
-    step_count=600,
 )
 FAULT_CLASSIFICATION = Task(
     name="classifier",
-    encode_targets=encode_faults,
+    encode_targets=encode_fault_targets,
     sampling=SamplingWeights(
         by_label={
             "healthy": 3,
@@ -72,12 +89,14 @@ FAULT_CLASSIFICATION = Task(
             "bearing": 0.8,
             "valve": 0.4,
             "misfire": 0.6,
+            "low_oil": 0.8,
+            "power_steering": 0.5,
         },
-        by_origin={"recorded": 0.1, "augmented": 0.9, "simulated": 0.5, "synthesized": 0.04},
-        source_balance=0.5,
+        by_origin={"recorded": 1.2, "augmented": 0.9, "simulated": 0.8, "synthesized": 0.04},
+        source_balance=0.2,
     ),
-    input_dropout_rate=0.35,
-    step_count=1200,
+    hidden_unit_count=128,
+    input_dropout_rate=0.4,
 )
 
 
@@ -94,7 +113,7 @@ def build_network(engine_statistics: np.ndarray, output_count: int, task: Task) 
             keras.layers.Activation("hard_tanh"),
             keras.layers.Rescaling(MAX_STANDARD_SCORE),
             keras.layers.Dropout(task.input_dropout_rate),
-            keras.layers.Dense(HIDDEN_UNIT_COUNT, activation="relu"),
+            keras.layers.Dense(task.hidden_unit_count, activation="relu"),
             keras.layers.Dropout(HIDDEN_DROPOUT_RATE),
             keras.layers.Dense(output_count),
         ]
@@ -105,7 +124,7 @@ def create_batches(dataset: Dataset, task: Task, seed: int) -> tf.data.Dataset:
     """Return weighted random batches, with each example blended toward another (mixup)."""
     probabilities = compute_sampling_probabilities(dataset.rows, task.sampling)
     generator = np.random.default_rng(seed)
-    shape = (task.step_count, BATCH_SIZE)
+    shape = (STEP_COUNT, BATCH_SIZE)
     row_indices = generator.choice(len(probabilities), shape, p=probabilities)
     fractions = MAX_MIXUP_FRACTION * generator.random((*shape, 1), np.float32)
     # As variables, the arrays are not copied into the graph of the input pipeline.
@@ -123,7 +142,7 @@ def train_network(dataset: Dataset, task: Task, seed: int) -> keras.Model:
     keras.utils.set_random_seed(seed)
     engines = dataset.select_rows(dataset.rows.label != "not_engine")
     network = build_network(engines.statistics, task.encode_targets(dataset.rows).shape[1], task)
-    learning_rate = keras.optimizers.schedules.CosineDecay(LEARNING_RATE, task.step_count)
+    learning_rate = keras.optimizers.schedules.CosineDecay(LEARNING_RATE, STEP_COUNT)
     network.compile(
         keras.optimizers.AdamW(learning_rate, weight_decay=WEIGHT_DECAY, beta_2=0.99),
         keras.losses.BinaryCrossentropy(from_logits=True),
