@@ -12,7 +12,7 @@ from scipy.signal.windows import hann, tukey
 
 from training.engine import signal_ops as ops
 from training.engine.model_input import BIN_COUNT, SAMPLE_COUNT, split_input
-from training.engine.order_tracking import sample_half_orders, score_speeds
+from training.engine.order_tracking import BIN_WIDTH_HZ, sample_half_orders, score_speeds
 
 # Power is floored 55 dB below the window's mean, which hides quantization noise. The scales keep
 # every constant in the normal range of float16, in which the exported model stores it.
@@ -41,6 +41,12 @@ FINE_MODULATION_EDGES = (3, 5, 7, 10, 13, 17, 22, 28, 34, 42, 52, 66, 84, 110, 1
 COARSE_LAG_EDGES = (4, 10, 19, 37, 84)
 FINE_LAG_EDGES = (1, 2, 3, 6, 10, 14, 19, 27, 37, 50, 64, 84, 128)
 RUMBLE_BIN_EDGES = (10, 28, 46, 66, 92, 124, 160, 200)
+# Mains hum and its second harmonic, and the induction motors that turn a little below the mains.
+MAINS_BANDS_HZ = [
+    (mains_hz * min_ratio, mains_hz * max_ratio)
+    for mains_hz in (50, 60)
+    for min_ratio, max_ratio in ((0.94, 0.985), (1, 1), (1.88, 1.97), (2, 2))
+]
 
 
 def normalize_level(power: tf.Tensor) -> tf.Tensor:
@@ -194,6 +200,16 @@ def describe_orders(wide_spectrum: tf.Tensor, rumble_levels: tf.Tensor) -> list[
     ]
 
 
+def describe_mains_lines(wide_spectrum: tf.Tensor, rumble_levels: tf.Tensor) -> list[tf.Tensor]:
+    """Return the strongest line in each of `MAINS_BANDS_HZ`, in the envelope and the waveform."""
+    envelope_levels = ops.compress_log(tf.reduce_mean(wide_spectrum, 1, keepdims=True))
+    prominence = compute_prominence(tf.concat([envelope_levels, rumble_levels], 1))
+    return [
+        ops.pool_max(prominence, (round(min_hz / BIN_WIDTH_HZ), round(max_hz / BIN_WIDTH_HZ) + 1))
+        for min_hz, max_hz in MAINS_BANDS_HZ
+    ]
+
+
 def compute_statistics(inputs: tf.Tensor) -> tf.Tensor:
     """Map model inputs [batch, INPUT_LENGTH] to one vector of statistics per window."""
     log_mel_db, linear_spectrum_db, samples = split_input(inputs)
@@ -214,6 +230,7 @@ def compute_statistics(inputs: tf.Tensor) -> tf.Tensor:
         *describe_modulation(short_levels, wide_spectrum),
         *describe_rumble(rumble_levels),
         *describe_orders(wide_spectrum, rumble_levels),
+        *describe_mains_lines(wide_spectrum, rumble_levels),
     ]
     return tf.concat(
         [tf.reshape(part, (-1, part.shape[1:].num_elements())) for part in statistics], 1
