@@ -23,6 +23,16 @@ export const CREDITS: Record<CreditTopic, Credit[]> = {
       ],
     },
     {
+      licence: 'CC BY 3.0, CC BY-SA 2.0, CC BY-SA 3.0',
+      sources: [
+        '0 A.D. (Wildfire Games)',
+        'Asterisk core sounds (Allison Smith)',
+        'LinCity-NG',
+        'MegaGlest',
+        'Red Eclipse',
+      ],
+    },
+    {
       licence: null,
       sources: [
         'HL-CEAD (Sidiropoulos, Papakostas 2021)',
