@@ -128,7 +128,7 @@ const addReverberation: Augmentation = ({ random, sampleRateHz }, signal) => {
   return mixBackground(signal, tail, random.drawUniform(-12, 3));
 };
 
-/** Crossfades between two colorations. Most fault recordings are handheld, and few healthy ones. */
+/** Imitates a moving phone, by a crossfade between two equalizations of `signal`. */
 const moveMicrophone: Augmentation = (context, signal) => {
   const moved = addReflections(context, equalizeSpectrum(context, signal));
   const rateHz = context.random.drawLogUniform(0.7, 4);
