@@ -33,7 +33,7 @@ function isolateBand(context: FaultContext, signal: Float32Array, band: Frequenc
 }
 
 /** Scales `signal` to `excessDb` above the engine's own level in `band`. */
-function scaleAboveEngine(
+export function scaleAboveEngine(
   context: FaultContext,
   signal: Float32Array,
   band: FrequencyBand,

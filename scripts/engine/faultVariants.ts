@@ -1,10 +1,12 @@
 import { computeLevelDbfs } from '@/analysis/engine/levels';
 import type { EngineIssue } from '@/domain/engine/engine';
 
-import { addFault, type FaultContext } from '../../dev/simulation/addFault';
+import { addFault, scaleAboveEngine, type FaultContext } from '../../dev/simulation/addFault';
 import { createDecayPulse, createHannPulse, createPulseTrain } from '../../dev/simulation/pulses';
 import {
   addSignals,
+  createRandomCurve,
+  createTone,
   createWhiteNoise,
   filterBand,
   filterLowPass,
@@ -13,7 +15,6 @@ import {
   scaleToLevel,
 } from '../../dev/simulation/signals';
 
-const VARIANT_PROBABILITY = 0.7;
 /** Whether each cylinder knocks, in firing order. */
 const KNOCKING_CYLINDER_PATTERNS = [
   [true, false, false, false],
@@ -21,7 +22,16 @@ const KNOCKING_CYLINDER_PATTERNS = [
   [true, true, true, true],
 ];
 
+/** With its pitch deviations, a harmonic at this frequency stays below the Nyquist frequency. */
+const MAX_HARMONIC_HZ = 14_000;
+
 type FaultSimulator = (context: FaultContext) => Float32Array;
+
+interface FaultVariant {
+  addVariant: FaultSimulator;
+  /** How often the variant is used instead of `addFault`. */
+  probability: number;
+}
 
 /** Returns `signal` played at 1 + `speedDeviations` times its speed, by linear interpolation. */
 function warpTime(signal: Float32Array, speedDeviations: Float32Array): Float32Array {
@@ -96,15 +106,45 @@ const addRingingKnock: FaultSimulator = (context) => {
   return addSignals(engine, scaleToLevel(knock, engineDbfs - 7 + 14 * intensity));
 };
 
-const VARIANTS_BY_ISSUE: Partial<Record<EngineIssue, FaultSimulator>> = {
-  knock: addRingingKnock,
-  misfire: addCylinderCutout,
+/** A belt that slips at irregular intervals, with a gliding pitch and strong harmonics. */
+const addIrregularChirps: FaultSimulator = (context) => {
+  const { random, rpm, engine, intensity } = context;
+  const createPitchCurve = (rateHz: number, maxDeviation: number) =>
+    createRandomCurve(context, { rateHz, min: 1 - maxDeviation, max: 1 + maxDeviation });
+  const glide = createPitchCurve(random.drawLogUniform(3, 50), random.drawLogUniform(0.01, 0.12));
+  const roughness = createPitchCurve(1200, random.drawLogUniform(0.01, 0.35));
+  const frequencyHz = random.drawLogUniform(900, 6500);
+  const overtoneGains = Array.from({ length: Math.floor(MAX_HARMONIC_HZ / frequencyHz) - 1 }, () =>
+    random.drawLogUniform(0.03, 1),
+  );
+  const tone = createTone(context, {
+    frequencyHz,
+    pitchCurve: multiplySignals(glide, roughness),
+    harmonicGains: [1, ...overtoneGains],
+  });
+  const slipRateHz = (rpm / 60) * random.drawLogUniform(0.15, 2);
+  const slips = createPulseTrain(context, {
+    pulse: createHannPulse(context, random.drawUniform(0.15, 1.3) / slipRateHz),
+    rateHz: slipRateHz,
+    gainJitter: random.drawUniform(0.2, 1),
+    periodJitter: random.drawLogUniform(0.01, 0.5),
+  });
+  const band = { centerHz: frequencyHz, qualityFactor: 1.5 };
+  const chirps = multiplySignals(tone, slips);
+  return addSignals(engine, scaleAboveEngine(context, chirps, band, -4 + 26 * intensity));
+};
+
+const VARIANTS_BY_ISSUE: Partial<Record<EngineIssue, FaultVariant>> = {
+  knock: { addVariant: addRingingKnock, probability: 0.7 },
+  // With a larger share, the model misses more of the regular squeals of `addFault`.
+  belt: { addVariant: addIrregularChirps, probability: 0.4 },
+  misfire: { addVariant: addCylinderCutout, probability: 0.7 },
 };
 
 /** Adds `issue` with one of its simulators, so that training does not learn the traits of one. */
 export function addFaultVariant(issue: EngineIssue, context: FaultContext): Float32Array {
-  const addVariant = VARIANTS_BY_ISSUE[issue];
-  return addVariant && context.random.drawBoolean(VARIANT_PROBABILITY)
-    ? addVariant(context)
+  const variant = VARIANTS_BY_ISSUE[issue];
+  return variant && context.random.drawBoolean(variant.probability)
+    ? variant.addVariant(context)
     : addFault(issue, context);
 }

@@ -46,7 +46,7 @@ const AMBIENT_BACKGROUND_PROBABILITY = 0.15;
 const SECOND_FAULT_PROBABILITY = 0.15;
 const SIMULATED_COUNT_PER_GROUP: Record<EngineIssue, number> = {
   knock: 14,
-  belt: 6,
+  belt: 12,
   bearing: 5,
   valve: 5,
   misfire: 10,
