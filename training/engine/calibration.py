@@ -12,14 +12,14 @@ import pandas as pd
 from scipy.optimize import brentq, minimize
 from scipy.special import expit
 
-from training.engine.networks import FAULTS, encode_faults
+from training.engine.tasks import FAULTS, encode_faults
 
 # MIN_ENGINE_PROBABILITY in analyzeEngine.ts.
 MIN_ENGINE_PROBABILITY = 0.5
 # With the clips that are silent or too short, the total is about 5%.
 TARGET_ENGINE_REJECTION_RATE = 0.03
 # The assumed share of healthy engines among those that users check.
-HEALTHY_PRIOR = 0.55
+HEALTHY_PRIOR = 0.6
 # Keeps the logarithm of a likelihood finite.
 MIN_LIKELIHOOD = 1e-6
 

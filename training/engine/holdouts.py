@@ -6,7 +6,7 @@ import pandas as pd
 from sklearn.model_selection import StratifiedGroupKFold
 
 from training.engine.dataset import Dataset
-from training.engine.networks import FAULTS
+from training.engine.tasks import FAULTS
 
 # Most sources have only a few groups, so the sources are left out in sets.
 MAX_SOURCE_SET_COUNT = 6

@@ -1,8 +1,8 @@
 """Train the engine model on the output of scripts/engine/exportFeatures.ts.
 
-Writes engine.tflite, which averages the networks that each left out one fold. For evaluation it
-also writes a model of the networks without each fold (engine-fold-<n>.tflite) and without each set
-of sources (engine-source-<a>.<b>.tflite), calibrated on the other rows.
+Writes engine.tflite, which trains on every row. For evaluation it also writes a model that is
+trained and calibrated without each fold (engine-fold-<n>.tflite) and without each set of sources
+(engine-source-<a>.<b>.tflite).
 A run resumes from the checkpoints of an earlier one with the same data, tiers, seed and code.
 """
 
@@ -21,13 +21,11 @@ from training.engine.calibration import Calibration, calibrate_classifier, calib
 from training.engine.dataset import Dataset, load_dataset
 from training.engine.holdouts import Holdout, split_by_fold, split_by_source
 from training.engine.model_input import INPUT_LENGTH
-from training.engine.networks import ENGINE_DETECTION, FAULT_CLASSIFICATION, Task, train_network
+from training.engine.networks import train_ensemble
 from training.engine.sound_statistics import compute_statistics
+from training.engine.tasks import ENGINE_DETECTION, FAULT_CLASSIFICATION, Task
 
-NETWORK_MODULES = ("dataset", "holdouts", "networks")
-
-# Each network, by the split of the rows that it was trained without.
-Ensemble = dict[Holdout, keras.Model]
+NETWORK_MODULES = ("batches", "dataset", "holdouts", "networks", "tasks")
 
 
 @dataclass(frozen=True)
@@ -45,18 +43,7 @@ class HeldOutPredictions:
         )
 
 
-def predict_held_out(ensemble: Ensemble, dataset: Dataset) -> np.ndarray:
-    """Return the logits of each row from the network that was trained without it."""
-    return np.select(
-        [split.match_rows(dataset.rows).to_numpy()[:, None] for split in ensemble],
-        [network(dataset.statistics).numpy() for network in ensemble.values()],
-    )
-
-
-def apply_ensemble(
-    statistics: keras.KerasTensor, ensemble: Ensemble, calibration: Calibration
-) -> keras.KerasTensor:
-    logits = sum(network(statistics) for network in ensemble.values()) / len(ensemble)
+def apply_calibration(logits: keras.KerasTensor, calibration: Calibration) -> keras.KerasTensor:
     # TensorFlow Lite has no softplus operator.
     softplus = keras.ops.log(1 + keras.ops.exp(logits))
     return keras.ops.sigmoid(calibration.combine_terms(logits, softplus))
@@ -68,38 +55,40 @@ class TrainingRun:
     checkpoint_directory: Path
     seed: int
 
-    def load_or_train_network(self, task: Task, holdout: Holdout) -> keras.Model:
+    def load_or_train_ensemble(self, task: Task, holdout: Holdout) -> keras.Model:
         name = holdout.format_file_stem(task.name)
         checkpoint_path = self.checkpoint_directory / f"{name}.keras"
         if not checkpoint_path.exists():
-            network_seed = zlib.crc32(name.encode(), self.seed) // 2
-            network = train_network(holdout.remove_rows(self.dataset), task, network_seed)
-            network.name = name
+            ensemble_seed = zlib.crc32(name.encode(), self.seed) // 2
+            ensemble = train_ensemble(holdout.remove_rows(self.dataset), task, ensemble_seed)
             # The rename keeps an interrupted run from leaving a truncated checkpoint.
             partial_path = self.checkpoint_directory / "partial.keras"
-            network.save(partial_path)
+            ensemble.save(partial_path)
             partial_path.rename(checkpoint_path)
         return keras.saving.load_model(checkpoint_path, compile=False)
 
-    def train_ensemble(self, task: Task, splits: list[Holdout]) -> Ensemble:
-        return {split: self.load_or_train_network(task, split) for split in splits}
+    def predict_held_out(self, task: Task, holdouts: list[Holdout], dataset: Dataset) -> np.ndarray:
+        """Return the logits of each row of `dataset` from the ensemble trained without it."""
+        ensembles = [self.load_or_train_ensemble(task, holdout) for holdout in holdouts]
+        return np.select(
+            [holdout.match_rows(dataset.rows).to_numpy()[:, None] for holdout in holdouts],
+            [ensemble(dataset.statistics).numpy() for ensemble in ensembles],
+        )
 
     def predict_recorded(self) -> HeldOutPredictions:
         rows = self.dataset.rows
         recorded = self.dataset.select_rows(rows.origin == "recorded")
-        detectors = self.train_ensemble(ENGINE_DETECTION, split_by_fold(rows))
-        # Every user is a new source, so a fold of a known source would overstate the confidence.
-        classifiers = self.train_ensemble(FAULT_CLASSIFICATION, split_by_source(rows))
         return HeldOutPredictions(
             recorded.rows,
-            predict_held_out(detectors, recorded),
-            predict_held_out(classifiers, recorded),
+            self.predict_held_out(ENGINE_DETECTION, split_by_fold(rows), recorded),
+            # Every user is a new source, so a fold of a known one would overstate the confidence.
+            self.predict_held_out(FAULT_CLASSIFICATION, split_by_source(rows), recorded),
         )
 
-    def build_model(self, splits: list[Holdout], predictions: HeldOutPredictions) -> keras.Model:
+    def build_model(self, holdout: Holdout, predictions: HeldOutPredictions) -> keras.Model:
         """Return a model from one window to the probabilities of an engine and of each fault.
 
-        It averages one detector and one classifier per split, and is calibrated on `predictions`.
+        It is trained without the rows of `holdout`, and calibrated on `predictions`.
         """
         detector_calibration = calibrate_detector(predictions.rows, predictions.detector_logits)
         classifier_calibration = calibrate_classifier(
@@ -112,11 +101,11 @@ class TrainingRun:
         inputs = keras.Input((INPUT_LENGTH,))
         statistics_shape = self.dataset.statistics.shape[1:]
         statistics = keras.layers.Lambda(compute_statistics, statistics_shape)(inputs)
-        detectors = self.train_ensemble(ENGINE_DETECTION, splits)
-        classifiers = self.train_ensemble(FAULT_CLASSIFICATION, splits)
+        detector = self.load_or_train_ensemble(ENGINE_DETECTION, holdout)
+        classifier = self.load_or_train_ensemble(FAULT_CLASSIFICATION, holdout)
         outputs = [
-            apply_ensemble(statistics, detectors, detector_calibration),
-            apply_ensemble(statistics, classifiers, classifier_calibration),
+            apply_calibration(detector(statistics), detector_calibration),
+            apply_calibration(classifier(statistics), classifier_calibration),
         ]
         return keras.Model(inputs, keras.layers.Concatenate()(outputs))
 
@@ -148,11 +137,9 @@ def main() -> None:
 
     run = TrainingRun(dataset, checkpoint_directory, arguments.seed)
     predictions = run.predict_recorded()
-    folds = split_by_fold(dataset.rows)
-    write_model(run.build_model(folds, predictions), arguments.output_directory / "engine.tflite")
-    for holdout in [*folds, *split_by_source(dataset.rows)]:
+    for holdout in [Holdout(), *split_by_fold(dataset.rows), *split_by_source(dataset.rows)]:
         write_model(
-            run.build_model([holdout], predictions.remove_rows(holdout)),
+            run.build_model(holdout, predictions.remove_rows(holdout)),
             arguments.output_directory / f"{holdout.format_file_stem('engine')}.tflite",
         )
 
