@@ -16,7 +16,7 @@ import { createModelInput, splitIntoWindows, type AnalysisWindow } from './model
 import type { ProcessedRecording } from './recordingProcessor';
 import { renderSpectrogram } from './spectrogram';
 
-export const ENGINE_MODEL_VERSION = 'engine-2.2';
+export const ENGINE_MODEL_VERSION = 'engine-2.3';
 
 /** The shortest audio that can be classified. The capture screen asks for more. */
 const MIN_DURATION_S = 1.5;
